@@ -1,0 +1,41 @@
+import type { MessageKey, MessageValues } from '../i18n/message.types';
+
+/** The names are Firebase's own, so a kind crosses a callable unchanged. */
+export const ERROR_KINDS = [
+  'invalid-argument',
+  'unauthenticated',
+  'permission-denied',
+  'not-found',
+  'already-exists',
+  'failed-precondition',
+  'aborted',
+  'resource-exhausted',
+  'unavailable',
+  'internal',
+] as const;
+export type ErrorKind = (typeof ERROR_KINDS)[number];
+
+/** A failure that a person can read: it carries a translation key, so each reader gets their own language. */
+export class AppError extends Error {
+  constructor(
+    readonly kind: ErrorKind,
+    readonly messageKey: MessageKey,
+    readonly values: MessageValues = {},
+    options?: ErrorOptions,
+  ) {
+    super(messageKey, options);
+    this.name = 'AppError';
+  }
+}
+
+export function notSetUp(setting: string): AppError {
+  return new AppError('failed-precondition', 'common.errors.notSetUp', { setting });
+}
+
+export function notAllowed(): AppError {
+  return new AppError('permission-denied', 'common.errors.notAllowed');
+}
+
+export function notFound(): AppError {
+  return new AppError('not-found', 'common.errors.notFound');
+}

@@ -1,0 +1,8 @@
+export * from './backoff';
+export * from './errors';
+export * from './ids';
+export * from './operation';
+export * from './roles';
+export * from './search-tokens';
+export * from './server-time';
+export type * from './user.types';

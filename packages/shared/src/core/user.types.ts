@@ -1,0 +1,25 @@
+import type { Language } from '../i18n/message.types';
+import type { Role } from './roles';
+
+/** `users/{uid}`, written only by the server. Presence is a document of its own. */
+export interface User {
+  id: string;
+  orgId: string;
+  name: string;
+  email: string;
+  role: Role;
+  skills: string[];
+  /** The language of the e-mails and notifications that this person gets. */
+  language: Language;
+  /** False once removed. The document stays, so that past work keeps its name. */
+  active: boolean;
+  searchTokens: string[];
+  createdAt: number;
+}
+
+/** `organisations/{orgId}`, written only by the server. */
+export interface Organisation {
+  id: string;
+  name: string;
+  createdAt: number;
+}

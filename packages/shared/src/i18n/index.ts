@@ -1,0 +1,28 @@
+import { createInstance, type i18n } from 'i18next';
+import { ar } from './ar';
+import { en } from './en';
+import type { Language, Translate } from './message.types';
+
+export * from './message.types';
+
+export function createTranslations(language: Language): i18n {
+  const instance = createInstance();
+  void instance.init({
+    lng: language,
+    fallbackLng: 'en',
+    resources: { en: { translation: en }, ar: { translation: ar } },
+    initAsync: false,
+    // The result is plain text. Whatever puts it into HTML escapes it there.
+    interpolation: { escapeValue: false },
+  });
+  return instance;
+}
+
+/** For text made outside a screen: e-mails, notifications and reports. */
+export function translatorFor(language: Language): Translate {
+  return createTranslations(language).t;
+}
+
+export function directionOf(language: Language): 'ltr' | 'rtl' {
+  return language === 'ar' ? 'rtl' : 'ltr';
+}
