@@ -1,0 +1,48 @@
+import { type CallSubject, subjectOf } from './call-subject';
+import type { Call } from './call.types';
+
+export interface Person {
+  id: string;
+  name: string;
+}
+
+export interface CallPlan {
+  callees: readonly Person[];
+  subject: CallSubject;
+  /** Who stands at the machine, when it is not the caller. */
+  fieldId?: string;
+  request?: { id: string; note: string };
+}
+
+interface Caller extends Person {
+  orgId: string;
+  deviceId: string;
+}
+
+export function newCall(id: string, caller: Caller, plan: CallPlan, now: number): Call {
+  const everyone = [caller, ...plan.callees];
+  return {
+    id,
+    orgId: caller.orgId,
+    hostId: caller.id,
+    hostDeviceId: caller.deviceId,
+    fieldId: plan.fieldId ?? caller.id,
+    calleeIds: plan.callees.map((person) => person.id),
+    participantIds: everyone.map((person) => person.id),
+    names: Object.fromEntries(everyone.map((person) => [person.id, person.name])),
+    addedAt: {},
+    joinedIds: [caller.id],
+    missedIds: [],
+    ...subjectOf(plan.subject),
+    requestId: plan.request?.id ?? null,
+    note: plan.request?.note || null,
+    state: 'ringing',
+    endReason: null,
+    lowBandwidth: false,
+    outcome: null,
+    mediaSessionId: id,
+    startedAt: now,
+    answeredAt: null,
+    endedAt: null,
+  };
+}
