@@ -44,7 +44,8 @@ function parseComparison(text: string, decimalMark: DecimalMark | null): Compari
   const operator = SPELLINGS[spelling] ?? OPERATORS.find((known) => known === spelling);
   if (!operator) return UNREADABLE;
   const word = WORDS.get(written);
-  if (word !== undefined) return operator === '=' || operator === '≠' ? { operator, value: word } : UNREADABLE;
+  if (word !== undefined)
+    return operator === '=' || operator === '≠' ? { operator, value: word } : UNREADABLE;
   const number = parseTypedNumber(written, decimalMark);
   if (number.ok) return { operator, value: number.value };
   return { ok: false, ambiguous: number.reason === 'ambiguous' ? written : null };
@@ -63,7 +64,9 @@ export function parseCondition(text: string, decimalMark: DecimalMark | null = '
     }
     condition.push(comparisons);
   }
-  return condition.flat().length > INSTRUCTION_LIMITS.comparisonsPerRule ? UNREADABLE : { ok: true, condition };
+  return condition.flat().length > INSTRUCTION_LIMITS.comparisonsPerRule
+    ? UNREADABLE
+    : { ok: true, condition };
 }
 
 /** The stored form of a condition. */
@@ -99,5 +102,7 @@ export function holds(condition: Condition, answer: AnswerValue): boolean {
 
 /** Whether a step of this kind gives the sort of answer that the condition compares. */
 export function fitsInput(condition: Condition, kind: InputKind): boolean {
-  return condition.flat().every(({ value }) => (typeof value === 'number' ? takesNumber(kind) : kind === 'yesno'));
+  return condition
+    .flat()
+    .every(({ value }) => (typeof value === 'number' ? takesNumber(kind) : kind === 'yesno'));
 }

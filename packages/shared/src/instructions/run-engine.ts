@@ -30,7 +30,8 @@ function requireStep(steps: readonly Step[], id: string | null | undefined): Ste
 }
 
 function change(run: Run, fields: Partial<Run>): Run {
-  if (run.state !== 'in_progress') throw new AppError('failed-precondition', 'instructions.errors.runFinished');
+  if (run.state !== 'in_progress')
+    throw new AppError('failed-precondition', 'instructions.errors.runFinished');
   return { ...run, ...fields, revision: run.revision + 1 };
 }
 
@@ -42,7 +43,10 @@ function withinLimits(run: Run): Run {
   return run;
 }
 
-function standingAt(step: Step, now: number): Pick<Run, 'currentStepId' | 'currentStepOrder' | 'stepShownAt'> {
+function standingAt(
+  step: Step,
+  now: number,
+): Pick<Run, 'currentStepId' | 'currentStepOrder' | 'stepShownAt'> {
   return { currentStepId: step.id, currentStepOrder: step.order, stepShownAt: now };
 }
 
@@ -91,7 +95,13 @@ export function confirmStep(run: Run, steps: readonly Step[], confirmation: Conf
   const step = requireStep(steps, run.currentStepId);
   // A clock that is put right mid-step must not give a step a negative length.
   const at = Math.max(now, run.stepShownAt);
-  const answer: Answer = { ...confirmation, stepId: step.id, superseded: false, shownAt: run.stepShownAt, at };
+  const answer: Answer = {
+    ...confirmation,
+    stepId: step.id,
+    superseded: false,
+    shownAt: run.stepShownAt,
+    at,
+  };
   const nextId = nextStepId(step, confirmation.value);
   return withinLimits(
     change(run, {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from '../core';
-import { boardItemSchema } from '../marks';
+import { boardSchema, isBoardFile } from '../marks';
+import { storageKeySchema } from '../offline/storage-key';
 import { INSTRUCTION_LIMITS as LIMITS } from './limits';
 
 export const INPUT_KINDS = ['none', 'yesno', 'number', 'photo', 'reading'] as const;
@@ -12,7 +13,7 @@ export const httpsLinkSchema = z
   .max(LIMITS.linkLength);
 
 const stepMediaSchema = z.discriminatedUnion('kind', [
-  z.strictObject({ kind: z.enum(['photo', 'video', 'model']), storageKey: z.string().min(1).max(512) }),
+  z.strictObject({ kind: z.enum(['photo', 'video', 'model']), storageKey: storageKeySchema }),
   // The server never fetches a link, so it does not work offline.
   z.strictObject({ kind: z.literal('link'), url: httpsLinkSchema }),
 ]);
@@ -51,7 +52,7 @@ export const stepSchema = z.strictObject({
   /** Used when no branch is true. Null finishes the run. */
   defaultNext: idSchema.nullable(),
   source: stepSourceSchema.nullable(),
-  board: z.array(boardItemSchema),
+  board: boardSchema,
 });
 
 export const stepsSchema = z
@@ -90,4 +91,13 @@ export function takesNumber(kind: InputKind): boolean {
 /** Only an answer that can be compared can choose a branch. */
 export function canBranch(kind: InputKind): boolean {
   return kind === 'yesno' || takesNumber(kind);
+}
+
+/** Every stored file that these steps show: what a device must hold to run them offline. */
+export function storageKeysOf(steps: readonly Step[]): string[] {
+  const keys = steps.flatMap((step) => [
+    ...step.media.flatMap((media) => (media.kind === 'link' ? [] : [media.storageKey])),
+    ...step.board.filter(isBoardFile).map((item) => item.data.storageKey),
+  ]);
+  return [...new Set(keys)];
 }

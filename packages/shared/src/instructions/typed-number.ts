@@ -42,7 +42,9 @@ export function parseTypedNumber(text: string, decimalMark: DecimalMark | null =
     return { ok: false, reason: 'ambiguous', asDecimal, asWhole };
   }
   const [, whole, , fraction = '0'] = GROUPED.exec(digits) ?? [];
-  const plain = PLAIN.test(digits) ? digits.replace(',', '.') : whole && `${whole.replace(/\D/g, '')}.${fraction}`;
+  const plain = PLAIN.test(digits)
+    ? digits.replace(',', '.')
+    : whole && `${whole.replace(/\D/g, '')}.${fraction}`;
   const value = plain ? signed(plain) : NaN;
   return Math.abs(value) < 10 ** MOST_DIGITS ? { ok: true, value } : { ok: false, reason: 'invalid' };
 }
