@@ -1,0 +1,3 @@
+export { speechModelFiles } from './model-files';
+export { nodeSpeechRuntime } from './node-runtime';
+export { readAudio } from './read-audio';
