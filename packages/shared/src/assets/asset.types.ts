@@ -71,3 +71,11 @@ export interface RunWriteOff {
   adminName: string;
   at: number;
 }
+
+/** What was read from a photo of a nameplate or a printed tag. */
+export interface PlateReading {
+  tag: string | null;
+  /** Every text that could be the tag, likeliest first. */
+  tagCandidates: string[];
+  fields: Partial<Record<NameplateField, string>>;
+}
