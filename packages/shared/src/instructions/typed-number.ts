@@ -15,6 +15,7 @@ const GROUPED = /^([1-9]\d{0,2}([., '])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
 
 function tidy(text: string): string {
   return westernDigits(text)
+    .replace(/[\uff01-\uff5e]/g, (fullWidth) => fullWidth.normalize('NFKC'))
     .replace(/[\u200b-\u200f\u061c]/g, '')
     .replace(/[\u2212\u2010-\u2014]/g, '-')
     .replace(/[\u2019\u066c]/g, "'")

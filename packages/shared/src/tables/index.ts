@@ -1,0 +1,3 @@
+export { checkTableSize, readTable } from './read-table';
+export type { Table, TableRow, TableSpec } from './table.types';
+export { toCsv } from './write-csv';

@@ -1,0 +1,156 @@
+import { SaxesParser } from 'saxes';
+import { AppError } from '../core';
+import type { Cell, SheetRow } from './table.types';
+import { unpackWorkbook } from './unpack-workbook';
+
+export interface Sheet {
+  name: string;
+  rows: SheetRow[];
+}
+
+type Attributes = Partial<Record<string, string>>;
+type OnElement = (name: string, attributes: Attributes, text: string) => void;
+
+const XML_SLICE = 65_536;
+const MOST_DEPTH = 64;
+const MOST_COLUMNS = 1024;
+const DAYS_FROM_1900_TO_1970 = 25_569;
+
+/** Calls back as each element closes, with no tree in memory. Phonetic hints are not part of a cell's text. */
+function walkXml(xml: string | undefined, onElement: OnElement, isDone = (): boolean => false): void {
+  if (!xml) return;
+  const parser = new SaxesParser();
+  const open: string[] = [];
+  let text = '';
+  parser.on('opentag', (tag) => {
+    if (open.push(tag.name.replace(/^.*:/, '')) > MOST_DEPTH) parser.fail('nested too deeply');
+    text = '';
+  });
+  parser.on('text', (more) => (text += more));
+  parser.on('cdata', (more) => (text += more));
+  parser.on('closetag', (tag) => {
+    const name = open.pop() ?? '';
+    if (open.at(-1) !== 'rPh') onElement(name, tag.attributes, text);
+  });
+  for (let start = 0; start < xml.length && !isDone(); start += XML_SLICE) {
+    parser.write(xml.slice(start, start + XML_SLICE));
+  }
+  if (!isDone()) parser.close();
+}
+
+/** Excel writes a character that XML cannot hold, such as a carriage return, as `_x000D_`. */
+function unescapeText(text: string): string {
+  return text.replace(/_x([0-9a-f]{4})_/gi, (_, code: string) => String.fromCharCode(parseInt(code, 16)));
+}
+
+function readSharedStrings(xml: string | undefined): string[] {
+  const strings: string[] = [];
+  let runs = '';
+  walkXml(xml, (name, _, text) => {
+    if (name === 't') runs += text;
+    if (name !== 'si') return;
+    strings.push(unescapeText(runs));
+    runs = '';
+  });
+  return strings;
+}
+
+/** The number format of each cell style, without its quoted text and bracketed colours. */
+function readNumberFormats(xml: string | undefined): string[] {
+  const custom = new Map<number, string>();
+  let pending: number[] = [];
+  let formatIds: number[] = [];
+  walkXml(xml, (name, { numFmtId, formatCode = '' }) => {
+    if (name === 'numFmt')
+      custom.set(Number(numFmtId), formatCode.replace(/"[^"]*"|\[[^[\]]*\]|[\\_*]./g, ''));
+    if (name === 'xf') pending.push(Number(numFmtId));
+    if (name === 'cellXfs') formatIds = pending;
+    if (name.endsWith('Xfs')) pending = [];
+  });
+  const isBuiltInDate = (id: number): boolean => (id >= 14 && id <= 22) || (id >= 45 && id <= 47);
+  return formatIds.map(
+    (id) => custom.get(id) ?? (id === 9 || id === 10 ? '%' : isBuiltInDate(id) ? 'd' : ''),
+  );
+}
+
+/** A percentage, a date or a zero-padded code shows as something other than its stored number. */
+function asShown(stored: number, format: string): Cell {
+  // Excel keeps 17 digits and shows 15.
+  const rounded = (value: number): number => Number(value.toPrecision(15));
+  if (format.includes('%')) return `${rounded(stored * 100)}%`;
+  if (/[dmyhs]/i.test(format)) {
+    return new Date((stored - DAYS_FROM_1900_TO_1970) * 86_400_000).toISOString().slice(0, 10);
+  }
+  if (/^00+$/.test(format) && /^\d+$/.test(String(stored)))
+    return String(stored).padStart(format.length, '0');
+  return rounded(stored);
+}
+
+function columnOf(reference: string): number {
+  const letters = [...reference.toUpperCase().replace(/[^A-Z]/g, '')];
+  return letters.reduce((column, letter) => column * 26 + letter.charCodeAt(0) - 64, 0) - 1;
+}
+
+function readRows(xml: string, strings: string[], formats: string[], mostRows: number): SheetRow[] {
+  const rows: SheetRow[] = [];
+  let [row, column] = [0, -1];
+  let cells: Cell[] = [];
+  let [content, formula] = ['', ''];
+
+  const cellValue = ({ t: type = 'n', s: style = '0' }: Attributes): Cell => {
+    if (type === 's') return (content && strings[Number(content)]) ?? '';
+    if (type === 'b') return content === '1' ? 'TRUE' : 'FALSE';
+    if (type !== 'n') return unescapeText(content);
+    // A formula that was never calculated has no value, and must not pass for an empty cell.
+    return content ? asShown(Number(content), formats[Number(style)] ?? '') : formula && `=${formula}`;
+  };
+
+  const onElement: OnElement = (name, attributes, text) => {
+    if (name === 'v' || name === 't') content += text;
+    if (name === 'f') formula = text;
+    if (name === 'c') {
+      column = attributes.r ? columnOf(attributes.r) : column + 1;
+      const value = cellValue(attributes);
+      if (column < MOST_COLUMNS && String(value).trim()) cells[column] = value;
+      [content, formula] = ['', ''];
+    }
+    if (name === 'row') {
+      row = attributes.r ? Number(attributes.r) : row + 1;
+      if (cells.length > 0)
+        rows.push({ row, cells: Array.from(cells, (cell: Cell | undefined) => cell ?? '') });
+      [cells, column] = [[], -1];
+    }
+  };
+  walkXml(xml, onElement, () => rows.length >= mostRows);
+  return rows;
+}
+
+function readSheets(parts: Map<string, string>, mostRows: number): Sheet[] {
+  const paths = new Map<string | undefined, string>();
+  walkXml(parts.get('_rels/workbook.xml.rels'), (_, { Id, Target = '' }) =>
+    paths.set(Id, Target.toLowerCase().replace(/^\/?xl\//, '')),
+  );
+  const strings = readSharedStrings(parts.get('sharedstrings.xml'));
+  const formats = readNumberFormats(parts.get('styles.xml'));
+  const sheets = new Map<string, Sheet>();
+  walkXml(parts.get('workbook.xml'), (element, { name = '', state = 'visible', ...attributes }) => {
+    if (element !== 'sheet' || state !== 'visible') return;
+    const path = paths.get(Object.entries(attributes).find(([key]) => key.endsWith(':id'))?.[1]) ?? '';
+    const xml = parts.get(path);
+    if (xml && !sheets.has(path)) sheets.set(path, { name, rows: readRows(xml, strings, formats, mostRows) });
+  });
+  return [...sheets.values()];
+}
+
+/** The visible sheets of an XLSX file, each read no further than about `mostRows` rows that are not blank. */
+export function readWorkbook(bytes: Uint8Array, mostRows: number): Sheet[] {
+  let sheets: Sheet[];
+  try {
+    sheets = readSheets(unpackWorkbook(bytes), mostRows);
+  } catch (cause) {
+    if (cause instanceof AppError) throw cause;
+    throw new AppError('invalid-argument', 'instructions.table.damaged', {}, { cause });
+  }
+  if (sheets.length === 0) throw new AppError('invalid-argument', 'instructions.table.format');
+  return sheets;
+}
