@@ -3,9 +3,9 @@ import type { Answer, AnswerValue, Entry } from './run.types';
 import { takesNumber, type StepInput } from './step.schema';
 import { parseTypedNumber, typedNumberText, type DecimalMark } from './typed-number';
 
-export const EMPTY_ENTRY: Entry = { choice: null, text: '', note: '', fromSensor: false };
+export const EMPTY_ENTRY: Entry = { choice: null, text: '', note: '', sensor: null };
 
-export type Confirmation = Pick<Answer, 'value' | 'note' | 'captureIds' | 'outOfRange' | 'fromSensor'>;
+export type Confirmation = Pick<Answer, 'value' | 'note' | 'captureIds' | 'outOfRange' | 'sensor'>;
 export type RangeSide = 'below' | 'within' | 'above';
 export type Missing = 'choice' | 'number' | 'validNumber' | 'clearNumber' | 'note' | 'photo';
 
@@ -48,15 +48,15 @@ export function judgeEntry(
 
   const outOfRange = range === 'below' || range === 'above';
   if (outOfRange && !note) return { ready: false, range, missing: 'note' };
-  const confirmation = { value, note, captureIds: [...captureIds], outOfRange, fromSensor: entry.fromSensor };
+  const confirmation = { value, note, captureIds: [...captureIds], outOfRange, sensor: entry.sensor };
   return { ready: true, range, confirmation };
 }
 
-export function entryOf({ value, note, fromSensor }: Answer, decimalMark: DecimalMark): Entry {
+export function entryOf({ value, note, sensor }: Answer, decimalMark: DecimalMark): Entry {
   return {
     choice: typeof value === 'boolean' ? value : null,
     text: typeof value === 'number' ? typedNumberText(value, decimalMark) : '',
     note: note ?? '',
-    fromSensor,
+    sensor,
   };
 }

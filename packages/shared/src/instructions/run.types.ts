@@ -6,6 +6,13 @@ export type RunState = (typeof RUN_STATES)[number];
 /** Yes or no, a number, or null on a step that asks for neither. */
 export type AnswerValue = boolean | number | null;
 
+/** Where a value came from, when it was taken from the asset's sensor and not typed. */
+export interface SensorSource {
+  deviceId: string;
+  metric: string;
+  at: number;
+}
+
 /** One visit to a step. A loop or Back visits a step again, and every visit stays in the record. */
 export interface Answer {
   stepId: string;
@@ -13,8 +20,7 @@ export interface Answer {
   note: string | null;
   captureIds: string[];
   outOfRange: boolean;
-  /** The value was taken from the asset's sensor and not typed. */
-  fromSensor: boolean;
+  sensor: SensorSource | null;
   /** Taken back with Back. It no longer counts, but an auditor still sees it. */
   superseded: boolean;
   shownAt: number;
@@ -27,7 +33,7 @@ export interface Entry {
   /** A number as it was typed. */
   text: string;
   note: string;
-  fromSensor: boolean;
+  sensor: SensorSource | null;
 }
 
 /** `runs/{id}`, written only by its technician, and frozen once finished. */
