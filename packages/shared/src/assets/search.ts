@@ -1,4 +1,4 @@
-import { foldText, matchesSearch, searchTokens, searchWords } from '../core';
+import { normalizeText, matchesSearch, buildSearchTokens, splitSearchWords } from '../core';
 import type { Asset, AssetFields, AssetFilter } from './asset.types';
 import { tagKeyOf, tagShapeOf } from './tags';
 
@@ -27,7 +27,7 @@ function asTerms(terms: string[]): Record<string, true> {
 
 /** Sorts as people count: "Pump 2" before "Pump 10". */
 export function nameKeyOf(name: string): string {
-  return foldText(name)
+  return normalizeText(name)
     .trim()
     .replace(/\s+/g, ' ')
     .replace(/\d+/g, (digits) => digits.padStart(8, '0'));
@@ -40,8 +40,8 @@ export function withIndex(asset: Asset): StoredAsset {
     index: {
       tagShape: tagShapeOf(asset.tag),
       nameKey: nameKeyOf(asset.name),
-      words: asTerms(searchWords(`${asset.tag} ${asset.name}`)),
-      prefixes: asTerms(searchTokens(text)),
+      words: asTerms(splitSearchWords(`${asset.tag} ${asset.name}`)),
+      prefixes: asTerms(buildSearchTokens(text)),
     },
   };
 }
@@ -61,9 +61,9 @@ function rankOf(asset: Asset, query: string): number | null {
   if (tagKeyOf(asset.tag) === tagKeyOf(query)) return 0;
   if (nameKeyOf(asset.name) === nameKeyOf(query)) return 1;
   if (tagShapeOf(asset.tag) === tagShapeOf(query)) return 2;
-  if (matchesSearch(searchWords(`${asset.tag} ${asset.name}`), query)) return 3;
-  if (matchesSearch(searchTokens(asset.tag, asset.name), query)) return 4;
-  return matchesSearch(searchTokens(searchableText(asset)), query) ? 5 : null;
+  if (matchesSearch(splitSearchWords(`${asset.tag} ${asset.name}`), query)) return 3;
+  if (matchesSearch(buildSearchTokens(asset.tag, asset.name), query)) return 4;
+  return matchesSearch(buildSearchTokens(searchableText(asset)), query) ? 5 : null;
 }
 
 /** The matches among `assets`, best first and each once. It serves the server's results and the saved assets alike. */

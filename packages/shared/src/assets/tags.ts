@@ -1,10 +1,10 @@
-import { westernDigits } from '../core';
+import { toWesternDigits } from '../core';
 
 const LOOKALIKES: Record<string, string> = { O: '0', Q: '0', I: '1', L: '1', Z: '2', S: '5', G: '6', B: '8' };
 
 /** Two tags are the same tag when their keys are equal: case, spaces and the style of dash do not count. */
 export function tagKeyOf(tag: string): string {
-  return westernDigits(tag)
+  return toWesternDigits(tag)
     .normalize('NFKC')
     .replace(/[\s\p{C}]/gu, '')
     .replace(/[\p{Pd}\u2212]/gu, '-')

@@ -28,14 +28,14 @@ export class AppError extends Error {
   }
 }
 
-export function notSetUp(setting: string): AppError {
+export function createNotConfiguredError(setting: string): AppError {
   return new AppError('failed-precondition', 'common.errors.notSetUp', { setting });
 }
 
-export function notAllowed(): AppError {
+export function createPermissionDeniedError(): AppError {
   return new AppError('permission-denied', 'common.errors.notAllowed');
 }
 
-export function notFound(): AppError {
+export function createNotFoundError(): AppError {
   return new AppError('not-found', 'common.errors.notFound');
 }

@@ -1,4 +1,4 @@
-import type { Language } from '../i18n/message.types';
+import type { Language, MessageKey, MessageValues } from '../i18n/message.types';
 import type { Role } from './roles';
 
 /** `users/{uid}`, written only by the server. Presence is a document of its own. */
@@ -22,4 +22,15 @@ export interface Organisation {
   id: string;
   name: string;
   createdAt: number;
+}
+
+/** `auditLog/{id}`: who changed what. The sentence is a translation key, so each admin reads their own language. */
+export interface AuditEntry {
+  id: string;
+  orgId: string;
+  actorId: string;
+  actorName: string;
+  messageKey: MessageKey;
+  values: MessageValues;
+  at: number;
 }

@@ -3,9 +3,10 @@ import { ar } from './ar';
 import { en } from './en';
 import type { Language, Translate } from './message.types';
 
+export * from './formatters';
 export * from './message.types';
 
-export function createTranslations(language: Language): i18n {
+export function createI18n(language: Language): i18n {
   const instance = createInstance();
   void instance.init({
     lng: language,
@@ -19,10 +20,10 @@ export function createTranslations(language: Language): i18n {
 }
 
 /** For text made outside a screen: e-mails, notifications and reports. */
-export function translatorFor(language: Language): Translate {
-  return createTranslations(language).t;
+export function createTranslator(language: Language): Translate {
+  return createI18n(language).t;
 }
 
-export function directionOf(language: Language): 'ltr' | 'rtl' {
+export function getTextDirection(language: Language): 'ltr' | 'rtl' {
   return language === 'ar' ? 'rtl' : 'ltr';
 }

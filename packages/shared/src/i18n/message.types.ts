@@ -13,3 +13,11 @@ export type Language = (typeof LANGUAGES)[number];
 export type MessageKey = ParseKeys;
 export type MessageValues = Record<string, string | number>;
 export type Translate = TFunction;
+
+/** For a key known only at run time, such as an error's: the compiler cannot match it with its values. */
+export function translateMessage(t: Translate, key: MessageKey, values: MessageValues = {}): string {
+  return (t as unknown as (key: string, options: object) => string)(key, {
+    replace: values,
+    count: values.count,
+  });
+}

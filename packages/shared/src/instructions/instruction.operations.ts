@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineOperation, EDITORS, idSchema, ROLES } from '../core';
+import { defineOperation, EDITOR_ROLES, idSchema, ROLES } from '../core';
 import { LANGUAGES } from '../i18n/message.types';
 import { draftPatchSchema } from './draft-patch';
 import { instructionDetailsSchema, type InstructionContent } from './instruction.types';
@@ -20,7 +20,7 @@ const aDraftAsSeen = anInstruction.extend({ version: z.int().positive(), revisio
 /** The app makes the id, so a request that is sent twice creates one instruction. */
 export const createInstruction = defineOperation()({
   name: 'instructions.create',
-  access: EDITORS,
+  access: EDITOR_ROLES,
   input: anInstruction.extend({
     details: instructionDetailsSchema,
     steps: stepsSchema,
@@ -31,39 +31,39 @@ export const createInstruction = defineOperation()({
 /** Copies the version in use into the next draft, unless a draft is open already. */
 export const startDraft = defineOperation()({
   name: 'instructions.startDraft',
-  access: EDITORS,
+  access: EDITOR_ROLES,
   input: anInstruction,
 });
 
 export const readDraft = defineOperation<{ draft: Draft | null }>()({
   name: 'instructions.readDraft',
-  access: EDITORS,
+  access: EDITOR_ROLES,
   input: anInstruction,
 });
 
 /** Refused as `aborted` if someone else saved first. Repeating the last `saveId` is harmless. */
 export const saveDraft = defineOperation<{ revision: number; editedAt: number }>()({
   name: 'instructions.saveDraft',
-  access: EDITORS,
+  access: EDITOR_ROLES,
   input: aDraftAsSeen.extend({ saveId: idSchema, patch: draftPatchSchema }),
 });
 
 export const publishDraft = defineOperation()({
   name: 'instructions.publishDraft',
-  access: EDITORS,
+  access: EDITOR_ROLES,
   input: aDraftAsSeen,
 });
 
 /** Discarding a first draft deletes the instruction. */
 export const discardDraft = defineOperation()({
   name: 'instructions.discardDraft',
-  access: EDITORS,
+  access: EDITOR_ROLES,
   input: aDraftAsSeen,
 });
 
 export const setArchived = defineOperation()({
   name: 'instructions.setArchived',
-  access: EDITORS,
+  access: EDITOR_ROLES,
   input: anInstruction.extend({ archived: z.boolean() }),
 });
 

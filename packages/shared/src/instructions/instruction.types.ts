@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { foldText, idSchema } from '../core';
+import { normalizeText, idSchema } from '../core';
 import { INSTRUCTION_LIMITS } from './limits';
 import type { Step } from './step.schema';
 
@@ -79,7 +79,7 @@ const ANY_ASSET = 'any';
 /** What an instruction is for, as one value, so that one query finds everything that fits an asset. */
 export function scopeOf({ assetId, assetType }: Pick<InstructionDetails, 'assetId' | 'assetType'>): string {
   if (assetId) return `asset:${assetId}`;
-  return assetType ? `type:${foldText(assetType).trim()}` : ANY_ASSET;
+  return assetType ? `type:${normalizeText(assetType).trim()}` : ANY_ASSET;
 }
 
 /** The scopes that fit an asset, the closest first. */

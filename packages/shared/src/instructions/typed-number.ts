@@ -1,4 +1,4 @@
-import { westernDigits } from '../core';
+import { toWesternDigits } from '../core';
 
 export type DecimalMark = '.' | ',';
 
@@ -14,7 +14,7 @@ const ONE_MARK_THEN_THREE_DIGITS = /^[1-9]\d{0,2}([.,])\d{3}$/;
 const GROUPED = /^([1-9]\d{0,2}([., '])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
 
 function tidy(text: string): string {
-  return westernDigits(text)
+  return toWesternDigits(text)
     .replace(/[\uff01-\uff5e]/g, (fullWidth) => fullWidth.normalize('NFKC'))
     .replace(/[\u200b-\u200f\u061c]/g, '')
     .replace(/[\u2212\u2010-\u2014]/g, '-')

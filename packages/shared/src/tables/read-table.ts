@@ -1,4 +1,4 @@
-import { AppError, foldText } from '../core';
+import { AppError, normalizeText } from '../core';
 import { decodeText } from './decode-text';
 import { DELIMITERS, readDelimited, refuseBadQuotes } from './read-delimited';
 import { readWorkbook } from './read-workbook';
@@ -16,7 +16,7 @@ interface Heading<Column extends string> {
 }
 
 function headingKey(cell: Cell): string {
-  return foldText(String(cell).slice(0, 100)).replace(/\(.*\)|\[.*\]|[^\p{L}\p{N}]/gu, '');
+  return normalizeText(String(cell).slice(0, 100)).replace(/\(.*\)|\[.*\]|[^\p{L}\p{N}]/gu, '');
 }
 
 /** The first row that names the most columns. */

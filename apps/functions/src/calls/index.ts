@@ -1,0 +1,3 @@
+import type { FeatureModule } from '../core/handler';
+
+export const callsModule: FeatureModule = { handlers: [] };

@@ -1,0 +1,27 @@
+import type { AuditEntry, User } from '@nearhand/shared/core';
+import type { MessageKey, MessageValues } from '@nearhand/shared/i18n';
+import type { DocumentReference } from 'firebase-admin/firestore';
+import type { CoreDependencies } from './dependencies';
+
+interface Writer {
+  create: (reference: DocumentReference, data: AuditEntry) => unknown;
+}
+
+/** Takes the change's own transaction or batch, so that neither lands without the other. */
+export function writeAuditEntry(
+  writer: Writer,
+  { db, now, member }: Pick<CoreDependencies, 'db' | 'now'> & { member: User },
+  messageKey: MessageKey,
+  values: MessageValues,
+): void {
+  const reference = db.collection('auditLog').doc();
+  writer.create(reference, {
+    id: reference.id,
+    orgId: member.orgId,
+    actorId: member.id,
+    actorName: member.name,
+    messageKey,
+    values,
+    at: now(),
+  });
+}

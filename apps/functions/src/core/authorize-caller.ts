@@ -1,0 +1,31 @@
+import { AppError, createPermissionDeniedError, type Access, type User } from '@nearhand/shared/core';
+import type { Firestore } from 'firebase-admin/firestore';
+import type { CallableRequest } from 'firebase-functions/https';
+import type { Caller } from './handler';
+
+/** A token lives for an hour, so the user's document is checked too: removal and demotion bite at once. */
+export async function authorizeCaller(
+  db: Firestore,
+  access: Access,
+  request: CallableRequest<unknown>,
+): Promise<Caller<Access>> {
+  if (access === 'anyone') return { ipAddress: getClientIpAddress(request) };
+  if (!request.auth) throw new AppError('unauthenticated', 'common.errors.signInAgain');
+
+  const { uid, token } = request.auth;
+  if (access === 'signed-in') {
+    return {
+      account: { uid, email: token.email?.toLowerCase() ?? '', emailVerified: token.email_verified === true },
+    };
+  }
+
+  const member = (await db.doc(`users/${uid}`).get()).data() as User | undefined;
+  if (!member?.active || member.orgId !== token.orgId) throw createPermissionDeniedError();
+  if (!access.includes(member.role) || !access.includes(token.role)) throw createPermissionDeniedError();
+  return { member };
+}
+
+/** Google's front end appends the address it saw. Earlier entries are the caller's own claim. */
+function getClientIpAddress({ rawRequest }: CallableRequest<unknown>): string {
+  return rawRequest.get('x-forwarded-for')?.split(',').at(-1)?.trim() ?? 'local';
+}

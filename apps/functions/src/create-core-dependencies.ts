@@ -1,0 +1,28 @@
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import { getFunctions } from 'firebase-admin/functions';
+import type { CoreDependencies } from './core/dependencies';
+import type { Settings } from './core/settings';
+import { createSmtpMailer } from './mail/smtp-mailer';
+
+/** The parts that every entry point builds alike. */
+export function createCoreDependencies(settings: Settings): CoreDependencies {
+  const app = initializeApp();
+  const db = getFirestore(app);
+  const now = Date.now;
+  return {
+    db,
+    auth: getAuth(app),
+    settings,
+    now,
+    mailer: createSmtpMailer({ db, now, settings }),
+    enqueueTask: (job, data, delaySeconds) =>
+      getFunctions(app)
+        .taskQueue<object>(`jobs-${job}`)
+        .enqueue(data, {
+          dispatchDeadlineSeconds: 1800,
+          ...(delaySeconds ? { scheduleDelaySeconds: delaySeconds } : {}),
+        }),
+  };
+}

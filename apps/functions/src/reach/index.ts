@@ -1,0 +1,3 @@
+import type { FeatureModule } from '../core/handler';
+
+export const reachModule: FeatureModule = { handlers: [] };
