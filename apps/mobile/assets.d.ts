@@ -1,0 +1,13 @@
+// Metro turns these imports into asset references.
+declare module '*.html' {
+  const asset: number;
+  export default asset;
+}
+declare module '*.png' {
+  const asset: number;
+  export default asset;
+}
+declare module '*.wav' {
+  const asset: number;
+  export default asset;
+}

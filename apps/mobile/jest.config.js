@@ -1,0 +1,36 @@
+const ESM_ONLY = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+  'firebase',
+  '@firebase',
+];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: ['android', 'ios'].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    rootDir: __dirname,
+    roots: [
+      '<rootDir>',
+      '<rootDir>/../../dev/app',
+      '<rootDir>/../../dev/stand-ins',
+      '<rootDir>/../../packages',
+    ],
+    testMatch: ['**/*.device.test.ts?(x)'],
+    setupFiles: ['<rootDir>/jest.setup.js'],
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${ESM_ONLY.join('|')})`,
+      '/node_modules/react-native-(reanimated|worklets)/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  })),
+};

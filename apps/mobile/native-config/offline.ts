@@ -1,0 +1,3 @@
+import type { NativeRequirements } from './native-requirements.types';
+
+export const offlineRequirements: NativeRequirements = {};

@@ -1,0 +1,42 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { spacing } from '../../theme';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { Logo } from './Logo';
+
+/** The centred card of the screens that come before Home. */
+export function AuthLayout({
+  title,
+  subtitle,
+  children,
+}: PropsWithChildren<{ title: string; subtitle: string }>): ReactNode {
+  return (
+    <SafeAreaView role="main" style={styles.fill}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
+          <Card style={styles.card}>
+            <View style={styles.head}>
+              <Logo />
+              <AppText variant="step" role="heading" center>
+                {title}
+              </AppText>
+              <AppText tone="secondary" center>
+                {subtitle}
+              </AppText>
+            </View>
+            {children}
+          </Card>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  page: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
+  card: { width: '100%', maxWidth: 420, gap: spacing.md, padding: spacing.xxl },
+  head: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.xs },
+});

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { Platform, Text, type TextProps, type TextStyle } from 'react-native';
+import { typeScale, useTheme, type Colors, type TextVariant, type Tone } from '../../theme';
+
+export type TextTone = Tone | 'default' | 'secondary' | 'onFill';
+
+export interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  tone?: TextTone;
+  bold?: boolean;
+  center?: boolean;
+  /** For a size outside the type scale. Unlike a `fontSize` style, it follows the text-size setting. */
+  size?: number;
+}
+
+export function getTextColor(colors: Colors, name: TextTone): string {
+  if (name === 'default') return colors.text;
+  if (name === 'secondary') return colors.textSecondary;
+  return name === 'onFill' ? colors.onFill : colors[name].text;
+}
+
+export function AppText({
+  variant = 'body',
+  tone = 'default',
+  bold,
+  center,
+  size,
+  style,
+  ...text
+}: AppTextProps): ReactNode {
+  const { colors, textScale, direction } = useTheme();
+  const fontSize = (size ?? typeScale[variant].fontSize) * textScale;
+  // A phone mirrors "left" by itself. A browser would align each text by its own script.
+  const start = Platform.OS === 'web' && direction === 'rtl' ? 'right' : 'left';
+  const textStyle: TextStyle = {
+    color: getTextColor(colors, tone),
+    fontSize,
+    lineHeight: Math.round(fontSize * 1.33),
+    fontWeight: bold ? '700' : typeScale[variant].fontWeight,
+    textAlign: center ? 'center' : start,
+  };
+  return (
+    <Text
+      role={variant === 'screen' || variant === 'section' ? 'heading' : undefined}
+      {...text}
+      style={[textStyle, style]}
+    />
+  );
+}

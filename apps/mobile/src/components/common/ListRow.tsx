@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing, touchTarget, type Tone } from '../../theme';
+import { AppText } from './AppText';
+import { Avatar } from './Avatar';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  detail?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** In place of the icon: an avatar or a thumbnail. */
+  leading?: ReactNode;
+  /** In place of the chevron. With `onPress` it must hold no control. */
+  trailing?: ReactNode;
+  onPress?: () => unknown;
+  testID?: string;
+}
+
+export function ListRow({
+  title,
+  detail,
+  icon,
+  tone,
+  leading,
+  trailing,
+  onPress,
+  testID,
+}: ListRowProps): ReactNode {
+  const Frame = onPress ? Touchable : View;
+  return (
+    <Frame {...(onPress && { onPress })} testID={testID} style={styles.row}>
+      {leading ?? (icon && <Avatar icon={icon} tone={tone} />)}
+      <View style={styles.words}>
+        <AppText variant="title">{title}</AppText>
+        {detail ? (
+          <AppText variant="detail" tone="secondary">
+            {detail}
+          </AppText>
+        ) : null}
+      </View>
+      {trailing ?? (onPress && <Icon name="chevron-right" tone="secondary" />)}
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: touchTarget.normal },
+  words: { flex: 1 },
+});

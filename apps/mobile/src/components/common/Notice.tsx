@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, spacing, useTheme, type Tone } from '../../theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+interface NoticeProps {
+  text: string;
+  title?: string;
+  tone?: Tone;
+  icon?: IconName;
+  /** A button at the end. */
+  action?: ReactNode;
+  testID?: string;
+}
+
+/** A tinted box for something that stays true while the screen is open. */
+export function Notice({ text, title, tone = 'primary', icon, action, testID }: NoticeProps): ReactNode {
+  const { tint, text: ink } = useTheme().colors[tone];
+  return (
+    <View
+      testID={testID}
+      role={tone === 'error' ? 'alert' : undefined}
+      style={[styles.notice, { backgroundColor: tint, borderStartColor: ink }]}
+    >
+      {icon && <Icon name={icon} tone={tone} />}
+      <View style={styles.words}>
+        {title ? <AppText bold>{title}</AppText> : null}
+        <AppText>{text}</AppText>
+      </View>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+    borderRadius: radius.input,
+    borderStartWidth: 4,
+  },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+});

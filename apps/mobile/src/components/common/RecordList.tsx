@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import type { Paged } from '../../hooks/usePaged';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { spacing } from '../../theme';
+import { Card } from './Card';
+import { AsyncContent } from './AsyncContent';
+import { CacheAgeNotice } from './CacheAgeNotice';
+import { TableHeader, TableRow, type Column } from './Table';
+
+interface RecordListProps<Item> {
+  list: Paged<Item>;
+  /** What goes inside an item's card. */
+  renderCard: (item: Item) => ReactNode;
+  /** With these, a wide screen shows a table in place of the cards. */
+  columns?: Column<Item>[];
+  onPress?: (item: Item) => unknown;
+  /** Search and filters. They scroll away with the list. */
+  header?: ReactNode;
+  empty: ReactNode;
+  getItemTestID?: (item: Item) => string;
+}
+
+/** The body of a list screen (`<Screen scroll={false}>`), with paging and every state. */
+export function RecordList<Item extends { id: string }>({
+  list,
+  renderCard,
+  columns,
+  onPress,
+  header,
+  empty,
+  getItemTestID,
+}: RecordListProps<Item>): ReactNode {
+  const wide = useIsWideLayout();
+  const table = wide ? columns : undefined;
+  const items = list.data ?? [];
+  return (
+    <FlatList
+      tabIndex={0}
+      data={items}
+      keyExtractor={({ id }) => id}
+      keyboardShouldPersistTaps="handled"
+      initialNumToRender={14}
+      onEndReached={list.loadMore}
+      onEndReachedThreshold={0.3}
+      contentContainerStyle={[styles.content, wide && styles.wide]}
+      ListHeaderComponent={
+        <>
+          <View style={[styles.header, Boolean(header ?? list.savedAt) && styles.spaced]}>
+            {header}
+            <CacheAgeNotice savedAt={list.savedAt} />
+          </View>
+          {table && items.length > 0 && <TableHeader columns={table} />}
+        </>
+      }
+      ListEmptyComponent={<AsyncContent live={list}>{() => empty}</AsyncContent>}
+      renderItem={({ item, index }) => {
+        const shared = { testID: getItemTestID?.(item), onPress: onPress && ((): unknown => onPress(item)) };
+        if (table)
+          return <TableRow {...shared} columns={table} item={item} last={index === items.length - 1} />;
+        return (
+          <Card {...shared} style={styles.spaced}>
+            {renderCard(item)}
+          </Card>
+        );
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The foot leaves room for a floating button.
+  content: { padding: spacing.lg, paddingBottom: 96 },
+  wide: { paddingHorizontal: spacing.xxl, paddingTop: spacing.xs },
+  header: { gap: spacing.sm },
+  spaced: { marginBottom: spacing.md },
+});

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { makeStyles, radius, spacing, touchTarget } from '../../theme';
+import { AppText } from './AppText';
+import { Row } from './Row';
+import { Touchable } from './Touchable';
+
+export interface Column<Item> {
+  title: string;
+  /** Its share of the width; 1 unless given. */
+  flex?: number;
+  /** A string is set as text, bold in the first column. */
+  renderCell: (item: Item) => ReactNode;
+}
+
+export function TableHeader<Item>({ columns }: { columns: Column<Item>[] }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.row, styles.head]}>
+      {columns.map(({ title, flex = 1 }) => (
+        <AppText key={title} variant="label" tone="secondary" style={{ flex }}>
+          {title}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+interface TableRowProps<Item> {
+  columns: Column<Item>[];
+  item: Item;
+  last: boolean;
+  onPress?: () => unknown;
+  testID?: string;
+}
+
+export function TableRow<Item>({ columns, item, last, onPress, testID }: TableRowProps<Item>): ReactNode {
+  const styles = useStyles();
+  const Frame = onPress ? Touchable : View;
+  return (
+    <Frame {...(onPress && { onPress })} testID={testID} style={[styles.row, last && styles.last]}>
+      {columns.map(({ title, flex = 1, renderCell }, index) => {
+        const content = renderCell(item);
+        return (
+          <Row key={title} wrap style={{ flex }}>
+            {typeof content === 'string' ? (
+              <AppText bold={index === 0} numberOfLines={2}>
+                {content}
+              </AppText>
+            ) : (
+              content
+            )}
+          </Row>
+        );
+      })}
+    </Frame>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    minHeight: touchTarget.large,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  head: { minHeight: 44, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  last: { borderBottomWidth: 0, borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+}));

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function ConnectionBanner(): ReactNode {
+  return null;
+}

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import dayjs from 'dayjs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useMember } from '../../hooks/useMember';
+import { useNow } from '../../hooks/useNow';
+import { makeStyles, radius, spacing, useTheme } from '../../theme';
+import { AppText } from '../common/AppText';
+import { IconButton } from '../common/IconButton';
+import { LightStatusBar } from '../common/LightStatusBar';
+import { SyncButton } from '../offline/SyncButton';
+import { AlertsButton } from '../reach/AlertsButton';
+
+/** The blue head of the first tab on a phone. */
+export function GreetingHeader(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { onFill } = useTheme().colors;
+  const styles = useStyles();
+  const hour = dayjs(useNow(60_000)).hour();
+  return (
+    <View style={[styles.header, { paddingTop: useSafeAreaInsets().top + spacing.xl }]}>
+      <LightStatusBar />
+      <View style={styles.words}>
+        <AppText tone="onFill">
+          {t(`common.greeting.${hour < 12 ? 'morning' : hour < 18 ? 'afternoon' : 'evening'}`)}
+        </AppText>
+        <AppText variant="screen" tone="onFill" numberOfLines={1}>
+          {useMember().name}
+        </AppText>
+      </View>
+      <SyncButton color={onFill} />
+      <AlertsButton color={onFill} />
+      <IconButton
+        testID="open-settings"
+        icon="account-circle-outline"
+        color={onFill}
+        label={t('accounts.settings.title')}
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: spacing.xl,
+    paddingEnd: spacing.sm,
+    paddingBottom: spacing.lg,
+    borderBottomLeftRadius: radius.sheet,
+    borderBottomRightRadius: radius.sheet,
+    backgroundColor: colors.primary.fill,
+  },
+  words: { flex: 1 },
+}));

@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { useTabBadges } from '../../hooks/reach/useTabBadges';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { openTab } from '../../navigation/navigation-ref';
+import { TABS, type TabName } from '../../navigation/tabs';
+import { makeStyles, spacing, touchTarget, useTheme } from '../../theme';
+import { AppText } from '../common/AppText';
+import { CountBadge } from '../common/CountBadge';
+import { Icon } from '../common/Icon';
+import { Touchable } from '../common/Touchable';
+
+const WIDTH_FOR_ALL_LABELS = 900;
+
+/** The five tabs: stacked icon and word at a phone's foot, side by side in the wide header. */
+export function TabButtons({ current }: { current: TabName | undefined }): ReactNode {
+  const { t } = useTranslation();
+  const { textScale } = useTheme();
+  const { width } = useWindowDimensions();
+  const styles = useStyles();
+  const wide = useIsWideLayout();
+  const badges: Partial<Record<TabName, number>> = useTabBadges();
+
+  return (
+    <View role="tablist" style={styles.tabs}>
+      {TABS.map(({ name, path, icon }) => {
+        const selected = name === current;
+        const tone = selected ? 'primary' : wide ? 'default' : 'secondary';
+        const label = t(`common.tabs.${path}`);
+        const count = badges[name] ?? 0;
+        return (
+          <Touchable
+            key={name}
+            role="tab"
+            testID={`tab-${path}`}
+            aria-label={count > 0 ? t('common.tabWithNews', { tab: label, waiting: count }) : label}
+            aria-selected={selected}
+            onPress={() => openTab(name)}
+            style={wide ? [styles.wideTab, selected && styles.underlined] : styles.phoneTab}
+          >
+            <View>
+              <Icon name={icon} size={wide ? 20 : 24} tone={tone} />
+              <CountBadge count={count} style={styles.count} />
+            </View>
+            {(!wide || selected || width >= WIDTH_FOR_ALL_LABELS * textScale) && (
+              // Five words share a phone's width, so there they do not grow with the text size.
+              <AppText
+                tone={tone}
+                bold={selected}
+                size={wide ? undefined : 11 / textScale}
+                allowFontScaling={wide}
+                numberOfLines={1}
+              >
+                {label}
+              </AppText>
+            )}
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  tabs: { flexDirection: 'row', alignSelf: 'stretch' },
+  phoneTab: {
+    flex: 1,
+    minHeight: touchTarget.large + spacing.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
+  wideTab: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minWidth: touchTarget.normal,
+    paddingHorizontal: spacing.md,
+  },
+  underlined: { boxShadow: `inset 0 -3px 0 ${colors.primary.text}` },
+  count: { position: 'absolute', top: -8, end: -8 },
+}));

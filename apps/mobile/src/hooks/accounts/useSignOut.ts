@@ -1,0 +1,25 @@
+import { useEffect } from 'react';
+import { signOut } from '../../services/accounts/session.api';
+
+/** Offline, a farewell to the server never settles. It must not keep the person signed in. */
+const CLEANUP_TIMEOUT_MS = 4000;
+
+const cleanupCallbacks = new Set<() => Promise<unknown>>();
+
+/** Runs `farewell` when the person signs out, while they can still write. */
+export function useBeforeSignOut(cleanup: () => Promise<unknown>): void {
+  useEffect(() => {
+    cleanupCallbacks.add(cleanup);
+    return () => void cleanupCallbacks.delete(cleanup);
+  }, [cleanup]);
+}
+
+async function cleanUpAndSignOut(): Promise<void> {
+  const finished = Promise.allSettled([...cleanupCallbacks].map((cleanup) => cleanup()));
+  await Promise.race([finished, new Promise((resolve) => setTimeout(resolve, CLEANUP_TIMEOUT_MS))]);
+  await signOut();
+}
+
+export function useSignOut(): () => Promise<void> {
+  return cleanUpAndSignOut;
+}

@@ -1,0 +1,3 @@
+export function useConnection(): { online: boolean } {
+  return { online: true };
+}

@@ -1,0 +1,81 @@
+import { translateMessage } from '@nearhand/shared/i18n';
+import { useRoute } from '@react-navigation/native';
+import { createElement, useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../components/common/Button';
+import { EmptyState } from '../components/common/EmptyState';
+import { Screen } from '../components/common/Screen';
+import { Skeleton } from '../components/common/Skeleton';
+import { ErrorBoundary } from '../components/shell/ErrorBoundary';
+import { useMember } from '../hooks/useMember';
+import { ROUTES } from './all-routes';
+import type { ScreenName } from './params.types';
+import type { ScreenLoader } from './route.types';
+import { isTab } from './tabs';
+import { useHandsFreeScreen } from './useHandsFreeScreen';
+
+const loadedScreens = new Map<ScreenLoader, ComponentType>();
+
+/** Not `React.lazy`: Suspense holds a fallback for 300 ms however soon the code arrives, and never retries. */
+function LazyScreen({ load, fallback }: { load: ScreenLoader; fallback: ReactNode }): ReactNode {
+  const [outcome, setOutcome] = useState<{ error?: unknown }>({});
+  useEffect(() => {
+    if (loadedScreens.has(load)) return;
+    load().then(
+      (screen) => {
+        loadedScreens.set(load, screen);
+        setOutcome({});
+      },
+      (error: unknown) => setOutcome({ error }),
+    );
+  }, [load]);
+
+  if (outcome.error) throw outcome.error;
+  const screen = loadedScreens.get(load);
+  return screen ? createElement(screen) : fallback;
+}
+
+/** What every route shows: its screen, loaded on first use, if the member's role may see it. */
+export function RoutedScreen(): ReactNode {
+  const { t } = useTranslation();
+  const name = useRoute().name as ScreenName;
+  const { title, roles, load } = ROUTES[name];
+  const { role } = useMember();
+  const handsFreeScreen = useHandsFreeScreen(name);
+  const renderInScreen = (content: ReactNode): ReactNode => (
+    <Screen title={translateMessage(t, title)} tab={isTab(name)}>
+      {content}
+    </Screen>
+  );
+
+  if (roles && !roles.includes(role)) {
+    return renderInScreen(
+      <EmptyState
+        testID="not-allowed"
+        icon="lock-outline"
+        tone="neutral"
+        title={t('common.states.lockedTitle')}
+        message={t('common.states.lockedMessage')}
+      />,
+    );
+  }
+  return (
+    <ErrorBoundary
+      renderFallback={(recover) =>
+        renderInScreen(
+          <EmptyState
+            testID="crashed"
+            icon="alert-circle-outline"
+            tone="error"
+            title={t('common.states.crashedTitle')}
+            message={t('common.states.crashedMessage')}
+          >
+            <Button variant="tonal" icon="refresh" label={t('common.retry')} onPress={recover} />
+          </EmptyState>,
+        )
+      }
+    >
+      <LazyScreen load={handsFreeScreen ?? load} fallback={renderInScreen(<Skeleton />)} />
+    </ErrorBoundary>
+  );
+}

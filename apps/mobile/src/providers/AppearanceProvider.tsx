@@ -1,0 +1,45 @@
+import { getTextDirection } from '@nearhand/shared/i18n';
+import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, useColorScheme } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { DirectionalView } from '../components/common/DirectionalView';
+import { AppStatusBar } from '../components/common/AppStatusBar';
+import { usePreferences } from '../hooks/usePreferences';
+import { PALETTES, ThemeContext, type Theme } from '../theme';
+import { createPaperTheme } from '../theme/library-themes';
+
+function useSystemReducesMotion(): boolean {
+  const [reduces, setReduces] = useState(false);
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(setReduces);
+    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setReduces);
+    return () => subscription.remove();
+  }, []);
+  return reduces;
+}
+
+export function AppearanceProvider({ children }: PropsWithChildren): ReactNode {
+  const [{ theme: choice, textScale, language, reducedMotion: prefersReducedMotion }] = usePreferences();
+  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const name = choice === 'system' ? system : choice;
+  const reducedMotion = useSystemReducesMotion() || prefersReducedMotion;
+  const theme = useMemo<Theme>(
+    () => ({ name, colors: PALETTES[name], textScale, direction: getTextDirection(language), reducedMotion }),
+    [name, textScale, language, reducedMotion],
+  );
+
+  useEffect(() => {
+    if (Platform.OS !== 'web') return;
+    document.documentElement.lang = language;
+    document.documentElement.style.colorScheme = name === 'dark' ? 'dark' : 'light';
+  }, [language, name]);
+
+  return (
+    <ThemeContext value={theme}>
+      <PaperProvider theme={useMemo(() => createPaperTheme(theme), [theme])}>
+        <AppStatusBar style={name === 'dark' ? 'light' : 'dark'} />
+        <DirectionalView style={{ backgroundColor: theme.colors.page }}>{children}</DirectionalView>
+      </PaperProvider>
+    </ThemeContext>
+  );
+}

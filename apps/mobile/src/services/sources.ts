@@ -1,0 +1,128 @@
+import {
+  collection,
+  doc,
+  getDocFromServer,
+  getDocsFromServer,
+  limit,
+  onSnapshot,
+  orderBy,
+  query,
+  Timestamp,
+  where,
+  type DocumentSnapshot,
+  type OrderByDirection,
+  type Query,
+  type WhereFilterOp,
+} from 'firebase/firestore';
+import { getAppDependencies } from '../config/dependencies';
+import type { Source } from './source.types';
+
+export type Filter = [field: string, operator: WhereFilterOp, value: unknown];
+
+export interface ListSpec {
+  path: string;
+  where: Filter[];
+  orderBy?: [field: string, direction: OrderByDirection][];
+  /** Required: no list may grow with the organisation. */
+  limit: number;
+}
+
+type SourceOptions = Pick<Source<unknown>, 'persist'>;
+
+/** A plain record with its id, and with times as milliseconds, so that it can be stored as JSON. */
+export function readRecord<Doc>(snapshot: DocumentSnapshot): Doc {
+  const fields = Object.entries<unknown>(snapshot.data({ serverTimestamps: 'estimate' }) ?? {});
+  const plain = fields.map(([name, value]) => [
+    name,
+    value instanceof Timestamp ? Math.round(value.toMillis()) : value,
+  ]);
+  return { ...Object.fromEntries(plain), id: snapshot.id } as Doc;
+}
+
+export function buildQuery(spec: ListSpec): Query {
+  return query(
+    collection(getAppDependencies().firebase.db, spec.path),
+    ...spec.where.map((filter) => where(...filter)),
+    ...(spec.orderBy ?? []).map((order) => orderBy(...order)),
+    limit(spec.limit),
+  );
+}
+
+/** Null where there is no such document. */
+export function createDocumentSource<Doc>(path: string, options?: SourceOptions): Source<Doc | null> {
+  return {
+    key: path,
+    ...options,
+    subscribe(observer): () => void {
+      let confirmed = false;
+      const handleSnapshot = (snapshot: DocumentSnapshot): void => {
+        confirmed ||= !snapshot.metadata.fromCache;
+        observer.next(snapshot.exists() ? readRecord<Doc>(snapshot) : null, confirmed);
+      };
+      return onSnapshot(
+        doc(getAppDependencies().firebase.db, path),
+        { includeMetadataChanges: true },
+        handleSnapshot,
+        observer.error,
+      );
+    },
+  };
+}
+
+export function createListSource<Doc>(spec: ListSpec, options?: SourceOptions): Source<Doc[]> {
+  return {
+    key: JSON.stringify(spec),
+    ...options,
+    subscribe(observer): () => void {
+      let confirmed = false;
+      // An unchanged document keeps its object, so that its row need not draw again.
+      const records: Doc[] = [];
+      return onSnapshot(
+        buildQuery(spec),
+        { includeMetadataChanges: true },
+        (snapshot) => {
+          const changes = snapshot.docChanges();
+          if (confirmed && changes.length === 0) return;
+          for (const { oldIndex, newIndex, doc: changed } of changes) {
+            if (oldIndex >= 0) records.splice(oldIndex, 1);
+            if (newIndex >= 0) records.splice(newIndex, 0, readRecord<Doc>(changed));
+          }
+          confirmed ||= !snapshot.metadata.fromCache;
+          observer.next([...records], confirmed);
+        },
+        observer.error,
+      );
+    },
+  };
+}
+
+/** A value that is loaded once, with the same states, retries and keeping as a live one. */
+export function createAsyncSource<Value>(
+  key: string,
+  load: () => Promise<Value>,
+  options?: SourceOptions,
+): Source<Value> {
+  return {
+    key,
+    ...options,
+    subscribe(observer): () => void {
+      let subscribed = true;
+      load().then(
+        (value) => subscribed && observer.next(value),
+        (error: unknown) => subscribed && observer.error(error),
+      );
+      return () => {
+        subscribed = false;
+      };
+    },
+  };
+}
+
+export async function fetchDocument<Doc>(path: string): Promise<Doc | null> {
+  const snapshot = await getDocFromServer(doc(getAppDependencies().firebase.db, path));
+  return snapshot.exists() ? readRecord<Doc>(snapshot) : null;
+}
+
+export async function fetchList<Doc>(spec: ListSpec): Promise<Doc[]> {
+  return (await getDocsFromServer(buildQuery(spec))).docs.map((snapshot) => readRecord<Doc>(snapshot));
+}
