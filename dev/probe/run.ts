@@ -6,8 +6,8 @@ async function main([kind = '', ...files]: string[]): Promise<void> {
     console.error(`Usage: npm run -s probe -- ${KINDS.join('|')} FILE...`);
     process.exit(2);
   }
-  const { probe } = (await import(`./${kind}`)) as { probe: (file: string) => Promise<unknown> };
-  for (const file of files) console.log(JSON.stringify(await probe(file)));
+  const { probeFile } = (await import(`./${kind}`)) as { probeFile: (file: string) => Promise<unknown> };
+  for (const file of files) console.log(JSON.stringify(await probeFile(file)));
 }
 
 void main(process.argv.slice(2));

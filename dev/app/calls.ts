@@ -1,0 +1,5 @@
+import type { CallDependencies } from '@nearhand/mobile/src/services/calls/dependencies';
+
+export function createCallDependencies(): CallDependencies {
+  return {};
+}

@@ -1,0 +1,28 @@
+import type { Ports } from '../stack/addresses';
+import { seedAssets } from './assets';
+import { DEMO_PASSWORD, getEmulatorAdmin } from './emulator-client';
+import { seedInstructions } from './instructions';
+import { seedKnowledge } from './knowledge';
+import { createPlant, PERSONS } from './plant';
+import { seedReach } from './reach';
+
+/** Fills the emulators once. What people change afterwards is theirs, and a restart leaves it alone. */
+export async function seedDemo(ports: Ports): Promise<void> {
+  // The empty organisation is made last, so it also marks a finished seeding.
+  if ((await getEmulatorAdmin(ports).db.doc('organisations/empty').get()).exists) return;
+  console.log('Filling the demo plant…');
+  const plant = await createPlant({ orgId: 'demo', ports });
+  for (const seed of [seedAssets, seedInstructions, seedKnowledge, seedReach]) await seed(plant);
+  await createPlant({ orgId: 'empty', name: 'Empty Organisation', ports });
+}
+
+export function describeLogins(): string {
+  return [
+    `Logins, all with the password ${DEMO_PASSWORD}`,
+    '',
+    `  ${'Demo plant'.padEnd(26)}Empty organisation`,
+    ...PERSONS.map((person) => `  ${`${person}@demo.test`.padEnd(26)}${person}@empty.test`),
+    '',
+    'To found a new organisation, ask for a sign-in code as anyone@founders.test.',
+  ].join('\n');
+}

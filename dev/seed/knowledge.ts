@@ -1,0 +1,3 @@
+import type { Plant } from './plant';
+
+export async function seedKnowledge(_plant: Plant): Promise<void> {}

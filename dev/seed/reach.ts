@@ -1,0 +1,3 @@
+import type { Plant } from './plant';
+
+export async function seedReach(_plant: Plant): Promise<void> {}

@@ -1,0 +1,5 @@
+import type { RunningStandIn, StackConfig } from './stand-in.types';
+
+export async function startPushRecorder(_config: StackConfig): Promise<RunningStandIn> {
+  return { settings: {}, stop: async () => undefined };
+}
