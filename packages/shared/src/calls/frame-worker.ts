@@ -6,21 +6,22 @@ export interface FrameWorker {
   close(): void;
 }
 
-let workersOpened = 0;
+let lastWorkerId = 0;
 
 /**
- * Runs a worker beside one participant's video (on a phone, in the call's web view), so that pixels never reach
- * the app's thread. Each time it posts `{ type: 'want-frame' }` it gets `{ type: 'frame', bitmap }`: a frame it has
- * not seen, or the same one again after 250 ms. Other messages are JSON; a crash is `{ type: 'error' }`.
+ * Runs the script `source` in a Web Worker next to `userId`'s video (on a phone, inside the call's web view), so
+ * pixels never reach the app's thread. Each `{ type: 'request-frame' }` that it posts is answered with
+ * `{ type: 'frame', bitmap }`: the next new frame, or the current one after 250 ms. All other messages are JSON.
+ * An uncaught worker error is reported as `{ type: 'error' }`.
  */
 export function openFrameWorker(session: MediaSession, userId: string, source: string): FrameWorker {
-  const workerId = ++workersOpened;
+  const workerId = ++lastWorkerId;
   void session.startWorker(workerId, userId, source);
   return {
     post: (message) => void session.postToWorker(workerId, message),
     subscribe: (listener) =>
-      session.on('worker', (id, message) => {
-        if (id === workerId) listener(message);
+      session.on('worker', (senderId, message) => {
+        if (senderId === workerId) listener(message);
       }),
     close: () => void session.stopWorker(workerId),
   };

@@ -1,7 +1,7 @@
 import type { MediaSession } from './media-session.types';
 import type { DeviceStatus, Feed, MediaState } from './media-state.types';
 
-export const IDLE_DEVICE: DeviceStatus = {
+export const IDLE_DEVICE_STATUS: DeviceStatus = {
   joined: false,
   microphone: false,
   video: 'off',
@@ -14,23 +14,23 @@ export const IDLE_DEVICE: DeviceStatus = {
   recording: false,
 };
 
-export function idleMediaState(userId: string): MediaState {
+export function createIdleMediaState(userId: string): MediaState {
   return {
-    self: { ...IDLE_DEVICE, userId, picture: null },
+    self: { ...IDLE_DEVICE_STATUS, userId, frameSize: null },
     peers: [],
-    faults: { camera: null, microphone: null },
+    deviceErrors: { camera: null, microphone: null },
     canShareScreen: false,
-    stillsAdvised: false,
-    movedAway: false,
+    stillsRecommended: false,
+    superseded: false,
   };
 }
 
-export function feedsOf({ self, peers }: MediaState): Feed[] {
+export function getJoinedFeeds({ self, peers }: MediaState): Feed[] {
   return [self, ...peers.filter((peer) => peer.joined)];
 }
 
-/** Listens to one topic of `session.send`. Returns the function that stops listening. */
-export function subscribe(
+/** Subscribes to one topic of `session.send`. Returns the unsubscribe function. */
+export function subscribeToTopic(
   session: Pick<MediaSession, 'on'>,
   topic: string,
   listener: (payload: unknown, fromId: string) => void,

@@ -1,7 +1,7 @@
 import type { Facing, MediaState, Rect, Size } from './media-state.types';
 import type { IceServer, Signalling } from './signalling';
 
-export interface Picture extends Size {
+export interface StillImage extends Size {
   /** A `data:` URL. */
   uri: string;
   mimeType: string;
@@ -14,7 +14,7 @@ export interface Recording {
   durationSec: number;
 }
 
-/** Where one participant's picture is drawn, in points from the surface's top left. Later tiles lie on top. */
+/** One participant's video rectangle, in points from the surface's top left. Later tiles are drawn on top. */
 export interface Tile extends Rect {
   userId: string;
   mirrored: boolean;
@@ -23,17 +23,17 @@ export interface Tile extends Rect {
 
 export interface PeerMessage {
   topic: string;
-  /** From another device: parse it before use. */
+  /** Untrusted input from another device: validate it before use. */
   payload: unknown;
-  /** Known from the connection it came by, so it cannot be forged. */
+  /** Taken from the connection that delivered the message, so the sender cannot forge it. */
   fromId: string;
 }
 
-/** Arguments and results are plain JSON, so that a version can live on the far side of a web view. */
+/** Arguments and results are plain JSON, so that an implementation can run inside a web view. */
 export interface MediaCommands {
-  /** Who may be connected: everyone in the call or being rung. */
+  /** The users allowed to connect: everyone who has joined or is being rung. */
   setRoster(userIds: string[]): Promise<void>;
-  /** Opens the camera and microphone and lets media flow. Until then only the connection is prepared. */
+  /** Opens the camera and microphone and starts sending. Until then the connections carry no media. */
   join(devices: { facing: Facing; camera: boolean; microphone: boolean }): Promise<void>;
   setMicrophone(on: boolean): Promise<void>;
   setCamera(on: boolean): Promise<void>;
@@ -43,17 +43,17 @@ export interface MediaCommands {
   setScreenShare(on: boolean): Promise<void>;
   setLowBandwidth(on: boolean): Promise<void>;
   setStillsOnly(on: boolean): Promise<void>;
-  arrange(tiles: Tile[]): Promise<void>;
+  setTiles(tiles: Tile[]): Promise<void>;
   /**
    * To everyone connected now, or to one of them. Messages of up to 8 kB arrive in order. Larger ones, up to
    * 4 MB, take a second, paced channel, so that they delay neither speech nor small messages.
    */
   send(topic: string, payload: unknown, toId?: string): Promise<void>;
-  /** That participant's picture as this device shows it now, as a JPEG. */
-  grabFrame(userId: string): Promise<Picture>;
-  /** A sharp picture from that participant's own camera. From another's, a `preview` event comes first. */
-  takeStill(userId: string): Promise<Picture>;
-  /** Records the first tile's picture, with every voice. */
+  /** The frame of `userId`'s video that this device currently shows, as a JPEG. */
+  grabFrame(userId: string): Promise<StillImage>;
+  /** A full-resolution frame from `userId`'s camera. For a remote camera, a `preview` event fires first. */
+  takeStill(userId: string): Promise<StillImage>;
+  /** Records the first tile's video with every participant's audio. */
   startRecording(): Promise<void>;
   stopRecording(): Promise<Recording | null>;
   /** These three are used through `openFrameWorker`. */
@@ -66,21 +66,21 @@ export interface MediaCommands {
 export interface MediaEvents {
   state(state: MediaState): void;
   message(message: PeerMessage): void;
-  preview(picture: Picture): void;
+  preview(picture: StillImage): void;
   worker(workerId: number, message: unknown): void;
 }
 
-/** The live side of one call on one device. */
+/** The real-time media of one call on one device. */
 export interface MediaSession extends MediaCommands {
   /** The same object until the next `state` event. */
   getState(): MediaState;
-  /** Returns the function that stops listening. */
+  /** Returns the unsubscribe function. */
   on<Name extends keyof MediaEvents>(name: Name, listener: MediaEvents[Name]): () => void;
 }
 
 export interface MediaSessionOptions {
   userId: string;
-  /** New for every session, so that a reload or a second device is told apart. */
+  /** Unique per session, which distinguishes a reload or a second device of the same user. */
   endpointId: string;
   iceServers: IceServer[];
   /** Sends everything through TURN, for networks that forbid direct paths. */

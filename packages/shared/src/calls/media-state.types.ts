@@ -1,7 +1,7 @@
 export type Facing = 'user' | 'environment';
 
-/** Why a camera or microphone did not open. The call goes on without it. */
-export type DeviceFault = 'denied' | 'missing' | 'busy';
+/** Why a camera or microphone did not open. The call continues without that track. */
+export type DeviceError = 'denied' | 'missing' | 'busy';
 
 export interface Size {
   width: number;
@@ -19,9 +19,9 @@ export interface Zoom {
   value: number;
 }
 
-/** What each participant tells the others about their own device. */
+/** The device state that each participant sends to the others. */
 export interface DeviceStatus {
-  /** False while it only rings. Nothing is sent to or from a device that has not joined. */
+  /** False while ringing. No media is sent to or from a device that has not joined. */
   joined: boolean;
   microphone: boolean;
   video: 'camera' | 'screen' | 'off';
@@ -37,22 +37,22 @@ export interface DeviceStatus {
 
 export interface Feed extends DeviceStatus {
   userId: string;
-  /** The picture's own size, once its first frame is here. */
-  picture: Size | null;
+  /** The intrinsic video size. Null until the first frame is decoded. */
+  frameSize: Size | null;
 }
 
 export interface PeerFeed extends Feed {
-  link: 'connecting' | 'connected' | 'reconnecting';
+  connectionState: 'connecting' | 'connected' | 'reconnecting';
   speaking: boolean;
 }
 
 export interface MediaState {
   self: Feed;
   peers: PeerFeed[];
-  faults: { camera: DeviceFault | null; microphone: DeviceFault | null };
+  deviceErrors: { camera: DeviceError | null; microphone: DeviceError | null };
   canShareScreen: boolean;
   /** Under 100 kbps, where audio with stills serves better than video. */
-  stillsAdvised: boolean;
-  /** The same person has since joined from another window or device, which now carries the call. */
-  movedAway: boolean;
+  stillsRecommended: boolean;
+  /** The same user has since joined from another window or device, which replaces this session. */
+  superseded: boolean;
 }

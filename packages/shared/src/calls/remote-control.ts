@@ -15,8 +15,8 @@ export interface ControlSubject {
 export interface ControlRequest extends ControlSubject {
   id: string;
   orgId: string;
-  /** New each time of asking, so that an earlier answer never settles a later request. */
-  askId: string;
+  /** Unique per request, so that an earlier grant or denial never answers a later request. */
+  requestId: string;
   at: number;
 }
 
@@ -41,49 +41,49 @@ export const controlCommandSchema = z.union([
 export type ControlCommand = z.infer<typeof controlCommandSchema>;
 
 /** A request, its denial and its grant share this id, each in its own collection. */
-export function controlId({ callId, controllerId, targetId, scope }: ControlSubject): string {
+export function buildControlId({ callId, controllerId, targetId, scope }: ControlSubject): string {
   return [callId, controllerId, targetId, scope].join('_');
 }
 
-export function controlState(records: ControlRecords, subject: ControlSubject): ControlState {
-  const isAbout = (record: ControlSubject): boolean => controlId(record) === controlId(subject);
-  const grant = records.grants.find(isAbout);
+export function getControlState(records: ControlRecords, subject: ControlSubject): ControlState {
+  const matchesSubject = (record: ControlSubject): boolean => buildControlId(record) === buildControlId(subject);
+  const grant = records.grants.find(matchesSubject);
   if (grant?.state === 'granted') return 'granted';
-  const request = records.requests.find(isAbout);
+  const request = records.requests.find(matchesSubject);
   if (!request) return 'none';
-  if (grant?.askId === request.askId) return 'revoked';
-  return records.denials.find(isAbout)?.askId === request.askId ? 'declined' : 'requested';
+  if (grant?.requestId === request.requestId) return 'revoked';
+  return records.denials.find(matchesSubject)?.requestId === request.requestId ? 'declined' : 'requested';
 }
 
-/** A grant counts only while both of its people are in the call. */
-export function standingGrants(records: ControlRecords, presentIds: readonly string[]): RemoteControlGrant[] {
+/** A grant is active only while its controller and its target are both in `presentIds`. */
+export function getActiveGrants(records: ControlRecords, presentIds: readonly string[]): RemoteControlGrant[] {
   return records.grants.filter(
     ({ state, controllerId, targetId }) =>
       state === 'granted' && presentIds.includes(controllerId) && presentIds.includes(targetId),
   );
 }
 
-/** The oldest request that this person has yet to answer, from someone still in the call. */
-export function nextConsent(
+/** The oldest request that `targetId` has not answered, from a controller in `presentIds`. */
+export function getPendingRequest(
   records: ControlRecords,
   targetId: string,
   presentIds: readonly string[],
 ): ControlRequest | null {
-  const waiting = records.requests.filter(
+  const pending = records.requests.filter(
     (request) =>
       request.targetId === targetId &&
       presentIds.includes(request.controllerId) &&
-      controlState(records, request) === 'requested',
+      getControlState(records, request) === 'requested',
   );
-  return waiting.sort((a, b) => a.at - b.at)[0] ?? null;
+  return pending.sort((a, b) => a.at - b.at)[0] ?? null;
 }
 
-/** Only what that device can do is offered. */
-export function controllableScopes(device: DeviceStatus): ControlScope[] {
-  const able = {
+/** The scopes that `device` has the hardware for. */
+export function getSupportedScopes(device: DeviceStatus): ControlScope[] {
+  const isSupported = {
     camera: device.cameraCount > 0,
     flashlight: device.torch !== null,
     zoom: device.zoom !== null,
   };
-  return CONTROL_SCOPES.filter((scope) => able[scope]);
+  return CONTROL_SCOPES.filter((scope) => isSupported[scope]);
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { defineOperation, idSchema, ROLES } from '../core';
 
 const handshakeSchema = z.object({
-  /** Counts the connections tried between two endpoints. An answer repeats its offer's round. */
+  /** Counts the connection attempts between two endpoints. An answer repeats its offer's round. */
   round: z.int().positive(),
   sdp: z.string().max(40_000),
   candidates: z.array(z.string().max(500)).max(100),
@@ -10,22 +10,22 @@ const handshakeSchema = z.object({
 export type Handshake = z.infer<typeof handshakeSchema>;
 
 /**
- * All that one device has to say to the others, as state and not as a stream of messages: it can be read
- * twice, late or with updates skipped, and still means the same.
+ * One endpoint's complete signalling state. It is state, not a message stream, so duplicate, late and
+ * skipped updates are harmless.
  */
 export const signalSchema = z.object({
   endpointId: idSchema,
   userId: idSchema,
-  /** 0 while ringing. On joining, one more than this person's other endpoints, which it replaces. */
+  /** 0 while ringing. On joining, one more than this user's other endpoints, which it supersedes. */
   generation: z.int().nonnegative(),
-  /** By the other side's endpoint. */
+  /** Keyed by the remote `endpointId`. */
   handshakes: z.record(idSchema, handshakeSchema),
 });
 export type Signal = z.infer<typeof signalSchema>;
 
 export interface Signalling {
   publish(signal: Signal): void;
-  /** Gives every endpoint's latest signal, now and on each change. */
+  /** Calls `listener` with every endpoint's latest signal, initially and on each change. */
   watch(listener: (signals: Signal[]) => void): () => void;
 }
 
@@ -40,7 +40,7 @@ export interface IceSettings {
   relayOnly: boolean;
 }
 
-/** Not tied to a call, so the app has it ready before the first ring. */
+/** Independent of any call, so the app can fetch it before the first ring. */
 export const readIceSettings = defineOperation<IceSettings>()({
   name: 'calls.readIceSettings',
   access: ROLES,
