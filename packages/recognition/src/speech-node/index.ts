@@ -1,3 +1,2 @@
-export { speechModelFiles } from './model-files';
-export { nodeSpeechRuntime } from './node-runtime';
 export { readAudio } from './read-audio';
+export { loadNodeVoiceDetector } from './voice-detector';

@@ -1,16 +1,16 @@
 /** All speech code takes mono float samples at this rate. */
 export const SAMPLE_RATE = 16_000;
 
-/** The voice activity model judges 32 ms at a time. */
-export const FRAME_SAMPLES = 512;
-export const FRAME_MS = (1000 * FRAME_SAMPLES) / SAMPLE_RATE;
+/** The voice activity model classifies frames of 32 ms. */
+export const FRAME_SAMPLE_COUNT = 512;
+export const FRAME_DURATION_MS = (1000 * FRAME_SAMPLE_COUNT) / SAMPLE_RATE;
 
-export function joinSamples(parts: readonly Float32Array[]): Float32Array {
-  const joined = new Float32Array(parts.reduce((length, part) => length + part.length, 0));
+export function concatenateSamples(chunks: readonly Float32Array[]): Float32Array {
+  const result = new Float32Array(chunks.reduce((length, chunk) => length + chunk.length, 0));
   let offset = 0;
-  for (const part of parts) {
-    joined.set(part, offset);
-    offset += part.length;
+  for (const chunk of chunks) {
+    result.set(chunk, offset);
+    offset += chunk.length;
   }
-  return joined;
+  return result;
 }

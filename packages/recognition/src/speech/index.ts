@@ -1,6 +1,3 @@
-export { SAMPLE_RATE } from './audio';
-export { loadSpeechModels, type SpeechModels } from './models';
-export { transcribeRecording, type TranscriptSegment } from './recording';
-export type { SpeechModelName, SpeechRuntime } from './runtime.types';
-export { transcribe } from './transcribe';
-export type { UtteranceLimits } from './utterances';
+export { concatenateSamples, SAMPLE_RATE } from './audio';
+export { createUtteranceSplitter, type Utterance, type UtteranceLimits } from './utterances';
+export { createVoiceDetector, type VoiceDetector } from './voice-activity';

@@ -1,96 +1,107 @@
-import { FRAME_MS, FRAME_SAMPLES, joinSamples } from './audio';
+import { concatenateSamples, FRAME_DURATION_MS, FRAME_SAMPLE_COUNT } from './audio';
 import type { VoiceDetector } from './voice-activity';
 
 export interface Utterance {
-  /** Where the speech begins and ends, from the start of the stream. */
+  /** Start and end of the speech, measured from the start of the stream. */
   startSec: number;
   endSec: number;
-  /** The speech, with a little of the quiet on either side. */
+  /** The speech, padded with some of the non-speech audio on both sides. */
   samples: Float32Array;
 }
 
 export interface UtteranceLimits {
-  /** Quiet of this length ends an utterance. */
+  /** A pause of this duration ends an utterance. */
   pauseMs: number;
-  /** Speech that runs longer is cut at its quietest moment. */
-  longestMs: number;
+  /** Longer speech is split at the frame with the lowest speech probability. */
+  maxDurationMs: number;
 }
 
 export interface UtteranceSplitter {
-  /** Takes any amount of audio and returns the utterances that it completes. Await each call before the next. */
+  /** Accepts any number of samples and returns the completed utterances. Calls must not overlap. */
   push(samples: Float32Array): Promise<Utterance[]>;
-  /** Ends the stream and returns the utterance that was under way, if any. */
-  end(): Utterance[];
+  /** Ends the stream and returns the utterance in progress, if any. */
+  flush(): Utterance[];
 }
 
 interface Frame {
   index: number;
   samples: Float32Array;
-  voice: number;
+  speechProbability: number;
 }
 
-// Speech starts above one level and lasts until it falls under a lower one, so soft endings stay in.
-const STARTS_ABOVE = 0.5;
-const LASTS_ABOVE = 0.3;
-const LEAD_FRAMES = 10;
-const TAIL_FRAMES = 8;
-const FEWEST_VOICED_FRAMES = 3;
+// Hysteresis: the lower threshold keeps quiet word endings inside the utterance.
+const START_THRESHOLD = 0.5;
+const CONTINUE_THRESHOLD = 0.3;
+const LEADING_FRAME_COUNT = 10;
+const TRAILING_FRAME_COUNT = 8;
+const MIN_SPEECH_FRAME_COUNT = 3;
 
-export function createUtteranceSplitter(detect: VoiceDetector, limits: UtteranceLimits): UtteranceSplitter {
-  let unframed: Float32Array = new Float32Array(0);
+function isSpeech(frame: Frame): boolean {
+  return frame.speechProbability > CONTINUE_THRESHOLD;
+}
+
+function findSplitIndex(frames: readonly Frame[]): number {
+  const secondHalf = frames.slice(Math.floor(frames.length / 2));
+  return secondHalf.reduce((lowest, frame) =>
+    frame.speechProbability <= lowest.speechProbability ? frame : lowest,
+  ).index;
+}
+
+export function createUtteranceSplitter(detectVoice: VoiceDetector, limits: UtteranceLimits): UtteranceSplitter {
+  let pendingSamples: Float32Array = new Float32Array(0);
   let frames: Frame[] = [];
-  let framesSeen = 0;
-  let speech: { first: number; last: number } | null = null;
+  let frameCount = 0;
+  let speech: { firstIndex: number; lastIndex: number } | null = null;
 
-  function take(first: number, last: number, upTo: number): Utterance[] {
-    const taken = frames.filter(({ index }) => index <= upTo);
-    frames = frames.filter(({ index }) => index > last);
-    if (taken.filter(({ voice }) => voice > LASTS_ABOVE).length < FEWEST_VOICED_FRAMES) return [];
+  function extractUtterance(firstIndex: number, lastIndex: number, trailingFrameCount: number): Utterance[] {
+    const extracted = frames.filter(({ index }) => index <= lastIndex + trailingFrameCount);
+    frames = frames.filter(({ index }) => index > lastIndex);
+    if (extracted.filter(isSpeech).length < MIN_SPEECH_FRAME_COUNT) return [];
     return [
       {
-        startSec: (first * FRAME_MS) / 1000,
-        endSec: ((last + 1) * FRAME_MS) / 1000,
-        samples: joinSamples(taken.map(({ samples }) => samples)),
+        startSec: (firstIndex * FRAME_DURATION_MS) / 1000,
+        endSec: ((lastIndex + 1) * FRAME_DURATION_MS) / 1000,
+        samples: concatenateSamples(extracted.map(({ samples }) => samples)),
       },
     ];
   }
 
-  function end(): Utterance[] {
+  function flush(): Utterance[] {
     if (!speech) return [];
-    const { first, last } = speech;
+    const { firstIndex, lastIndex } = speech;
     speech = null;
-    return take(first, last, last + TAIL_FRAMES);
+    return extractUtterance(firstIndex, lastIndex, TRAILING_FRAME_COUNT);
   }
 
-  function add(frame: Frame): Utterance[] {
+  function appendFrame(frame: Frame): Utterance[] {
     frames.push(frame);
     if (!speech) {
-      frames = frames.slice(-LEAD_FRAMES - 1);
-      if (frame.voice > STARTS_ABOVE) speech = { first: frame.index, last: frame.index };
+      frames = frames.slice(-LEADING_FRAME_COUNT - 1);
+      if (frame.speechProbability > START_THRESHOLD) speech = { firstIndex: frame.index, lastIndex: frame.index };
       return [];
     }
-    if (frame.voice > LASTS_ABOVE) speech.last = frame.index;
-    if ((frame.index - speech.last) * FRAME_MS >= limits.pauseMs) return end();
-    if ((frame.index - speech.first) * FRAME_MS < limits.longestMs) return [];
+    if (isSpeech(frame)) speech.lastIndex = frame.index;
+    const { firstIndex, lastIndex } = speech;
+    if ((frame.index - lastIndex) * FRAME_DURATION_MS >= limits.pauseMs) return flush();
+    if ((frame.index - firstIndex) * FRAME_DURATION_MS < limits.maxDurationMs) return [];
 
-    const { first, last } = speech;
-    const cut = frames.slice(frames.length >> 1).reduce((a, b) => (b.voice <= a.voice ? b : a)).index;
-    if (cut >= last) return end();
-    speech = { first: cut + 1, last };
-    return take(first, cut, cut);
+    const splitIndex = findSplitIndex(frames);
+    if (splitIndex >= lastIndex) return flush();
+    speech = { firstIndex: splitIndex + 1, lastIndex };
+    return extractUtterance(firstIndex, splitIndex, 0);
   }
 
-  return {
-    async push(samples) {
-      const utterances: Utterance[] = [];
-      unframed = joinSamples([unframed, samples]);
-      while (unframed.length >= FRAME_SAMPLES) {
-        const frame = unframed.slice(0, FRAME_SAMPLES);
-        unframed = unframed.subarray(FRAME_SAMPLES);
-        utterances.push(...add({ index: framesSeen++, samples: frame, voice: await detect(frame) }));
-      }
-      return utterances;
-    },
-    end,
-  };
+  async function push(samples: Float32Array): Promise<Utterance[]> {
+    const utterances: Utterance[] = [];
+    pendingSamples = concatenateSamples([pendingSamples, samples]);
+    while (pendingSamples.length >= FRAME_SAMPLE_COUNT) {
+      const frameSamples = pendingSamples.slice(0, FRAME_SAMPLE_COUNT);
+      pendingSamples = pendingSamples.subarray(FRAME_SAMPLE_COUNT);
+      const speechProbability = await detectVoice(frameSamples);
+      utterances.push(...appendFrame({ index: frameCount++, samples: frameSamples, speechProbability }));
+    }
+    return utterances;
+  }
+
+  return { push, flush };
 }

@@ -1,0 +1,3 @@
+export { interpretTranscript, splitSpokenWords } from './interpret-transcript';
+export { NUMBER_WORDS, parseSpokenNumber } from './spoken-number';
+export type { Vocabulary, VoiceInput } from './voice.types';
