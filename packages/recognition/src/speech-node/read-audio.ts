@@ -20,7 +20,8 @@ export async function* readAudio(file: string): AsyncGenerator<Float32Array> {
       pending = pending.subarray(alignedLength);
     }
     const [errorOutput] = await completion;
-    if (ffmpeg.exitCode !== 0) throw new Error(`ffmpeg failed to decode the audio of ${file}: ${errorOutput.trim()}`);
+    if (ffmpeg.exitCode !== 0)
+      throw new Error(`ffmpeg failed to decode the audio of ${file}: ${errorOutput.trim()}`);
   } finally {
     ffmpeg.kill();
   }

@@ -47,7 +47,10 @@ function findSplitIndex(frames: readonly Frame[]): number {
   ).index;
 }
 
-export function createUtteranceSplitter(detectVoice: VoiceDetector, limits: UtteranceLimits): UtteranceSplitter {
+export function createUtteranceSplitter(
+  detectVoice: VoiceDetector,
+  limits: UtteranceLimits,
+): UtteranceSplitter {
   let pendingSamples: Float32Array = new Float32Array(0);
   let frames: Frame[] = [];
   let frameCount = 0;
@@ -77,7 +80,8 @@ export function createUtteranceSplitter(detectVoice: VoiceDetector, limits: Utte
     frames.push(frame);
     if (!speech) {
       frames = frames.slice(-LEADING_FRAME_COUNT - 1);
-      if (frame.speechProbability > START_THRESHOLD) speech = { firstIndex: frame.index, lastIndex: frame.index };
+      if (frame.speechProbability > START_THRESHOLD)
+        speech = { firstIndex: frame.index, lastIndex: frame.index };
       return [];
     }
     if (isSpeech(frame)) speech.lastIndex = frame.index;

@@ -17,7 +17,8 @@ export function createVoiceDetector(session: InferenceSession, Tensor: TensorCon
     const samples = concatenateSamples([context, frame]);
     const input = new Tensor('float32', samples, [1, samples.length]);
     const { output, stateN } = await session.run({ input, state, sr: sampleRate });
-    if (!output || !stateN) throw new Error('The voice activity model must have outputs "output" and "stateN".');
+    if (!output || !stateN)
+      throw new Error('The voice activity model must have outputs "output" and "stateN".');
     state = stateN;
     context = frame.slice(-CONTEXT_SAMPLE_COUNT);
     return Number(output.data[0]);

@@ -4,7 +4,10 @@ import type { Vocabulary, VoiceInput } from './voice.types';
 
 /** Splits a phrase into lower-case words without accents or punctuation, spelling out each digit. */
 export function splitSpokenWords(phrase: string): string[] {
-  const spelledOut = normalizeText(phrase).replace(/\d/g, (digit) => ` ${NUMBER_WORDS.digits[Number(digit)]} `);
+  const spelledOut = normalizeText(phrase).replace(
+    /\d/g,
+    (digit) => ` ${NUMBER_WORDS.digits[Number(digit)]} `,
+  );
   return spelledOut.match(/\p{L}+/gu) ?? [];
 }
 

@@ -64,7 +64,10 @@ function parseNumberWords(words: readonly string[]): number | null {
   const unsignedWords = isNegative ? words.slice(1) : words;
   const pointIndex = unsignedWords.indexOf('point');
   const hasFraction = pointIndex >= 0;
-  const integerDigits = parseIntegerPart(hasFraction ? unsignedWords.slice(0, pointIndex) : unsignedWords, hasFraction);
+  const integerDigits = parseIntegerPart(
+    hasFraction ? unsignedWords.slice(0, pointIndex) : unsignedWords,
+    hasFraction,
+  );
   const fractionDigits = hasFraction ? parseDigitSequence(unsignedWords.slice(pointIndex + 1)) : '0';
   if (integerDigits === null || fractionDigits === null) return null;
   return buildNumber(isNegative, integerDigits, fractionDigits);
@@ -75,7 +78,11 @@ function parseNumberWords(words: readonly string[]): number | null {
  * text, including ambiguous forms such as "one twenty" (120 or 1.20).
  */
 export function parseSpokenNumber(transcript: string): number | null {
-  const text = transcript.toLowerCase().replace('−', '-').trim().replace(/[.,!?]$/, '');
+  const text = transcript
+    .toLowerCase()
+    .replace('−', '-')
+    .trim()
+    .replace(/[.,!?]$/, '');
   if (!/\d/.test(text)) return parseNumberWords(text.split(/[\s,-]+/));
   const [, sign, integerDigits, fractionDigits = '0'] = NUMERAL_PATTERN.exec(text) ?? [];
   if (!integerDigits) return null;
