@@ -8,6 +8,7 @@ export * from './instruction.types';
 export * from './limits';
 export * from './run-engine';
 export * from './run.types';
+export * from './step-figures';
 export * from './step-list';
 export * from './step.schema';
 export * from './typed-number';

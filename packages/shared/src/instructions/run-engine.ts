@@ -149,3 +149,17 @@ export function capturesOfVisit<Taken extends { id: string; stepId: string | nul
   const claimed = new Set(pathTaken(run).flatMap((answer) => answer.captureIds));
   return captures.filter((capture) => capture.stepId === run.currentStepId && !claimed.has(capture.id));
 }
+
+export interface Visit {
+  step: Step;
+  answer: Answer;
+}
+
+/** Every answer of a run beside its step, superseded ones included. */
+export function visitsOf(run: Run, steps: readonly Step[]): Visit[] {
+  const byId = new Map(steps.map((step) => [step.id, step]));
+  return run.answers.flatMap((answer) => {
+    const step = byId.get(answer.stepId);
+    return step ? [{ step, answer }] : [];
+  });
+}

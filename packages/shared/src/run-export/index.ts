@@ -1,0 +1,1 @@
+export { runsCsv } from './runs-csv';
