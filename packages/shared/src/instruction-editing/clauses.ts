@@ -1,60 +1,60 @@
 import type { Translate } from '../i18n/message.types';
 import { formatCondition, parseCondition, type Operator, type StepInput } from '../instructions';
 
-/** One line of the rule builder. */
+/** One comparison row of the rule builder. */
 export interface Clause {
-  /** How it joins the line above. The first line's is not used. */
+  /** The logical operator before this clause. Ignored on the first clause. */
   joiner: 'and' | 'or';
   operator: Operator;
   /** Null until the author has typed a number. */
   value: number | boolean | null;
 }
 
-/** A draft keeps an unfinished rule, and because this does not parse, it cannot be published. */
-const UNFINISHED = '?';
+/** Marks a missing value. A draft can store it, but it does not parse, so it blocks publishing. */
+const VALUE_PLACEHOLDER = '?';
 
-export function conditionOf(clauses: readonly Clause[]): string {
+export function serializeClauses(clauses: readonly Clause[]): string {
   return clauses
     .map(({ joiner, operator, value }, index) => {
       const comparison =
-        value === null ? `answer ${operator} ${UNFINISHED}` : formatCondition([[{ operator, value }]]);
+        value === null ? `answer ${operator} ${VALUE_PLACEHOLDER}` : formatCondition([[{ operator, value }]]);
       return index === 0 ? comparison : `${joiner} ${comparison}`;
     })
     .join(' ');
 }
 
-export function clausesOf(condition: string): Clause[] {
-  const parsed = parseCondition(condition.replaceAll(UNFINISHED, '0'));
+export function parseClauses(condition: string): Clause[] {
+  const parsed = parseCondition(condition.replaceAll(VALUE_PLACEHOLDER, '0'));
   if (!parsed.ok) return [{ joiner: 'or', operator: '>', value: null }];
-  const written = condition.split(/\s(?:and|or)\s/i);
+  const clauseTexts = condition.split(/\s(?:and|or)\s/i);
   return parsed.condition
-    .flatMap((all) =>
-      all.map((comparison, index): Clause => ({ joiner: index === 0 ? 'or' : 'and', ...comparison })),
+    .flatMap((conjunction) =>
+      conjunction.map((comparison, index): Clause => ({ joiner: index === 0 ? 'or' : 'and', ...comparison })),
     )
-    .map((clause, index) => (written[index]?.includes(UNFINISHED) ? { ...clause, value: null } : clause));
+    .map((clause, index) => (clauseTexts[index]?.includes(VALUE_PLACEHOLDER) ? { ...clause, value: null } : clause));
 }
 
-/** The rule that an author most likely wants next: "no", then above the range, then below it. */
-export function likelyClause({ kind, min, max }: StepInput, rulesSoFar: number): Clause {
-  if (kind === 'yesno') return { joiner: 'or', operator: '=', value: rulesSoFar > 0 };
-  const likely = [
+/** The default for a new rule: "no", then "yes"; or above `max`, then below `min`. */
+export function suggestClause({ kind, min, max }: StepInput, ruleCount: number): Clause {
+  if (kind === 'yesno') return { joiner: 'or', operator: '=', value: ruleCount > 0 };
+  const suggestions = [
     { operator: '>', value: max },
     { operator: '<', value: min },
   ] as const;
   return {
     joiner: 'or',
-    ...(likely.filter(({ value }) => value !== null)[rulesSoFar] ?? { operator: '>', value: null }),
+    ...(suggestions.filter(({ value }) => value !== null)[ruleCount] ?? { operator: '>', value: null }),
   };
 }
 
-/** A condition in few words, such as "> 80 or < 20". */
-export function conditionText(t: Translate, condition: string): string {
-  return clausesOf(condition)
+/** A short label for `condition`, such as "> 80 or < 20". */
+export function summarizeCondition(t: Translate, condition: string): string {
+  return parseClauses(condition)
     .map(({ joiner, operator, value }, index) => {
       const comparison =
         typeof value === 'boolean'
           ? t(value === (operator === '=') ? 'instructions.answer.yes' : 'instructions.answer.no')
-          : `${operator} ${value ?? UNFINISHED}`;
+          : `${operator} ${value ?? VALUE_PLACEHOLDER}`;
       return index === 0 ? comparison : `${t(`instructions.rule.${joiner}`)} ${comparison}`;
     })
     .join(' ');

@@ -3,9 +3,9 @@ import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { AppError } from '../core';
 import {
   applyPatch,
-  inSequence,
+  linkSequentially,
   insertStep,
-  makeStep,
+  createStep,
   moveStep,
   removeStep,
   type Draft,
@@ -16,7 +16,7 @@ import { DraftSession, type UnsavedEdits } from './draft-session';
 
 function setUp() {
   const details = { title: 'Check', assetId: null, assetTag: null, assetType: null };
-  const steps = inSequence(['a', 'b', 'c'].map((id) => makeStep({ id, title: id })));
+  const steps = linkSequentially(['a', 'b', 'c'].map((id) => createStep({ id, title: id })));
   const first: Draft = {
     version: 1,
     revision: 1,
@@ -37,8 +37,8 @@ function setUp() {
     const session = new DraftSession(
       server.draft,
       {
-        newId: () => `save-${ids++}`,
-        keep: (edits) => (device.kept = edits),
+        generateId: () => `save-${ids++}`,
+        persistUnsavedEdits: (edits) => (device.kept = edits),
         read: async () => (server.published ? null : server.draft),
         save: async ({ revision, saveId, patch }) => {
           if (server.fault === 'request') throw new Error('No connection');
@@ -77,7 +77,7 @@ describe('DraftSession', () => {
     for (const title of ['G', 'Gu', 'Guard']) author.edit(retitle('a', title), 'a.title');
     await vi.runAllTimersAsync();
     expect(titles()).toBe('Guard b c');
-    author.travel('undo');
+    author.navigateHistory('undo');
     await vi.runAllTimersAsync();
     expect(titles()).toBe('a b c');
     expect(author.getState()).toMatchObject({ canUndo: false, canRedo: true, status: { kind: 'saved' } });
@@ -93,14 +93,14 @@ describe('DraftSession', () => {
         const [one, two] = [open('First'), open('Second')];
         for (const [turn, { first, at, saves }] of script.entries()) {
           const author = first ? one : two;
-          author.edit(withSteps((steps) => insertStep(steps, at, makeStep({ id: `new-${turn}` }))));
+          author.edit(withSteps((steps) => insertStep(steps, at, createStep({ id: `new-${turn}` }))));
           if (saves) await author.flush();
         }
         expect(await one.flush()).not.toBeNull();
         expect(await two.flush()).not.toBeNull();
         const { steps } = server.draft.content;
         expect(steps).toHaveLength(3 + script.length);
-        expect(steps).toEqual(inSequence(steps));
+        expect(steps).toEqual(linkSequentially(steps));
       }),
       { seed: 5 },
     );

@@ -1,7 +1,7 @@
-import { AppError, backoffMs } from '../core';
+import { AppError, computeBackoffMs } from '../core';
 import {
   applyPatch,
-  patchBetween,
+  createPatch,
   type Draft,
   type DraftPatch,
   type InstructionContent,
@@ -11,14 +11,14 @@ import { mergeContents, type Side } from './merge';
 
 const SAVE_DELAY_MS = 700;
 
-interface Save {
+interface SaveRequest {
   version: number;
   revision: number;
   saveId: string;
   patch: DraftPatch;
 }
 
-/** Edits that the server does not have yet, with what they replaced, so that they can be merged after a restart. */
+/** Local edits and their inverse. `reverse` rebuilds the merge base after a restart. */
 export interface UnsavedEdits {
   patch: DraftPatch;
   reverse: DraftPatch;
@@ -26,10 +26,10 @@ export interface UnsavedEdits {
 
 export interface DraftPorts {
   read: () => Promise<Draft | null>;
-  save: (save: Save) => Promise<{ revision: number; editedAt: number }>;
-  /** Keeps unsaved edits on the device. Null says that there are none. */
-  keep: (edits: UnsavedEdits | null) => void;
-  newId: () => string;
+  save: (save: SaveRequest) => Promise<{ revision: number; editedAt: number }>;
+  /** Writes unsaved edits to device storage. Null clears them. */
+  persistUnsavedEdits: (edits: UnsavedEdits | null) => void;
+  generateId: () => string;
 }
 
 export type SaveStatus =
@@ -50,32 +50,32 @@ export interface DraftState {
   mergedFrom: string | null;
 }
 
-/** One author's open draft: it saves each change, takes in other authors' saves, and stops to ask when they clash. */
+/** An open draft. It autosaves edits, merges remote revisions, and pauses on a merge conflict. */
 export class DraftSession {
   private state: DraftState;
   private history = new EditHistory<InstructionContent>();
   private readonly listeners = new Set<() => void>();
-  /** A save whose reply never came is sent again as it was, so that it cannot clash with itself. */
-  private unanswered: { save: Save; content: InstructionContent } | null = null;
+  /** A save with no response is retried with the same `saveId`, so it cannot conflict with itself. */
+  private pendingSave: { save: SaveRequest; content: InstructionContent } | null = null;
   private newestRevision: number;
-  private failures = 0;
+  private failureCount = 0;
   private timer: ReturnType<typeof setTimeout> | undefined;
   private queue: Promise<void> = Promise.resolve();
 
   constructor(
     private base: Draft,
     private readonly ports: DraftPorts,
-    kept: UnsavedEdits | null = null,
+    unsavedEdits: UnsavedEdits | null = null,
   ) {
     const { version, content, revision, editedAt } = base;
     const status: SaveStatus = { kind: 'saved', at: editedAt };
     this.newestRevision = revision;
     this.state = { version, content, status, canUndo: false, canRedo: false, mergedFrom: null };
-    if (!kept) return;
-    this.base = { ...base, content: applyPatch(content, kept.reverse) };
-    this.update({ content: applyPatch(this.base.content, kept.patch) });
-    if (this.takeIn(base, null)) this.update({ mergedFrom: null });
-    this.syncAfter(0);
+    if (!unsavedEdits) return;
+    this.base = { ...base, content: applyPatch(content, unsavedEdits.reverse) };
+    this.updateState({ content: applyPatch(this.base.content, unsavedEdits.patch) });
+    if (this.mergeRemoteDraft(base, null)) this.updateState({ mergedFrom: null });
+    this.scheduleSync(0);
   }
 
   readonly getState = (): DraftState => this.state;
@@ -85,32 +85,32 @@ export class DraftSession {
     return () => this.listeners.delete(listener);
   };
 
-  edit(change: (content: InstructionContent) => InstructionContent, gesture: string | null = null): void {
-    this.history.record(this.state.content, gesture);
-    this.show(change(this.state.content));
+  edit(change: (content: InstructionContent) => InstructionContent, coalescingKey: string | null = null): void {
+    this.history.recordEdit(this.state.content, coalescingKey);
+    this.setContent(change(this.state.content));
   }
 
-  travel(direction: 'undo' | 'redo'): void {
-    this.show(this.history.travel(direction, this.state.content));
+  navigateHistory(direction: 'undo' | 'redo'): void {
+    this.setContent(this.history.navigate(direction, this.state.content));
   }
 
-  /** Call when the server's copy is seen at this revision, or with null when it is no longer a draft. */
-  noticeRevision(revision: number | null): void {
+  /** Reports the server's latest `revision`, or null once the draft is published or discarded. */
+  handleRemoteRevision(revision: number | null): void {
     this.newestRevision = Math.max(this.newestRevision, revision ?? Infinity);
-    if (this.newestRevision > this.base.revision) this.syncAfter(0);
+    if (this.newestRevision > this.base.revision) this.scheduleSync(0);
   }
 
-  resolveConflict(winner: Side): void {
+  resolveConflict(preferredSide: Side): void {
     if (this.state.status.kind !== 'conflict') return;
-    this.takeIn(this.state.status.theirs, winner);
-    this.syncAfter(0);
+    this.mergeRemoteDraft(this.state.status.theirs, preferredSide);
+    this.scheduleSync(0);
   }
 
-  /** Saves now. Gives the draft as the server holds it, or null if what is on screen could not be saved. */
+  /** Saves immediately. Resolves to the stored draft, or null if the current content is not saved. */
   async flush(): Promise<Draft | null> {
     clearTimeout(this.timer);
     this.timer = undefined;
-    this.keepUnsaved();
+    this.persistUnsavedEdits();
     await (this.queue = this.queue.then(() => this.sync()));
     return this.state.status.kind === 'saved' ? this.base : null;
   }
@@ -119,43 +119,43 @@ export class DraftSession {
     return this.state.status.kind === 'conflict' || this.state.status.kind === 'closed';
   }
 
-  private update(fields: Partial<DraftState>): void {
+  private updateState(fields: Partial<DraftState>): void {
     this.state = { ...this.state, ...fields, canUndo: this.history.canUndo, canRedo: this.history.canRedo };
     this.listeners.forEach((listener) => listener());
   }
 
-  private show(content: InstructionContent): void {
+  private setContent(content: InstructionContent): void {
     const { status } = this.state;
-    this.update({ content, status: status.kind === 'saved' ? { kind: 'saving' } : status });
-    this.syncAfter(SAVE_DELAY_MS);
+    this.updateState({ content, status: status.kind === 'saved' ? { kind: 'saving' } : status });
+    this.scheduleSync(SAVE_DELAY_MS);
   }
 
-  /** A running timer is left alone, so that steady typing is saved too. */
-  private syncAfter(delayMs: number): void {
+  /** Throttles rather than debounces, so continuous typing is saved too. */
+  private scheduleSync(delayMs: number): void {
     this.timer ??= setTimeout(() => void this.flush(), delayMs);
   }
 
-  private keepUnsaved(): void {
-    const [saved, shown] = [this.base.content, this.state.content];
-    this.ports.keep(
-      saved === shown ? null : { patch: patchBetween(saved, shown), reverse: patchBetween(shown, saved) },
+  private persistUnsavedEdits(): void {
+    const [saved, current] = [this.base.content, this.state.content];
+    this.ports.persistUnsavedEdits(
+      saved === current ? null : { patch: createPatch(saved, current), reverse: createPatch(current, saved) },
     );
   }
 
-  /** Merges the server's copy into this one. With no `winner`, a clash changes nothing and waits for the author. */
-  private takeIn(theirs: Draft, winner: Side | null): boolean {
+  /** Three-way merges `theirs`. With a null `preferredSide`, a conflict only sets the status. */
+  private mergeRemoteDraft(theirs: Draft, preferredSide: Side | null): boolean {
     const { content, conflicts } =
       this.state.content === this.base.content
         ? { content: theirs.content, conflicts: [] }
-        : mergeContents(this.base.content, this.state.content, theirs.content, winner ?? 'mine');
-    if (!winner && conflicts.length > 0) {
-      this.update({ status: { kind: 'conflict', theirs, conflicts } });
+        : mergeContents(this.base.content, this.state.content, theirs.content, preferredSide ?? 'mine');
+    if (!preferredSide && conflicts.length > 0) {
+      this.updateState({ status: { kind: 'conflict', theirs, conflicts } });
       return false;
     }
     this.base = theirs;
-    // Going back to an earlier copy would take the other author's work with it.
+    // Undoing past a merge would revert the other author's edits.
     this.history = new EditHistory();
-    this.update({
+    this.updateState({
       content,
       version: theirs.version,
       status: { kind: 'saving' },
@@ -164,28 +164,28 @@ export class DraftSession {
     return true;
   }
 
-  private async fetchTheirs(): Promise<void> {
-    const wanted = this.newestRevision;
+  private async fetchRemoteDraft(): Promise<void> {
+    const expectedRevision = this.newestRevision;
     const theirs = await this.ports.read();
-    if (this.newestRevision === wanted) this.newestRevision = theirs?.revision ?? 0;
-    if (!theirs) this.update({ status: { kind: 'closed' } });
-    else if (theirs.revision !== this.base.revision) this.takeIn(theirs, null);
+    if (this.newestRevision === expectedRevision) this.newestRevision = theirs?.revision ?? 0;
+    if (!theirs) this.updateState({ status: { kind: 'closed' } });
+    else if (theirs.revision !== this.base.revision) this.mergeRemoteDraft(theirs, null);
   }
 
-  private async sendMine(): Promise<void> {
+  private async saveLocalEdits(): Promise<void> {
     const { version, revision, content: saved } = this.base;
-    const shown = this.state.content;
-    const { save, content } = (this.unanswered ??= {
-      save: { version, revision, saveId: this.ports.newId(), patch: patchBetween(saved, shown) },
-      content: shown,
+    const current = this.state.content;
+    const { save, content } = (this.pendingSave ??= {
+      save: { version, revision, saveId: this.ports.generateId(), patch: createPatch(saved, current) },
+      content: current,
     });
     try {
       this.base = { ...this.base, ...(await this.ports.save(save)), content };
-      this.unanswered = null;
+      this.pendingSave = null;
     } catch (error) {
       if (!(error instanceof AppError) || error.kind === 'unavailable' || error.kind === 'internal')
         throw error;
-      this.unanswered = null;
+      this.pendingSave = null;
       if (error.kind !== 'aborted') throw error;
       this.newestRevision = Infinity;
     }
@@ -194,21 +194,21 @@ export class DraftSession {
   private async sync(): Promise<void> {
     const isBehind = (): boolean => this.newestRevision > this.base.revision;
     try {
-      if (this.unanswered) await this.sendMine();
+      if (this.pendingSave) await this.saveLocalEdits();
       do {
-        if (!this.isHalted && isBehind()) await this.fetchTheirs();
+        if (!this.isHalted && isBehind()) await this.fetchRemoteDraft();
         if (this.isHalted) return;
-        if (this.state.content !== this.base.content) await this.sendMine();
+        if (this.state.content !== this.base.content) await this.saveLocalEdits();
       } while (isBehind());
-      this.failures = 0;
-      // Whatever was typed during the save has a timer of its own running.
+      this.failureCount = 0;
+      // Edits made during the save have scheduled their own sync.
       const isSaved = this.state.content === this.base.content;
-      this.update({ status: isSaved ? { kind: 'saved', at: this.base.editedAt } : { kind: 'saving' } });
-      this.keepUnsaved();
+      this.updateState({ status: isSaved ? { kind: 'saved', at: this.base.editedAt } : { kind: 'saving' } });
+      this.persistUnsavedEdits();
     } catch (error) {
-      this.update({ status: { kind: 'failed', error } });
-      // With the editor closed, the edits wait on the device until it is opened again.
-      if (this.listeners.size > 0) this.syncAfter(backoffMs(++this.failures, 8000));
+      this.updateState({ status: { kind: 'failed', error } });
+      // With no subscriber the editor is closed; the edits stay in device storage until it reopens.
+      if (this.listeners.size > 0) this.scheduleSync(computeBackoffMs(++this.failureCount, 8000));
     }
   }
 }

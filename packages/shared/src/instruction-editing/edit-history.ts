@@ -1,32 +1,32 @@
-const MOST_UNDOS = 100;
+const MAX_UNDO_DEPTH = 100;
 
-/** Undo and redo over immutable values. Edits in a row with one `gesture`, such as typing in one field, undo as one. */
+/** Undo and redo over immutable values. Consecutive edits with the same `coalescingKey` undo as one. */
 export class EditHistory<Value> {
-  private past: Value[] = [];
-  private future: Value[] = [];
-  private gesture: string | null = null;
+  private undoStack: Value[] = [];
+  private redoStack: Value[] = [];
+  private coalescingKey: string | null = null;
 
   get canUndo(): boolean {
-    return this.past.length > 0;
+    return this.undoStack.length > 0;
   }
 
   get canRedo(): boolean {
-    return this.future.length > 0;
+    return this.redoStack.length > 0;
   }
 
-  record(before: Value, gesture: string | null): void {
-    if (gesture === null || gesture !== this.gesture)
-      this.past = [...this.past.slice(1 - MOST_UNDOS), before];
-    this.future = [];
-    this.gesture = gesture;
+  recordEdit(before: Value, coalescingKey: string | null): void {
+    if (coalescingKey === null || coalescingKey !== this.coalescingKey)
+      this.undoStack = [...this.undoStack.slice(1 - MAX_UNDO_DEPTH), before];
+    this.redoStack = [];
+    this.coalescingKey = coalescingKey;
   }
 
-  travel(direction: 'undo' | 'redo', current: Value): Value {
-    const [from, to] = direction === 'undo' ? [this.past, this.future] : [this.future, this.past];
+  navigate(direction: 'undo' | 'redo', current: Value): Value {
+    const [from, to] = direction === 'undo' ? [this.undoStack, this.redoStack] : [this.redoStack, this.undoStack];
     const target = from.pop();
     if (target === undefined) return current;
     to.push(current);
-    this.gesture = null;
+    this.coalescingKey = null;
     return target;
   }
 }

@@ -1,15 +1,15 @@
 import { expect, it } from 'vitest';
-import { translatorFor } from '../i18n';
-import { inSequence, insertStep, makeStep, moveStep, parseCondition, removeStep } from '../instructions';
-import { clausesOf, conditionOf, conditionText, layOutFlow, stepChanges } from '.';
+import { createTranslator } from '../i18n';
+import { linkSequentially, insertStep, createStep, moveStep, parseCondition, removeStep } from '../instructions';
+import { parseClauses, serializeClauses, summarizeCondition, computeFlowLayout, diffSteps } from '.';
 
-const steps = inSequence(['a', 'b', 'c', 'd', 'e'].map((id) => makeStep({ id, title: id })));
+const steps = linkSequentially(['a', 'b', 'c', 'd', 'e'].map((id) => createStep({ id, title: id })));
 
 it('lists what the author changed, and not the steps that were only renumbered', () => {
-  const edited = moveStep(insertStep(removeStep(steps, 'b'), 0, makeStep({ id: 'x' })), 4, 1).map((step) =>
+  const edited = moveStep(insertStep(removeStep(steps, 'b'), 0, createStep({ id: 'x' })), 4, 1).map((step) =>
     step.id === 'c' ? { ...step, body: 'New' } : step,
   );
-  expect(stepChanges(steps, edited)).toMatchObject([
+  expect(diffSteps(steps, edited)).toMatchObject([
     { kind: 'added', step: { id: 'x' } },
     { kind: 'changed', step: { id: 'e' }, moved: true, fields: [] },
     { kind: 'changed', step: { id: 'c' }, moved: false, fields: ['body'] },
@@ -19,18 +19,18 @@ it('lists what the author changed, and not the steps that were only renumbered',
 
 it('keeps an unfinished rule in the builder without letting it parse', () => {
   const unfinished = 'answer > 80 or answer ≤ ? and answer ≠ 0';
-  expect(clausesOf(unfinished).map(({ value }) => value)).toEqual([80, null, 0]);
-  expect(conditionOf(clausesOf(unfinished))).toBe(unfinished);
+  expect(parseClauses(unfinished).map(({ value }) => value)).toEqual([80, null, 0]);
+  expect(serializeClauses(parseClauses(unfinished))).toBe(unfinished);
   expect(parseCondition(unfinished).ok).toBe(false);
-  expect(conditionText(translatorFor('en'), 'answer != yes')).toBe('No');
+  expect(summarizeCondition(createTranslator('en'), 'answer != yes')).toBe('No');
 });
 
 it('draws jumps that pass the same row in different lanes', () => {
   const targets: Record<string, string | null> = { a: null, b: 'b', d: 'c' };
-  const flow = layOutFlow(
+  const flow = computeFlowLayout(
     steps.map((step) => (step.id in targets ? { ...step, defaultNext: targets[step.id] ?? null } : step)),
   );
-  expect(flow.leadsDown).toEqual([false, false, true, false, true]);
+  expect(flow.fallsThrough).toEqual([false, false, true, false, true]);
   expect(flow.jumps).toMatchObject([
     { from: 1, to: 1, lane: 0 },
     { from: 3, to: 2, lane: 0 },

@@ -1,48 +1,48 @@
 import type { Step } from '../instructions';
 
-/** A way on that is not simply the next row. Rows count from 0, and the row after the last step is the finish. */
+/** An edge other than the fall-through. `from` and `to` are step indexes; `steps.length` is the finish node. */
 export interface Jump {
   from: number;
   to: number;
-  /** Null for the step's default. */
+  /** Null for the `defaultNext` edge. */
   condition: string | null;
-  /** Jumps that pass the same row run in different lanes, the shortest innermost. */
+  /** Overlapping jumps get different lanes; shorter jumps get lower lane indexes. */
   lane: number;
 }
 
 export interface Flow {
-  /** For each step, whether its default is the row below. */
-  leadsDown: boolean[];
+  /** For each step, whether `defaultNext` is the following step. */
+  fallsThrough: boolean[];
   jumps: Jump[];
   laneCount: number;
 }
 
-export function layOutFlow(steps: readonly Step[]): Flow {
-  const rows = new Map<string | null, number>(steps.map((step, index) => [step.id, index])).set(
+export function computeFlowLayout(steps: readonly Step[]): Flow {
+  const rowIndexes = new Map<string | null, number>(steps.map((step, index) => [step.id, index])).set(
     null,
     steps.length,
   );
-  const leadsDown = steps.map((step, index) => rows.get(step.defaultNext) === index + 1);
-  const ways = steps.flatMap((step, from) =>
+  const fallsThrough = steps.map((step, index) => rowIndexes.get(step.defaultNext) === index + 1);
+  const edges = steps.flatMap((step, from) =>
     [
       ...step.branches,
-      ...(leadsDown[from] ? [] : [{ condition: null, gotoStepId: step.defaultNext }]),
+      ...(fallsThrough[from] ? [] : [{ condition: null, gotoStepId: step.defaultNext }]),
     ].flatMap(({ condition, gotoStepId }) => {
-      const to = rows.get(gotoStepId);
+      const to = rowIndexes.get(gotoStepId);
       return to === undefined
         ? []
         : [{ from, to, condition, top: Math.min(from, to), foot: Math.max(from, to) }];
     }),
   );
 
-  const lanes: { top: number; foot: number }[][] = [];
-  const jumps = ways
+  const lanes: { top: number; bottom: number }[][] = [];
+  const jumps = edges
     .sort((a, b) => a.foot - a.top - (b.foot - b.top))
-    .map(({ top, foot, ...way }): Jump => {
-      const free = lanes.findIndex((taken) => taken.every((span) => span.foot < top || span.top > foot));
-      const lane = free === -1 ? lanes.length : free;
-      (lanes[lane] ??= []).push({ top, foot });
-      return { ...way, lane };
+    .map(({ top, foot: bottom, ...edge }): Jump => {
+      const freeLane = lanes.findIndex((spans) => spans.every((span) => span.bottom < top || span.top > bottom));
+      const lane = freeLane === -1 ? lanes.length : freeLane;
+      (lanes[lane] ??= []).push({ top, bottom });
+      return { ...edge, lane };
     });
-  return { leadsDown, jumps, laneCount: lanes.length };
+  return { fallsThrough, jumps, laneCount: lanes.length };
 }

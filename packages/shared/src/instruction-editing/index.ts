@@ -1,4 +1,4 @@
-export * from './changes';
+export * from './diff-steps';
 export * from './clauses';
 export * from './draft-session';
 export * from './flow-layout';

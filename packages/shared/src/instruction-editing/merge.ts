@@ -1,19 +1,19 @@
 import isEqual from 'fast-deep-equal';
-import { fastenSteps, loosenSteps, type InstructionContent, type Step } from '../instructions';
+import { linkSteps, unlinkSteps, type InstructionContent, type Step } from '../instructions';
 
 export type Side = 'mine' | 'theirs';
 
-export interface Merge {
+export interface MergeResult {
   content: InstructionContent;
-  /** What both authors changed, each in their own way: a step's id, or one of the two names below. */
+  /** Conflicting step ids, `DETAILS_CONFLICT` or `ORDER_CONFLICT`. */
   conflicts: string[];
 }
 
 export const DETAILS_CONFLICT = ':details';
 export const ORDER_CONFLICT = ':order';
 
-// Fields that only make sense together change together: a rule belongs to its input, a tag to its asset.
-const STEP_PARTS = [
+// Dependent fields merge as a group: branches depend on the input, and the tag on the asset.
+const STEP_FIELD_GROUPS = [
   ['title'],
   ['body'],
   ['media'],
@@ -22,68 +22,68 @@ const STEP_PARTS = [
   ['source'],
   ['board'],
 ] as const;
-const DETAIL_PARTS = [['title'], ['assetId', 'assetTag', 'assetType']] as const;
+const DETAIL_FIELD_GROUPS = [['title'], ['assetId', 'assetTag', 'assetType']] as const;
 
-function mergeParts<Item extends object>(
+function mergeFieldGroups<Item extends object>(
   [base, mine, theirs]: [Item, Item, Item],
-  parts: readonly (readonly (keyof Item)[])[],
-  winner: Side,
-): { merged: Item; clashed: boolean } {
+  fieldGroups: readonly (readonly (keyof Item)[])[],
+  preferredSide: Side,
+): { merged: Item; hasConflict: boolean } {
   const merged = { ...mine };
-  let clashed = false;
-  for (const fields of parts) {
-    const same = (a: Item, b: Item): boolean => fields.every((field) => isEqual(a[field], b[field]));
-    if (same(theirs, base) || same(theirs, mine)) continue;
-    const untouched = same(mine, base);
-    clashed ||= !untouched;
-    if (untouched || winner === 'theirs') for (const field of fields) merged[field] = theirs[field];
+  let hasConflict = false;
+  for (const fields of fieldGroups) {
+    const isSame = (a: Item, b: Item): boolean => fields.every((field) => isEqual(a[field], b[field]));
+    if (isSame(theirs, base) || isSame(theirs, mine)) continue;
+    const isUnchanged = isSame(mine, base);
+    hasConflict ||= !isUnchanged;
+    if (isUnchanged || preferredSide === 'theirs') for (const field of fields) merged[field] = theirs[field];
   }
-  return { merged, clashed };
+  return { merged, hasConflict };
 }
 
-/** `leading`, with the ids that only `other` has put in after their neighbours there. */
-function weave(leading: string[], other: string[]): string[] {
-  const woven = [...leading];
-  other.forEach((id, index) => {
-    if (!woven.includes(id)) woven.splice(woven.indexOf(other[index - 1] ?? '') + 1, 0, id);
+/** Returns `primary` with each id that only `secondary` has inserted after its predecessor there. */
+function interleaveIds(primary: string[], secondary: string[]): string[] {
+  const result = [...primary];
+  secondary.forEach((id, index) => {
+    if (!result.includes(id)) result.splice(result.indexOf(secondary[index - 1] ?? '') + 1, 0, id);
   });
-  return woven;
+  return result;
 }
 
-/** Combines two authors' edits of `base`. Where they changed the same thing, `winner` decides and a conflict is listed. */
+/** Three-way merge against `base`. Each conflict is listed and resolved in favour of `preferredSide`. */
 export function mergeContents(
   base: InstructionContent,
   mine: InstructionContent,
   theirs: InstructionContent,
-  winner: Side,
-): Merge {
+  preferredSide: Side,
+): MergeResult {
   const conflicts: string[] = [];
-  const details = mergeParts([base.details, mine.details, theirs.details], DETAIL_PARTS, winner);
-  if (details.clashed) conflicts.push(DETAILS_CONFLICT);
+  const details = mergeFieldGroups([base.details, mine.details, theirs.details], DETAIL_FIELD_GROUPS, preferredSide);
+  if (details.hasConflict) conflicts.push(DETAILS_CONFLICT);
 
-  const byId = ({ steps }: InstructionContent): Map<string, Step> =>
-    new Map(loosenSteps(steps).map((step) => [step.id, { ...step, order: 1 }]));
-  const [old, my, their] = [byId(base), byId(mine), byId(theirs)];
-  const sharedOrder = (steps: Map<string, Step>): string =>
-    [...steps.keys()].filter((id) => old.has(id) && my.has(id) && their.has(id)).join();
-  const iMoved = sharedOrder(my) !== sharedOrder(old);
-  const movesClash = iMoved && ![sharedOrder(old), sharedOrder(my)].includes(sharedOrder(their));
-  if (movesClash) conflicts.push(ORDER_CONFLICT);
-  const [leading, other] = (movesClash ? winner === 'mine' : iMoved) ? [my, their] : [their, my];
+  const indexSteps = ({ steps }: InstructionContent): Map<string, Step> =>
+    new Map(unlinkSteps(steps).map((step) => [step.id, { ...step, order: 1 }]));
+  const [baseSteps, mySteps, theirSteps] = [indexSteps(base), indexSteps(mine), indexSteps(theirs)];
+  const getCommonOrder = (steps: Map<string, Step>): string =>
+    [...steps.keys()].filter((id) => baseSteps.has(id) && mySteps.has(id) && theirSteps.has(id)).join();
+  const isReorderedLocally = getCommonOrder(mySteps) !== getCommonOrder(baseSteps);
+  const hasOrderConflict = isReorderedLocally && ![getCommonOrder(baseSteps), getCommonOrder(mySteps)].includes(getCommonOrder(theirSteps));
+  if (hasOrderConflict) conflicts.push(ORDER_CONFLICT);
+  const [primary, secondary] = (hasOrderConflict ? preferredSide === 'mine' : isReorderedLocally) ? [mySteps, theirSteps] : [theirSteps, mySteps];
 
-  const steps = weave([...leading.keys()], [...other.keys()]).flatMap((id): Step[] => {
-    const [before, myStep, theirStep] = [old.get(id), my.get(id), their.get(id)];
+  const steps = interleaveIds([...primary.keys()], [...secondary.keys()]).flatMap((id): Step[] => {
+    const [before, myStep, theirStep] = [baseSteps.get(id), mySteps.get(id), theirSteps.get(id)];
     if (myStep && theirStep) {
-      const { merged, clashed } = mergeParts([before ?? theirStep, myStep, theirStep], STEP_PARTS, winner);
-      if (clashed) conflicts.push(id);
+      const { merged, hasConflict } = mergeFieldGroups([before ?? theirStep, myStep, theirStep], STEP_FIELD_GROUPS, preferredSide);
+      if (hasConflict) conflicts.push(id);
       return [merged];
     }
-    const survivor = myStep ?? theirStep;
-    if (!survivor || isEqual(survivor, before)) return [];
-    if (!before) return [survivor];
+    const remainingStep = myStep ?? theirStep;
+    if (!remainingStep || isEqual(remainingStep, before)) return [];
+    if (!before) return [remainingStep];
     // One author edited the step that the other deleted.
     conflicts.push(id);
-    return (winner === 'mine') === (survivor === myStep) ? [survivor] : [];
+    return (preferredSide === 'mine') === (remainingStep === myStep) ? [remainingStep] : [];
   });
-  return { content: { details: details.merged, steps: fastenSteps(steps) }, conflicts };
+  return { content: { details: details.merged, steps: linkSteps(steps) }, conflicts };
 }

@@ -20,10 +20,10 @@ export type StepRow = TableRow<StepColumn>;
 export const STEP_TABLE: TableSpec<StepColumn> = {
   columns,
   required: ['step', 'title'],
-  mostRows: INSTRUCTION_LIMITS.steps,
-  mostBytes: 5 * 1024 * 1024,
+  maxRows: INSTRUCTION_LIMITS.steps,
+  maxBytes: 5 * 1024 * 1024,
 };
 
-export function headingOf(column: StepColumn): string {
+export function getColumnHeader(column: StepColumn): string {
   return columns[column][0];
 }

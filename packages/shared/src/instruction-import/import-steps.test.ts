@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { LANGUAGES, translatorFor } from '../i18n';
-import { blocksPublishing, checkSteps, stepsSchema } from '../instructions';
-import { importSteps, templateCsv } from '.';
+import { LANGUAGES, createTranslator } from '../i18n';
+import { isBlockingFinding, checkSteps, stepsSchema } from '../instructions';
+import { importSteps, buildTemplateCsv } from '.';
 
-const t = translatorFor('en');
+const t = createTranslator('en');
 const HEADING = '\ufeffStep;Title;InputType;Min;Max;Condition;GoTo;MediaURL';
 const fromText = (text: string) => importSteps(new TextEncoder().encode(text));
 const fromRows = (...rows: string[]) => fromText([HEADING, ...rows].join('\r\n'));
@@ -13,7 +13,7 @@ const errorsOf = (...rows: string[]) =>
 
 describe('importSteps', () => {
   it.each(LANGUAGES)('imports its own %s template with nothing to point out', (language) => {
-    const { steps, errors } = fromText(templateCsv(translatorFor(language)));
+    const { steps, errors } = fromText(buildTemplateCsv(createTranslator(language)));
     expect(errors).toEqual([]);
     expect(steps).toHaveLength(4);
     expect(checkSteps(steps)).toEqual([]);
@@ -110,7 +110,7 @@ describe('importSteps', () => {
         );
         if (errors.length > 0) return;
         accepted += 1;
-        expect(checkSteps(stepsSchema.parse(steps)).filter(blocksPublishing)).toEqual([]);
+        expect(checkSteps(stepsSchema.parse(steps)).filter(isBlockingFinding)).toEqual([]);
       }),
       { seed: 7, numRuns: 500 },
     );

@@ -1,23 +1,23 @@
 import { AppError } from '../core';
 import type { MessageKey, MessageValues } from '../i18n/message.types';
 import {
-  blocksPublishing,
+  isBlockingFinding,
   checkSteps,
   formatCondition,
   httpsLinkSchema,
   INSTRUCTION_LIMITS as LIMITS,
-  makeStep,
+  createStep,
   parseCondition,
   parseTypedNumber,
-  takesNumber,
+  isNumericInput,
   type DecimalMark,
   type Step,
   type StepInput,
   type StepMedia,
 } from '../instructions';
 import { readTable, type Table } from '../tables';
-import { decimalMarkOf, inputKindOf, splitUnit, stepKey } from './cells';
-import { headingOf, STEP_TABLE, type StepColumn, type StepRow } from './columns';
+import { detectDecimalMark, parseInputKind, splitUnit, normalizeStepKey } from './cells';
+import { getColumnHeader, STEP_TABLE, type StepColumn, type StepRow } from './columns';
 
 export interface ImportError {
   /** The row number that the spreadsheet program shows, or null for the whole file. */
@@ -36,9 +36,9 @@ export interface ImportResult {
 
 type RowGroup = [StepRow, ...StepRow[]];
 
-interface Reading {
+interface ImportContext {
   decimalMark: DecimalMark | null;
-  fail: (row: StepRow, messageKey: MessageKey, values?: MessageValues) => void;
+  reportError: (row: StepRow, messageKey: MessageKey, values?: MessageValues) => void;
 }
 
 const FINISH_WORDS = ['end', 'finish'];
@@ -48,33 +48,33 @@ const LENGTH_LIMITS = [
   ['unit', LIMITS.unitLength],
 ] as const;
 
-const quoted = (text: string): MessageValues => ({ text: text.length > 60 ? `${text.slice(0, 60)}…` : text });
+const toQuotedValue = (text: string): MessageValues => ({ text: text.length > 60 ? `${text.slice(0, 60)}…` : text });
 
-/** Each step's own row, followed by the rows that repeat its Step to add rules. */
-function groupRows(rows: StepRow[], { fail }: Reading): Map<string, RowGroup> {
+/** Groups rows by Step value: the defining row first, then the rows that add rules. */
+function groupRows(rows: StepRow[], { reportError }: ImportContext): Map<string, RowGroup> {
   const groups = new Map<string, RowGroup>();
   for (const row of rows) {
     const { step, title, condition, goTo, ...rest } = row.cells;
-    const group = groups.get(stepKey(step));
-    if (row.shifted) fail(row, 'instructions.import.errors.shifted');
-    if (!step) fail(row, 'instructions.import.errors.stepEmpty');
-    else if (!group) groups.set(stepKey(step), [row]);
-    else if (title) fail(row, 'instructions.import.errors.stepTwice', { ...quoted(step), row: group[0].row });
+    const group = groups.get(normalizeStepKey(step));
+    if (row.shifted) reportError(row, 'instructions.import.errors.shifted');
+    if (!step) reportError(row, 'instructions.import.errors.stepEmpty');
+    else if (!group) groups.set(normalizeStepKey(step), [row]);
+    else if (title) reportError(row, 'instructions.import.errors.stepTwice', { ...toQuotedValue(step), row: group[0].row });
     else {
       const differs = Object.entries(rest).some(
         ([column, text]) => text && text !== group[0].cells[column as StepColumn],
       );
-      if (differs || !(condition || goTo)) fail(row, 'instructions.import.errors.ruleRow');
+      if (differs || !(condition || goTo)) reportError(row, 'instructions.import.errors.ruleRow');
       else group.push(row);
     }
   }
   return groups;
 }
 
-function readInput(row: StepRow, { decimalMark, fail }: Reading): StepInput {
+function readInput(row: StepRow, { decimalMark, reportError }: ImportContext): StepInput {
   const { cells } = row;
-  const kind = inputKindOf(cells.inputType);
-  if (!kind) fail(row, 'instructions.import.errors.inputType', quoted(cells.inputType));
+  const kind = parseInputKind(cells.inputType);
+  if (!kind) reportError(row, 'instructions.import.errors.inputType', toQuotedValue(cells.inputType));
   const units = new Set(cells.unit ? [cells.unit] : []);
 
   const readLimit = (column: 'min' | 'max'): number | null => {
@@ -83,124 +83,124 @@ function readInput(row: StepRow, { decimalMark, fail }: Reading): StepInput {
     if (unit) units.add(unit);
     const number = parseTypedNumber(amount, row.numeric.includes(column) ? '.' : decimalMark);
     if (number.ok) return number.value;
-    const fault = number.reason === 'ambiguous' ? 'ambiguous' : 'notANumber';
-    fail(row, `instructions.import.errors.${fault}`, { column: headingOf(column), ...quoted(cells[column]) });
+    const errorCode = number.reason === 'ambiguous' ? 'ambiguous' : 'notANumber';
+    reportError(row, `instructions.import.errors.${errorCode}`, { column: getColumnHeader(column), ...toQuotedValue(cells[column]) });
     return null;
   };
   const [min, max] = [readLimit('min'), readLimit('max')];
   const [unit = null, otherUnit] = units;
-  if (otherUnit) fail(row, 'instructions.import.errors.twoUnits', quoted([...units].join(', ')));
-  if (kind && takesNumber(kind)) return { kind, unit, min, max };
-  if (kind && (min !== null || max !== null)) fail(row, 'instructions.import.errors.limitsNeedNumber');
+  if (otherUnit) reportError(row, 'instructions.import.errors.twoUnits', toQuotedValue([...units].join(', ')));
+  if (kind && isNumericInput(kind)) return { kind, unit, min, max };
+  if (kind && (min !== null || max !== null)) reportError(row, 'instructions.import.errors.limitsNeedNumber');
   return { kind: kind ?? 'none', unit: null, min: null, max: null };
 }
 
-function readMedia(row: StepRow, { fail }: Reading): StepMedia[] {
+function readMedia(row: StepRow, { reportError }: ImportContext): StepMedia[] {
   const url = row.cells.mediaUrl;
   if (httpsLinkSchema.safeParse(url).success) return [{ kind: 'link', url }];
-  if (url) fail(row, 'instructions.import.errors.mediaUrl');
+  if (url) reportError(row, 'instructions.import.errors.mediaUrl');
   return [];
 }
 
-interface Ways extends Pick<Step, 'branches' | 'defaultNext'> {
+interface Transitions extends Pick<Step, 'branches' | 'defaultNext'> {
   branchRows: StepRow[];
   /** The row whose GoTo set `defaultNext`, if any did. */
   defaultRow: StepRow | null;
 }
 
-function readWays(
+function readTransitions(
   group: RowGroup,
   ids: Map<string, string>,
-  following: string | null,
-  reading: Reading,
-): Ways {
-  const { decimalMark, fail } = reading;
-  const ways: Ways = { branches: [], branchRows: [], defaultNext: following, defaultRow: null };
+  nextStepId: string | null,
+  context: ImportContext,
+): Transitions {
+  const { decimalMark, reportError } = context;
+  const transitions: Transitions = { branches: [], branchRows: [], defaultNext: nextStepId, defaultRow: null };
   for (const row of group) {
     const { condition, goTo } = row.cells;
-    const target = ids.get(stepKey(goTo)) ?? (FINISH_WORDS.includes(stepKey(goTo)) ? null : undefined);
+    const target = ids.get(normalizeStepKey(goTo)) ?? (FINISH_WORDS.includes(normalizeStepKey(goTo)) ? null : undefined);
     const parsed = condition ? parseCondition(condition, decimalMark) : null;
     if (parsed && !parsed.ok) {
-      const fault = parsed.ambiguous ? 'ambiguous' : 'condition';
-      const values = { column: headingOf('condition'), ...quoted(parsed.ambiguous ?? condition) };
-      fail(row, `instructions.import.errors.${fault}`, values);
+      const errorCode = parsed.ambiguous ? 'ambiguous' : 'condition';
+      const values = { column: getColumnHeader('condition'), ...toQuotedValue(parsed.ambiguous ?? condition) };
+      reportError(row, `instructions.import.errors.${errorCode}`, values);
     }
     if (target === undefined) {
-      if (goTo || condition) fail(row, `instructions.import.errors.${goTo ? 'targetMissing' : 'goToEmpty'}`);
+      if (goTo || condition) reportError(row, `instructions.import.errors.${goTo ? 'targetMissing' : 'goToEmpty'}`);
     } else if (!parsed) {
-      if (ways.defaultRow) fail(row, 'instructions.import.errors.defaultTwice', { row: ways.defaultRow.row });
-      ways.defaultNext = target;
-      ways.defaultRow = row;
-    } else if (ways.branches.length === LIMITS.rulesPerStep) {
-      fail(row, 'instructions.import.errors.tooManyRules', { most: LIMITS.rulesPerStep });
+      if (transitions.defaultRow) reportError(row, 'instructions.import.errors.defaultTwice', { row: transitions.defaultRow.row });
+      transitions.defaultNext = target;
+      transitions.defaultRow = row;
+    } else if (transitions.branches.length === LIMITS.rulesPerStep) {
+      reportError(row, 'instructions.import.errors.tooManyRules', { max: LIMITS.rulesPerStep });
     } else if (parsed.ok) {
-      ways.branches.push({ condition: formatCondition(parsed.condition), gotoStepId: target });
-      ways.branchRows.push(row);
+      transitions.branches.push({ condition: formatCondition(parsed.condition), gotoStepId: target });
+      transitions.branchRows.push(row);
     }
   }
-  return ways;
+  return transitions;
 }
 
-function stepsFromTable(table: Table<StepColumn>): ImportResult {
+function convertTable(table: Table<StepColumn>): ImportResult {
   const errors: ImportError[] = [];
-  const reading: Reading = {
-    decimalMark: decimalMarkOf(table),
-    fail: ({ row, shifted }, messageKey, values = {}) => {
-      // Every other fault of a shifted row follows from the shift.
+  const context: ImportContext = {
+    decimalMark: detectDecimalMark(table),
+    reportError: ({ row, shifted }, messageKey, values = {}) => {
+      // Other errors on a shifted row are consequences of the shift.
       if (!shifted || messageKey === 'instructions.import.errors.shifted')
         errors.push({ row, messageKey, values });
     },
   };
-  const groups = groupRows(table.rows, reading);
-  const idAt = (index: number): string => `step-${index + 1}`;
-  const ids = new Map([...groups.keys()].map((key, index) => [key, idAt(index)]));
+  const groups = groupRows(table.rows, context);
+  const buildStepId = (index: number): string => `step-${index + 1}`;
+  const ids = new Map([...groups.keys()].map((key, index) => [key, buildStepId(index)]));
 
-  const read = [...groups.values()].map((group, index) => {
+  const parsedSteps = [...groups.values()].map((group, index) => {
     const [row] = group;
-    for (const [column, most] of LENGTH_LIMITS) {
-      if (row.cells[column].length <= most) continue;
-      reading.fail(row, 'instructions.import.errors.tooLong', { column: headingOf(column), most });
+    for (const [column, maxLength] of LENGTH_LIMITS) {
+      if (row.cells[column].length <= maxLength) continue;
+      context.reportError(row, 'instructions.import.errors.tooLong', { column: getColumnHeader(column), max: maxLength });
     }
-    const ways = readWays(group, ids, index + 1 < groups.size ? idAt(index + 1) : null, reading);
-    const step = makeStep({
-      id: idAt(index),
+    const transitions = readTransitions(group, ids, index + 1 < groups.size ? buildStepId(index + 1) : null, context);
+    const step = createStep({
+      id: buildStepId(index),
       order: index + 1,
       title: row.cells.title.replace(/\s+/g, ' '),
       body: row.cells.description,
-      media: readMedia(row, reading),
-      input: readInput(row, reading),
-      branches: ways.branches,
-      defaultNext: ways.defaultNext,
+      media: readMedia(row, context),
+      input: readInput(row, context),
+      branches: transitions.branches,
+      defaultNext: transitions.defaultNext,
     });
-    return { step, group, ways };
+    return { step, group, ways: transitions };
   });
 
-  const steps = read.map(({ step }) => step);
-  const byId = new Map(read.map((entry) => [entry.step.id, entry]));
-  for (const { code, stepId, branch } of checkSteps(steps).filter(blocksPublishing)) {
+  const steps = parsedSteps.map(({ step }) => step);
+  const byId = new Map(parsedSteps.map((entry) => [entry.step.id, entry]));
+  for (const { code, stepId, branchIndex: branch } of checkSteps(steps).filter(isBlockingFinding)) {
     const entry = byId.get(stepId ?? '');
     if (!entry) continue;
     const [row] = entry.group;
     const { defaultRow, branchRows } = entry.ways;
     if (code === 'titleMissing' || code === 'minAboveMax')
-      reading.fail(row, `instructions.import.errors.${code}`);
+      context.reportError(row, `instructions.import.errors.${code}`);
     if (code === 'loopWithoutInput' && defaultRow)
-      reading.fail(defaultRow, `instructions.import.errors.${code}`);
-    if (code === 'conditionMismatch' && inputKindOf(row.cells.inputType)) {
-      reading.fail(branchRows[branch ?? 0] ?? row, `instructions.import.errors.${code}`);
+      context.reportError(defaultRow, `instructions.import.errors.${code}`);
+    if (code === 'conditionMismatch' && parseInputKind(row.cells.inputType)) {
+      context.reportError(branchRows[branch ?? 0] ?? row, `instructions.import.errors.${code}`);
     }
   }
   return {
     steps,
-    rows: read.map(({ group }) => group.map(({ row }) => row)),
+    rows: parsedSteps.map(({ group }) => group.map(({ row }) => row)),
     errors: errors.sort((a, b) => (a.row ?? 0) - (b.row ?? 0)),
   };
 }
 
-/** Turns an XLSX, CSV or TSV file into steps, or into every reason why it cannot be. */
+/** Parses an XLSX, CSV or TSV file into steps and collects every error. */
 export function importSteps(bytes: Uint8Array): ImportResult {
   try {
-    return stepsFromTable(readTable(bytes, STEP_TABLE));
+    return convertTable(readTable(bytes, STEP_TABLE));
   } catch (error) {
     if (!(error instanceof AppError)) throw error;
     return {

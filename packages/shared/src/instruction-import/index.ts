@@ -1,3 +1,3 @@
 export { STEP_TABLE } from './columns';
 export { importSteps, type ImportError, type ImportResult } from './import-steps';
-export { templateCsv } from './template';
+export { buildTemplateCsv } from './template';

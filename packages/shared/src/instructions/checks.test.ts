@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { blocksPublishing, checkSteps, makeStep, NO_INPUT, type InputKind, type Step } from '.';
+import { isBlockingFinding, checkSteps, createStep, NO_INPUT, type InputKind, type Step } from '.';
 
 function step(
   id: string,
@@ -9,12 +9,12 @@ function step(
   rules: [string, string | null][] = [],
 ) {
   const branches = rules.map(([condition, gotoStepId]) => ({ condition, gotoStepId }));
-  return makeStep({ id, title: id, defaultNext, input: { ...NO_INPUT, kind }, branches });
+  return createStep({ id, title: id, defaultNext, input: { ...NO_INPUT, kind }, branches });
 }
 
 const found = (...steps: Step[]) =>
   checkSteps(steps).map(
-    (finding) => `${finding.stepId} ${finding.code}${blocksPublishing(finding) ? '!' : ''}`,
+    (finding) => `${finding.stepId} ${finding.code}${isBlockingFinding(finding) ? '!' : ''}`,
   );
 
 describe('checkSteps', () => {

@@ -1,6 +1,6 @@
 import { AppError } from '../core';
 import type { StepChunk } from './instruction.types';
-import { INSTRUCTION_LIMITS, storedBytes } from './limits';
+import { INSTRUCTION_LIMITS, countStoredBytes } from './limits';
 import type { Step } from './step.schema';
 
 /** Splits steps into groups that each fit one document. There is always at least one group. */
@@ -10,7 +10,7 @@ export function chunkSteps(steps: readonly Step[]): Step[][] {
   let chunkBytes = 0;
   let totalBytes = 0;
   for (const step of steps) {
-    const bytes = storedBytes(step);
+    const bytes = countStoredBytes(step);
     if (bytes > INSTRUCTION_LIMITS.chunkBytes) {
       throw new AppError('invalid-argument', 'instructions.errors.stepTooLarge', { step: step.order });
     }
@@ -28,7 +28,7 @@ export function chunkSteps(steps: readonly Step[]): Step[][] {
   return chunks;
 }
 
-/** Null unless every chunk is there: half an instruction must never be run. */
+/** Returns null unless every chunk is present, so a partial instruction is never run. */
 export function joinChunks(chunks: readonly StepChunk[]): Step[] | null {
   if (chunks.length !== chunks[0]?.chunkCount) return null;
   return [...chunks].sort((a, b) => a.index - b.index).flatMap((chunk) => chunk.steps);

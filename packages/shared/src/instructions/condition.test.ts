@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { formatCondition, holds, parseCondition } from './condition';
+import { formatCondition, evaluateCondition, parseCondition } from './condition';
 
 /** For each spelling, whether it accepts an answer below, equal to and above its value. */
 const TRUTH = {
@@ -46,7 +46,7 @@ describe('conditions', () => {
           text += `${text && ` ${joiner} `}${word}${gap}${operator}${gap}${String(value).replace('.', mark)}`;
           product *= Number(TRUTH[operator][Math.sign(answer - value) + 1]);
         }
-        expect(holds(parsed(text), answer)).toBe(sum + product > 0);
+        expect(evaluateCondition(parsed(text), answer)).toBe(sum + product > 0);
         expect(parsed(formatCondition(parsed(text)))).toEqual(parsed(text));
       }),
       { seed: 2, numRuns: 1000 },
@@ -54,10 +54,10 @@ describe('conditions', () => {
   });
 
   it('compares yes and no, and never with a number or a missing answer', () => {
-    expect(holds(parsed('Answer = NO'), false)).toBe(true);
-    expect(holds(parsed('answer != "yes"'), true)).toBe(false);
-    expect(holds(parsed('answer = no'), 0)).toBe(false);
-    expect(holds(parsed('answer < 5'), null)).toBe(false);
+    expect(evaluateCondition(parsed('Answer = NO'), false)).toBe(true);
+    expect(evaluateCondition(parsed('answer != "yes"'), true)).toBe(false);
+    expect(evaluateCondition(parsed('answer = no'), 0)).toBe(false);
+    expect(evaluateCondition(parsed('answer < 5'), null)).toBe(false);
   });
 
   it.each([

@@ -1,6 +1,6 @@
 import { INSTRUCTION_LIMITS } from './limits';
 import type { AnswerValue } from './run.types';
-import { takesNumber, type InputKind } from './step.schema';
+import { isNumericInput, type InputKind } from './step.schema';
 import { parseTypedNumber, type DecimalMark } from './typed-number';
 
 export const OPERATORS = ['>', '≥', '<', '≤', '=', '≠'] as const;
@@ -16,10 +16,10 @@ export type Condition = Comparison[][];
 
 export type ParsedCondition =
   | { ok: true; condition: Condition }
-  /** `ambiguous` holds the number that could be read in two ways, if that was the fault. */
+  /** `ambiguous` is the number text if an ambiguous separator caused the failure. */
   | { ok: false; ambiguous: string | null };
 
-const SPELLINGS: Record<string, Operator> = {
+const OPERATOR_ALIASES: Record<string, Operator> = {
   '==': '=',
   '!=': '≠',
   '<>': '≠',
@@ -28,7 +28,7 @@ const SPELLINGS: Record<string, Operator> = {
   '>=': '≥',
   '=>': '≥',
 };
-const WORDS = new Map([
+const BOOLEAN_LITERALS = new Map([
   ['yes', true],
   ['true', true],
   ['نعم', true],
@@ -37,15 +37,15 @@ const WORDS = new Map([
   ['لا', false],
 ]);
 const COMPARISON = /^answer ?([=!<>≠≤≥]{1,2}) ?["'“‘]?(.+?)["'”’]?$/;
-const UNREADABLE = { ok: false, ambiguous: null } as const;
+const PARSE_FAILURE = { ok: false, ambiguous: null } as const;
 
 function parseComparison(text: string, decimalMark: DecimalMark | null): Comparison | ParsedCondition {
-  const [, spelling = '', written = ''] = COMPARISON.exec(text.trim()) ?? [];
-  const operator = SPELLINGS[spelling] ?? OPERATORS.find((known) => known === spelling);
-  if (!operator) return UNREADABLE;
-  const word = WORDS.get(written);
+  const [, operatorText = '', written = ''] = COMPARISON.exec(text.trim()) ?? [];
+  const operator = OPERATOR_ALIASES[operatorText] ?? OPERATORS.find((known) => known === operatorText);
+  if (!operator) return PARSE_FAILURE;
+  const word = BOOLEAN_LITERALS.get(written);
   if (word !== undefined)
-    return operator === '=' || operator === '≠' ? { operator, value: word } : UNREADABLE;
+    return operator === '=' || operator === '≠' ? { operator, value: word } : PARSE_FAILURE;
   const number = parseTypedNumber(written, decimalMark);
   if (number.ok) return { operator, value: number.value };
   return { ok: false, ambiguous: number.reason === 'ambiguous' ? written : null };
@@ -53,7 +53,7 @@ function parseComparison(text: string, decimalMark: DecimalMark | null): Compari
 
 /** Reads `answer <op> value`, joined by `and` and `or`, in any letter case and with ASCII operators too. */
 export function parseCondition(text: string, decimalMark: DecimalMark | null = '.'): ParsedCondition {
-  if (text.length > INSTRUCTION_LIMITS.conditionLength) return UNREADABLE;
+  if (text.length > INSTRUCTION_LIMITS.conditionLength) return PARSE_FAILURE;
   const condition: Condition = [];
   for (const alternative of text.toLowerCase().replace(/\s+/g, ' ').split(' or ')) {
     const comparisons: Comparison[] = [];
@@ -65,7 +65,7 @@ export function parseCondition(text: string, decimalMark: DecimalMark | null = '
     condition.push(comparisons);
   }
   return condition.flat().length > INSTRUCTION_LIMITS.comparisonsPerRule
-    ? UNREADABLE
+    ? PARSE_FAILURE
     : { ok: true, condition };
 }
 
@@ -74,11 +74,11 @@ export function formatCondition(condition: Condition): string {
   const written = (value: number | boolean): string =>
     typeof value === 'number' ? String(value) : value ? 'yes' : 'no';
   return condition
-    .map((all) => all.map(({ operator, value }) => `answer ${operator} ${written(value)}`).join(' and '))
+    .map((conjunction) => conjunction.map(({ operator, value }) => `answer ${operator} ${written(value)}`).join(' and '))
     .join(' or ');
 }
 
-function compare(answer: AnswerValue, { operator, value }: Comparison): boolean {
+function evaluateComparison(answer: AnswerValue, { operator, value }: Comparison): boolean {
   if (answer === null || typeof answer !== typeof value) return false;
   switch (operator) {
     case '=':
@@ -96,13 +96,13 @@ function compare(answer: AnswerValue, { operator, value }: Comparison): boolean 
   }
 }
 
-export function holds(condition: Condition, answer: AnswerValue): boolean {
-  return condition.some((all) => all.every((comparison) => compare(answer, comparison)));
+export function evaluateCondition(condition: Condition, answer: AnswerValue): boolean {
+  return condition.some((conjunction) => conjunction.every((comparison) => evaluateComparison(answer, comparison)));
 }
 
-/** Whether a step of this kind gives the sort of answer that the condition compares. */
-export function fitsInput(condition: Condition, kind: InputKind): boolean {
+/** Whether an input of `kind` produces the value type that `condition` compares. */
+export function isCompatibleWithInput(condition: Condition, kind: InputKind): boolean {
   return condition
     .flat()
-    .every(({ value }) => (typeof value === 'number' ? takesNumber(kind) : kind === 'yesno'));
+    .every(({ value }) => (typeof value === 'number' ? isNumericInput(kind) : kind === 'yesno'));
 }

@@ -16,21 +16,21 @@ export const draftPatchSchema = z.strictObject({
 });
 export type DraftPatch = z.infer<typeof draftPatchSchema>;
 
-export function patchBetween(before: InstructionContent, after: InstructionContent): DraftPatch {
-  const known = new Map(before.steps.map((step) => [step.id, step]));
+export function createPatch(before: InstructionContent, after: InstructionContent): DraftPatch {
+  const stepsById = new Map(before.steps.map((step) => [step.id, step]));
   return {
     details: after.details,
     stepIds: after.steps.map((step) => step.id),
     changedSteps: after.steps.filter((step) => {
-      const old = known.get(step.id);
-      return old !== step && !isEqual({ ...old, order: step.order }, step);
+      const previous = stepsById.get(step.id);
+      return previous !== step && !isEqual({ ...previous, order: step.order }, step);
     }),
   };
 }
 
-/** An id that neither side has a step for is left out. */
+/** Ids in `patch.stepIds` with no matching step are skipped. */
 export function applyPatch(content: InstructionContent, patch: DraftPatch): InstructionContent {
-  const known = new Map([...content.steps, ...patch.changedSteps].map((step) => [step.id, step]));
-  const steps = patch.stepIds.flatMap((id) => known.get(id) ?? []);
+  const stepsById = new Map([...content.steps, ...patch.changedSteps].map((step) => [step.id, step]));
+  const steps = patch.stepIds.flatMap((id) => stepsById.get(id) ?? []);
   return { details: patch.details, steps: steps.map((step, index) => ({ ...step, order: index + 1 })) };
 }

@@ -1,35 +1,35 @@
 import { RUN_LIMITS } from './limits';
 import type { Answer, AnswerValue, Entry } from './run.types';
-import { takesNumber, type StepInput } from './step.schema';
-import { parseTypedNumber, typedNumberText, type DecimalMark } from './typed-number';
+import { isNumericInput, type StepInput } from './step.schema';
+import { parseTypedNumber, formatTypedNumber, type DecimalMark } from './typed-number';
 
 export const EMPTY_ENTRY: Entry = { choice: null, text: '', note: '', sensor: null };
 
 export type Confirmation = Pick<Answer, 'value' | 'note' | 'captureIds' | 'outOfRange' | 'sensor'>;
 export type RangeSide = 'below' | 'within' | 'above';
-export type Missing = 'choice' | 'number' | 'validNumber' | 'clearNumber' | 'note' | 'photo';
+export type MissingInput = 'choice' | 'number' | 'validNumber' | 'clearNumber' | 'note' | 'photo';
 
-/** `range` is null until there is a number and a limit to hold it against. */
-export type Verdict =
+/** `range` is null unless the entry is a valid number and the input has a limit. */
+export type EntryValidation =
   | { ready: true; range: RangeSide | null; confirmation: Confirmation }
-  | { ready: false; range: RangeSide | null; missing: Missing };
+  | { ready: false; range: RangeSide | null; missing: MissingInput };
 
-const NUMBER_FAULTS = { empty: 'number', invalid: 'validNumber', ambiguous: 'clearNumber' } as const;
+const MISSING_INPUT_BY_PARSE_ERROR = { empty: 'number', invalid: 'validNumber', ambiguous: 'clearNumber' } as const;
 
-/** The limits themselves are in range. */
-export function rangeSide({ min, max }: StepInput, value: number): RangeSide | null {
+/** `min` and `max` are inclusive. */
+export function getRangeSide({ min, max }: StepInput, value: number): RangeSide | null {
   if (min === null && max === null) return null;
   if (min !== null && value < min) return 'below';
   return max !== null && value > max ? 'above' : 'within';
 }
 
-/** Whether a step can be confirmed as it stands, by touch or by voice, and if not, what it still needs. */
-export function judgeEntry(
+/** Returns the confirmation for a complete `entry`, or the input that is still missing. */
+export function validateEntry(
   input: StepInput,
   entry: Entry,
   captureIds: readonly string[],
   decimalMark: DecimalMark = '.',
-): Verdict {
+): EntryValidation {
   const note = entry.note.trim().slice(0, RUN_LIMITS.noteLength) || null;
   let value: AnswerValue = null;
   let range: RangeSide | null = null;
@@ -39,11 +39,11 @@ export function judgeEntry(
     if (entry.choice === null) return { ready: false, range, missing: 'choice' };
     value = entry.choice;
   }
-  if (takesNumber(input.kind)) {
+  if (isNumericInput(input.kind)) {
     const number = parseTypedNumber(entry.text, decimalMark);
-    if (!number.ok) return { ready: false, range, missing: NUMBER_FAULTS[number.reason] };
+    if (!number.ok) return { ready: false, range, missing: MISSING_INPUT_BY_PARSE_ERROR[number.reason] };
     value = number.value;
-    range = rangeSide(input, value);
+    range = getRangeSide(input, value);
   }
 
   const outOfRange = range === 'below' || range === 'above';
@@ -52,10 +52,10 @@ export function judgeEntry(
   return { ready: true, range, confirmation };
 }
 
-export function entryOf({ value, note, sensor }: Answer, decimalMark: DecimalMark): Entry {
+export function toEntry({ value, note, sensor }: Answer, decimalMark: DecimalMark): Entry {
   return {
     choice: typeof value === 'boolean' ? value : null,
-    text: typeof value === 'number' ? typedNumberText(value, decimalMark) : '',
+    text: typeof value === 'number' ? formatTypedNumber(value, decimalMark) : '',
     note: note ?? '',
     sensor,
   };

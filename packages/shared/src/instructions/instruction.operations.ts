@@ -14,14 +14,14 @@ export interface Draft {
   content: InstructionContent;
 }
 
-const anInstruction = z.strictObject({ instructionId: idSchema });
-const aDraftAsSeen = anInstruction.extend({ version: z.int().positive(), revision: z.int().positive() });
+const instructionReferenceSchema = z.strictObject({ instructionId: idSchema });
+const draftRevisionSchema = instructionReferenceSchema.extend({ version: z.int().positive(), revision: z.int().positive() });
 
-/** The app makes the id, so a request that is sent twice creates one instruction. */
+/** Idempotent: the client generates `instructionId`. */
 export const createInstruction = defineOperation()({
   name: 'instructions.create',
   access: EDITOR_ROLES,
-  input: anInstruction.extend({
+  input: instructionReferenceSchema.extend({
     details: instructionDetailsSchema,
     steps: stepsSchema,
     source: z.enum(['manual', 'import']),
@@ -32,49 +32,49 @@ export const createInstruction = defineOperation()({
 export const startDraft = defineOperation()({
   name: 'instructions.startDraft',
   access: EDITOR_ROLES,
-  input: anInstruction,
+  input: instructionReferenceSchema,
 });
 
 export const readDraft = defineOperation<{ draft: Draft | null }>()({
   name: 'instructions.readDraft',
   access: EDITOR_ROLES,
-  input: anInstruction,
+  input: instructionReferenceSchema,
 });
 
-/** Refused as `aborted` if someone else saved first. Repeating the last `saveId` is harmless. */
+/** Fails with `aborted` if `revision` is stale. Idempotent for the latest `saveId`. */
 export const saveDraft = defineOperation<{ revision: number; editedAt: number }>()({
   name: 'instructions.saveDraft',
   access: EDITOR_ROLES,
-  input: aDraftAsSeen.extend({ saveId: idSchema, patch: draftPatchSchema }),
+  input: draftRevisionSchema.extend({ saveId: idSchema, patch: draftPatchSchema }),
 });
 
 export const publishDraft = defineOperation()({
   name: 'instructions.publishDraft',
   access: EDITOR_ROLES,
-  input: aDraftAsSeen,
+  input: draftRevisionSchema,
 });
 
 /** Discarding a first draft deletes the instruction. */
 export const discardDraft = defineOperation()({
   name: 'instructions.discardDraft',
   access: EDITOR_ROLES,
-  input: aDraftAsSeen,
+  input: draftRevisionSchema,
 });
 
 export const setArchived = defineOperation()({
   name: 'instructions.setArchived',
   access: EDITOR_ROLES,
-  input: anInstruction.extend({ archived: z.boolean() }),
+  input: instructionReferenceSchema.extend({ archived: z.boolean() }),
 });
 
-/** Made on the server from the stored record, so it shows what the organisation holds and not one device's copy. */
-export const makeRunReport = defineOperation<{ pdfBase64: string }>()({
+/** Rendered on the server from the stored run, not from a device's local copy. */
+export const createRunReport = defineOperation<{ pdfBase64: string }>()({
   name: 'instructions.makeRunReport',
   access: ROLES,
   heavy: true,
   input: z.strictObject({
     runId: idSchema,
-    /** The revision on the caller's screen. The report waits until the server has it. */
+    /** The caller's revision of the run. The operation fails while the server's is older. */
     revision: z.int().positive(),
     language: z.enum(LANGUAGES),
     utcOffsetMinutes: z.int().min(-840).max(840),

@@ -36,7 +36,7 @@ export interface Instruction extends InstructionDetails {
   /** The one open draft, if any. */
   draftVersion: number | null;
   hasDraft: boolean;
-  /** See `scopeOf`. */
+  /** See `getInstructionScope`. */
   scope: string;
   searchTokens: string[];
   updatedAt: number;
@@ -49,7 +49,7 @@ export interface InstructionVersion extends InstructionDetails {
   instructionId: string;
   version: number;
   published: boolean;
-  /** Counts the saves of a draft. A save names the revision that it builds on. */
+  /** Incremented by each save, for optimistic concurrency control. */
   revision: number;
   stepCount: number;
   editedByName: string;
@@ -70,24 +70,24 @@ export interface StepChunk {
   steps: Step[];
 }
 
-export function versionId(instructionId: string, version: number): string {
+export function buildVersionId(instructionId: string, version: number): string {
   return `${instructionId}_v${version}`;
 }
 
-const ANY_ASSET = 'any';
+const ANY_ASSET_SCOPE = 'any';
 
-/** What an instruction is for, as one value, so that one query finds everything that fits an asset. */
-export function scopeOf({ assetId, assetType }: Pick<InstructionDetails, 'assetId' | 'assetType'>): string {
+/** Encodes the asset or asset type as one value, so a single `in` query finds an asset's instructions. */
+export function getInstructionScope({ assetId, assetType }: Pick<InstructionDetails, 'assetId' | 'assetType'>): string {
   if (assetId) return `asset:${assetId}`;
-  return assetType ? `type:${normalizeText(assetType).trim()}` : ANY_ASSET;
+  return assetType ? `type:${normalizeText(assetType).trim()}` : ANY_ASSET_SCOPE;
 }
 
-/** The scopes that fit an asset, the closest first. */
-export function scopesFor(asset: { id: string; type: string | null }): string[] {
-  const own = scopeOf({ assetId: asset.id, assetType: null });
-  return [...new Set([own, scopeOf({ assetId: null, assetType: asset.type }), ANY_ASSET])];
+/** The scopes that match `asset`, most specific first. */
+export function getAssetScopes(asset: { id: string; type: string | null }): string[] {
+  const assetScope = getInstructionScope({ assetId: asset.id, assetType: null });
+  return [...new Set([assetScope, getInstructionScope({ assetId: null, assetType: asset.type }), ANY_ASSET_SCOPE])];
 }
 
-export function detailsOf({ title, assetId, assetTag, assetType }: InstructionDetails): InstructionDetails {
+export function pickDetails({ title, assetId, assetTag, assetType }: InstructionDetails): InstructionDetails {
   return { title, assetId, assetTag, assetType };
 }

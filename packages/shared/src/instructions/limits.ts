@@ -17,20 +17,20 @@ export const INSTRUCTION_LIMITS = {
 export const RUN_LIMITS = {
   noteLength: 500,
   answers: 3000,
-  /** A run is one document. The room left over always fits an abort reason. */
+  /** A run is one Firestore document. The margin to 1 MiB fits an abort reason. */
   bytes: 950_000,
 } as const;
 
-function textBytes(text: string): number {
+function countTextBytes(text: string): number {
   // Nearly every key and id is ASCII, and a run is measured on every step.
   return (/^[ -~]*$/.test(text) ? text.length : new TextEncoder().encode(text).length) + 1;
 }
 
 /** The size of a value as Firestore counts it. */
-export function storedBytes(value: unknown): number {
-  if (typeof value === 'string') return textBytes(value);
+export function countStoredBytes(value: unknown): number {
+  if (typeof value === 'string') return countTextBytes(value);
   if (typeof value === 'number') return 8;
   if (typeof value !== 'object' || value === null) return 1;
-  if (Array.isArray(value)) return value.reduce<number>((sum, item) => sum + storedBytes(item), 0);
-  return Object.entries(value).reduce((sum, [key, item]) => sum + textBytes(key) + storedBytes(item), 32);
+  if (Array.isArray(value)) return value.reduce<number>((sum, item) => sum + countStoredBytes(item), 0);
+  return Object.entries(value).reduce((sum, [key, item]) => sum + countTextBytes(key) + countStoredBytes(item), 32);
 }

@@ -2,18 +2,18 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import {
   abortRun,
-  capturesOfVisit,
+  getVisitCaptures,
   confirmStep,
   EMPTY_ENTRY,
-  inSequence,
-  judgeEntry,
-  makeStep,
+  linkSequentially,
+  validateEntry,
+  createStep,
   NO_INPUT,
-  pathTaken,
+  getActiveAnswers,
   startRun,
-  stepBack,
-  stepFigures,
-  storedBytes,
+  undoLastStep,
+  computeStepStatistics,
+  countStoredBytes,
   type Entry,
   type Run,
   type Step,
@@ -41,7 +41,7 @@ function answer(
   now = run.stepShownAt + 1000,
 ) {
   const step = steps.find(({ id }) => id === run.currentStepId);
-  const verdict = judgeEntry(step?.input ?? NO_INPUT, { ...EMPTY_ENTRY, ...entry }, captureIds);
+  const verdict = validateEntry(step?.input ?? NO_INPUT, { ...EMPTY_ENTRY, ...entry }, captureIds);
   if (!verdict.ready) throw new Error(`Missing ${verdict.missing}`);
   return confirmStep(run, steps, verdict.confirmation, now);
 }
@@ -64,7 +64,7 @@ describe('the run engine', () => {
     fc.assert(
       fc.property(plans, moves, (plan, script) => {
         const steps = plan.map(({ rules, otherwise }, index) =>
-          makeStep({
+          createStep({
             id: `s${index}`,
             order: index + 1,
             input: NUMBER,
@@ -84,7 +84,7 @@ describe('the run engine', () => {
           if (!here) break;
           if (move === 'back') {
             at = stack.pop()?.at ?? at;
-            run = stepBack(run, steps, run.stepShownAt);
+            run = undoLastStep(run, steps, run.stepShownAt);
           } else {
             stack.push({ at, value: move });
             everEntered.push(move);
@@ -96,7 +96,7 @@ describe('the run engine', () => {
           expect(run.currentStepId).toBe(idOf(at));
         }
         expect(run.state).toBe(at === SIZE ? 'completed' : 'in_progress');
-        expect(pathTaken(run).map(({ stepId, value }) => [stepId, value])).toEqual(
+        expect(getActiveAnswers(run).map(({ stepId, value }) => [stepId, value])).toEqual(
           stack.map((visit) => [idOf(visit.at), visit.value]),
         );
         expect(run.answers.map(({ value }) => value)).toEqual(everEntered);
@@ -115,17 +115,17 @@ describe('the run engine', () => {
     [NUMBER, { text: '80,1', note: '  ' }, 'note'],
     [{ ...NUMBER, kind: 'reading' }, { text: '-3' }, 'note'],
   ] as const)('does not let %j pass with %j', (input, entry, missing) => {
-    expect(judgeEntry(input, { ...EMPTY_ENTRY, ...entry }, [])).toMatchObject({ ready: false, missing });
+    expect(validateEntry(input, { ...EMPTY_ENTRY, ...entry }, [])).toMatchObject({ ready: false, missing });
   });
 
   it.each(['20', '80'])('counts the limit %s as in range', (text) => {
-    expect(judgeEntry(NUMBER, { ...EMPTY_ENTRY, text }, [])).toMatchObject({ ready: true, range: 'within' });
+    expect(validateEntry(NUMBER, { ...EMPTY_ENTRY, text }, [])).toMatchObject({ ready: true, range: 'within' });
   });
 
-  const pair = inSequence([makeStep({ id: 'a', input: NUMBER }), makeStep({ id: 'b' })]);
+  const pair = linkSequentially([createStep({ id: 'a', input: NUMBER }), createStep({ id: 'b' })]);
 
   it('fills the earlier answer in again after Back', () => {
-    const run = stepBack(answer(start(pair), pair, { text: '85,5', note: 'Hot' }), pair, 5000, ',');
+    const run = undoLastStep(answer(start(pair), pair, { text: '85,5', note: 'Hot' }), pair, 5000, ',');
     expect(run.entry).toEqual({ ...EMPTY_ENTRY, text: '85,5', note: 'Hot' });
   });
 
@@ -139,26 +139,26 @@ describe('the run engine', () => {
       finishedAt: 9000,
     });
     expect(() => answer(run, pair, {})).toThrow('runFinished');
-    expect(() => stepBack(run, pair, 9001)).toThrow('runFinished');
+    expect(() => undoLastStep(run, pair, 9001)).toThrow('runFinished');
   });
 
   it('asks for a new photo on each lap of a loop, and gives the old one back after Back', () => {
-    const loop = [makeStep({ id: 'a', input: { ...NO_INPUT, kind: 'photo' }, defaultNext: 'a' })];
+    const loop = [createStep({ id: 'a', input: { ...NO_INPUT, kind: 'photo' }, defaultNext: 'a' })];
     const captures = [{ id: 'first', stepId: 'a' }];
     const secondLap = answer(start(loop), loop, {}, ['first']);
-    expect(capturesOfVisit(secondLap, captures)).toEqual([]);
-    expect(capturesOfVisit(stepBack(secondLap, loop, 2000), captures)).toEqual(captures);
+    expect(getVisitCaptures(secondLap, captures)).toEqual([]);
+    expect(getVisitCaptures(undoLastStep(secondLap, loop, 2000), captures)).toEqual(captures);
   });
 
   it('stops before the record outgrows a document, and can still be aborted', () => {
-    const loop = [makeStep({ id: 'a', input: NUMBER, defaultNext: 'a' })];
+    const loop = [createStep({ id: 'a', input: NUMBER, defaultNext: 'a' })];
     const entry = { text: '90', note: 'ح'.repeat(500) };
     let run = answer(start(loop), loop, entry);
     run = { ...run, answers: Array.from({ length: 820 }, () => run.answers).flat() };
     expect(() => {
       for (let lap = 0; lap < 100; lap++) run = answer(run, loop, entry);
     }).toThrow('runFull');
-    expect(storedBytes(abortRun(run, entry.note, 0))).toBeLessThan(1024 * 1024);
+    expect(countStoredBytes(abortRun(run, entry.note, 0))).toBeLessThan(1024 * 1024);
   });
 
   it('gives each step its median time and its count of runs out of range', () => {
@@ -171,7 +171,7 @@ describe('the run engine', () => {
         seconds * 1000,
       ),
     );
-    expect(stepFigures(pair, runs)).toMatchObject([
+    expect(computeStepStatistics(pair, runs)).toMatchObject([
       { runs: 3, medianMs: 20_000, outOfRange: 1 },
       { runs: 0, medianMs: 0, outOfRange: 0 },
     ]);

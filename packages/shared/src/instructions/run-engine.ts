@@ -1,9 +1,9 @@
 import { AppError } from '../core';
 import type { BoardItem } from '../marks';
-import { holds, parseCondition } from './condition';
-import { EMPTY_ENTRY, entryOf, type Confirmation } from './entry';
+import { evaluateCondition, parseCondition } from './condition';
+import { EMPTY_ENTRY, toEntry, type Confirmation } from './entry';
 import type { Instruction } from './instruction.types';
-import { RUN_LIMITS, storedBytes } from './limits';
+import { RUN_LIMITS, countStoredBytes } from './limits';
 import type { Answer, AnswerValue, Entry, Run } from './run.types';
 import type { Step } from './step.schema';
 import type { DecimalMark } from './typed-number';
@@ -29,21 +29,21 @@ function requireStep(steps: readonly Step[], id: string | null | undefined): Ste
   return step;
 }
 
-function change(run: Run, fields: Partial<Run>): Run {
+function updateRun(run: Run, fields: Partial<Run>): Run {
   if (run.state !== 'in_progress')
     throw new AppError('failed-precondition', 'instructions.errors.runFinished');
   return { ...run, ...fields, revision: run.revision + 1 };
 }
 
-/** Refusing here, while the technician can still abort, is better than a record that can never upload. */
-function withinLimits(run: Run): Run {
-  if (run.answers.length > RUN_LIMITS.answers || storedBytes(run) > RUN_LIMITS.bytes) {
+/** Throws while the run can still be aborted, before it outgrows a Firestore document. */
+function enforceRunLimits(run: Run): Run {
+  if (run.answers.length > RUN_LIMITS.answers || countStoredBytes(run) > RUN_LIMITS.bytes) {
     throw new AppError('resource-exhausted', 'instructions.errors.runFull');
   }
   return run;
 }
 
-function standingAt(
+function buildCursor(
   step: Step,
   now: number,
 ): Pick<Run, 'currentStepId' | 'currentStepOrder' | 'stepShownAt'> {
@@ -64,7 +64,7 @@ export function startRun({ id, instruction, steps, asset, technician, now }: Run
     technicianId: technician.id,
     technicianName: technician.name,
     state: 'in_progress',
-    ...standingAt(requireStep(steps, steps[0]?.id), now),
+    ...buildCursor(requireStep(steps, steps[0]?.id), now),
     entry: EMPTY_ENTRY,
     answers: [],
     boards: {},
@@ -77,23 +77,23 @@ export function startRun({ id, instruction, steps, asset, technician, now }: Run
 }
 
 /** The first true branch wins, and otherwise the default. Null finishes. */
-export function nextStepId(step: Step, value: AnswerValue): string | null {
-  const winner = step.branches.find((branch) => {
+export function getNextStepId(step: Step, value: AnswerValue): string | null {
+  const matchedBranch = step.branches.find((branch) => {
     const parsed = parseCondition(branch.condition);
-    return parsed.ok && holds(parsed.condition, value);
+    return parsed.ok && evaluateCondition(parsed.condition, value);
   });
-  return winner ? winner.gotoStepId : step.defaultNext;
+  return matchedBranch ? matchedBranch.gotoStepId : step.defaultNext;
 }
 
-/** The answers that still count, in the order given. */
-export function pathTaken(run: Pick<Run, 'answers'>): Answer[] {
+/** The answers that are not superseded, in order: the path taken. */
+export function getActiveAnswers(run: Pick<Run, 'answers'>): Answer[] {
   return run.answers.filter((answer) => !answer.superseded);
 }
 
-/** Records what `judgeEntry` accepted, and moves on. */
+/** Appends a `confirmation` from `validateEntry` and advances to the next step. */
 export function confirmStep(run: Run, steps: readonly Step[], confirmation: Confirmation, now: number): Run {
   const step = requireStep(steps, run.currentStepId);
-  // A clock that is put right mid-step must not give a step a negative length.
+  // A clock correction during the step must not produce a negative duration.
   const at = Math.max(now, run.stepShownAt);
   const answer: Answer = {
     ...confirmation,
@@ -102,51 +102,51 @@ export function confirmStep(run: Run, steps: readonly Step[], confirmation: Conf
     shownAt: run.stepShownAt,
     at,
   };
-  const nextId = nextStepId(step, confirmation.value);
-  return withinLimits(
-    change(run, {
+  const nextId = getNextStepId(step, confirmation.value);
+  return enforceRunLimits(
+    updateRun(run, {
       answers: [...run.answers, answer],
       outOfRange: run.outOfRange || answer.outOfRange,
       entry: EMPTY_ENTRY,
       ...(nextId === null
         ? { state: 'completed', currentStepId: null, finishedAt: at }
-        : standingAt(requireStep(steps, nextId), at)),
+        : buildCursor(requireStep(steps, nextId), at)),
     }),
   );
 }
 
 /** Returns to the step answered last, with that answer filled in again and marked superseded. */
-export function stepBack(run: Run, steps: readonly Step[], now: number, decimalMark: DecimalMark = '.'): Run {
-  const last = pathTaken(run).at(-1);
+export function undoLastStep(run: Run, steps: readonly Step[], now: number, decimalMark: DecimalMark = '.'): Run {
+  const last = getActiveAnswers(run).at(-1);
   if (!last) return run;
-  return change(run, {
+  return updateRun(run, {
     answers: run.answers.map((answer) => (answer === last ? { ...answer, superseded: true } : answer)),
-    entry: entryOf(last, decimalMark),
-    ...standingAt(requireStep(steps, last.stepId), Math.max(now, run.stepShownAt)),
+    entry: toEntry(last, decimalMark),
+    ...buildCursor(requireStep(steps, last.stepId), Math.max(now, run.stepShownAt)),
   });
 }
 
 export function abortRun(run: Run, reason: string, now: number): Run {
   const abortReason = reason.trim().slice(0, RUN_LIMITS.noteLength);
   if (!abortReason) throw new AppError('invalid-argument', 'instructions.errors.reasonNeeded');
-  return change(run, { state: 'aborted', abortReason, finishedAt: Math.max(now, run.stepShownAt) });
+  return updateRun(run, { state: 'aborted', abortReason, finishedAt: Math.max(now, run.stepShownAt) });
 }
 
-/** Keeps what is typed but not confirmed, so that it is there after a restart. */
-export function keepEntry(run: Run, entry: Entry): Run {
-  return change(run, { entry });
+/** Stores unconfirmed input on the run, so that it survives a restart. */
+export function setRunEntry(run: Run, entry: Entry): Run {
+  return updateRun(run, { entry });
 }
 
-export function keepBoard(run: Run, stepId: string, items: BoardItem[]): Run {
-  return withinLimits(change(run, { boards: { ...run.boards, [stepId]: items } }));
+export function setRunBoard(run: Run, stepId: string, items: BoardItem[]): Run {
+  return enforceRunLimits(updateRun(run, { boards: { ...run.boards, [stepId]: items } }));
 }
 
-/** The captures of this visit to the current step: those that no earlier lap of a loop has claimed. */
-export function capturesOfVisit<Taken extends { id: string; stepId: string | null }>(
+/** The current step's captures, excluding those recorded by an earlier iteration of a loop. */
+export function getVisitCaptures<StepCapture extends { id: string; stepId: string | null }>(
   run: Run,
-  captures: readonly Taken[],
-): Taken[] {
-  const claimed = new Set(pathTaken(run).flatMap((answer) => answer.captureIds));
+  captures: readonly StepCapture[],
+): StepCapture[] {
+  const claimed = new Set(getActiveAnswers(run).flatMap((answer) => answer.captureIds));
   return captures.filter((capture) => capture.stepId === run.currentStepId && !claimed.has(capture.id));
 }
 
@@ -155,8 +155,8 @@ export interface Visit {
   answer: Answer;
 }
 
-/** Every answer of a run beside its step, superseded ones included. */
-export function visitsOf(run: Run, steps: readonly Step[]): Visit[] {
+/** Pairs each answer with its step, including superseded answers. */
+export function getVisits(run: Run, steps: readonly Step[]): Visit[] {
   const byId = new Map(steps.map((step) => [step.id, step]));
   return run.answers.flatMap((answer) => {
     const step = byId.get(answer.stepId);

@@ -21,7 +21,7 @@ export interface Answer {
   captureIds: string[];
   outOfRange: boolean;
   sensor: SensorSource | null;
-  /** Taken back with Back. It no longer counts, but an auditor still sees it. */
+  /** Set by Back. The answer leaves the active path but stays in the audit record. */
   superseded: boolean;
   shownAt: number;
   at: number;
@@ -58,10 +58,10 @@ export interface Run {
   answers: Answer[];
   /** What the technician drew over each step's whiteboard, by step id. */
   boards: Record<string, BoardItem[]>;
-  /** Some answer was out of range, even one that was taken back. */
+  /** True if any answer, superseded or not, was out of range. */
   outOfRange: boolean;
   abortReason: string | null;
-  /** Rises with every change, so of two copies the higher is the newer whatever the clocks say. */
+  /** Incremented by every change, so copies are ordered without relying on clocks. */
   revision: number;
   startedAt: number;
   finishedAt: number | null;

@@ -3,18 +3,18 @@ import {
   applyPatch,
   chunkSteps,
   duplicateStep,
-  inSequence,
+  linkSequentially,
   insertStep,
   joinChunks,
-  makeStep,
+  createStep,
   moveStep,
-  patchBetween,
+  createPatch,
   removeStep,
-  storedBytes,
+  countStoredBytes,
   type Step,
 } from '.';
 
-const plain = inSequence(['a', 'b', 'c', 'd'].map((id) => makeStep({ id })));
+const plain = linkSequentially(['a', 'b', 'c', 'd'].map((id) => createStep({ id })));
 const jumping = plain.map((step) => (step.id === 'a' ? { ...step, defaultNext: 'c' } : step));
 const links = (steps: Step[]) =>
   steps.map((step) => `${step.order}${step.id}>${step.defaultNext ?? ''}`).join(' ');
@@ -22,7 +22,7 @@ const links = (steps: Step[]) =>
 describe('rearranging steps', () => {
   it('keeps plain steps leading to whichever comes next', () => {
     expect(links(moveStep(plain, 3, 0))).toBe('1d>a 2a>b 3b>c 4c>');
-    expect(links(insertStep(plain, 4, makeStep({ id: 'e' })))).toBe('1a>b 2b>c 3c>d 4d>e 5e>');
+    expect(links(insertStep(plain, 4, createStep({ id: 'e' })))).toBe('1a>b 2b>c 3c>d 4d>e 5e>');
     expect(links(removeStep(plain, 'b'))).toBe('1a>c 2c>d 3d>');
   });
 
@@ -37,8 +37,8 @@ describe('rearranging steps', () => {
 
   it('sends only the steps that changed', () => {
     const details = { title: 'Check', assetId: null, assetTag: null, assetType: null };
-    const after = { details, steps: insertStep(plain, 0, makeStep({ id: 'e' })) };
-    const patch = patchBetween({ details, steps: plain }, after);
+    const after = { details, steps: insertStep(plain, 0, createStep({ id: 'e' })) };
+    const patch = createPatch({ details, steps: plain }, after);
     expect(patch.changedSteps.map(({ id }) => id)).toEqual(['e']);
     expect(applyPatch({ details, steps: plain }, patch)).toEqual(after);
   });
@@ -46,8 +46,8 @@ describe('rearranging steps', () => {
 
 describe('chunks', () => {
   it('hold 500 steps of the longest text under the document limit, and join only when all are there', () => {
-    const steps = inSequence(
-      Array.from({ length: 500 }, (_, index) => makeStep({ id: `s${index}`, body: '油'.repeat(5000) })),
+    const steps = linkSequentially(
+      Array.from({ length: 500 }, (_, index) => createStep({ id: `s${index}`, body: '油'.repeat(5000) })),
     );
     const chunks = chunkSteps(steps).map((some, index, all) => ({
       id: `c${index}`,
@@ -59,7 +59,7 @@ describe('chunks', () => {
       chunkCount: all.length,
       steps: some,
     }));
-    expect(Math.max(...chunks.map(storedBytes))).toBeLessThan(1024 * 1024);
+    expect(Math.max(...chunks.map(countStoredBytes))).toBeLessThan(1024 * 1024);
     expect(joinChunks([...chunks].reverse())).toEqual(steps);
     expect(joinChunks(chunks.slice(1))).toBeNull();
     expect(joinChunks([])).toBeNull();

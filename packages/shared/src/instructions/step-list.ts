@@ -1,65 +1,65 @@
-import { canBranch, NO_INPUT, takesNumber, type InputKind, type Step } from './step.schema';
+import { canBranch, NO_INPUT, isNumericInput, type InputKind, type Step } from './step.schema';
 
-/** Stands for "whichever step comes next" while a list is rearranged. No step can have this id. */
-const FOLLOWING = '>';
+/** A `defaultNext` placeholder for "the following step". It is not a valid step id. */
+const NEXT_STEP_PLACEHOLDER = '>';
 
-/** Marks the steps that simply lead to the next one, so that they still will wherever they end up. */
-export function loosenSteps(steps: readonly Step[]): Step[] {
+/** Replaces fall-through targets with the placeholder, so they stay fall-throughs after reordering. */
+export function unlinkSteps(steps: readonly Step[]): Step[] {
   return steps.map((step, index) =>
-    step.defaultNext === (steps[index + 1]?.id ?? null) ? { ...step, defaultNext: FOLLOWING } : step,
+    step.defaultNext === (steps[index + 1]?.id ?? null) ? { ...step, defaultNext: NEXT_STEP_PLACEHOLDER } : step,
   );
 }
 
-/** Numbers loosened steps and points each at the one that now follows it. Deliberate jumps keep their target. */
-export function fastenSteps(steps: readonly Step[]): Step[] {
+/** Renumbers steps and resolves the placeholders from `unlinkSteps`. Explicit jumps keep their target. */
+export function linkSteps(steps: readonly Step[]): Step[] {
   return steps.map((step, index) => ({
     ...step,
     order: index + 1,
-    defaultNext: step.defaultNext === FOLLOWING ? (steps[index + 1]?.id ?? null) : step.defaultNext,
+    defaultNext: step.defaultNext === NEXT_STEP_PLACEHOLDER ? (steps[index + 1]?.id ?? null) : step.defaultNext,
   }));
 }
 
-/** Numbers the steps and lets each lead to the next. */
-export function inSequence(steps: readonly Step[]): Step[] {
-  return fastenSteps(steps.map((step) => ({ ...step, defaultNext: FOLLOWING })));
+/** Renumbers steps and sets each `defaultNext` to the following step. */
+export function linkSequentially(steps: readonly Step[]): Step[] {
+  return linkSteps(steps.map((step) => ({ ...step, defaultNext: NEXT_STEP_PLACEHOLDER })));
 }
 
 export function insertStep(steps: readonly Step[], index: number, step: Step): Step[] {
-  const loose = loosenSteps(steps);
-  loose.splice(index, 0, { ...step, defaultNext: FOLLOWING });
-  return fastenSteps(loose);
+  const unlinked = unlinkSteps(steps);
+  unlinked.splice(index, 0, { ...step, defaultNext: NEXT_STEP_PLACEHOLDER });
+  return linkSteps(unlinked);
 }
 
-/** The copy follows the original and takes over its way on, so both are visited. */
+/** The copy is inserted after the original and inherits its `defaultNext`, so both are visited. */
 export function duplicateStep(steps: readonly Step[], id: string, copyId: string): Step[] {
   const retarget = (target: string | null): string | null => (target === id ? copyId : target);
-  return fastenSteps(
-    loosenSteps(steps).flatMap((step) => {
+  return linkSteps(
+    unlinkSteps(steps).flatMap((step) => {
       if (step.id !== id) return [step];
       const branches = step.branches.map((branch) => ({
         ...branch,
         gotoStepId: retarget(branch.gotoStepId),
       }));
       const copy = { ...step, id: copyId, branches, defaultNext: retarget(step.defaultNext) };
-      return [step.defaultNext === id ? step : { ...step, defaultNext: FOLLOWING }, copy];
+      return [step.defaultNext === id ? step : { ...step, defaultNext: NEXT_STEP_PLACEHOLDER }, copy];
     }),
   );
 }
 
-export function moveStep(steps: readonly Step[], from: number, to: number): Step[] {
-  const loose = loosenSteps(steps);
-  loose.splice(to, 0, ...loose.splice(from, 1));
-  return fastenSteps(loose);
+export function moveStep(steps: readonly Step[], fromIndex: number, toIndex: number): Step[] {
+  const unlinked = unlinkSteps(steps);
+  unlinked.splice(toIndex, 0, ...unlinked.splice(fromIndex, 1));
+  return linkSteps(unlinked);
 }
 
-/** A jump to the removed step is left for the author to redirect: a guess could skip a safety step. */
+/** Jumps to the removed step stay dangling for the author to fix: retargeting could skip a safety step. */
 export function removeStep(steps: readonly Step[], id: string): Step[] {
-  return fastenSteps(loosenSteps(steps).filter((step) => step.id !== id));
+  return linkSteps(unlinkSteps(steps).filter((step) => step.id !== id));
 }
 
-/** Limits and rules survive only where they still mean the same. */
-export function withInputKind(step: Step, kind: InputKind): Step {
-  if (takesNumber(kind) && takesNumber(step.input.kind)) return { ...step, input: { ...step.input, kind } };
+/** Resets limits and branches unless `kind` has the same answer type. */
+export function setInputKind(step: Step, kind: InputKind): Step {
+  if (isNumericInput(kind) && isNumericInput(step.input.kind)) return { ...step, input: { ...step.input, kind } };
   const keepsRules = canBranch(kind) && kind === step.input.kind;
   return { ...step, input: { ...NO_INPUT, kind }, branches: keepsRules ? step.branches : [] };
 }

@@ -68,8 +68,8 @@ export type Branch = z.infer<typeof branchSchema>;
 
 export const NO_INPUT: StepInput = { kind: 'none', unit: null, min: null, max: null };
 
-/** A step with nothing in it but what is given. */
-export function makeStep(fields: Pick<Step, 'id'> & Partial<Step>): Step {
+/** Creates a step from `fields`, with empty defaults. */
+export function createStep(fields: Pick<Step, 'id'> & Partial<Step>): Step {
   return {
     order: 1,
     title: '',
@@ -84,17 +84,17 @@ export function makeStep(fields: Pick<Step, 'id'> & Partial<Step>): Step {
   };
 }
 
-export function takesNumber(kind: InputKind): boolean {
+export function isNumericInput(kind: InputKind): boolean {
   return kind === 'number' || kind === 'reading';
 }
 
 /** Only an answer that can be compared can choose a branch. */
 export function canBranch(kind: InputKind): boolean {
-  return kind === 'yesno' || takesNumber(kind);
+  return kind === 'yesno' || isNumericInput(kind);
 }
 
-/** Every stored file that these steps show: what a device must hold to run them offline. */
-export function storageKeysOf(steps: readonly Step[]): string[] {
+/** The storage keys that a device must cache to run `steps` offline. */
+export function getStorageKeys(steps: readonly Step[]): string[] {
   const keys = steps.flatMap((step) => [
     ...step.media.flatMap((media) => (media.kind === 'link' ? [] : [media.storageKey])),
     ...step.board.filter(isBoardFile).map((item) => item.data.storageKey),

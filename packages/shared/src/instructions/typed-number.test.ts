@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { parseTypedNumber, typedNumberText } from './typed-number';
+import { parseTypedNumber, formatTypedNumber } from './typed-number';
 
 describe('parseTypedNumber', () => {
   it.each([
@@ -44,7 +44,7 @@ describe('parseTypedNumber', () => {
     const numbers = fc.integer({ min: -1e9, max: 1e9 }).map((whole) => whole / 1000);
     fc.assert(
       fc.property(numbers, fc.constantFrom('.', ','), (value, mark) => {
-        expect(parseTypedNumber(typedNumberText(value, mark), mark)).toEqual({ ok: true, value });
+        expect(parseTypedNumber(formatTypedNumber(value, mark), mark)).toEqual({ ok: true, value });
       }),
       { seed: 1 },
     );

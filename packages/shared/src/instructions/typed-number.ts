@@ -8,12 +8,12 @@ export type TypedNumber =
   /** `1.000` is one or a thousand, depending on who typed it. */
   | { ok: false; reason: 'ambiguous'; asDecimal: number; asWhole: number };
 
-const MOST_DIGITS = 15;
+const MAX_DIGITS = 15;
 const PLAIN = /^(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d{1,2})?$/i;
 const ONE_MARK_THEN_THREE_DIGITS = /^[1-9]\d{0,2}([.,])\d{3}$/;
 const GROUPED = /^([1-9]\d{0,2}([., '])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
 
-function tidy(text: string): string {
+function normalizeNumberText(text: string): string {
   return toWesternDigits(text)
     .replace(/[\uff01-\uff5e]/g, (fullWidth) => fullWidth.normalize('NFKC'))
     .replace(/[\u200b-\u200f\u061c]/g, '')
@@ -31,26 +31,26 @@ function tidy(text: string): string {
 export function parseTypedNumber(text: string, decimalMark: DecimalMark | null = '.'): TypedNumber {
   // The Arabic decimal separator never groups thousands.
   if (text.includes('\u066b')) return parseTypedNumber(text.replaceAll('\u066b', '.'), '.');
-  const tidied = tidy(text);
-  if (!tidied) return { ok: false, reason: 'empty' };
-  const digits = tidied.replace(/^[+-] ?/, '');
+  const normalized = normalizeNumberText(text);
+  if (!normalized) return { ok: false, reason: 'empty' };
+  const digits = normalized.replace(/^[+-] ?/, '');
   // Adding zero turns -0 into 0.
-  const signed = (plain: string): number => (tidied.startsWith('-') ? -1 : 1) * Number(plain) + 0;
+  const applySign = (plain: string): number => (normalized.startsWith('-') ? -1 : 1) * Number(plain) + 0;
 
-  const doubtful = ONE_MARK_THEN_THREE_DIGITS.exec(digits)?.[1];
-  if (doubtful && doubtful !== decimalMark) {
-    const [asDecimal, asWhole] = [signed(digits.replace(',', '.')), signed(digits.replace(doubtful, ''))];
+  const ambiguousMark = ONE_MARK_THEN_THREE_DIGITS.exec(digits)?.[1];
+  if (ambiguousMark && ambiguousMark !== decimalMark) {
+    const [asDecimal, asWhole] = [applySign(digits.replace(',', '.')), applySign(digits.replace(ambiguousMark, ''))];
     return { ok: false, reason: 'ambiguous', asDecimal, asWhole };
   }
   const [, whole, , fraction = '0'] = GROUPED.exec(digits) ?? [];
   const plain = PLAIN.test(digits)
     ? digits.replace(',', '.')
     : whole && `${whole.replace(/\D/g, '')}.${fraction}`;
-  const value = plain ? signed(plain) : NaN;
-  return Math.abs(value) < 10 ** MOST_DIGITS ? { ok: true, value } : { ok: false, reason: 'invalid' };
+  const value = plain ? applySign(plain) : NaN;
+  return Math.abs(value) < 10 ** MAX_DIGITS ? { ok: true, value } : { ok: false, reason: 'invalid' };
 }
 
 /** The text that `parseTypedNumber` reads back as the same value. */
-export function typedNumberText(value: number, decimalMark: DecimalMark = '.'): string {
+export function formatTypedNumber(value: number, decimalMark: DecimalMark = '.'): string {
   return String(value).replace('.', decimalMark);
 }

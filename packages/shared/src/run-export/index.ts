@@ -1,1 +1,1 @@
-export { runsCsv } from './runs-csv';
+export { buildRunsCsv } from './runs-csv';

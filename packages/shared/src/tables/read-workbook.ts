@@ -11,29 +11,29 @@ export interface Sheet {
 type Attributes = Partial<Record<string, string>>;
 type OnElement = (name: string, attributes: Attributes, text: string) => void;
 
-const XML_SLICE = 65_536;
-const MOST_DEPTH = 64;
-const MOST_COLUMNS = 1024;
+const XML_CHUNK_LENGTH = 65_536;
+const MAX_XML_DEPTH = 64;
+const MAX_COLUMNS = 1024;
 const DAYS_FROM_1900_TO_1970 = 25_569;
 
-/** Calls back as each element closes, with no tree in memory. Phonetic hints are not part of a cell's text. */
+/** Streams `xml` and calls `onElement` at each closing tag. Phonetic runs (`rPh`) are skipped. */
 function walkXml(xml: string | undefined, onElement: OnElement, isDone = (): boolean => false): void {
   if (!xml) return;
   const parser = new SaxesParser();
-  const open: string[] = [];
+  const openTags: string[] = [];
   let text = '';
   parser.on('opentag', (tag) => {
-    if (open.push(tag.name.replace(/^.*:/, '')) > MOST_DEPTH) parser.fail('nested too deeply');
+    if (openTags.push(tag.name.replace(/^.*:/, '')) > MAX_XML_DEPTH) parser.fail('nested too deeply');
     text = '';
   });
-  parser.on('text', (more) => (text += more));
-  parser.on('cdata', (more) => (text += more));
+  parser.on('text', (chunk) => (text += chunk));
+  parser.on('cdata', (chunk) => (text += chunk));
   parser.on('closetag', (tag) => {
-    const name = open.pop() ?? '';
-    if (open.at(-1) !== 'rPh') onElement(name, tag.attributes, text);
+    const name = openTags.pop() ?? '';
+    if (openTags.at(-1) !== 'rPh') onElement(name, tag.attributes, text);
   });
-  for (let start = 0; start < xml.length && !isDone(); start += XML_SLICE) {
-    parser.write(xml.slice(start, start + XML_SLICE));
+  for (let start = 0; start < xml.length && !isDone(); start += XML_CHUNK_LENGTH) {
+    parser.write(xml.slice(start, start + XML_CHUNK_LENGTH));
   }
   if (!isDone()) parser.close();
 }
@@ -74,44 +74,44 @@ function readNumberFormats(xml: string | undefined): string[] {
 }
 
 /** A percentage, a date or a zero-padded code shows as something other than its stored number. */
-function asShown(stored: number, format: string): Cell {
+function toDisplayedValue(stored: number, format: string): Cell {
   // Excel keeps 17 digits and shows 15.
-  const rounded = (value: number): number => Number(value.toPrecision(15));
-  if (format.includes('%')) return `${rounded(stored * 100)}%`;
+  const roundToDisplayPrecision = (value: number): number => Number(value.toPrecision(15));
+  if (format.includes('%')) return `${roundToDisplayPrecision(stored * 100)}%`;
   if (/[dmyhs]/i.test(format)) {
     return new Date((stored - DAYS_FROM_1900_TO_1970) * 86_400_000).toISOString().slice(0, 10);
   }
   if (/^00+$/.test(format) && /^\d+$/.test(String(stored)))
     return String(stored).padStart(format.length, '0');
-  return rounded(stored);
+  return roundToDisplayPrecision(stored);
 }
 
-function columnOf(reference: string): number {
+function parseColumnIndex(reference: string): number {
   const letters = [...reference.toUpperCase().replace(/[^A-Z]/g, '')];
   return letters.reduce((column, letter) => column * 26 + letter.charCodeAt(0) - 64, 0) - 1;
 }
 
-function readRows(xml: string, strings: string[], formats: string[], mostRows: number): SheetRow[] {
+function readRows(xml: string, strings: string[], formats: string[], maxRows: number): SheetRow[] {
   const rows: SheetRow[] = [];
   let [row, column] = [0, -1];
   let cells: Cell[] = [];
   let [content, formula] = ['', ''];
 
-  const cellValue = ({ t: type = 'n', s: style = '0' }: Attributes): Cell => {
+  const readCellValue = ({ t: type = 'n', s: style = '0' }: Attributes): Cell => {
     if (type === 's') return (content && strings[Number(content)]) ?? '';
     if (type === 'b') return content === '1' ? 'TRUE' : 'FALSE';
     if (type !== 'n') return unescapeText(content);
-    // A formula that was never calculated has no value, and must not pass for an empty cell.
-    return content ? asShown(Number(content), formats[Number(style)] ?? '') : formula && `=${formula}`;
+    // An uncalculated formula has no cached value and must not be read as an empty cell.
+    return content ? toDisplayedValue(Number(content), formats[Number(style)] ?? '') : formula && `=${formula}`;
   };
 
   const onElement: OnElement = (name, attributes, text) => {
     if (name === 'v' || name === 't') content += text;
     if (name === 'f') formula = text;
     if (name === 'c') {
-      column = attributes.r ? columnOf(attributes.r) : column + 1;
-      const value = cellValue(attributes);
-      if (column < MOST_COLUMNS && String(value).trim()) cells[column] = value;
+      column = attributes.r ? parseColumnIndex(attributes.r) : column + 1;
+      const value = readCellValue(attributes);
+      if (column < MAX_COLUMNS && String(value).trim()) cells[column] = value;
       [content, formula] = ['', ''];
     }
     if (name === 'row') {
@@ -121,11 +121,11 @@ function readRows(xml: string, strings: string[], formats: string[], mostRows: n
       [cells, column] = [[], -1];
     }
   };
-  walkXml(xml, onElement, () => rows.length >= mostRows);
+  walkXml(xml, onElement, () => rows.length >= maxRows);
   return rows;
 }
 
-function readSheets(parts: Map<string, string>, mostRows: number): Sheet[] {
+function readSheets(parts: Map<string, string>, maxRows: number): Sheet[] {
   const paths = new Map<string | undefined, string>();
   walkXml(parts.get('_rels/workbook.xml.rels'), (_, { Id, Target = '' }) =>
     paths.set(Id, Target.toLowerCase().replace(/^\/?xl\//, '')),
@@ -137,16 +137,16 @@ function readSheets(parts: Map<string, string>, mostRows: number): Sheet[] {
     if (element !== 'sheet' || state !== 'visible') return;
     const path = paths.get(Object.entries(attributes).find(([key]) => key.endsWith(':id'))?.[1]) ?? '';
     const xml = parts.get(path);
-    if (xml && !sheets.has(path)) sheets.set(path, { name, rows: readRows(xml, strings, formats, mostRows) });
+    if (xml && !sheets.has(path)) sheets.set(path, { name, rows: readRows(xml, strings, formats, maxRows) });
   });
   return [...sheets.values()];
 }
 
-/** The visible sheets of an XLSX file, each read no further than about `mostRows` rows that are not blank. */
-export function readWorkbook(bytes: Uint8Array, mostRows: number): Sheet[] {
+/** Reads the visible sheets of an XLSX file, stopping each after about `maxRows` non-blank rows. */
+export function readWorkbook(bytes: Uint8Array, maxRows: number): Sheet[] {
   let sheets: Sheet[];
   try {
-    sheets = readSheets(unpackWorkbook(bytes), mostRows);
+    sheets = readSheets(unpackWorkbook(bytes), maxRows);
   } catch (cause) {
     if (cause instanceof AppError) throw cause;
     throw new AppError('invalid-argument', 'instructions.table.damaged', {}, { cause });

@@ -10,11 +10,11 @@ export interface SheetRow {
 }
 
 export interface TableSpec<Column extends string> {
-  /** The headings of each column. Case, spaces and punctuation do not matter, and messages use the first. */
+  /** Header aliases per column, matched ignoring case, spaces and punctuation. Messages use the first. */
   columns: Record<Column, readonly string[]>;
   required: readonly NoInfer<Column>[];
-  mostRows: number;
-  mostBytes: number;
+  maxRows: number;
+  maxBytes: number;
 }
 
 export interface TableRow<Column extends string> {
@@ -23,7 +23,7 @@ export interface TableRow<Column extends string> {
   cells: Record<Column, string>;
   /** The cells that were stored as numbers. Their text has a decimal point, whatever the writer's language. */
   numeric: Column[];
-  /** An unquoted separator inside a value has pushed the later cells along, so none can be trusted. */
+  /** The row has more cells than the header, so an unquoted delimiter has shifted its values. */
   shifted: boolean;
 }
 

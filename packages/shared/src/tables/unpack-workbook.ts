@@ -1,30 +1,30 @@
 import { Unzip, UnzipInflate } from 'fflate';
 import { AppError } from '../core';
 
-const MOST_UNPACKED_MEGABYTES = 40;
-// Deflate packs about a thousand to one at best, so one slice can overshoot the limit by only 4 MB.
+const MAX_UNPACKED_MEGABYTES = 40;
+// Deflate's maximum ratio is about 1000:1, so one slice exceeds the limit by at most 4 MB.
 const SLICE_BYTES = 4096;
-const NEEDED =
+const REQUIRED_PART_PATTERN =
   /^\/?xl\/(workbook\.xml|_rels\/workbook\.xml\.rels|sharedStrings\.xml|styles\.xml|worksheets\/[^/]+\.xml)$/i;
 
 /**
- * The XML parts of a workbook, by lower-case path under `xl/`. It counts the bytes that really come out,
+ * Returns a workbook's XML parts by lower-case path under `xl/`. The limit counts inflated bytes,
  * since the sizes that a ZIP file declares can be false.
  */
 export function unpackWorkbook(bytes: Uint8Array): Map<string, string> {
   const parts = new Map<string, string>();
-  let unpacked = 0;
+  let unpackedBytes = 0;
   const unzip = new Unzip((file) => {
-    const path = NEEDED.exec(file.name.replaceAll('\\', '/'))?.[1]?.toLowerCase();
+    const path = REQUIRED_PART_PATTERN.exec(file.name.replaceAll('\\', '/'))?.[1]?.toLowerCase();
     if (!path) return;
     const decoder = new TextDecoder();
     let text = '';
     file.ondata = (error, data, final): void => {
       if (error) throw error;
-      unpacked += data.length;
-      if (unpacked > MOST_UNPACKED_MEGABYTES * 1024 * 1024) {
+      unpackedBytes += data.length;
+      if (unpackedBytes > MAX_UNPACKED_MEGABYTES * 1024 * 1024) {
         throw new AppError('invalid-argument', 'instructions.table.unpacksHuge', {
-          megabytes: MOST_UNPACKED_MEGABYTES,
+          megabytes: MAX_UNPACKED_MEGABYTES,
         });
       }
       text += decoder.decode(data, { stream: !final });

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
 // Papa's own pattern misses text with a line break in it, and a sign after spaces or in full width.
-const STARTS_A_FORMULA = /^(\s*[=+\-@＝＋－＠]|[\t\r\n])/;
+const FORMULA_PREFIX = /^(\s*[=+\-@＝＋－＠]|[\t\r\n])/;
 
 /**
  * CSV that a spreadsheet program opens as written. Text that would run as a formula gets a leading
@@ -9,7 +9,7 @@ const STARTS_A_FORMULA = /^(\s*[=+\-@＝＋－＠]|[\t\r\n])/;
  */
 export function toCsv(rows: readonly (readonly (string | number | null)[])[]): string {
   const csv = Papa.unparse([...rows], {
-    escapeFormulae: STARTS_A_FORMULA,
+    escapeFormulae: FORMULA_PREFIX,
     quotes: (value: unknown) => typeof value === 'string' && /[;\t]/.test(value),
   });
   return `\ufeff${csv}\r\n`;
