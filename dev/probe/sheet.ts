@@ -6,7 +6,8 @@ const t = createTranslator('en');
 
 export async function probeFile(file: string): Promise<unknown> {
   const { steps, errors } = importSteps(await readFile(file));
-  const getStepOrder = (id: string | null): number | null => steps.find((step) => step.id === id)?.order ?? null;
+  const getStepOrder = (id: string | null): number | null =>
+    steps.find((step) => step.id === id)?.order ?? null;
   return {
     steps: (errors.length > 0 ? [] : steps).map(({ title, body, media, input, branches, defaultNext }) => ({
       title,

@@ -31,7 +31,9 @@ export function parseClauses(condition: string): Clause[] {
     .flatMap((conjunction) =>
       conjunction.map((comparison, index): Clause => ({ joiner: index === 0 ? 'or' : 'and', ...comparison })),
     )
-    .map((clause, index) => (clauseTexts[index]?.includes(VALUE_PLACEHOLDER) ? { ...clause, value: null } : clause));
+    .map((clause, index) =>
+      clauseTexts[index]?.includes(VALUE_PLACEHOLDER) ? { ...clause, value: null } : clause,
+    );
 }
 
 /** The default for a new rule: "no", then "yes"; or above `max`, then below `min`. */

@@ -32,7 +32,9 @@ function findLongestIncreasingSubsequence(values: number[]): Set<number> {
 export function diffSteps(before: readonly Step[], after: readonly Step[]): StepChange[] {
   const [unlinkedBefore, unlinkedAfter] = [unlinkSteps(before), unlinkSteps(after)];
   const previousIndexes = new Map(before.map((step, index) => [step.id, index]));
-  const unmovedIndexes = findLongestIncreasingSubsequence(after.flatMap((step) => previousIndexes.get(step.id) ?? []));
+  const unmovedIndexes = findLongestIncreasingSubsequence(
+    after.flatMap((step) => previousIndexes.get(step.id) ?? []),
+  );
   const retainedIds = new Set(after.map((step) => step.id));
 
   const changes = after.flatMap((step, index): StepChange[] => {

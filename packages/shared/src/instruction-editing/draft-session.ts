@@ -85,7 +85,10 @@ export class DraftSession {
     return () => this.listeners.delete(listener);
   };
 
-  edit(change: (content: InstructionContent) => InstructionContent, coalescingKey: string | null = null): void {
+  edit(
+    change: (content: InstructionContent) => InstructionContent,
+    coalescingKey: string | null = null,
+  ): void {
     this.history.recordEdit(this.state.content, coalescingKey);
     this.setContent(change(this.state.content));
   }

@@ -22,7 +22,8 @@ export class EditHistory<Value> {
   }
 
   navigate(direction: 'undo' | 'redo', current: Value): Value {
-    const [from, to] = direction === 'undo' ? [this.undoStack, this.redoStack] : [this.redoStack, this.undoStack];
+    const [from, to] =
+      direction === 'undo' ? [this.undoStack, this.redoStack] : [this.redoStack, this.undoStack];
     const target = from.pop();
     if (target === undefined) return current;
     to.push(current);

@@ -1,6 +1,13 @@
 import { expect, it } from 'vitest';
 import { createTranslator } from '../i18n';
-import { linkSequentially, insertStep, createStep, moveStep, parseCondition, removeStep } from '../instructions';
+import {
+  linkSequentially,
+  insertStep,
+  createStep,
+  moveStep,
+  parseCondition,
+  removeStep,
+} from '../instructions';
 import { parseClauses, serializeClauses, summarizeCondition, computeFlowLayout, diffSteps } from '.';
 
 const steps = linkSequentially(['a', 'b', 'c', 'd', 'e'].map((id) => createStep({ id, title: id })));

@@ -39,7 +39,9 @@ export function computeFlowLayout(steps: readonly Step[]): Flow {
   const jumps = edges
     .sort((a, b) => a.foot - a.top - (b.foot - b.top))
     .map(({ top, foot: bottom, ...edge }): Jump => {
-      const freeLane = lanes.findIndex((spans) => spans.every((span) => span.bottom < top || span.top > bottom));
+      const freeLane = lanes.findIndex((spans) =>
+        spans.every((span) => span.bottom < top || span.top > bottom),
+      );
       const lane = freeLane === -1 ? lanes.length : freeLane;
       (lanes[lane] ??= []).push({ top, bottom });
       return { ...edge, lane };

@@ -58,7 +58,11 @@ export function mergeContents(
   preferredSide: Side,
 ): MergeResult {
   const conflicts: string[] = [];
-  const details = mergeFieldGroups([base.details, mine.details, theirs.details], DETAIL_FIELD_GROUPS, preferredSide);
+  const details = mergeFieldGroups(
+    [base.details, mine.details, theirs.details],
+    DETAIL_FIELD_GROUPS,
+    preferredSide,
+  );
   if (details.hasConflict) conflicts.push(DETAILS_CONFLICT);
 
   const indexSteps = ({ steps }: InstructionContent): Map<string, Step> =>
@@ -67,14 +71,22 @@ export function mergeContents(
   const getCommonOrder = (steps: Map<string, Step>): string =>
     [...steps.keys()].filter((id) => baseSteps.has(id) && mySteps.has(id) && theirSteps.has(id)).join();
   const isReorderedLocally = getCommonOrder(mySteps) !== getCommonOrder(baseSteps);
-  const hasOrderConflict = isReorderedLocally && ![getCommonOrder(baseSteps), getCommonOrder(mySteps)].includes(getCommonOrder(theirSteps));
+  const hasOrderConflict =
+    isReorderedLocally &&
+    ![getCommonOrder(baseSteps), getCommonOrder(mySteps)].includes(getCommonOrder(theirSteps));
   if (hasOrderConflict) conflicts.push(ORDER_CONFLICT);
-  const [primary, secondary] = (hasOrderConflict ? preferredSide === 'mine' : isReorderedLocally) ? [mySteps, theirSteps] : [theirSteps, mySteps];
+  const [primary, secondary] = (hasOrderConflict ? preferredSide === 'mine' : isReorderedLocally)
+    ? [mySteps, theirSteps]
+    : [theirSteps, mySteps];
 
   const steps = interleaveIds([...primary.keys()], [...secondary.keys()]).flatMap((id): Step[] => {
     const [before, myStep, theirStep] = [baseSteps.get(id), mySteps.get(id), theirSteps.get(id)];
     if (myStep && theirStep) {
-      const { merged, hasConflict } = mergeFieldGroups([before ?? theirStep, myStep, theirStep], STEP_FIELD_GROUPS, preferredSide);
+      const { merged, hasConflict } = mergeFieldGroups(
+        [before ?? theirStep, myStep, theirStep],
+        STEP_FIELD_GROUPS,
+        preferredSide,
+      );
       if (hasConflict) conflicts.push(id);
       return [merged];
     }

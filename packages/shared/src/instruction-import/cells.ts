@@ -13,7 +13,9 @@ const INPUT_KIND_ALIASES: Record<InputKind, string[]> = {
 
 export function parseInputKind(text: string): InputKind | undefined {
   const word = normalizeText(text).replace(/[^\p{L}\p{N}#?]/gu, '');
-  return (Object.keys(INPUT_KIND_ALIASES) as InputKind[]).find((kind) => INPUT_KIND_ALIASES[kind].includes(word));
+  return (Object.keys(INPUT_KIND_ALIASES) as InputKind[]).find((kind) =>
+    INPUT_KIND_ALIASES[kind].includes(word),
+  );
 }
 
 /** `4`, `04`, `4.`, `4.0` and `Step 4` name one step. `1.1` and `1.10` are two. */

@@ -48,7 +48,9 @@ const LENGTH_LIMITS = [
   ['unit', LIMITS.unitLength],
 ] as const;
 
-const toQuotedValue = (text: string): MessageValues => ({ text: text.length > 60 ? `${text.slice(0, 60)}…` : text });
+const toQuotedValue = (text: string): MessageValues => ({
+  text: text.length > 60 ? `${text.slice(0, 60)}…` : text,
+});
 
 /** Groups rows by Step value: the defining row first, then the rows that add rules. */
 function groupRows(rows: StepRow[], { reportError }: ImportContext): Map<string, RowGroup> {
@@ -59,7 +61,8 @@ function groupRows(rows: StepRow[], { reportError }: ImportContext): Map<string,
     if (row.shifted) reportError(row, 'instructions.import.errors.shifted');
     if (!step) reportError(row, 'instructions.import.errors.stepEmpty');
     else if (!group) groups.set(normalizeStepKey(step), [row]);
-    else if (title) reportError(row, 'instructions.import.errors.stepTwice', { ...toQuotedValue(step), row: group[0].row });
+    else if (title)
+      reportError(row, 'instructions.import.errors.stepTwice', { ...toQuotedValue(step), row: group[0].row });
     else {
       const differs = Object.entries(rest).some(
         ([column, text]) => text && text !== group[0].cells[column as StepColumn],
@@ -84,12 +87,16 @@ function readInput(row: StepRow, { decimalMark, reportError }: ImportContext): S
     const number = parseTypedNumber(amount, row.numeric.includes(column) ? '.' : decimalMark);
     if (number.ok) return number.value;
     const errorCode = number.reason === 'ambiguous' ? 'ambiguous' : 'notANumber';
-    reportError(row, `instructions.import.errors.${errorCode}`, { column: getColumnHeader(column), ...toQuotedValue(cells[column]) });
+    reportError(row, `instructions.import.errors.${errorCode}`, {
+      column: getColumnHeader(column),
+      ...toQuotedValue(cells[column]),
+    });
     return null;
   };
   const [min, max] = [readLimit('min'), readLimit('max')];
   const [unit = null, otherUnit] = units;
-  if (otherUnit) reportError(row, 'instructions.import.errors.twoUnits', toQuotedValue([...units].join(', ')));
+  if (otherUnit)
+    reportError(row, 'instructions.import.errors.twoUnits', toQuotedValue([...units].join(', ')));
   if (kind && isNumericInput(kind)) return { kind, unit, min, max };
   if (kind && (min !== null || max !== null)) reportError(row, 'instructions.import.errors.limitsNeedNumber');
   return { kind: kind ?? 'none', unit: null, min: null, max: null };
@@ -115,20 +122,31 @@ function readTransitions(
   context: ImportContext,
 ): Transitions {
   const { decimalMark, reportError } = context;
-  const transitions: Transitions = { branches: [], branchRows: [], defaultNext: nextStepId, defaultRow: null };
+  const transitions: Transitions = {
+    branches: [],
+    branchRows: [],
+    defaultNext: nextStepId,
+    defaultRow: null,
+  };
   for (const row of group) {
     const { condition, goTo } = row.cells;
-    const target = ids.get(normalizeStepKey(goTo)) ?? (FINISH_WORDS.includes(normalizeStepKey(goTo)) ? null : undefined);
+    const target =
+      ids.get(normalizeStepKey(goTo)) ?? (FINISH_WORDS.includes(normalizeStepKey(goTo)) ? null : undefined);
     const parsed = condition ? parseCondition(condition, decimalMark) : null;
     if (parsed && !parsed.ok) {
       const errorCode = parsed.ambiguous ? 'ambiguous' : 'condition';
-      const values = { column: getColumnHeader('condition'), ...toQuotedValue(parsed.ambiguous ?? condition) };
+      const values = {
+        column: getColumnHeader('condition'),
+        ...toQuotedValue(parsed.ambiguous ?? condition),
+      };
       reportError(row, `instructions.import.errors.${errorCode}`, values);
     }
     if (target === undefined) {
-      if (goTo || condition) reportError(row, `instructions.import.errors.${goTo ? 'targetMissing' : 'goToEmpty'}`);
+      if (goTo || condition)
+        reportError(row, `instructions.import.errors.${goTo ? 'targetMissing' : 'goToEmpty'}`);
     } else if (!parsed) {
-      if (transitions.defaultRow) reportError(row, 'instructions.import.errors.defaultTwice', { row: transitions.defaultRow.row });
+      if (transitions.defaultRow)
+        reportError(row, 'instructions.import.errors.defaultTwice', { row: transitions.defaultRow.row });
       transitions.defaultNext = target;
       transitions.defaultRow = row;
     } else if (transitions.branches.length === LIMITS.rulesPerStep) {
@@ -159,9 +177,17 @@ function convertTable(table: Table<StepColumn>): ImportResult {
     const [row] = group;
     for (const [column, maxLength] of LENGTH_LIMITS) {
       if (row.cells[column].length <= maxLength) continue;
-      context.reportError(row, 'instructions.import.errors.tooLong', { column: getColumnHeader(column), max: maxLength });
+      context.reportError(row, 'instructions.import.errors.tooLong', {
+        column: getColumnHeader(column),
+        max: maxLength,
+      });
     }
-    const transitions = readTransitions(group, ids, index + 1 < groups.size ? buildStepId(index + 1) : null, context);
+    const transitions = readTransitions(
+      group,
+      ids,
+      index + 1 < groups.size ? buildStepId(index + 1) : null,
+      context,
+    );
     const step = createStep({
       id: buildStepId(index),
       order: index + 1,

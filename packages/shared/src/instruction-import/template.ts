@@ -18,5 +18,8 @@ export function buildTemplateCsv(t: Translate): string {
     { step: 4, ...getExampleText('photo'), inputType: 'photo' },
   ];
   const columns = Object.keys(STEP_TABLE.columns) as StepColumn[];
-  return toCsv([columns.map(getColumnHeader), ...rows.map((row) => columns.map((column) => row[column] ?? null))]);
+  return toCsv([
+    columns.map(getColumnHeader),
+    ...rows.map((row) => columns.map((column) => row[column] ?? null)),
+  ]);
 }

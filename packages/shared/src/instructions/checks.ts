@@ -99,7 +99,8 @@ function findInputlessCycles(steps: readonly Step[]): Set<string> {
       visited.add(stepId);
       path.push(stepId);
     }
-    if (stepId && path.includes(stepId)) path.slice(path.indexOf(stepId)).forEach((id) => cyclicStepIds.add(id));
+    if (stepId && path.includes(stepId))
+      path.slice(path.indexOf(stepId)).forEach((id) => cyclicStepIds.add(id));
   }
   return cyclicStepIds;
 }

@@ -74,7 +74,9 @@ export function formatCondition(condition: Condition): string {
   const written = (value: number | boolean): string =>
     typeof value === 'number' ? String(value) : value ? 'yes' : 'no';
   return condition
-    .map((conjunction) => conjunction.map(({ operator, value }) => `answer ${operator} ${written(value)}`).join(' and '))
+    .map((conjunction) =>
+      conjunction.map(({ operator, value }) => `answer ${operator} ${written(value)}`).join(' and '),
+    )
     .join(' or ');
 }
 
@@ -97,7 +99,9 @@ function evaluateComparison(answer: AnswerValue, { operator, value }: Comparison
 }
 
 export function evaluateCondition(condition: Condition, answer: AnswerValue): boolean {
-  return condition.some((conjunction) => conjunction.every((comparison) => evaluateComparison(answer, comparison)));
+  return condition.some((conjunction) =>
+    conjunction.every((comparison) => evaluateComparison(answer, comparison)),
+  );
 }
 
 /** Whether an input of `kind` produces the value type that `condition` compares. */

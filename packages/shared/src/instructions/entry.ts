@@ -14,7 +14,11 @@ export type EntryValidation =
   | { ready: true; range: RangeSide | null; confirmation: Confirmation }
   | { ready: false; range: RangeSide | null; missing: MissingInput };
 
-const MISSING_INPUT_BY_PARSE_ERROR = { empty: 'number', invalid: 'validNumber', ambiguous: 'clearNumber' } as const;
+const MISSING_INPUT_BY_PARSE_ERROR = {
+  empty: 'number',
+  invalid: 'validNumber',
+  ambiguous: 'clearNumber',
+} as const;
 
 /** `min` and `max` are inclusive. */
 export function getRangeSide({ min, max }: StepInput, value: number): RangeSide | null {

@@ -15,7 +15,10 @@ export interface Draft {
 }
 
 const instructionReferenceSchema = z.strictObject({ instructionId: idSchema });
-const draftRevisionSchema = instructionReferenceSchema.extend({ version: z.int().positive(), revision: z.int().positive() });
+const draftRevisionSchema = instructionReferenceSchema.extend({
+  version: z.int().positive(),
+  revision: z.int().positive(),
+});
 
 /** Idempotent: the client generates `instructionId`. */
 export const createInstruction = defineOperation()({

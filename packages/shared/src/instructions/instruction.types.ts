@@ -77,7 +77,10 @@ export function buildVersionId(instructionId: string, version: number): string {
 const ANY_ASSET_SCOPE = 'any';
 
 /** Encodes the asset or asset type as one value, so a single `in` query finds an asset's instructions. */
-export function getInstructionScope({ assetId, assetType }: Pick<InstructionDetails, 'assetId' | 'assetType'>): string {
+export function getInstructionScope({
+  assetId,
+  assetType,
+}: Pick<InstructionDetails, 'assetId' | 'assetType'>): string {
   if (assetId) return `asset:${assetId}`;
   return assetType ? `type:${normalizeText(assetType).trim()}` : ANY_ASSET_SCOPE;
 }
@@ -85,7 +88,9 @@ export function getInstructionScope({ assetId, assetType }: Pick<InstructionDeta
 /** The scopes that match `asset`, most specific first. */
 export function getAssetScopes(asset: { id: string; type: string | null }): string[] {
   const assetScope = getInstructionScope({ assetId: asset.id, assetType: null });
-  return [...new Set([assetScope, getInstructionScope({ assetId: null, assetType: asset.type }), ANY_ASSET_SCOPE])];
+  return [
+    ...new Set([assetScope, getInstructionScope({ assetId: null, assetType: asset.type }), ANY_ASSET_SCOPE]),
+  ];
 }
 
 export function pickDetails({ title, assetId, assetTag, assetType }: InstructionDetails): InstructionDetails {

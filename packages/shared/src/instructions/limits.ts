@@ -32,5 +32,8 @@ export function countStoredBytes(value: unknown): number {
   if (typeof value === 'number') return 8;
   if (typeof value !== 'object' || value === null) return 1;
   if (Array.isArray(value)) return value.reduce<number>((sum, item) => sum + countStoredBytes(item), 0);
-  return Object.entries(value).reduce((sum, [key, item]) => sum + countTextBytes(key) + countStoredBytes(item), 32);
+  return Object.entries(value).reduce(
+    (sum, [key, item]) => sum + countTextBytes(key) + countStoredBytes(item),
+    32,
+  );
 }

@@ -119,7 +119,10 @@ describe('the run engine', () => {
   });
 
   it.each(['20', '80'])('counts the limit %s as in range', (text) => {
-    expect(validateEntry(NUMBER, { ...EMPTY_ENTRY, text }, [])).toMatchObject({ ready: true, range: 'within' });
+    expect(validateEntry(NUMBER, { ...EMPTY_ENTRY, text }, [])).toMatchObject({
+      ready: true,
+      range: 'within',
+    });
   });
 
   const pair = linkSequentially([createStep({ id: 'a', input: NUMBER }), createStep({ id: 'b' })]);

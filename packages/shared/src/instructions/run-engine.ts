@@ -116,7 +116,12 @@ export function confirmStep(run: Run, steps: readonly Step[], confirmation: Conf
 }
 
 /** Returns to the step answered last, with that answer filled in again and marked superseded. */
-export function undoLastStep(run: Run, steps: readonly Step[], now: number, decimalMark: DecimalMark = '.'): Run {
+export function undoLastStep(
+  run: Run,
+  steps: readonly Step[],
+  now: number,
+  decimalMark: DecimalMark = '.',
+): Run {
   const last = getActiveAnswers(run).at(-1);
   if (!last) return run;
   return updateRun(run, {

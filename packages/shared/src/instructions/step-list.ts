@@ -6,7 +6,9 @@ const NEXT_STEP_PLACEHOLDER = '>';
 /** Replaces fall-through targets with the placeholder, so they stay fall-throughs after reordering. */
 export function unlinkSteps(steps: readonly Step[]): Step[] {
   return steps.map((step, index) =>
-    step.defaultNext === (steps[index + 1]?.id ?? null) ? { ...step, defaultNext: NEXT_STEP_PLACEHOLDER } : step,
+    step.defaultNext === (steps[index + 1]?.id ?? null)
+      ? { ...step, defaultNext: NEXT_STEP_PLACEHOLDER }
+      : step,
   );
 }
 
@@ -15,7 +17,8 @@ export function linkSteps(steps: readonly Step[]): Step[] {
   return steps.map((step, index) => ({
     ...step,
     order: index + 1,
-    defaultNext: step.defaultNext === NEXT_STEP_PLACEHOLDER ? (steps[index + 1]?.id ?? null) : step.defaultNext,
+    defaultNext:
+      step.defaultNext === NEXT_STEP_PLACEHOLDER ? (steps[index + 1]?.id ?? null) : step.defaultNext,
   }));
 }
 
@@ -59,7 +62,8 @@ export function removeStep(steps: readonly Step[], id: string): Step[] {
 
 /** Resets limits and branches unless `kind` has the same answer type. */
 export function setInputKind(step: Step, kind: InputKind): Step {
-  if (isNumericInput(kind) && isNumericInput(step.input.kind)) return { ...step, input: { ...step.input, kind } };
+  if (isNumericInput(kind) && isNumericInput(step.input.kind))
+    return { ...step, input: { ...step.input, kind } };
   const keepsRules = canBranch(kind) && kind === step.input.kind;
   return { ...step, input: { ...NO_INPUT, kind }, branches: keepsRules ? step.branches : [] };
 }

@@ -26,7 +26,10 @@ export function computeStepStatistics(steps: readonly Step[], runs: readonly Run
       const before = visits.get(stepId)?.get(run.id) ?? { durationMs: 0, outOfRange: false };
       visits
         .get(stepId)
-        ?.set(run.id, { durationMs: before.durationMs + at - shownAt, outOfRange: before.outOfRange || outOfRange });
+        ?.set(run.id, {
+          durationMs: before.durationMs + at - shownAt,
+          outOfRange: before.outOfRange || outOfRange,
+        });
     }
   }
   return steps.map((step) => {

@@ -39,7 +39,10 @@ export function parseTypedNumber(text: string, decimalMark: DecimalMark | null =
 
   const ambiguousMark = ONE_MARK_THEN_THREE_DIGITS.exec(digits)?.[1];
   if (ambiguousMark && ambiguousMark !== decimalMark) {
-    const [asDecimal, asWhole] = [applySign(digits.replace(',', '.')), applySign(digits.replace(ambiguousMark, ''))];
+    const [asDecimal, asWhole] = [
+      applySign(digits.replace(',', '.')),
+      applySign(digits.replace(ambiguousMark, '')),
+    ];
     return { ok: false, reason: 'ambiguous', asDecimal, asWhole };
   }
   const [, whole, , fraction = '0'] = GROUPED.exec(digits) ?? [];

@@ -51,7 +51,8 @@ function buildRunColumns(t: Translate, run: Run): CsvRow {
 }
 
 function buildAnswerColumns(t: Translate, { order, title, input }: Step, answer: Answer): CsvRow {
-  const formatBoolean = (flag: boolean): string => t(flag ? 'instructions.answer.yes' : 'instructions.answer.no');
+  const formatBoolean = (flag: boolean): string =>
+    t(flag ? 'instructions.answer.yes' : 'instructions.answer.no');
   return {
     step: order,
     stepTitle: title,

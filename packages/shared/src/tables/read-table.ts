@@ -36,7 +36,10 @@ function findHeader<Column extends string>(rows: SheetRow[], spec: TableSpec<Col
   return best;
 }
 
-function getMissingColumns<Column extends string>({ found }: Header<Column>, spec: TableSpec<Column>): Column[] {
+function getMissingColumns<Column extends string>(
+  { found }: Header<Column>,
+  spec: TableSpec<Column>,
+): Column[] {
   return spec.required.filter((name) => !found.includes(name));
 }
 
@@ -57,14 +60,19 @@ function mapRows<Column extends string>(
   if (sheetRows.length === 0) throw new AppError('invalid-argument', 'instructions.table.empty');
   const header = findHeader(sheetRows, spec);
   const { columns, found } = header;
-  const formatColumnNames = (names: Column[]): string => names.map((name) => spec.columns[name][0]).join(', ');
+  const formatColumnNames = (names: Column[]): string =>
+    names.map((name) => spec.columns[name][0]).join(', ');
   const missing = getMissingColumns(header, spec);
   if (missing.length > 0) {
-    throw new AppError('invalid-argument', 'instructions.table.columnMissing', { columns: formatColumnNames(missing) });
+    throw new AppError('invalid-argument', 'instructions.table.columnMissing', {
+      columns: formatColumnNames(missing),
+    });
   }
   const duplicates = found.filter((name) => columns.indexOf(name) !== columns.lastIndexOf(name));
   if (duplicates.length > 0) {
-    throw new AppError('invalid-argument', 'instructions.table.columnTwice', { columns: formatColumnNames(duplicates) });
+    throw new AppError('invalid-argument', 'instructions.table.columnTwice', {
+      columns: formatColumnNames(duplicates),
+    });
   }
   const data = sheetRows.slice(header.index + 1);
   if (data.length > spec.maxRows) {
@@ -83,7 +91,9 @@ function mapRows<Column extends string>(
       return {
         row,
         cells: Object.fromEntries(texts) as Record<Column, string>,
-        numeric: columnIndexes.filter(([, columnIndex]) => typeof cells[columnIndex] === 'number').map(([name]) => name),
+        numeric: columnIndexes
+          .filter(([, columnIndex]) => typeof cells[columnIndex] === 'number')
+          .map(([name]) => name),
         shifted: canShift && cells.length > width,
       };
     })

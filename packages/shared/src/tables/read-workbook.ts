@@ -102,7 +102,9 @@ function readRows(xml: string, strings: string[], formats: string[], maxRows: nu
     if (type === 'b') return content === '1' ? 'TRUE' : 'FALSE';
     if (type !== 'n') return unescapeText(content);
     // An uncalculated formula has no cached value and must not be read as an empty cell.
-    return content ? toDisplayedValue(Number(content), formats[Number(style)] ?? '') : formula && `=${formula}`;
+    return content
+      ? toDisplayedValue(Number(content), formats[Number(style)] ?? '')
+      : formula && `=${formula}`;
   };
 
   const onElement: OnElement = (name, attributes, text) => {

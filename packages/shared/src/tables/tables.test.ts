@@ -6,8 +6,8 @@ import { readTable, toCsv } from '.';
 const SPEC = {
   columns: { tag: ['Tag'], name: ['Name', 'Label'] },
   required: ['tag'],
-  mostRows: 5,
-  mostBytes: 1024 * 1024,
+  maxRows: 5,
+  maxBytes: 1024 * 1024,
 } as const;
 const read = (content: string | Uint8Array) =>
   readTable(typeof content === 'string' ? strToU8(content) : content, SPEC);
@@ -61,7 +61,7 @@ describe('text files', () => {
     ['columnTwice', 'Tag,tag\n1,2'],
     ['quote', 'Tag,Name\nP1,"open\nP2,x'],
     ['tooManyRows', `Tag\n${'x\n'.repeat(6)}`],
-    ['tooLarge', new Uint8Array(SPEC.mostBytes + 1)],
+    ['tooLarge', new Uint8Array(SPEC.maxBytes + 1)],
     ['encoding', Buffer.from('Tag\n\xcd\xe0\xf1\xee\xf1', 'latin1')],
     ['oldOrLocked', Buffer.from('d0cf11e0', 'hex')],
     ['format', '%PDF-1.7'],
@@ -98,7 +98,7 @@ describe('workbooks', () => {
 
   it('refuses a small file that unpacks huge', () => {
     const file = workbook([' '.repeat(41 * 1024 * 1024)]);
-    expect(file.length).toBeLessThan(SPEC.mostBytes);
+    expect(file.length).toBeLessThan(SPEC.maxBytes);
     expect(() => read(file)).toThrow('unpacksHuge');
   });
 
