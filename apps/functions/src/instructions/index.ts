@@ -1,3 +1,5 @@
 import type { FeatureModule } from '../core/handler';
+import { draftHandlers } from './draft-handlers';
+import { publishHandlers } from './publish-handlers';
 
-export const instructionsModule: FeatureModule = { handlers: [] };
+export const instructionsModule: FeatureModule = { handlers: [...draftHandlers, ...publishHandlers] };

@@ -1,3 +1,4 @@
+import { AppError } from '../core';
 import { isCompatibleWithInput, evaluateCondition, parseCondition, type Condition } from './condition';
 import type { AnswerValue } from './run.types';
 import { isNumericInput, type Step } from './step.schema';
@@ -138,4 +139,13 @@ export function checkSteps(steps: readonly Step[]): Finding[] {
     else if (!finishing.has(step.id)) report('neverFinishes');
   }
   return findings;
+}
+
+/** Throws for the first finding that blocks publishing. */
+export function assertPublishable(steps: readonly Step[]): void {
+  const finding = checkSteps(steps).find(isBlockingFinding);
+  if (!finding) return;
+  if (finding.code === 'noSteps') throw new AppError('failed-precondition', 'instructions.finding.noSteps');
+  const step = steps.findIndex(({ id }) => id === finding.stepId) + 1;
+  throw new AppError('failed-precondition', 'instructions.errors.notPublishable', { step, code: finding.code });
 }

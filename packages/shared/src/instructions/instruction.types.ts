@@ -36,6 +36,8 @@ export interface Instruction extends InstructionDetails {
   /** The one open draft, if any. */
   draftVersion: number | null;
   hasDraft: boolean;
+  /** A new draft's revisions start above this, so a save made against a discarded draft can never match. */
+  discardedRevision: number;
   /** See `getInstructionScope`. */
   scope: string;
   searchTokens: string[];
@@ -64,6 +66,8 @@ export interface StepChunk {
   orgId: string;
   instructionId: string;
   version: number;
+  /** The version of the stored step format. */
+  formatVersion: 1;
   published: boolean;
   index: number;
   chunkCount: number;

@@ -1,0 +1,22 @@
+import type { Run } from '@nearhand/shared/instructions';
+import type { Source } from '../source.types';
+import { createListSource, fetchList, type Filter, type ListSpec } from '../sources';
+
+/** Equality filters. An undefined field matches every run. */
+export type RunFilter = Partial<Pick<Run, 'assetId' | 'instructionId' | 'version' | 'technicianId' | 'state' | 'outOfRange'>>;
+
+/** Each field has one composite index with `startedAt`; Firestore merges them for any combination of filters. */
+function buildRunListSpec(orgId: string, filter: RunFilter, limit: number): ListSpec {
+  const where = Object.entries({ orgId, ...filter })
+    .filter(([, value]) => value !== undefined)
+    .map(([field, value]): Filter => [field, '==', value]);
+  return { path: 'runs', where, orderBy: [['startedAt', 'desc']], limit };
+}
+
+export function createRunListSource(orgId: string, filter: RunFilter, limit: number): Source<Run[]> {
+  return createListSource(buildRunListSpec(orgId, filter, limit));
+}
+
+export function fetchRuns(orgId: string, filter: RunFilter, limit: number): Promise<Run[]> {
+  return fetchList(buildRunListSpec(orgId, filter, limit));
+}
