@@ -1,1 +1,5 @@
-export type FileDependencies = object;
+import type { FileStore } from '@nearhand/shared/offline';
+
+export interface FileDependencies {
+  files: FileStore;
+}

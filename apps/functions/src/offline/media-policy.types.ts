@@ -1,12 +1,14 @@
 import type { User } from '@nearhand/shared/core';
 import type { StorageKeyParts } from '@nearhand/shared/offline';
+import type { Firestore } from 'firebase-admin/firestore';
 
-/**
- * Who may touch the files in one folder of the store. By the time a policy is asked, the caller is known
- * to be an active member of the key's organisation.
- */
+/** `caller` is already verified to be an active member of `key.orgId`. */
+type AccessCheck = (caller: User, key: StorageKeyParts, db: Firestore) => boolean | Promise<boolean>;
+
+/** Authorizes access to the keys of one media directory. */
 export interface MediaPolicy {
-  canRead(caller: User, key: StorageKeyParts): boolean | Promise<boolean>;
-  /** Covers removing the file too. */
-  canWrite(caller: User, key: StorageKeyParts): boolean | Promise<boolean>;
+  canRead: AccessCheck;
+  canWrite: AccessCheck;
+  /** Defaults to `canWrite`. */
+  canRemove?: AccessCheck;
 }

@@ -1,17 +1,17 @@
 export type CaptureType = 'photo' | 'video';
 export type UploadState = 'queued' | 'uploading' | 'done' | 'failed';
 
-/** What a capture is evidence for. It is fixed when the camera opens, whatever the screen does meanwhile. */
+/** The records a capture belongs to. Fixed when the camera opens, so later navigation cannot reassign it. */
 export interface CaptureContext {
   runId?: string | null;
   stepId?: string | null;
   callId?: string | null;
   assetId?: string | null;
-  /** Names the job in the list of what is waiting, such as "Bearing check · PMP-014". */
+  /** Display name in the outbox list, e.g. "Bearing check · PMP-014". */
   label?: string | null;
 }
 
-/** `captures/{id}`, written only by the person who took it. */
+/** `captures/{id}`. Only `takerId` may write it. */
 export interface Capture extends Required<CaptureContext> {
   id: string;
   orgId: string;
@@ -19,8 +19,9 @@ export interface Capture extends Required<CaptureContext> {
   takerName: string;
   type: CaptureType;
   storageKey: string;
+  /** File size in bytes. */
   size: number;
-  /** A small JPEG as a `data:` address. It travels with the record, so it shows before the file arrives and offline. */
+  /** JPEG `data:` URL. Stored inline so that it renders offline and before the upload completes. */
   thumbnail: string | null;
   durationSec: number | null;
   lat: number | null;

@@ -9,14 +9,14 @@ interface FileType {
 
 const MEGABYTE = 1024 * 1024;
 
-export const MOST_BYTES: Record<FileKind, number> = {
+export const MAX_FILE_BYTES: Record<FileKind, number> = {
   photo: 40 * MEGABYTE,
   video: 1024 * MEGABYTE,
   document: 100 * MEGABYTE,
   model: 100 * MEGABYTE,
 };
 
-/** A key's extension decides the type that the store serves, so nothing stored can run as a web page. */
+/** The key's extension determines the served Content-Type, so no stored file can execute as HTML or SVG. */
 const FILE_TYPES = new Map<string, FileType>([
   ['jpg', { kind: 'photo', mimeType: 'image/jpeg' }],
   ['jpeg', { kind: 'photo', mimeType: 'image/jpeg' }],
@@ -35,32 +35,36 @@ const FILE_TYPES = new Map<string, FileType>([
   ['glb', { kind: 'model', mimeType: 'model/gltf-binary' }],
 ]);
 
-function endingOf(name: string): string {
+export function getExtension(name: string): string {
   return /\.([^./]+)$/.exec(name)?.[1]?.toLowerCase() ?? '';
 }
 
-/** The type of a storage key or file name, or null when the store does not take it. */
-export function fileTypeOf(name: string): FileType | null {
-  return FILE_TYPES.get(endingOf(name)) ?? null;
+/** Returns the type of a storage key or file name, or null if its extension is unsupported. */
+export function getFileType(name: string): FileType | null {
+  return FILE_TYPES.get(getExtension(name)) ?? null;
 }
 
-/** Pickers often give a useless name or a useless type, so either will do. Throws when the store would refuse the file. */
-export function storedExtensionOf(file: { name: string; mimeType: string }): string {
+/** Derives the extension from `mimeType`, falling back to `name`. Throws if neither is supported. */
+export function getStoredExtension(file: { name: string; mimeType: string }): string {
   const mimeType = file.mimeType.split(';')[0]?.trim().toLowerCase();
   const extension =
-    [...FILE_TYPES].find(([, type]) => type.mimeType === mimeType)?.[0] ?? endingOf(file.name);
+    [...FILE_TYPES].find(([, type]) => type.mimeType === mimeType)?.[0] ?? getExtension(file.name);
   if (!FILE_TYPES.has(extension)) throw new AppError('invalid-argument', 'offline.errors.fileType');
   return extension;
 }
 
-/** Throws unless the store takes a file of this size under this name. */
-export function checkStorable(name: string, size: number): void {
-  const type = fileTypeOf(name);
+/** Throws unless `name` has a supported extension and `size` is within 1..MAX_FILE_BYTES. */
+export function assertStorable(name: string, size: number): void {
+  const type = getFileType(name);
   if (!type) throw new AppError('invalid-argument', 'offline.errors.fileType');
   if (size <= 0) throw new AppError('invalid-argument', 'offline.errors.emptyFile');
-  if (size > MOST_BYTES[type.kind]) {
+  if (size > MAX_FILE_BYTES[type.kind]) {
     throw new AppError('invalid-argument', 'offline.errors.fileTooLarge', {
-      megabytes: MOST_BYTES[type.kind] / MEGABYTE,
+      megabytes: MAX_FILE_BYTES[type.kind] / MEGABYTE,
     });
   }
+}
+
+export function getMimeType(name: string): string {
+  return getFileType(name)?.mimeType ?? 'application/octet-stream';
 }

@@ -1,5 +1,13 @@
 export type * from './capture.types';
 export * from './file-types';
+export * from './inactivity-timeout';
+export * from './keyed-mutex';
 export type * from './media-store.types';
 export * from './media.operations';
+export * from './outbox/compare-runs';
+export { buildEntryId, isUnsent, needsAttention, toCapture } from './outbox/entries';
+export * from './outbox/outbox';
+export * from './outbox/outbox.types';
+export { MAX_RETRY_COUNT } from './outbox/retry-policy';
 export * from './storage-key';
+export * from './video-location';

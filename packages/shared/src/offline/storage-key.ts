@@ -1,26 +1,31 @@
 import { z } from 'zod';
 import { idSchema } from '../core';
 
-export const MEDIA_FOLDERS = ['captures', 'instructions', 'knowledge', 'assets', 'boards'] as const;
-export type MediaFolder = (typeof MEDIA_FOLDERS)[number];
+export const MEDIA_DIRECTORIES = ['captures', 'instructions', 'knowledge', 'assets', 'boards'] as const;
+export type MediaDirectory = (typeof MEDIA_DIRECTORIES)[number];
 
 const partsSchema = z.object({
   orgId: idSchema,
-  folder: z.enum(MEDIA_FOLDERS),
+  directory: z.enum(MEDIA_DIRECTORIES),
   recordId: idSchema,
-  file: z.string().regex(/^[A-Za-z0-9][A-Za-z0-9_-]{0,99}\.[a-z0-9]{2,5}$/),
+  fileName: z.string().regex(/^[A-Za-z0-9][A-Za-z0-9_-]{0,99}\.[a-z0-9]{2,5}$/),
 });
 export type StorageKeyParts = z.infer<typeof partsSchema>;
 
-/** `file` is a name that the app makes, such as an id plus an extension. A person's own file name never enters a key. */
-export function storageKeyOf(parts: StorageKeyParts): string {
-  const { orgId, folder, recordId, file } = partsSchema.parse(parts);
-  return `${orgId}/${folder}/${recordId}/${file}`;
+/** `fileName` must be app-generated (an id plus an extension), never a user-supplied name. */
+export function buildStorageKey(parts: StorageKeyParts): string {
+  const { orgId, directory, recordId, fileName } = partsSchema.parse(parts);
+  return `${orgId}/${directory}/${recordId}/${fileName}`;
 }
 
 export function parseStorageKey(key: string): StorageKeyParts | null {
-  const [orgId, folder, recordId, file, ...rest] = key.split('/');
-  return rest.length === 0 ? (partsSchema.safeParse({ orgId, folder, recordId, file }).data ?? null) : null;
+  const [orgId, directory, recordId, fileName, ...extraSegments] = key.split('/');
+  if (extraSegments.length > 0) return null;
+  return partsSchema.safeParse({ orgId, directory, recordId, fileName }).data ?? null;
+}
+
+export function getFileName(key: string): string {
+  return key.slice(key.lastIndexOf('/') + 1);
 }
 
 export const storageKeySchema = z

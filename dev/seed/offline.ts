@@ -1,0 +1,46 @@
+import { createFileStore } from '@nearhand/media/s3';
+import { buildStorageKey, type Capture, type FileStore } from '@nearhand/shared/offline';
+import { LOOPBACK } from '../stack/addresses';
+import { createDirectorySigner } from '../stand-ins/file-store/directory-signer';
+import { setFaultMode, type FaultMode } from '../stand-ins/file-store/fault-modes';
+import type { Plant } from './plant';
+
+function getFileStoreUrl({ ports }: Plant): string {
+  return `http://${LOOPBACK}:${ports.files}`;
+}
+
+/** Direct access to the dev file store, without authorization. */
+export function getFileStore(plant: Plant): FileStore {
+  return createFileStore(createDirectorySigner(getFileStoreUrl(plant)));
+}
+
+export function setFileStoreMode(plant: Plant, mode: FaultMode): Promise<void> {
+  return setFaultMode(getFileStoreUrl(plant), mode, plant.orgId);
+}
+
+/** Builds a queued photo capture. */
+export function buildCapture(fields: Pick<Capture, 'id' | 'orgId' | 'takerId'> & Partial<Capture>): Capture {
+  return {
+    takerName: 'Demo Technician',
+    runId: null,
+    stepId: null,
+    callId: null,
+    assetId: null,
+    label: null,
+    type: 'photo',
+    storageKey: buildStorageKey({
+      orgId: fields.orgId,
+      directory: 'captures',
+      recordId: fields.id,
+      fileName: 'photo.jpg',
+    }),
+    size: 1000,
+    thumbnail: null,
+    durationSec: null,
+    lat: null,
+    lng: null,
+    takenAt: 1_700_000_000_000,
+    uploadState: 'queued',
+    ...fields,
+  };
+}
