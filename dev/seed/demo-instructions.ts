@@ -10,14 +10,22 @@ const YES_NO = { ...NO_INPUT, kind: 'yesno' } as const;
 const PHOTO = { ...NO_INPUT, kind: 'photo' } as const;
 
 export const BEARING_CHECK_STEPS = buildSteps([
-  { title: 'Is the coupling guard in place?', body: 'All four bolts must be fitted and tight.', input: YES_NO },
+  {
+    title: 'Is the coupling guard in place?',
+    body: 'All four bolts must be fitted and tight.',
+    input: YES_NO,
+  },
   {
     title: 'Measure the drive-end bearing temperature',
     body: 'Aim the thermometer at the housing, 10 cm away.',
     input: { kind: 'number', unit: '°C', min: 20, max: 80 },
     branches: [{ condition: 'answer > 80', gotoStepId: 'step-4' }],
   },
-  { title: 'Top up the grease', body: 'Wipe the nipple clean, then give two strokes.', defaultNext: 'step-6' },
+  {
+    title: 'Top up the grease',
+    body: 'Wipe the nipple clean, then give two strokes.',
+    defaultNext: 'step-6',
+  },
   { title: 'Open the bearing cover', body: 'Stop the pump and lock it out first. The housing is hot.' },
   { title: 'Photograph the bearing', body: 'Show the cage and the colour of the grease.', input: PHOTO },
   { title: 'Close up', body: 'Refit every cover, clear the tools away and remove your lock.' },

@@ -12,7 +12,12 @@ import {
   type RunAsset,
   type Step,
 } from '@nearhand/shared/instructions';
-import { BEARING_CHECK_STEPS, BELT_TRACKING_STEPS, COMPRESSOR_ROUND_STEPS, LOCKOUT_STEPS } from './demo-instructions';
+import {
+  BEARING_CHECK_STEPS,
+  BELT_TRACKING_STEPS,
+  COMPRESSOR_ROUND_STEPS,
+  LOCKOUT_STEPS,
+} from './demo-instructions';
 import type { Person, Plant } from './plant';
 
 const DAY_MS = 86_400_000;
@@ -28,7 +33,13 @@ interface InstructionOptions {
 /** Creates a version 1 draft as the author and returns the instruction id. */
 export async function createDraftInstruction(
   plant: Plant,
-  { id = randomUUID(), title = 'Bearing check', steps = BEARING_CHECK_STEPS, assetId = null, assetType = null }: InstructionOptions = {},
+  {
+    id = randomUUID(),
+    title = 'Bearing check',
+    steps = BEARING_CHECK_STEPS,
+    assetId = null,
+    assetType = null,
+  }: InstructionOptions = {},
 ): Promise<string> {
   const details = { title, assetId, assetTag: null, assetType };
   await plant.invokeAs('author', createInstruction, { instructionId: id, details, steps, source: 'manual' });
@@ -54,13 +65,28 @@ interface RunOptions {
 /** Plays `entries` through the run engine and stores the resulting run. */
 export async function seedRun(
   plant: Plant,
-  { instruction, steps = BEARING_CHECK_STEPS, asset = null, person = 'technician', entries = [], startedAt = Date.now() - 600_000 }: RunOptions,
+  {
+    instruction,
+    steps = BEARING_CHECK_STEPS,
+    asset = null,
+    person = 'technician',
+    entries = [],
+    startedAt = Date.now() - 600_000,
+  }: RunOptions,
 ): Promise<Run> {
-  let run = startRun({ id: randomUUID(), instruction, steps, asset, technician: plant.people[person], now: startedAt });
+  let run = startRun({
+    id: randomUUID(),
+    instruction,
+    steps,
+    asset,
+    technician: plant.people[person],
+    now: startedAt,
+  });
   for (const { captureIds = [], durationMs = 30_000, ...entry } of entries) {
     const step = steps[run.currentStepOrder - 1];
     const validation = step && validateEntry(step.input, { ...EMPTY_ENTRY, ...entry }, captureIds);
-    if (!validation?.ready) throw new Error(`Entry ${JSON.stringify(entry)} is invalid for step ${run.currentStepOrder}.`);
+    if (!validation?.ready)
+      throw new Error(`Entry ${JSON.stringify(entry)} is invalid for step ${run.currentStepOrder}.`);
     run = confirmStep(run, steps, validation.confirmation, run.stepShownAt + durationMs);
   }
   await plant.db.doc(`runs/${run.id}`).set(run);
@@ -68,14 +94,31 @@ export async function seedRun(
 }
 
 export async function seedInstructions(plant: Plant): Promise<void> {
-  await createDraftInstruction(plant, { title: 'Belt tracking', steps: BELT_TRACKING_STEPS, assetType: 'Conveyor' });
+  await createDraftInstruction(plant, {
+    title: 'Belt tracking',
+    steps: BELT_TRACKING_STEPS,
+    assetType: 'Conveyor',
+  });
   await publishInstruction(plant, { title: 'Conveyor lockout', steps: LOCKOUT_STEPS, assetType: 'Conveyor' });
-  await publishInstruction(plant, { title: 'Daily compressor round', steps: COMPRESSOR_ROUND_STEPS, assetType: 'Compressor' });
+  await publishInstruction(plant, {
+    title: 'Daily compressor round',
+    steps: COMPRESSOR_ROUND_STEPS,
+    assetType: 'Compressor',
+  });
   const instruction = await publishInstruction(plant, { assetType: 'Pump' });
 
-  const pumps = await plant.db.collection('assets').where('orgId', '==', plant.orgId).where('tag', '==', 'PMP-014').get();
+  const pumps = await plant.db
+    .collection('assets')
+    .where('orgId', '==', plant.orgId)
+    .where('tag', '==', 'PMP-014')
+    .get();
   const asset = (pumps.docs[0]?.data() as RunAsset | undefined) ?? null;
-  const temperatures = [{ text: '61' }, { text: '17', note: 'The pump had been stopped overnight.' }, { text: '68.5' }, { text: '76' }];
+  const temperatures = [
+    { text: '61' },
+    { text: '17', note: 'The pump had been stopped overnight.' },
+    { text: '68.5' },
+    { text: '76' },
+  ];
   for (const [index, temperature] of temperatures.entries()) {
     await seedRun(plant, {
       instruction,

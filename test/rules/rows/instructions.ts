@@ -8,7 +8,10 @@ function createInstructionRow(state: string, readers: Actor[]): RuleRow {
     path: 'instructions/one',
     data: { orgId: ORG, title: 'Bearing check', state },
     validUpdate: { title: 'Renamed' },
-    where: [['orgId', '==', ORG], ['state', '==', state]],
+    where: [
+      ['orgId', '==', ORG],
+      ['state', '==', state],
+    ],
     allow: { get: readers, list: readers },
   };
 }
@@ -20,7 +23,10 @@ function createVersionRow(path: string, published: boolean): RuleRow {
     path,
     data: { orgId: ORG, instructionId: 'one', version: 1, published },
     validUpdate: { published: !published },
-    where: [['orgId', '==', ORG], ['published', '==', published]],
+    where: [
+      ['orgId', '==', ORG],
+      ['published', '==', published],
+    ],
     allow: { get: readers, list: readers },
   };
 }

@@ -13,8 +13,19 @@ import {
 import { writeAuditEntry } from '../core/audit';
 import { defineHandler } from '../core/handler';
 import { requireOrgRecord } from '../core/records';
-import { assertMediaInOrganisation, buildListingFields, createDraft, writeNewDraftVersion } from './create-draft';
-import { deleteVersion, getInstructionReference, readVersion, writeVersion, type LoadedVersion } from './instruction-store';
+import {
+  assertMediaInOrganisation,
+  buildListingFields,
+  createDraft,
+  writeNewDraftVersion,
+} from './create-draft';
+import {
+  deleteVersion,
+  getInstructionReference,
+  readVersion,
+  writeVersion,
+  type LoadedVersion,
+} from './instruction-store';
 import { assertDraftRevision, loadDraft, loadInstruction } from './load-draft';
 
 function toContent({ version, steps }: LoadedVersion): InstructionContent {
@@ -74,7 +85,13 @@ const saveDraftHandler = defineHandler(saveDraft, ({ instructionId, saveId, patc
     }
 
     const result = { revision: draft.version.revision + 1, editedAt: now() };
-    const version = { ...draft.version, ...content.details, ...result, editedByName: member.name, lastSaveId: saveId };
+    const version = {
+      ...draft.version,
+      ...content.details,
+      ...result,
+      editedByName: member.name,
+      lastSaveId: saveId,
+    };
     writeVersion(transaction, db, version, content.steps, draft.chunks);
     // Once published, the instruction document describes the published version and ignores draft edits.
     if (instruction.state === 'draft') {

@@ -45,7 +45,9 @@ export async function readVersion(
   const version = snapshot.data() as StoredVersion | undefined;
   if (!version) return null;
 
-  const references = Array.from({ length: version.chunkCount }, (_, index) => getChunkReference(db, versionId, index));
+  const references = Array.from({ length: version.chunkCount }, (_, index) =>
+    getChunkReference(db, versionId, index),
+  );
   const chunks = (await transaction.getAll(...references))
     .filter((chunk) => chunk.exists)
     .map((chunk) => chunk.data() as StepChunk);
@@ -87,7 +89,11 @@ export function writeVersion(
   }
 }
 
-export function deleteVersion(transaction: Transaction, db: Firestore, { version, chunks }: LoadedVersion): void {
+export function deleteVersion(
+  transaction: Transaction,
+  db: Firestore,
+  { version, chunks }: LoadedVersion,
+): void {
   transaction.delete(getVersionReference(db, version.id));
   for (const { index } of chunks) transaction.delete(getChunkReference(db, version.id, index));
 }

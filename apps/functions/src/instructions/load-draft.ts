@@ -10,7 +10,10 @@ export async function loadInstruction(
   { db, member }: EditorContext,
   instructionId: string,
 ): Promise<Instruction> {
-  return requireOrgRecord<Instruction>(await transaction.get(getInstructionReference(db, instructionId)), member.orgId);
+  return requireOrgRecord<Instruction>(
+    await transaction.get(getInstructionReference(db, instructionId)),
+    member.orgId,
+  );
 }
 
 /** `draft` is null if the instruction has no open draft. */
@@ -21,7 +24,10 @@ export async function loadDraft(
 ): Promise<{ instruction: Instruction; draft: LoadedVersion | null }> {
   const instruction = await loadInstruction(transaction, context, instructionId);
   if (instruction.draftVersion === null) return { instruction, draft: null };
-  return { instruction, draft: await readVersion(transaction, context.db, instructionId, instruction.draftVersion) };
+  return {
+    instruction,
+    draft: await readVersion(transaction, context.db, instructionId, instruction.draftVersion),
+  };
 }
 
 /** The optimistic concurrency check: `draft` must be at the version and revision that the caller saw. */

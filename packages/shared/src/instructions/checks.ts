@@ -147,5 +147,8 @@ export function assertPublishable(steps: readonly Step[]): void {
   if (!finding) return;
   if (finding.code === 'noSteps') throw new AppError('failed-precondition', 'instructions.finding.noSteps');
   const step = steps.findIndex(({ id }) => id === finding.stepId) + 1;
-  throw new AppError('failed-precondition', 'instructions.errors.notPublishable', { step, code: finding.code });
+  throw new AppError('failed-precondition', 'instructions.errors.notPublishable', {
+    step,
+    code: finding.code,
+  });
 }

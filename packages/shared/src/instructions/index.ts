@@ -7,6 +7,7 @@ export * from './instruction.operations';
 export * from './instruction.types';
 export * from './limits';
 export * from './run-engine';
+export * from './run-list';
 export * from './run.types';
 export * from './step-statistics';
 export * from './step-list';

@@ -29,6 +29,16 @@ function requireStep(steps: readonly Step[], id: string | null | undefined): Ste
   return step;
 }
 
+/** The step that `run` is on, or the last one visited if it has finished. */
+export function getCurrentStep(run: Run, steps: readonly Step[]): Step {
+  return requireStep(steps, run.currentStepId ?? run.answers.at(-1)?.stepId);
+}
+
+/** Identifies one visit to a step. It changes on every transition, including a loop back to the same step. */
+export function getVisitKey(run: Run): string {
+  return `${run.id}:${run.answers.length}:${getActiveAnswers(run).length}`;
+}
+
 function updateRun(run: Run, fields: Partial<Run>): Run {
   if (run.state !== 'in_progress')
     throw new AppError('failed-precondition', 'instructions.errors.runFinished');
@@ -153,6 +163,20 @@ export function getVisitCaptures<StepCapture extends { id: string; stepId: strin
 ): StepCapture[] {
   const claimed = new Set(getActiveAnswers(run).flatMap((answer) => answer.captureIds));
   return captures.filter((capture) => capture.stepId === run.currentStepId && !claimed.has(capture.id));
+}
+
+/** The captures that no answer references, such as those taken on the step where the run was aborted. */
+export function getUnrecordedCaptures<RunCapture extends { id: string }>(
+  run: Run,
+  captures: readonly RunCapture[],
+): RunCapture[] {
+  const recordedIds = new Set(run.answers.flatMap((answer) => answer.captureIds));
+  return captures.filter((capture) => !recordedIds.has(capture.id));
+}
+
+export interface RunRecord {
+  run: Run;
+  steps: readonly Step[];
 }
 
 export interface Visit {

@@ -24,15 +24,25 @@ export function createInstructionListSource(
   const token = selectQueryToken(query);
   const where: Filter[] = [['orgId', '==', orgId], VIEW_FILTERS[view]];
   if (token) where.push(['searchTokens', 'array-contains', token]);
-  return createListSource({ path: 'instructions', where, orderBy: [['updatedAt', 'desc']], limit }, { persist: !token });
+  return createListSource(
+    { path: 'instructions', where, orderBy: [['updatedAt', 'desc']], limit },
+    { persist: !token },
+  );
 }
 
 export function createCatalogSource(orgId: string): Source<Instruction[]> {
   return createInstructionListSource(orgId, { view: 'published', query: '', limit: MAX_CATALOG_SIZE });
 }
 
-export function createAssetInstructionsSource(orgId: string, asset: { id: string; type: string }): Source<Instruction[]> {
-  const where: Filter[] = [['orgId', '==', orgId], VIEW_FILTERS.published, ['scope', 'in', getAssetScopes(asset)]];
+export function createAssetInstructionsSource(
+  orgId: string,
+  asset: { id: string; type: string },
+): Source<Instruction[]> {
+  const where: Filter[] = [
+    ['orgId', '==', orgId],
+    VIEW_FILTERS.published,
+    ['scope', 'in', getAssetScopes(asset)],
+  ];
   return createListSource({ path: 'instructions', where, limit: MAX_ASSET_INSTRUCTIONS }, { persist: true });
 }
 
@@ -47,7 +57,11 @@ export function createVersionsSource(
 ): Source<InstructionVersion[]> {
   return createListSource({
     path: 'instructionVersions',
-    where: [['orgId', '==', orgId], ['instructionId', '==', instructionId], ['published', '==', published]],
+    where: [
+      ['orgId', '==', orgId],
+      ['instructionId', '==', instructionId],
+      ['published', '==', published],
+    ],
     orderBy: [['version', 'desc']],
     limit,
   });

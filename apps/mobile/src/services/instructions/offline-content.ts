@@ -7,7 +7,9 @@ import { createServerStepsSource } from './steps.api';
 export async function loadPublishedInstructions(orgId: string, loadSource: SourceLoader): Promise<string[]> {
   const storageKeys: string[] = [];
   for (const { id: instructionId, version } of await loadSource(createCatalogSource(orgId))) {
-    const steps = await loadSource(createServerStepsSource(orgId, { instructionId, version }), { immutable: true });
+    const steps = await loadSource(createServerStepsSource(orgId, { instructionId, version }), {
+      immutable: true,
+    });
     storageKeys.push(...getStorageKeys(steps));
   }
   return storageKeys;

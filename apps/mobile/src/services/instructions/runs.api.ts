@@ -1,9 +1,6 @@
-import type { Run } from '@nearhand/shared/instructions';
+import type { Run, RunFilter } from '@nearhand/shared/instructions';
 import type { Source } from '../source.types';
 import { createListSource, fetchList, type Filter, type ListSpec } from '../sources';
-
-/** Equality filters. An undefined field matches every run. */
-export type RunFilter = Partial<Pick<Run, 'assetId' | 'instructionId' | 'version' | 'technicianId' | 'state' | 'outOfRange'>>;
 
 /** Each field has one composite index with `startedAt`; Firestore merges them for any combination of filters. */
 function buildRunListSpec(orgId: string, filter: RunFilter, limit: number): ListSpec {

@@ -1,5 +1,11 @@
 import { createNotFoundError, type User } from '@nearhand/shared/core';
-import { buildVersionId, INSTRUCTION_LIMITS, joinChunks, type Step, type StepChunk } from '@nearhand/shared/instructions';
+import {
+  buildVersionId,
+  INSTRUCTION_LIMITS,
+  joinChunks,
+  type Step,
+  type StepChunk,
+} from '@nearhand/shared/instructions';
 import { readCachedRecord, writeCachedRecord } from '../../storage/offline/record-cache';
 import { getServerTime } from '../clock';
 import type { Source } from '../source.types';
@@ -14,10 +20,18 @@ export function buildStepsKey({ instructionId, version }: VersionReference): str
   return `instructionSteps/${buildVersionId(instructionId, version)}`;
 }
 
-async function fetchPublishedSteps(orgId: string, { instructionId, version }: VersionReference): Promise<Step[]> {
+async function fetchPublishedSteps(
+  orgId: string,
+  { instructionId, version }: VersionReference,
+): Promise<Step[]> {
   const chunks = await fetchList<StepChunk>({
     path: 'instructionSteps',
-    where: [['orgId', '==', orgId], ['instructionId', '==', instructionId], ['version', '==', version], ['published', '==', true]],
+    where: [
+      ['orgId', '==', orgId],
+      ['instructionId', '==', instructionId],
+      ['version', '==', version],
+      ['published', '==', true],
+    ],
     limit: INSTRUCTION_LIMITS.steps,
   });
   const steps = joinChunks(chunks);

@@ -1,0 +1,24 @@
+import type { Page } from '@playwright/test';
+
+interface StepAnswer {
+  choice?: boolean;
+  text?: string;
+  note?: string;
+}
+
+export async function waitForStep(page: Page, stepNumber: number): Promise<void> {
+  await page.getByTestId('step-number').getByText(`Step ${stepNumber}`, { exact: true }).waitFor();
+}
+
+/** Waits for step `stepNumber` in the runner, fills in `answer` and confirms it. */
+export async function answerStep(
+  page: Page,
+  stepNumber: number,
+  { choice, text, note }: StepAnswer = {},
+): Promise<void> {
+  await waitForStep(page, stepNumber);
+  if (choice !== undefined) await page.getByTestId(choice ? 'answer-yes' : 'answer-no').click();
+  if (text !== undefined) await page.getByTestId('answer-number').fill(text);
+  if (note !== undefined) await page.getByTestId('answer-note').fill(note);
+  await page.getByTestId('confirm-step').click();
+}
