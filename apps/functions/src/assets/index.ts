@@ -1,3 +1,11 @@
 import type { FeatureModule } from '../core/handler';
+import { handleSetAssetFile } from './asset-media';
+import { handleReadBrokerSetup, handleRequestBrokerAccess, handleSetBrokerAccount } from './broker-access';
+import { handleDeleteAsset, handleListBlockingRuns, handleWriteOffRun } from './delete-assets';
+import { handleCreateAsset, handleUpdateAsset } from './edit-assets';
+import { handleImportAssets, handlePreviewTags } from './import-assets';
+import { handleReadPlate } from './read-plate';
 
-export const assetsModule: FeatureModule = { handlers: [] };
+export const assetsModule: FeatureModule = {
+  handlers: [handleCreateAsset, handleUpdateAsset, handleSetAssetFile, handleListBlockingRuns, handleWriteOffRun, handleDeleteAsset, handlePreviewTags, handleImportAssets, handleReadPlate, handleRequestBrokerAccess, handleReadBrokerSetup, handleSetBrokerAccount],
+};

@@ -2,59 +2,77 @@ import { z } from 'zod';
 import type { MessageKey } from '../i18n/message.types';
 import type { AssetFields } from './asset.types';
 
-export const LONGEST_TAG = 40;
-export const MOST_LIMITS = 12;
+export const MAX_TAG_LENGTH = 40;
+export const MAX_LIMIT_COUNT = 12;
 
-const says = (key: MessageKey): { error: string } => ({ error: key });
+export const toErrorOption = (key: MessageKey): { error: string } => ({ error: key });
 
-/** One line of text, without the stray spaces and line breaks that come with pasting. */
-const line = z.string().overwrite((text) => text.replace(/[\s\p{Cc}]+/gu, ' ').trim());
-const shortLine = line.max(60, says('assets.invalid.tooLong'));
+/** Collapses whitespace and control characters, which pasted text often contains, to single spaces. */
+const singleLineSchema = z.string().overwrite((text) => text.replace(/[\s\p{Cc}]+/gu, ' ').trim());
+const shortLineSchema = singleLineSchema.max(60, toErrorOption('assets.invalid.tooLong'));
 
-export const tagSchema = line
-  .max(LONGEST_TAG, says('assets.invalid.tagTooLong'))
-  .regex(/[\p{L}\p{N}]/u, says('assets.invalid.tagMissing'));
+export const tagSchema = singleLineSchema
+  .max(MAX_TAG_LENGTH, toErrorOption('assets.invalid.tagTooLong'))
+  .regex(/[\p{L}\p{N}]/u, toErrorOption('assets.invalid.tagMissing'));
 
 /** One level of an MQTT topic. A wildcard or a slash in it would subscribe to other devices. */
 export const topicLevelSchema = z
   .string()
   .trim()
-  .max(64, says('assets.invalid.deviceTooLong'))
-  .regex(/^[^+#/\p{C}]+$/u, says('assets.invalid.deviceCharacters'));
+  .max(64, toErrorOption('assets.invalid.deviceTooLong'))
+  .regex(/^[^+#/\p{C}]+$/u, toErrorOption('assets.invalid.deviceCharacters'));
 
-const degrees = (most: number, key: MessageKey): z.ZodNumber =>
-  z.number(says(key)).min(-most, says(key)).max(most, says(key));
+const createDegreesSchema = (maxDegrees: number, key: MessageKey): z.ZodNumber =>
+  z.number(toErrorOption(key)).min(-maxDegrees, toErrorOption(key)).max(maxDegrees, toErrorOption(key));
 
-const bound = z.number(says('assets.invalid.number')).nullable();
+const boundSchema = z.number(toErrorOption('assets.invalid.number')).nullable();
 
 export const metricLimitSchema = z
-  .strictObject({ metric: topicLevelSchema, min: bound, max: bound })
+  .strictObject({ metric: z.string().trim().regex(/^[^+#/\p{C}]{1,64}$/u, toErrorOption('assets.invalid.metric')), min: boundSchema, max: boundSchema })
   .refine(({ min, max }) => min === null || max === null || min <= max, {
     path: ['max'],
-    ...says('assets.invalid.range'),
+    ...toErrorOption('assets.invalid.range'),
   });
 
-const plateValue = shortLine.nullable();
+const nameplateValueSchema = shortLineSchema.nullable();
 
 export const assetFieldsSchema = z.strictObject({
   tag: tagSchema,
-  name: line.min(1, says('assets.invalid.nameMissing')).max(120, says('assets.invalid.nameTooLong')),
-  type: shortLine,
-  site: shortLine,
+  name: singleLineSchema.min(1, toErrorOption('assets.invalid.nameMissing')).max(120, toErrorOption('assets.invalid.nameTooLong')),
+  type: shortLineSchema,
+  site: shortLineSchema,
   location: z
     .strictObject({
-      lat: degrees(90, 'assets.invalid.latitude'),
-      lng: degrees(180, 'assets.invalid.longitude'),
+      lat: createDegreesSchema(90, 'assets.invalid.latitude'),
+      lng: createDegreesSchema(180, 'assets.invalid.longitude'),
     })
     .nullable(),
   iotDeviceId: topicLevelSchema.nullable(),
   nameplate: z.strictObject({
-    manufacturer: plateValue,
-    model: plateValue,
-    serial: plateValue,
-    power: plateValue,
-    voltage: plateValue,
-    speed: plateValue,
+    manufacturer: nameplateValueSchema,
+    model: nameplateValueSchema,
+    serial: nameplateValueSchema,
+    power: nameplateValueSchema,
+    voltage: nameplateValueSchema,
+    speed: nameplateValueSchema,
   }),
-  limits: z.array(metricLimitSchema).max(MOST_LIMITS),
+  limits: z.array(metricLimitSchema).max(MAX_LIMIT_COUNT),
 }) satisfies z.ZodType<AssetFields>;
+
+/** One import row. An omitted field keeps its stored value. */
+export const importedAssetSchema = assetFieldsSchema
+  .omit({ limits: true })
+  .partial({ type: true, site: true, location: true, iotDeviceId: true })
+  .extend({ nameplate: assetFieldsSchema.shape.nameplate.partial() });
+export type ImportedAsset = z.infer<typeof importedAssetSchema>;
+
+export const EMPTY_ASSET_FIELDS: AssetFields = {
+  tag: '',
+  name: '',
+  type: '',
+  site: '',
+  location: null,
+  iotDeviceId: null,
+  nameplate: { manufacturer: null, model: null, serial: null, power: null, voltage: null, speed: null },
+  limits: [],
+};

@@ -9,11 +9,11 @@ export interface MetricLimit {
   max: number | null;
 }
 
-/** What a person or an import says about an asset. */
+/** The fields that the form and the import can set. */
 export interface AssetFields {
   tag: string;
   name: string;
-  /** Empty when not known, as is `site`. */
+  /** `type` and `site` are empty strings when unknown. */
   type: string;
   site: string;
   location: { lat: number; lng: number } | null;
@@ -26,7 +26,7 @@ export interface AssetFields {
 export interface Asset extends AssetFields {
   id: string;
   orgId: string;
-  /** The storage key of its glTF model. */
+  /** Storage key of the GLB model. */
   modelUrl: string | null;
   photoKey: string | null;
   revision: number;
@@ -54,7 +54,7 @@ export interface AssetFilter {
   type: string | null;
 }
 
-/** A run in progress, which keeps its asset from being deleted. */
+/** A run in progress, which blocks the deletion of its asset. */
 export interface BlockingRun {
   runId: string;
   title: string;
@@ -62,20 +62,20 @@ export interface BlockingRun {
   startedAt: number;
 }
 
-/** `runWriteOffs/{runId}`. It stands beside the run, so the technician's late answers are still accepted. */
+/** `runWriteOffs/{runId}`. Separate from the run document, so the technician's late writes are still accepted. */
 export interface RunWriteOff {
   id: string;
   orgId: string;
-  assetId: string;
+  assetId: string | null;
   adminId: string;
   adminName: string;
   at: number;
 }
 
-/** What was read from a photo of a nameplate or a printed tag. */
+/** OCR result for a photo of a nameplate or a printed tag. */
 export interface PlateReading {
   tag: string | null;
-  /** Every text that could be the tag, likeliest first. */
+  /** Every text that could be the tag, most probable first. */
   tagCandidates: string[];
   fields: Partial<Record<NameplateField, string>>;
 }

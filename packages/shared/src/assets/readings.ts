@@ -1,20 +1,20 @@
 import { z } from 'zod';
 import { topicLevelSchema } from './asset.schema';
 import type { MetricLimit } from './asset.types';
-import { unitSymbol } from './units';
+import { toUnitSymbol } from './units';
 
 export const STALE_AFTER_MS = 10 * 60_000;
-/** A sensor's clock may run this far ahead. A later date says nothing about when the value was true. */
-const CLOCK_SLACK_MS = 30_000;
-export const LARGEST_PAYLOAD_BYTES = 1024;
-export const MOST_METRICS = 24;
-export const TREND_POINTS = 60;
+/** Tolerance for a sensor clock that is ahead of the server's. Later timestamps are rejected. */
+const MAX_CLOCK_SKEW_MS = 30_000;
+export const MAX_PAYLOAD_BYTES = 1024;
+export const MAX_METRIC_COUNT = 24;
+export const MAX_TREND_POINTS = 60;
 const TREND_STEP_MS = 1000;
 
 export interface Reading {
   metric: string;
   value: number;
-  /** As it is shown: `°C` for a sensor that sends `C`. */
+  /** The display symbol: `°C` for a payload unit of `C`. */
   unit: string;
   at: number;
 }
@@ -24,7 +24,7 @@ export interface TrendPoint {
   at: number;
 }
 
-/** The newest reading of a metric, with the points that led to it, oldest first. */
+/** The newest reading of a metric, with its recent history in ascending time order. */
 export interface MetricSeries extends Reading {
   trend: TrendPoint[];
 }
@@ -36,7 +36,7 @@ const payloadSchema = z.object({
   at: z.iso.datetime({ offset: true }),
 });
 
-export function readingsTopic(deviceId: string): string {
+export function buildReadingsTopic(deviceId: string): string {
   return `assets/${topicLevelSchema.parse(deviceId)}/+`;
 }
 
@@ -48,7 +48,7 @@ function parseJson(text: string): unknown {
   }
 }
 
-/** Null for a message that is malformed or dated in the future. */
+/** Returns null for a malformed or future-dated message. */
 export function parseReading(
   topic: string,
   payload: string,
@@ -58,36 +58,36 @@ export function parseReading(
   const { data } = payloadSchema.safeParse(parseJson(payload));
   if (!deviceId || !metric || !data) return null;
   const at = Date.parse(data.at);
-  if (!(at <= now + CLOCK_SLACK_MS)) return null;
-  return { deviceId, reading: { metric, value: data.value, unit: unitSymbol(data.unit), at } };
+  if (!(at <= now + MAX_CLOCK_SKEW_MS)) return null;
+  return { deviceId, reading: { metric, value: data.value, unit: toUnitSymbol(data.unit), at } };
 }
 
-/** Returns the same list when the reading changes nothing, as when it arrives late or twice. */
+/** Returns `series` itself when `reading` is out of order, a duplicate, or exceeds MAX_METRIC_COUNT. */
 export function addReading(series: readonly MetricSeries[], reading: Reading): readonly MetricSeries[] {
-  const known = series.find(({ metric }) => metric === reading.metric);
+  const existing = series.find(({ metric }) => metric === reading.metric);
   const point = { value: reading.value, at: reading.at };
-  if (!known) {
-    if (series.length >= MOST_METRICS) return series;
+  if (!existing) {
+    if (series.length >= MAX_METRIC_COUNT) return series;
     return [...series, { ...reading, trend: [point] }].sort((a, b) => (a.metric < b.metric ? -1 : 1));
   }
-  if (reading.at < known.at || (reading.at === known.at && reading.value === known.value)) return series;
+  if (reading.at < existing.at || (reading.at === existing.at && reading.value === existing.value)) return series;
 
-  // One point a second keeps a fast sensor's plot a minute long. A change of unit starts the plot again.
+  // Downsamples to one point per TREND_STEP_MS. A unit change resets the trend.
   const step = Math.floor(reading.at / TREND_STEP_MS);
-  const earlier =
-    known.unit === reading.unit ? known.trend.filter(({ at }) => Math.floor(at / TREND_STEP_MS) < step) : [];
-  const next = { ...reading, trend: [...earlier, point].slice(-TREND_POINTS) };
-  return series.map((entry) => (entry === known ? next : entry));
+  const previousPoints =
+    existing.unit === reading.unit ? existing.trend.filter(({ at }) => Math.floor(at / TREND_STEP_MS) < step) : [];
+  const next = { ...reading, trend: [...previousPoints, point].slice(-MAX_TREND_POINTS) };
+  return series.map((entry) => (entry === existing ? next : entry));
 }
 
 export function isStale({ at }: Pick<Reading, 'at'>, now: number): boolean {
   return now - at >= STALE_AFTER_MS;
 }
 
-/** `fresh` is a current value that has no normal range to be judged by. */
+/** `fresh` is a current value of a metric that has no configured limits. */
 export type ReadingStatus = 'high' | 'low' | 'normal' | 'fresh' | 'stale';
 
-export function readingStatus(reading: Reading, limits: readonly MetricLimit[], now: number): ReadingStatus {
+export function getReadingStatus(reading: Reading, limits: readonly MetricLimit[], now: number): ReadingStatus {
   if (isStale(reading, now)) return 'stale';
   const limit = limits.find(({ metric }) => metric === reading.metric);
   if (!limit) return 'fresh';
@@ -95,27 +95,27 @@ export function readingStatus(reading: Reading, limits: readonly MetricLimit[], 
   return limit.min !== null && reading.value < limit.min ? 'low' : 'normal';
 }
 
-const URGENCY: Record<ReadingStatus, number> = { high: 0, low: 0, normal: 1, fresh: 2, stale: 3 };
+const STATUS_PRIORITY: Record<ReadingStatus, number> = { high: 0, low: 0, normal: 1, fresh: 2, stale: 3 };
 
-/** The one reading that a list row has room for: a value out of range comes before all others. */
-export function headlineReading(
+/** Selects the reading for a list row. An out-of-range value has the highest priority. */
+export function selectPrimaryReading(
   readings: readonly Reading[],
   limits: readonly MetricLimit[],
   now: number,
 ): { reading: Reading; status: ReadingStatus } | null {
-  const judged = readings.map((reading) => ({ reading, status: readingStatus(reading, limits, now) }));
-  return judged.sort((a, b) => URGENCY[a.status] - URGENCY[b.status])[0] ?? null;
+  const candidates = readings.map((reading) => ({ reading, status: getReadingStatus(reading, limits, now) }));
+  return candidates.sort((a, b) => STATUS_PRIORITY[a.status] - STATUS_PRIORITY[b.status])[0] ?? null;
 }
 
-/** What a step that asks for `unit` may take from the sensors. Nothing is converted. */
-export function offerableReadings(readings: readonly Reading[], unit: string | null, now: number): Reading[] {
+/** Selects the readings that are not stale and are in `unit`. Units are never converted. */
+export function selectUsableReadings(readings: readonly Reading[], unit: string | null, now: number): Reading[] {
   return readings
-    .filter((reading) => reading.unit === unitSymbol(unit ?? '') && !isStale(reading, now))
+    .filter((reading) => reading.unit === toUnitSymbol(unit ?? '') && !isStale(reading, now))
     .map(({ metric, value, unit: symbol, at }) => ({ metric, value, unit: symbol, at }));
 }
 
-/** `bearing-temp`, `bearing_temp` and `bearingTemp` all read "Bearing temp". */
-export function metricLabel(metric: string): string {
+/** `bearing-temp`, `bearing_temp` and `bearingTemp` all become "Bearing temp". */
+export function formatMetricLabel(metric: string): string {
   return metric
     .replace(
       /([a-z]{2})([A-Z])(?=[a-z])/g,
@@ -123,4 +123,12 @@ export function metricLabel(metric: string): string {
     )
     .replace(/[-_]+/g, ' ')
     .replace(/^[a-z](?![A-Z])/, (first) => first.toUpperCase());
+}
+
+/** `refused`: the broker rejected the credentials. `unconfigured`: the server has no broker or credentials. */
+export type BrokerStatus = 'connecting' | 'connected' | 'reconnecting' | 'refused' | 'unconfigured';
+
+export interface DeviceReadings {
+  brokerStatus: BrokerStatus;
+  series: readonly MetricSeries[];
 }

@@ -1,13 +1,14 @@
-import { normalizeText, matchesSearch, buildSearchTokens, splitSearchWords } from '../core';
+import { normalizeText, buildSearchTokens, splitSearchWords } from '../core';
 import type { Asset, AssetFields, AssetFilter } from './asset.types';
-import { tagKeyOf, tagShapeOf } from './tags';
+import { toTagKey, toFuzzyTagKey } from './tags';
 
 /**
- * What the server stores on an asset so that it can be found. The terms are maps, not arrays: Firestore
- * takes one `array-contains` a query but any number of equalities, so every typed word narrows the result.
+ * Search fields that the server stores on an asset. The terms are maps, not arrays: Firestore
+ * allows one `array-contains` per query but any number of equalities, so every query word narrows the result.
  */
 export interface AssetIndex {
-  tagShape: string;
+  tagKey: string;
+  fuzzyTagKey: string;
   nameKey: string;
   words: Record<string, true>;
   prefixes: Record<string, true>;
@@ -17,62 +18,79 @@ export type StoredAsset = Asset & { index: AssetIndex };
 
 export const NO_FILTER: AssetFilter = { site: null, type: null };
 
-function searchableText({ tag, name, type, site, nameplate }: AssetFields): string {
+function getSearchableText({ tag, name, type, site, nameplate }: AssetFields): string {
   return [tag, name, type, site, nameplate.serial ?? ''].join(' ');
 }
 
-function asTerms(terms: string[]): Record<string, true> {
+function toTermMap(terms: string[]): Record<string, true> {
   return Object.fromEntries(terms.map((term) => [term, true]));
 }
 
-/** Sorts as people count: "Pump 2" before "Pump 10". */
-export function nameKeyOf(name: string): string {
+/** Natural sort key: "Pump 2" before "Pump 10". */
+export function toNameKey(name: string): string {
   return normalizeText(name)
     .trim()
     .replace(/\s+/g, ' ')
     .replace(/\d+/g, (digits) => digits.padStart(8, '0'));
 }
 
-export function withIndex(asset: Asset): StoredAsset {
-  const text = searchableText(asset);
+export function addSearchIndex(asset: Asset): StoredAsset {
+  const text = getSearchableText(asset);
   return {
     ...asset,
     index: {
-      tagShape: tagShapeOf(asset.tag),
-      nameKey: nameKeyOf(asset.name),
-      words: asTerms(splitSearchWords(`${asset.tag} ${asset.name}`)),
-      prefixes: asTerms(buildSearchTokens(text)),
+      tagKey: toTagKey(asset.tag),
+      fuzzyTagKey: toFuzzyTagKey(asset.tag),
+      nameKey: toNameKey(asset.name),
+      words: toTermMap(splitSearchWords(`${asset.tag} ${asset.name}`)),
+      prefixes: toTermMap(buildSearchTokens(text)),
     },
   };
 }
 
-export function withoutIndex(stored: StoredAsset): Asset {
-  const asset: Asset & { index?: AssetIndex } = { ...stored };
-  delete asset.index;
+export function removeSearchIndex({ index: _index, ...asset }: Asset & { index?: AssetIndex }): Asset {
   return asset;
 }
 
-export function passesFilter(asset: AssetFields, { site, type }: AssetFilter): boolean {
+export function matchesFilter(asset: AssetFields, { site, type }: AssetFilter): boolean {
   return (site === null || asset.site === site) && (type === null || asset.type === type);
 }
 
-/** Lower is better, and null is no match. */
-function rankOf(asset: Asset, query: string): number | null {
-  if (tagKeyOf(asset.tag) === tagKeyOf(query)) return 0;
-  if (nameKeyOf(asset.name) === nameKeyOf(query)) return 1;
-  if (tagShapeOf(asset.tag) === tagShapeOf(query)) return 2;
-  if (matchesSearch(splitSearchWords(`${asset.tag} ${asset.name}`), query)) return 3;
-  if (matchesSearch(buildSearchTokens(asset.tag, asset.name), query)) return 4;
-  return matchesSearch(buildSearchTokens(searchableText(asset)), query) ? 5 : null;
+/** Returns a function that ranks an asset against `query`: lower is better, and null is no match. */
+function createRanker(query: string): (asset: Asset) => number | null {
+  const [tagKey, fuzzyTagKey, nameKey] = [toTagKey(query), toFuzzyTagKey(query), toNameKey(query)];
+  const queryWords = splitSearchWords(query);
+  const matchesPrefixes = (words: string[]): boolean => queryWords.every((prefix) => words.some((word) => word.startsWith(prefix)));
+
+  return (asset) => {
+    if (toTagKey(asset.tag) === tagKey) return 0;
+    if (toNameKey(asset.name) === nameKey) return 1;
+    if (toFuzzyTagKey(asset.tag) === fuzzyTagKey) return 2;
+    const primaryWords = splitSearchWords(`${asset.tag} ${asset.name}`);
+    if (queryWords.every((word) => primaryWords.includes(word))) return 3;
+    if (matchesPrefixes(primaryWords)) return 4;
+    return matchesPrefixes(splitSearchWords(getSearchableText(asset))) ? 5 : null;
+  };
 }
 
-/** The matches among `assets`, best first and each once. It serves the server's results and the saved assets alike. */
-export function rankAssets(assets: readonly Asset[], query: string): Asset[] {
-  return [...new Map(assets.map((asset) => [asset.id, asset])).values()]
-    .flatMap((asset) => {
-      const rank = rankOf(asset, query);
-      return rank === null ? [] : [{ asset, order: `${rank} ${nameKeyOf(asset.name)}\t${asset.tag}` }];
-    })
-    .sort((a, b) => (a.order < b.order ? -1 : 1))
+export function sortAssetsByName(assets: readonly Asset[]): Asset[] {
+  return assets
+    .map((asset) => ({ asset, sortKey: `${toNameKey(asset.name)}\t${asset.tag}` }))
+    .sort((a, b) => (a.sortKey < b.sortKey ? -1 : 1))
     .map(({ asset }) => asset);
+}
+
+export function removeDuplicateAssets(assets: readonly Asset[]): Asset[] {
+  return [...new Map(assets.map((asset) => [asset.id, asset])).values()];
+}
+
+/** Filters `assets` by `query`, removes duplicates and sorts by rank, then name. Used online and offline. */
+export function rankAssets(assets: readonly Asset[], query: string): Asset[] {
+  const computeRank = createRanker(query);
+  const assetsByRank: Asset[][] = [];
+  for (const asset of removeDuplicateAssets(assets)) {
+    const rank = computeRank(asset);
+    if (rank !== null) (assetsByRank[rank] ??= []).push(asset);
+  }
+  return assetsByRank.flatMap(sortAssetsByName);
 }

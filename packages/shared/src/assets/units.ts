@@ -22,8 +22,8 @@ const SYMBOLS = new Map(
   ),
 );
 
-/** One symbol for the ways a unit is written. An unlisted unit keeps its case, since mW is not MW. */
-export function unitSymbol(unit: string): string {
+/** Maps a unit's spellings to one symbol. An unlisted unit keeps its case, since mW is not MW. */
+export function toUnitSymbol(unit: string): string {
   const spelling = unit.replace(/[º˚]/g, '°').normalize('NFKC').replace(/\s/g, '').toLowerCase();
   return SYMBOLS.get(spelling) ?? unit.trim();
 }

@@ -1,0 +1,32 @@
+import { ASSET_FILE_FIELDS, setAssetFile } from '@nearhand/shared/assets';
+import { AppError, createPermissionDeniedError } from '@nearhand/shared/core';
+import { getFileType, parseStorageKey, type FileStore } from '@nearhand/shared/offline';
+import { warn } from 'firebase-functions/logger';
+import { defineHandler } from '../core/handler';
+import { getAssetRef, requireOrgAsset } from './asset-documents';
+
+/** Best effort: it runs after the commit, so a file store failure is logged and leaves orphaned files. */
+export async function removeFiles(files: FileStore, storageKeys: (string | null)[]): Promise<void> {
+  try {
+    await Promise.all(storageKeys.filter((key) => key !== null).map((key) => files.remove(key)));
+  } catch (error) {
+    warn('Failed to remove asset files', { storageKeys }, error);
+  }
+}
+
+export const handleSetAssetFile = defineHandler(setAssetFile, async ({ assetId, kind, storageKey }, { db, files, member, now }) => {
+  if (storageKey) {
+    const { orgId, directory, recordId } = parseStorageKey(storageKey) ?? {};
+    if (orgId !== member.orgId || directory !== 'assets' || recordId !== assetId) throw createPermissionDeniedError();
+    if (getFileType(storageKey)?.kind !== kind) throw new AppError('invalid-argument', 'offline.errors.fileType');
+    if (!(await files.getSize(storageKey))) throw new AppError('failed-precondition', 'assets.errors.fileMissing');
+  }
+  const reference = getAssetRef(db, assetId);
+  const field = ASSET_FILE_FIELDS[kind];
+  const previousKey = await db.runTransaction(async (transaction) => {
+    const existing = requireOrgAsset(await transaction.get(reference), member.orgId);
+    transaction.update(reference, { [field]: storageKey, updatedAt: now() });
+    return existing[field];
+  });
+  if (previousKey !== storageKey) await removeFiles(files, [previousKey]);
+});

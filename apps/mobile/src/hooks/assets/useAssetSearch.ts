@@ -1,0 +1,35 @@
+import { matchesFilter, NO_FILTER, rankAssets, sortAssetsByName, type Asset, type AssetFilter } from '@nearhand/shared/assets';
+import { splitSearchWords } from '@nearhand/shared/core';
+import { useMemo } from 'react';
+import { createAssetListSource, createAssetSearchSource } from '../../services/assets/assets.api';
+import { createCachedAssetsSource } from '../../services/assets/cached-assets';
+import { useConnection } from '../offline/useConnection';
+import { useDebounced } from '../useDebounced';
+import { useLive } from '../useLive';
+import { useMember } from '../useMember';
+import { usePaged, type Paged } from '../usePaged';
+
+/** Searches by name, tag or serial number, debounced. An empty `query` lists by name. Offline it searches the cache. */
+export function useAssetSearch(query: string, { site, type }: AssetFilter = NO_FILTER): Paged<Asset> {
+  const member = useMember();
+  const { online } = useConnection();
+  const debouncedQuery = useDebounced(splitSearchWords(query).length > 0 ? query.trim() : '');
+  const serverResults = usePaged((limit) =>
+    debouncedQuery
+      ? createAssetSearchSource(member.orgId, debouncedQuery, { site, type }, limit)
+      : createAssetListSource(member.orgId, { site, type }, limit),
+  );
+
+  const isOffline = !online || serverResults.status === 'offline';
+  const cachedEntries = useLive(isOffline ? createCachedAssetsSource(member) : null).data;
+  const cachedResults = useMemo(() => {
+    if (!cachedEntries?.length) return null;
+    const assets = cachedEntries.map(({ asset }) => asset).filter((asset) => matchesFilter(asset, { site, type }));
+    return {
+      data: debouncedQuery ? rankAssets(assets, debouncedQuery) : sortAssetsByName(assets),
+      savedAt: cachedEntries.reduce((oldest, { savedAt }) => Math.min(oldest, savedAt), Infinity),
+    };
+  }, [cachedEntries, debouncedQuery, site, type]);
+
+  return cachedResults ? { ...cachedResults, status: 'ready', retry: serverResults.retry } : serverResults;
+}

@@ -1,0 +1,3 @@
+export * from './asset-sheet';
+export * from './label-sheets';
+export * from './model-file';
