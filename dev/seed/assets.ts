@@ -1,5 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { createAsset as createAssetOperation, EMPTY_ASSET_FIELDS, removeSearchIndex, type Asset, type AssetFields, type StoredAsset } from '@nearhand/shared/assets';
+import {
+  createAsset as createAssetOperation,
+  EMPTY_ASSET_FIELDS,
+  removeSearchIndex,
+  type Asset,
+  type AssetFields,
+  type StoredAsset,
+} from '@nearhand/shared/assets';
 import { DEMO_ASSETS, DEMO_PUMP } from './demo-assets';
 import type { Plant } from './plant';
 
@@ -9,7 +16,11 @@ export function getDemoAssetId(plant: Plant, tag = DEMO_PUMP.tag): string {
 }
 
 /** Creates an asset as the author. `fields` override those of the demo pump, PMP-014. */
-export async function createAsset(plant: Plant, fields: Partial<AssetFields> = {}, assetId: string = randomUUID()): Promise<Asset> {
+export async function createAsset(
+  plant: Plant,
+  fields: Partial<AssetFields> = {},
+  assetId: string = randomUUID(),
+): Promise<Asset> {
   await plant.invokeAs('author', createAssetOperation, { assetId, fields: { ...DEMO_PUMP, ...fields } });
   return removeSearchIndex((await plant.db.doc(`assets/${assetId}`).get()).data() as StoredAsset);
 }

@@ -67,7 +67,12 @@ test('readings resume with new credentials after the connection drops', async ()
 test('bad messages are passed over, and a burst is delivered as a few updates', async () => {
   const pump = watchPump(() => accessTo('north'));
   await expect.poll(pump.link, PATIENT).toBe('live');
-  const oversized = JSON.stringify({ value: -1, unit: 'C', at: new Date(Date.now() + 20_000), pad: 'x'.repeat(2000) });
+  const oversized = JSON.stringify({
+    value: -1,
+    unit: 'C',
+    at: new Date(Date.now() + 20_000),
+    pad: 'x'.repeat(2000),
+  });
   await publish('north', '{', oversized, ...Array.from({ length: 200 }, (_, index) => index + 1));
   await expect.poll(pump.value, PATIENT).toBe(200);
   expect(pump.seen.length).toBeLessThan(100);

@@ -32,15 +32,20 @@ async function isValidToken(orgId: string, token: string, secret: string): Promi
 
 async function createNamespace(orgId: string, options: BrokerOptions): Promise<Aedes> {
   const publishers = new WeakSet<Client>();
-  const broker = await (await import('aedes')).Aedes.createBroker({
+  const broker = await (
+    await import('aedes')
+  ).Aedes.createBroker({
     authenticate(client, username, secret, done): void {
       const password = secret?.toString() ?? '';
-      const login = Object.values(BROKER_LOGINS).find((candidate) => candidate.username === username && candidate.password === password);
+      const login = Object.values(BROKER_LOGINS).find(
+        (candidate) => candidate.username === username && candidate.password === password,
+      );
       if (login === BROKER_LOGINS.sensors) publishers.add(client);
       if (login) done(null, true);
       else void isValidToken(orgId, password, options.tokenSecret).then((valid) => done(null, valid));
     },
-    authorizePublish: (client, _packet, done) => done(client && publishers.has(client) ? null : new Error('This login is read-only')),
+    authorizePublish: (client, _packet, done) =>
+      done(client && publishers.has(client) ? null : new Error('This login is read-only')),
   });
   await options.onNamespaceCreated?.(broker);
   return broker;

@@ -31,7 +31,11 @@ export async function simulateSensors(broker: Aedes): Promise<void> {
   async function publishReading({ topic, unit, mean, amplitude, ageMinutes = 0 }: Sensor): Promise<void> {
     const at = Date.now() - ageMinutes * 60_000;
     const drift = 0.7 * Math.sin(at / 17_000 + mean) + 0.3 * Math.sin(at / 2300);
-    const payload = JSON.stringify({ value: Number((mean + amplitude * drift).toFixed(1)), unit, at: new Date(at) });
+    const payload = JSON.stringify({
+      value: Number((mean + amplitude * drift).toFixed(1)),
+      unit,
+      at: new Date(at),
+    });
     await publish({ cmd: 'publish', topic: `assets/${topic}`, payload, retain: true, qos: 0, dup: false });
   }
 

@@ -26,7 +26,11 @@ function readerOf(organisation: Organisation): BrokerAccess {
 
 async function publish(address: string, metric: string, value: number, at = Date.now()) {
   const client = await mqtt.connectAsync(address, { reconnectPeriod: 0 });
-  await client.publishAsync(`assets/${deviceId}/${metric}`, JSON.stringify({ value, unit: 'C', at: new Date(at) }), { qos: 1, retain: true });
+  await client.publishAsync(
+    `assets/${deviceId}/${metric}`,
+    JSON.stringify({ value, unit: 'C', at: new Date(at) }),
+    { qos: 1, retain: true },
+  );
   await client.endAsync();
 }
 

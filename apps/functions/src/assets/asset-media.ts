@@ -6,27 +6,33 @@ import { defineHandler } from '../core/handler';
 import { getAssetRef, requireOrgAsset } from './asset-documents';
 
 /** Best effort: it runs after the commit, so a file store failure is logged and leaves orphaned files. */
-export async function removeFiles(files: FileStore, storageKeys: (string | null)[]): Promise<void> {
+export async function removeFiles(files: FileStore, storageKeys: string[]): Promise<void> {
   try {
-    await Promise.all(storageKeys.filter((key) => key !== null).map((key) => files.remove(key)));
+    await Promise.all(storageKeys.map((key) => files.remove(key)));
   } catch (error) {
     warn('Failed to remove asset files', { storageKeys }, error);
   }
 }
 
-export const handleSetAssetFile = defineHandler(setAssetFile, async ({ assetId, kind, storageKey }, { db, files, member, now }) => {
-  if (storageKey) {
-    const { orgId, directory, recordId } = parseStorageKey(storageKey) ?? {};
-    if (orgId !== member.orgId || directory !== 'assets' || recordId !== assetId) throw createPermissionDeniedError();
-    if (getFileType(storageKey)?.kind !== kind) throw new AppError('invalid-argument', 'offline.errors.fileType');
-    if (!(await files.getSize(storageKey))) throw new AppError('failed-precondition', 'assets.errors.fileMissing');
-  }
-  const reference = getAssetRef(db, assetId);
-  const field = ASSET_FILE_FIELDS[kind];
-  const previousKey = await db.runTransaction(async (transaction) => {
-    const existing = requireOrgAsset(await transaction.get(reference), member.orgId);
-    transaction.update(reference, { [field]: storageKey, updatedAt: now() });
-    return existing[field];
-  });
-  if (previousKey !== storageKey) await removeFiles(files, [previousKey]);
-});
+export const handleSetAssetFile = defineHandler(
+  setAssetFile,
+  async ({ assetId, kind, storageKey }, { db, files, member, now }) => {
+    if (storageKey) {
+      const { orgId, directory, recordId } = parseStorageKey(storageKey) ?? {};
+      if (orgId !== member.orgId || directory !== 'assets' || recordId !== assetId)
+        throw createPermissionDeniedError();
+      if (getFileType(storageKey)?.kind !== kind)
+        throw new AppError('invalid-argument', 'offline.errors.fileType');
+      if (!(await files.getSize(storageKey)))
+        throw new AppError('failed-precondition', 'assets.errors.fileMissing');
+    }
+    const reference = getAssetRef(db, assetId);
+    const field = ASSET_FILE_FIELDS[kind];
+    const previousKey = await db.runTransaction(async (transaction) => {
+      const existing = requireOrgAsset(await transaction.get(reference), member.orgId);
+      transaction.update(reference, { [field]: storageKey, updatedAt: now() });
+      return existing[field];
+    });
+    if (previousKey && previousKey !== storageKey) await removeFiles(files, [previousKey]);
+  },
+);

@@ -1,5 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
-import { addSearchIndex, CatalogBuilder, toTagKey, type Asset, type AssetCatalog, type AssetFields } from '@nearhand/shared/assets';
+import {
+  addSearchIndex,
+  CatalogBuilder,
+  toTagKey,
+  type Asset,
+  type AssetCatalog,
+  type AssetFields,
+} from '@nearhand/shared/assets';
 import type { User } from '@nearhand/shared/core';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { CoreDependencies } from '../core/dependencies';
@@ -18,7 +25,11 @@ interface AssetWriter {
   deleteAsset(asset: Asset): void;
 }
 
-function createAssetWriter({ db, now, member }: WriteContext, transaction: Transaction, catalog: CatalogBuilder): AssetWriter {
+function createAssetWriter(
+  { db, now, member }: WriteContext,
+  transaction: Transaction,
+  catalog: CatalogBuilder,
+): AssetWriter {
   const { orgId } = member;
 
   function createTagIndexEntry({ id, tag }: Asset): void {
@@ -27,7 +38,16 @@ function createAssetWriter({ db, now, member }: WriteContext, transaction: Trans
 
   return {
     createAsset(id, fields): void {
-      const asset = catalog.addAsset({ ...fields, id, orgId, modelUrl: null, photoKey: null, revision: 1, createdBy: member.id, updatedAt: now() });
+      const asset = catalog.addAsset({
+        ...fields,
+        id,
+        orgId,
+        modelUrl: null,
+        photoKey: null,
+        revision: 1,
+        createdBy: member.id,
+        updatedAt: now(),
+      });
       transaction.create(getAssetRef(db, id), addSearchIndex(asset));
       createTagIndexEntry(asset);
     },
@@ -35,7 +55,10 @@ function createAssetWriter({ db, now, member }: WriteContext, transaction: Trans
       catalog.removeAsset(existing);
       const updated = catalog.addAsset({ ...existing, ...fields });
       if (isDeepStrictEqual(existing, updated)) return false;
-      transaction.set(getAssetRef(db, existing.id), addSearchIndex({ ...updated, revision: existing.revision + 1, updatedAt: now() }));
+      transaction.set(
+        getAssetRef(db, existing.id),
+        addSearchIndex({ ...updated, revision: existing.revision + 1, updatedAt: now() }),
+      );
       if (toTagKey(existing.tag) !== toTagKey(updated.tag)) {
         transaction.delete(getTagIndexRef(db, orgId, existing.tag));
         createTagIndexEntry(updated);
@@ -46,7 +69,11 @@ function createAssetWriter({ db, now, member }: WriteContext, transaction: Trans
       catalog.removeAsset(asset);
       transaction.delete(getAssetRef(db, asset.id));
       transaction.delete(getTagIndexRef(db, orgId, asset.tag));
-      transaction.set(db.doc(`deletedAssets/${asset.id}`), { ...asset, deletedBy: member.id, deletedAt: now() });
+      transaction.set(db.doc(`deletedAssets/${asset.id}`), {
+        ...asset,
+        deletedBy: member.id,
+        deletedAt: now(),
+      });
     },
   };
 }

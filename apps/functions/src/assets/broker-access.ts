@@ -1,4 +1,9 @@
-import { readBrokerSetup, requestBrokerAccess, setBrokerAccount, type BrokerAccount } from '@nearhand/shared/assets';
+import {
+  readBrokerSetup,
+  requestBrokerAccess,
+  setBrokerAccount,
+  type BrokerAccount,
+} from '@nearhand/shared/assets';
 import { AppError } from '@nearhand/shared/core';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../core/audit';
@@ -27,24 +32,34 @@ function isSameBrokerHost(address: string, configured: string): boolean {
   return candidate.protocol === broker.protocol && candidate.hostname === broker.hostname;
 }
 
-export const handleRequestBrokerAccess = defineHandler(requestBrokerAccess, async (_input, { db, settings, member, now }) => {
-  const url = getBrokerUrl(settings, member.orgId);
-  const account = await readAccount(db, member.orgId);
-  if (account && isSameBrokerHost(account.url, url)) {
-    return { url: account.url, username: account.username, password: account.password, expiresAt: null };
-  }
-  if (!settings.MQTT_TOKEN_SECRET) throw new AppError('failed-precondition', 'assets.errors.noBrokerLogin');
-  return { url, ...(await signBrokerToken(settings.MQTT_TOKEN_SECRET, member, now())) };
-});
+export const handleRequestBrokerAccess = defineHandler(
+  requestBrokerAccess,
+  async (_input, { db, settings, member, now }) => {
+    const url = getBrokerUrl(settings, member.orgId);
+    const account = await readAccount(db, member.orgId);
+    if (account && isSameBrokerHost(account.url, url)) {
+      return { url: account.url, username: account.username, password: account.password, expiresAt: null };
+    }
+    if (!settings.MQTT_TOKEN_SECRET) throw new AppError('failed-precondition', 'assets.errors.noBrokerLogin');
+    return { url, ...(await signBrokerToken(settings.MQTT_TOKEN_SECRET, member, now())) };
+  },
+);
 
-export const handleReadBrokerSetup = defineHandler(readBrokerSetup, async (_input, { db, settings, member }) => {
-  const url = getBrokerUrl(settings, member.orgId);
-  const account = await readAccount(db, member.orgId);
-  const acceptsTokens = Boolean(settings.MQTT_TOKEN_SECRET);
-  return account && isSameBrokerHost(account.url, url)
-    ? { url: account.url, acceptsTokens, account: { username: account.username, updatedAt: account.updatedAt } }
-    : { url, acceptsTokens, account: null };
-});
+export const handleReadBrokerSetup = defineHandler(
+  readBrokerSetup,
+  async (_input, { db, settings, member }) => {
+    const url = getBrokerUrl(settings, member.orgId);
+    const account = await readAccount(db, member.orgId);
+    const acceptsTokens = Boolean(settings.MQTT_TOKEN_SECRET);
+    return account && isSameBrokerHost(account.url, url)
+      ? {
+          url: account.url,
+          acceptsTokens,
+          account: { username: account.username, updatedAt: account.updatedAt },
+        }
+      : { url, acceptsTokens, account: null };
+  },
+);
 
 export const handleSetBrokerAccount = defineHandler(setBrokerAccount, async ({ account }, context) => {
   const { db, settings, member, now } = context;
@@ -53,8 +68,14 @@ export const handleSetBrokerAccount = defineHandler(setBrokerAccount, async ({ a
     throw new AppError('invalid-argument', 'assets.errors.otherBroker', { url });
   }
   const batch = db.batch();
-  if (account) batch.set(getAccountRef(db, member.orgId), { ...account, orgId: member.orgId, updatedAt: now() });
+  if (account)
+    batch.set(getAccountRef(db, member.orgId), { ...account, orgId: member.orgId, updatedAt: now() });
   else batch.delete(getAccountRef(db, member.orgId));
-  writeAuditEntry(batch, context, account ? 'assets.audit.brokerLoginSet' : 'assets.audit.brokerLoginRemoved', {});
+  writeAuditEntry(
+    batch,
+    context,
+    account ? 'assets.audit.brokerLoginSet' : 'assets.audit.brokerLoginRemoved',
+    {},
+  );
   await batch.commit();
 });

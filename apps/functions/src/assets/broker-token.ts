@@ -6,7 +6,11 @@ import { SignJWT } from 'jose';
 const TOKEN_TTL_MS = 15 * 60_000;
 
 /** Signs a JWT for use as the MQTT password. `client_attrs` and `acl` are the claims that EMQX reads. */
-export async function signBrokerToken(secret: string, { id, orgId }: Pick<User, 'id' | 'orgId'>, now: number): Promise<Omit<BrokerAccess, 'url'>> {
+export async function signBrokerToken(
+  secret: string,
+  { id, orgId }: Pick<User, 'id' | 'orgId'>,
+  now: number,
+): Promise<Omit<BrokerAccess, 'url'>> {
   const expiresAt = now + TOKEN_TTL_MS;
   const password = await new SignJWT({
     client_attrs: { org: orgId },

@@ -1,4 +1,12 @@
-import { deleteAsset, listBlockingRuns, writeOffRun, type Asset, type BlockingRun, type RunWriteOff } from '@nearhand/shared/assets';
+import {
+  deleteAsset,
+  getAssetStorageKeys,
+  listBlockingRuns,
+  writeOffRun,
+  type Asset,
+  type BlockingRun,
+  type RunWriteOff,
+} from '@nearhand/shared/assets';
 import { AppError } from '@nearhand/shared/core';
 import type { Run } from '@nearhand/shared/instructions';
 import type { Firestore, Query, Transaction } from 'firebase-admin/firestore';
@@ -11,10 +19,19 @@ import { removeFiles } from './asset-media';
 
 const MAX_RUNS_IN_MESSAGE = 5;
 
-async function findBlockingRuns(transaction: Transaction, db: Firestore, { id, orgId }: Asset): Promise<BlockingRun[]> {
-  const queryByAsset = (path: string): Query => db.collection(path).where('orgId', '==', orgId).where('assetId', '==', id);
+async function findBlockingRuns(
+  transaction: Transaction,
+  db: Firestore,
+  { id, orgId }: Asset,
+): Promise<BlockingRun[]> {
+  const queryByAsset = (path: string): Query =>
+    db.collection(path).where('orgId', '==', orgId).where('assetId', '==', id);
   const [runs, writeOffs] = await Promise.all([
-    transaction.get(queryByAsset('runs').where('state', '==', 'in_progress').select('instructionTitle', 'technicianName', 'startedAt')),
+    transaction.get(
+      queryByAsset('runs')
+        .where('state', '==', 'in_progress')
+        .select('instructionTitle', 'technicianName', 'startedAt'),
+    ),
     transaction.get(queryByAsset('runWriteOffs').select()),
   ]);
   const writtenOffIds = new Set(writeOffs.docs.map((writeOff) => writeOff.id));
@@ -29,7 +46,12 @@ async function findBlockingRuns(transaction: Transaction, db: Firestore, { id, o
 
 export const handleListBlockingRuns = defineHandler(listBlockingRuns, ({ assetId }, { db, member }) =>
   db.runTransaction(
-    async (transaction) => findBlockingRuns(transaction, db, requireOrgAsset(await transaction.get(getAssetRef(db, assetId)), member.orgId)),
+    async (transaction) =>
+      findBlockingRuns(
+        transaction,
+        db,
+        requireOrgAsset(await transaction.get(getAssetRef(db, assetId)), member.orgId),
+      ),
     { readOnly: true },
   ),
 );
@@ -40,9 +62,19 @@ export const handleWriteOffRun = defineHandler(writeOffRun, ({ runId }, context)
     const reference = db.doc(`runWriteOffs/${runId}`);
     const run = requireOrgRecord<Run>(await transaction.get(db.doc(`runs/${runId}`)), member.orgId);
     if (run.state !== 'in_progress' || (await transaction.get(reference)).exists) return;
-    const writeOff: RunWriteOff = { id: runId, orgId: run.orgId, assetId: run.assetId, adminId: member.id, adminName: member.name, at: now() };
+    const writeOff: RunWriteOff = {
+      id: runId,
+      orgId: run.orgId,
+      assetId: run.assetId,
+      adminId: member.id,
+      adminName: member.name,
+      at: now(),
+    };
     transaction.create(reference, writeOff);
-    writeAuditEntry(transaction, context, 'assets.audit.wroteOff', { title: run.instructionTitle, name: run.technicianName });
+    writeAuditEntry(transaction, context, 'assets.audit.wroteOff', {
+      title: run.instructionTitle,
+      name: run.technicianName,
+    });
   }),
 );
 
@@ -52,12 +84,14 @@ export const handleDeleteAsset = defineHandler(deleteAsset, async ({ assetId }, 
     const asset = requireOrgAsset(await transaction.get(getAssetRef(db, assetId)), member.orgId);
     const blocking = await findBlockingRuns(transaction, db, asset);
     if (blocking.length > 0) {
-      const names = blocking.slice(0, MAX_RUNS_IN_MESSAGE).map(({ title, technicianName }) => `${title} (${technicianName})`);
+      const names = blocking
+        .slice(0, MAX_RUNS_IN_MESSAGE)
+        .map(({ title, technicianName }) => `${title} (${technicianName})`);
       throw new AppError('failed-precondition', 'assets.errors.runsInProgress', { runs: names.join(', ') });
     }
     writer.deleteAsset(asset);
     writeAuditEntry(transaction, context, 'assets.audit.deleted', { tag: asset.tag, name: asset.name });
     return asset;
   });
-  await removeFiles(files, [deleted.photoKey, deleted.modelUrl]);
+  await removeFiles(files, getAssetStorageKeys(deleted));
 });

@@ -7,7 +7,11 @@ import { getAssetRef, getTagIndexRef, requireOrgAsset, type TagIndexEntry } from
 import { runAssetTransaction } from './asset-transaction';
 
 /** Throws, naming the other asset, when `tag` belongs to an asset other than `assetId`. */
-async function assertTagAvailable(transaction: Transaction, db: Firestore, { orgId, assetId, tag }: TagIndexEntry): Promise<void> {
+async function assertTagAvailable(
+  transaction: Transaction,
+  db: Firestore,
+  { orgId, assetId, tag }: TagIndexEntry,
+): Promise<void> {
   const entry = (await transaction.get(getTagIndexRef(db, orgId, tag))).data() as TagIndexEntry | undefined;
   if (!entry || entry.assetId === assetId) return;
   const owner = requireOrgAsset(await transaction.get(getAssetRef(db, entry.assetId)), orgId);
@@ -17,7 +21,10 @@ async function assertTagAvailable(transaction: Transaction, db: Firestore, { org
 export const handleCreateAsset = defineHandler(createAsset, ({ assetId, fields }, context) =>
   runAssetTransaction(context, async (writer, transaction) => {
     const { db, member } = context;
-    const [snapshot, tombstone] = await transaction.getAll(getAssetRef(db, assetId), db.doc(`deletedAssets/${assetId}`));
+    const [snapshot, tombstone] = await transaction.getAll(
+      getAssetRef(db, assetId),
+      db.doc(`deletedAssets/${assetId}`),
+    );
     if (tombstone?.exists) throw createNotFoundError();
     // The asset exists when the response to an earlier attempt was lost. The retry then updates it.
     const existing = snapshot?.exists ? requireOrgAsset(snapshot, member.orgId) : null;

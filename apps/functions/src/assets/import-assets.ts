@@ -1,25 +1,27 @@
 import { randomUUID } from 'node:crypto';
-import { EMPTY_ASSET_FIELDS, importAssets, previewTags, toTagKey, type Asset, type ImportTotals, type TagPreview } from '@nearhand/shared/assets';
+import {
+  EMPTY_ASSET_FIELDS,
+  importAssets,
+  previewTags,
+  toTagKey,
+  type ImportTotals,
+  type TagPreview,
+} from '@nearhand/shared/assets';
 import { AppError } from '@nearhand/shared/core';
-import { FieldPath, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import { FieldPath, type Firestore } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../core/audit';
 import { defineHandler } from '../core/handler';
-import { getAssetRef, requireOrgAsset, buildTagIndexId, getTagIndexRef, type TagIndexEntry } from './asset-documents';
+import { findAssetsByTags, buildTagIndexId, getTagIndexRef, type TagIndexEntry } from './asset-documents';
 import { runAssetTransaction } from './asset-transaction';
-
-async function readAssetsByTagKey(transaction: Transaction, db: Firestore, orgId: string, tags: string[]): Promise<Map<string, Asset>> {
-  const entries = await transaction.getAll(...tags.map((tag) => getTagIndexRef(db, orgId, tag)));
-  const references = entries.filter(({ exists }) => exists).map((entry) => getAssetRef(db, (entry.data() as TagIndexEntry).assetId));
-  const stored = references.length > 0 ? await transaction.getAll(...references) : [];
-  return new Map(stored.map((snapshot) => requireOrgAsset(snapshot, orgId)).map((asset) => [toTagKey(asset.tag), asset]));
-}
 
 export const handleImportAssets = defineHandler(importAssets, async ({ assets }, context) => {
   const tags = assets.map(({ tag }) => tag);
-  if (new Set(tags.map(toTagKey)).size < tags.length) throw new AppError('invalid-argument', 'assets.errors.duplicateTag');
+  if (new Set(tags.map(toTagKey)).size < tags.length)
+    throw new AppError('invalid-argument', 'assets.errors.duplicateTag');
 
   return runAssetTransaction(context, async (writer, transaction) => {
-    const assetsByTagKey = await readAssetsByTagKey(transaction, context.db, context.member.orgId, tags);
+    const existingAssets = await findAssetsByTags(context.db, context.member.orgId, tags, transaction);
+    const assetsByTagKey = new Map(existingAssets.map((asset) => [toTagKey(asset.tag), asset]));
     const totals: ImportTotals = { created: 0, updated: 0, unchanged: 0 };
     for (const imported of assets) {
       const existing = assetsByTagKey.get(toTagKey(imported.tag));
@@ -33,12 +35,17 @@ export const handleImportAssets = defineHandler(importAssets, async ({ assets },
         totals.created += 1;
       }
     }
-    if (totals.unchanged < assets.length) writeAuditEntry(transaction, context, 'assets.audit.imported', { ...totals });
+    if (totals.unchanged < assets.length)
+      writeAuditEntry(transaction, context, 'assets.audit.imported', { ...totals });
     return totals;
   });
 });
 
-async function findStrippedTags(db: Firestore, orgId: string, newTags: string[]): Promise<TagPreview['strippedTags']> {
+async function findStrippedTags(
+  db: Firestore,
+  orgId: string,
+  newTags: string[],
+): Promise<TagPreview['strippedTags']> {
   const numericTags = new Set(newTags.filter((tag) => /^[1-9]\d*$/.test(tag)));
   if (numericTags.size === 0) return [];
   const zeroPrefixedEntries = await db
@@ -56,6 +63,10 @@ export const handlePreviewTags = defineHandler(previewTags, async ({ tags }, { d
   const entries = await db.getAll(...tags.map((tag) => getTagIndexRef(db, member.orgId, tag)));
   return {
     existingTags: tags.filter((_, index) => entries[index]?.exists),
-    strippedTags: await findStrippedTags(db, member.orgId, tags.filter((_, index) => !entries[index]?.exists)),
+    strippedTags: await findStrippedTags(
+      db,
+      member.orgId,
+      tags.filter((_, index) => !entries[index]?.exists),
+    ),
   };
 });

@@ -7,5 +7,18 @@ import { handleImportAssets, handlePreviewTags } from './import-assets';
 import { handleReadPlate } from './read-plate';
 
 export const assetsModule: FeatureModule = {
-  handlers: [handleCreateAsset, handleUpdateAsset, handleSetAssetFile, handleListBlockingRuns, handleWriteOffRun, handleDeleteAsset, handlePreviewTags, handleImportAssets, handleReadPlate, handleRequestBrokerAccess, handleReadBrokerSetup, handleSetBrokerAccount],
+  handlers: [
+    handleCreateAsset,
+    handleUpdateAsset,
+    handleSetAssetFile,
+    handleListBlockingRuns,
+    handleWriteOffRun,
+    handleDeleteAsset,
+    handlePreviewTags,
+    handleImportAssets,
+    handleReadPlate,
+    handleRequestBrokerAccess,
+    handleReadBrokerSetup,
+    handleSetBrokerAccount,
+  ],
 };

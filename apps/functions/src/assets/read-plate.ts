@@ -10,6 +10,8 @@ export const handleReadPlate = defineHandler(readPlate, async ({ photoBase64 }, 
   try {
     return await readNameplate(Buffer.from(photoBase64, 'base64'));
   } catch (error) {
-    throw error instanceof UnreadableImageError ? new AppError('invalid-argument', 'assets.errors.notAPhoto') : error;
+    throw error instanceof UnreadableImageError
+      ? new AppError('invalid-argument', 'assets.errors.notAPhoto')
+      : error;
   }
 });

@@ -2,7 +2,9 @@
 import { ModelViewerElement } from '@google/model-viewer';
 import type { ViewerCommand, ViewerEvent } from '../../src/components/assets/model-frame.types';
 
-const { ReactNativeWebView: nativeBridge } = window as { ReactNativeWebView?: { postMessage(text: string): void } };
+const { ReactNativeWebView: nativeBridge } = window as {
+  ReactNativeWebView?: { postMessage(text: string): void };
+};
 
 function emitEvent(event: ViewerEvent): void {
   if (nativeBridge) nativeBridge.postMessage(event);

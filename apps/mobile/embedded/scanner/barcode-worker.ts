@@ -3,7 +3,10 @@ import { prepareZXingModule } from 'zxing-wasm/reader';
 import { decodeBarcode } from './decode-barcode';
 
 // The default `locateFile` points to a CDN.
-prepareZXingModule({ overrides: { locateFile: (name: string) => `/embedded/${name}` }, fireImmediately: true }).catch(reportError);
+prepareZXingModule({
+  overrides: { locateFile: (name: string) => `/embedded/${name}` },
+  fireImmediately: true,
+}).catch(reportError);
 
 function toImageData(frame: ImageBitmap): ImageData {
   const { width, height } = frame;

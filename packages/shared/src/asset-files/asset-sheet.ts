@@ -1,13 +1,22 @@
-import { importedAssetSchema, MAX_GROUP_COUNT, NAMEPLATE_FIELDS, toTagKey, type Asset, type ImportedAsset, type TagPreview } from '../assets';
+import {
+  importedAssetSchema,
+  MAX_GROUP_COUNT,
+  NAMEPLATE_FIELDS,
+  parseDegrees,
+  toTagKey,
+  type AssetFields,
+  type ImportedAsset,
+  type TagPreview,
+} from '../assets';
 import { AppError } from '../core';
 import type { MessageKey, MessageValues } from '../i18n/message.types';
-import { parseTypedNumber } from '../instructions/typed-number';
-import { readTable, toCsv, type TableRow } from '../tables';
+import type { TableRow } from '../tables';
 
-export const MOST_SHEET_ROWS = 50_000;
-export const MOST_SHEET_BYTES = 10 * 1024 * 1024;
+export const MAX_IMPORT_ROWS = 50_000;
+export const MAX_IMPORT_MEGABYTES = 10;
+export const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * 1024 * 1024;
 
-/** The first heading is the one that an export writes. The others are what maintenance systems write. */
+/** Header aliases per column. An export writes the first; the others are common in maintenance systems. */
 const COLUMNS = {
   tag: ['Tag', 'Asset tag', 'Tag number', 'Tag no', 'Asset ID', 'Asset number', 'Equipment ID', 'الوسم'],
   name: ['Name', 'Asset name', 'Equipment name', 'Description', 'الاسم'],
@@ -25,91 +34,117 @@ const COLUMNS = {
 } as const;
 type Column = keyof typeof COLUMNS;
 
-export interface SheetAsset {
+export interface AssetRow {
   row: number;
   asset: ImportedAsset;
 }
 
-export interface RowProblem {
+export interface RowError {
   row: number;
+  /** The header of the invalid cell. Absent when the error concerns the whole row. */
+  column?: string;
   messageKey: MessageKey;
   values?: MessageValues;
 }
 
 export interface AssetSheet {
-  assets: SheetAsset[];
-  problems: RowProblem[];
+  rows: AssetRow[];
+  errors: RowError[];
 }
 
-/** What a spreadsheet program leaves of a long number, such as 4.79911E+11. Its last digits are gone. */
-const ROUNDED_NUMBER = /^\d([.,]\d+)?e\+\d+$/i;
-/** The apostrophe that an export puts before text that would run as a formula. */
-const FORMULA_GUARD = /^'(?=\s*[=+\-@＝＋－＠])/;
+/** A long number that a spreadsheet program saved with lost precision, such as 4.79911E+11. */
+const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?e\+\d+$/i;
+/** The apostrophe that an export inserts before text that would run as a formula. */
+const FORMULA_ESCAPE = /^'(?=\s*[=+\-@＝＋－＠])/;
+const IDENTIFIER_COLUMNS = ['tag', 'serial', 'iotDeviceId'] as const;
 
-function degreesIn(cell: string): number | null {
-  const typed = parseTypedNumber(cell.replace(/°$/, ''), null);
-  // No place lies at 52,520 degrees, so a mark before three digits is a decimal mark.
-  return typed.ok ? typed.value : typed.reason === 'ambiguous' ? typed.asDecimal : null;
+function pickNonEmptyCells(
+  cells: Record<Column, string>,
+  columns: readonly Column[],
+): Record<string, string> {
+  return Object.fromEntries(
+    columns
+      .filter((column) => cells[column])
+      .map((column) => [column, cells[column].replace(FORMULA_ESCAPE, '')]),
+  );
 }
 
-function readRow({ cells, shifted }: TableRow<Column>): ImportedAsset | MessageKey[] {
-  if (shifted) return ['assets.import.shifted'];
-  if ([cells.tag, cells.serial, cells.iotDeviceId].some((cell) => ROUNDED_NUMBER.test(cell))) {
-    return ['assets.import.rounded'];
-  }
-  const filled = (columns: readonly Column[]): Record<string, string> =>
-    Object.fromEntries(columns.filter((name) => cells[name]).map((name) => [name, cells[name].replace(FORMULA_GUARD, '')]));
+function parseRow({ row, cells, shifted }: TableRow<Column>): { asset?: ImportedAsset; errors: RowError[] } {
+  if (shifted) return { errors: [{ row, messageKey: 'assets.import.shifted' }] };
+  const roundedColumn = IDENTIFIER_COLUMNS.find((column) => SCIENTIFIC_NOTATION.test(cells[column]));
+  if (roundedColumn)
+    return { errors: [{ row, column: COLUMNS[roundedColumn][0], messageKey: 'assets.import.rounded' }] };
+
   const { data, error } = importedAssetSchema.safeParse({
     tag: '',
     name: '',
-    ...filled(['tag', 'name', 'type', 'site', 'iotDeviceId']),
-    ...((cells.lat || cells.lng) && { location: { lat: degreesIn(cells.lat), lng: degreesIn(cells.lng) } }),
-    nameplate: filled(NAMEPLATE_FIELDS),
+    ...pickNonEmptyCells(cells, ['tag', 'name', 'type', 'site', 'iotDeviceId']),
+    ...((cells.lat || cells.lng) && {
+      location: { lat: parseDegrees(cells.lat), lng: parseDegrees(cells.lng) },
+    }),
+    nameplate: pickNonEmptyCells(cells, NAMEPLATE_FIELDS),
   });
-  return data ?? error.issues.map(({ message }) => message as MessageKey);
+  const errors = (error?.issues ?? []).map(({ path, message }) => ({
+    row,
+    column: COLUMNS[path.at(-1) as Column][0],
+    messageKey: message as MessageKey,
+  }));
+  return { asset: data, errors };
 }
 
-/** Throws an `AppError` for a fault of the whole file, and lists the faults of single rows. */
-export function readAssetSheet(bytes: Uint8Array): AssetSheet {
-  const { rows } = readTable<Column>(bytes, {
+function assertGroupCounts(rows: readonly AssetRow[]): void {
+  for (const field of ['site', 'type'] as const) {
+    const names = new Set(rows.flatMap(({ asset }) => asset[field]?.toLowerCase() ?? []));
+    if (names.size > MAX_GROUP_COUNT)
+      throw new AppError('invalid-argument', 'assets.errors.tooManyGroups', { max: MAX_GROUP_COUNT });
+  }
+}
+
+/** Returns the valid rows and the row errors. Rejects with an `AppError` for a file-level error. */
+export async function readAssetSheet(bytes: Uint8Array): Promise<AssetSheet> {
+  // The table parsers are loaded on demand, which keeps them out of the app's startup bundle.
+  const { readTable } = await import('../tables');
+  const table = readTable<Column>(bytes, {
     columns: COLUMNS,
     required: ['tag', 'name'],
-    mostRows: MOST_SHEET_ROWS,
-    mostBytes: MOST_SHEET_BYTES,
+    maxRows: MAX_IMPORT_ROWS,
+    maxBytes: MAX_IMPORT_BYTES,
   });
-  const byTag = new Map<string, SheetAsset>();
-  const problems: RowProblem[] = [];
-  for (const tableRow of rows) {
+  const rowsByTagKey = new Map<string, AssetRow>();
+  const errors: RowError[] = [];
+  for (const tableRow of table.rows) {
     const { row } = tableRow;
-    const asset = readRow(tableRow);
-    if (Array.isArray(asset)) {
-      problems.push(...[...new Set(asset)].map((messageKey) => ({ row, messageKey })));
-      continue;
-    }
-    const first = byTag.get(toTagKey(asset.tag));
-    if (first) problems.push({ row, messageKey: 'assets.import.repeated', values: { tag: asset.tag, first: first.row } });
-    else byTag.set(toTagKey(asset.tag), { row, asset });
+    const { asset, errors: rowErrors } = parseRow(tableRow);
+    errors.push(...rowErrors);
+    if (!asset) continue;
+    const firstRow = rowsByTagKey.get(toTagKey(asset.tag))?.row;
+    if (firstRow)
+      errors.push({ row, messageKey: 'assets.import.duplicateTag', values: { tag: asset.tag, firstRow } });
+    else rowsByTagKey.set(toTagKey(asset.tag), { row, asset });
   }
-
-  const assets = [...byTag.values()];
-  for (const group of ['site', 'type'] as const) {
-    if (new Set(assets.flatMap(({ asset }) => asset[group]?.toLowerCase() ?? [])).size > MAX_GROUP_COUNT) {
-      throw new AppError('invalid-argument', 'assets.errors.tooManyGroups', { most: MAX_GROUP_COUNT });
-    }
-  }
-  return { assets, problems };
+  const rows = [...rowsByTagKey.values()];
+  assertGroupCounts(rows);
+  return { rows, errors };
 }
 
-/** A spreadsheet program turns `007` into `7` on opening a CSV. Importing that would give the machine a twin. */
-export function lostZeroProblems(assets: readonly SheetAsset[], lostZeros: TagPreview['lostZeros']): RowProblem[] {
-  const rowOf = new Map(assets.map(({ row, asset }) => [toTagKey(asset.tag), row]));
-  return lostZeros
-    .filter(({ stored }) => !rowOf.has(toTagKey(stored)))
-    .map((values) => ({ row: rowOf.get(toTagKey(values.tag)) ?? 0, messageKey: 'assets.import.lostZeros', values }));
+/** A spreadsheet program converts `007` to `7` when it opens a CSV. Importing that row would duplicate the asset. */
+export function findStrippedTagErrors(
+  rows: readonly AssetRow[],
+  strippedTags: TagPreview['strippedTags'],
+): RowError[] {
+  const rowNumbers = new Map(rows.map(({ row, asset }) => [toTagKey(asset.tag), row]));
+  return strippedTags
+    .filter(({ storedTag }) => !rowNumbers.has(toTagKey(storedTag)))
+    .map((values) => ({
+      row: rowNumbers.get(toTagKey(values.tag)) ?? 0,
+      messageKey: 'assets.import.strippedZeros',
+      values,
+    }));
 }
 
-/** With no assets it is the template for an import. */
-export function assetsToCsv(assets: readonly Asset[]): string {
+/** With no assets, the result is the import template. */
+export async function buildAssetCsv(assets: readonly AssetFields[]): Promise<string> {
+  const { toCsv } = await import('../tables');
   const columns = Object.keys(COLUMNS) as Column[];
   const rows = assets.map((asset) => {
     const cells = { ...asset, ...asset.nameplate, lat: asset.location?.lat, lng: asset.location?.lng };

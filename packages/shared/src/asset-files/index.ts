@@ -1,3 +1,2 @@
 export * from './asset-sheet';
-export * from './label-sheets';
 export * from './model-file';

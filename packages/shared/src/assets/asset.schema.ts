@@ -28,7 +28,14 @@ const createDegreesSchema = (maxDegrees: number, key: MessageKey): z.ZodNumber =
 const boundSchema = z.number(toErrorOption('assets.invalid.number')).nullable();
 
 export const metricLimitSchema = z
-  .strictObject({ metric: z.string().trim().regex(/^[^+#/\p{C}]{1,64}$/u, toErrorOption('assets.invalid.metric')), min: boundSchema, max: boundSchema })
+  .strictObject({
+    metric: z
+      .string()
+      .trim()
+      .regex(/^[^+#/\p{C}]{1,64}$/u, toErrorOption('assets.invalid.metric')),
+    min: boundSchema,
+    max: boundSchema,
+  })
   .refine(({ min, max }) => min === null || max === null || min <= max, {
     path: ['max'],
     ...toErrorOption('assets.invalid.range'),
@@ -38,7 +45,9 @@ const nameplateValueSchema = shortLineSchema.nullable();
 
 export const assetFieldsSchema = z.strictObject({
   tag: tagSchema,
-  name: singleLineSchema.min(1, toErrorOption('assets.invalid.nameMissing')).max(120, toErrorOption('assets.invalid.nameTooLong')),
+  name: singleLineSchema
+    .min(1, toErrorOption('assets.invalid.nameMissing'))
+    .max(120, toErrorOption('assets.invalid.nameTooLong')),
   type: shortLineSchema,
   site: shortLineSchema,
   location: z

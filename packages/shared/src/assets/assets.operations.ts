@@ -29,7 +29,10 @@ export type AssetFileKind = keyof typeof ASSET_FILE_FIELDS;
 export const setAssetFile = defineOperation()({
   name: 'assets.setFile',
   access: EDITOR_ROLES,
-  input: assetIdInputSchema.extend({ kind: z.enum(['photo', 'model']), storageKey: storageKeySchema.nullable() }),
+  input: assetIdInputSchema.extend({
+    kind: z.enum(['photo', 'model']),
+    storageKey: storageKeySchema.nullable(),
+  }),
 });
 
 export const listBlockingRuns = defineOperation<BlockingRun[]>()({
@@ -44,7 +47,11 @@ export const writeOffRun = defineOperation()({
   input: z.strictObject({ runId: idSchema }),
 });
 
-export const deleteAsset = defineOperation()({ name: 'assets.delete', access: ADMIN_ROLES, input: assetIdInputSchema });
+export const deleteAsset = defineOperation()({
+  name: 'assets.delete',
+  access: ADMIN_ROLES,
+  input: assetIdInputSchema,
+});
 
 export interface TagPreview {
   /** The input tags that already belong to an asset. */

@@ -30,7 +30,11 @@ export const readBrokerSetup = defineOperation<BrokerSetup>()({
 });
 
 export const brokerAccountSchema = z.strictObject({
-  url: z.string().trim().max(300).regex(/^wss?:\/\/[^\s@]+$/, toErrorOption('assets.invalid.brokerUrl')),
+  url: z
+    .string()
+    .trim()
+    .max(300)
+    .regex(/^wss?:\/\/[^\s@]+$/, toErrorOption('assets.invalid.brokerUrl')),
   username: z.string().trim().min(1, toErrorOption('assets.invalid.required')).max(200),
   password: z.string().min(1, toErrorOption('assets.invalid.required')).max(1000),
 });

@@ -6,7 +6,12 @@ test('a site keeps one spelling, and goes with its last asset', () => {
   tally.add({ site: 'North plant', type: 'Pump' });
   expect(tally.add({ site: 'north PLANT', type: '' })).toEqual({ site: 'North plant', type: '' });
   tally.remove({ site: 'North plant', type: 'Pump' });
-  expect(tally.catalog()).toEqual({ orgId: 'plant', total: 1, sites: [{ name: 'North plant', count: 1 }], types: [] });
+  expect(tally.catalog()).toEqual({
+    orgId: 'plant',
+    total: 1,
+    sites: [{ name: 'North plant', count: 1 }],
+    types: [],
+  });
 });
 
 test('more types than one document should hold are refused', () => {

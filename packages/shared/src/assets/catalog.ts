@@ -38,7 +38,10 @@ export class CatalogBuilder {
   private readonly types: GroupCounter;
   private total: number;
 
-  constructor(private readonly orgId: string, stored?: AssetCatalog) {
+  constructor(
+    private readonly orgId: string,
+    stored?: AssetCatalog,
+  ) {
     this.sites = new GroupCounter(stored?.sites);
     this.types = new GroupCounter(stored?.types);
     this.total = stored?.total ?? 0;
@@ -47,7 +50,11 @@ export class CatalogBuilder {
   /** Returns `asset` with the canonical spelling of its site and type, so that "pump" becomes "Pump". */
   addAsset<Fields extends GroupFields>(asset: Fields): Fields {
     this.total += 1;
-    return { ...asset, site: this.sites.changeCount(asset.site, 1), type: this.types.changeCount(asset.type, 1) };
+    return {
+      ...asset,
+      site: this.sites.changeCount(asset.site, 1),
+      type: this.types.changeCount(asset.type, 1),
+    };
   }
 
   removeAsset({ site, type }: GroupFields): void {
@@ -57,6 +64,11 @@ export class CatalogBuilder {
   }
 
   buildCatalog(): AssetCatalog {
-    return { orgId: this.orgId, total: this.total, sites: this.sites.listGroups(), types: this.types.listGroups() };
+    return {
+      orgId: this.orgId,
+      total: this.total,
+      sites: this.sites.listGroups(),
+      types: this.types.listGroups(),
+    };
   }
 }

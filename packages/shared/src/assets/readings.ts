@@ -70,12 +70,15 @@ export function addReading(series: readonly MetricSeries[], reading: Reading): r
     if (series.length >= MAX_METRIC_COUNT) return series;
     return [...series, { ...reading, trend: [point] }].sort((a, b) => (a.metric < b.metric ? -1 : 1));
   }
-  if (reading.at < existing.at || (reading.at === existing.at && reading.value === existing.value)) return series;
+  if (reading.at < existing.at || (reading.at === existing.at && reading.value === existing.value))
+    return series;
 
   // Downsamples to one point per TREND_STEP_MS. A unit change resets the trend.
   const step = Math.floor(reading.at / TREND_STEP_MS);
   const previousPoints =
-    existing.unit === reading.unit ? existing.trend.filter(({ at }) => Math.floor(at / TREND_STEP_MS) < step) : [];
+    existing.unit === reading.unit
+      ? existing.trend.filter(({ at }) => Math.floor(at / TREND_STEP_MS) < step)
+      : [];
   const next = { ...reading, trend: [...previousPoints, point].slice(-MAX_TREND_POINTS) };
   return series.map((entry) => (entry === existing ? next : entry));
 }
@@ -87,7 +90,11 @@ export function isStale({ at }: Pick<Reading, 'at'>, now: number): boolean {
 /** `fresh` is a current value of a metric that has no configured limits. */
 export type ReadingStatus = 'high' | 'low' | 'normal' | 'fresh' | 'stale';
 
-export function getReadingStatus(reading: Reading, limits: readonly MetricLimit[], now: number): ReadingStatus {
+export function getReadingStatus(
+  reading: Reading,
+  limits: readonly MetricLimit[],
+  now: number,
+): ReadingStatus {
   if (isStale(reading, now)) return 'stale';
   const limit = limits.find(({ metric }) => metric === reading.metric);
   if (!limit) return 'fresh';
@@ -108,7 +115,11 @@ export function selectPrimaryReading(
 }
 
 /** Selects the readings that are not stale and are in `unit`. Units are never converted. */
-export function selectUsableReadings(readings: readonly Reading[], unit: string | null, now: number): Reading[] {
+export function selectUsableReadings(
+  readings: readonly Reading[],
+  unit: string | null,
+  now: number,
+): Reading[] {
   return readings
     .filter((reading) => reading.unit === toUnitSymbol(unit ?? '') && !isStale(reading, now))
     .map(({ metric, value, unit: symbol, at }) => ({ metric, value, unit: symbol, at }));

@@ -60,7 +60,8 @@ export function matchesFilter(asset: AssetFields, { site, type }: AssetFilter): 
 function createRanker(query: string): (asset: Asset) => number | null {
   const [tagKey, fuzzyTagKey, nameKey] = [toTagKey(query), toFuzzyTagKey(query), toNameKey(query)];
   const queryWords = splitSearchWords(query);
-  const matchesPrefixes = (words: string[]): boolean => queryWords.every((prefix) => words.some((word) => word.startsWith(prefix)));
+  const matchesPrefixes = (words: string[]): boolean =>
+    queryWords.every((prefix) => words.some((word) => word.startsWith(prefix)));
 
   return (asset) => {
     if (toTagKey(asset.tag) === tagKey) return 0;

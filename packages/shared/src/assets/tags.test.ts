@@ -5,9 +5,12 @@ import { matchTags, toTagKey, toFuzzyTagKey } from './tags';
 const pump = { tag: 'PMP-014' };
 const assets = [pump, { tag: 'PMP-015' }, { tag: '007' }, { tag: '7' }];
 
-test.each(['PMP-014', 'pmp-014', ' pmp - 014\n', 'PMP–014', 'ＰＭＰ-０１４', 'PMP-٠١٤', '\u200fPMP-014'])('%j is the same tag', (text) => {
-  expect(matchTags([text], assets)).toEqual({ kind: 'exact', asset: pump });
-});
+test.each(['PMP-014', 'pmp-014', ' pmp - 014\n', 'PMP–014', 'ＰＭＰ-０１４', 'PMP-٠١٤', '\u200fPMP-014'])(
+  '%j is the same tag',
+  (text) => {
+    expect(matchTags([text], assets)).toEqual({ kind: 'exact', asset: pump });
+  },
+);
 
 test.each(['PMP-O14', 'PMP-0I4', 'pmp-0l4', 'PMP014', 'PMP_014', 'PMP-14'])('%s is only offered', (text) => {
   expect(matchTags([text], assets)).toEqual({ kind: 'choice', assets: [pump] });

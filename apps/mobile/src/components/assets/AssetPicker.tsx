@@ -23,15 +23,33 @@ function AssetOptions({ onSelect }: Pick<AssetPickerProps, 'onSelect'>): ReactNo
   const results = useAssetSearch(query);
   return (
     <>
-      <SearchField testID="asset-picker-search" label={t('assets.list.search')} value={query} onChangeText={setQuery} />
+      <SearchField
+        testID="asset-picker-search"
+        label={t('assets.list.search')}
+        value={query}
+        onChangeText={setQuery}
+      />
       <FlatList
         data={results.data}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
         onEndReached={results.loadMore}
         contentContainerStyle={styles.options}
-        ListEmptyComponent={<AsyncContent live={results}>{() => <AppText tone="secondary">{t('common.noMatches')}</AppText>}</AsyncContent>}
-        renderItem={({ item }) => <ListRow testID={`asset-option-${item.tag}`} icon="engine-outline" title={item.name} detail={describeAsset(item)} trailing={false} onPress={() => onSelect(item)} />}
+        ListEmptyComponent={
+          <AsyncContent live={results}>
+            {() => <AppText tone="secondary">{t('common.noMatches')}</AppText>}
+          </AsyncContent>
+        }
+        renderItem={({ item }) => (
+          <ListRow
+            testID={`asset-option-${item.tag}`}
+            icon="engine-outline"
+            title={item.name}
+            detail={describeAsset(item)}
+            trailing={false}
+            onPress={() => onSelect(item)}
+          />
+        )}
       />
     </>
   );
@@ -45,7 +63,13 @@ export function AssetPicker({ visible, onSelect, onClose }: AssetPickerProps): R
     onClose();
   }
   return (
-    <Sheet testID="asset-picker" visible={visible} scroll={false} title={t('assets.picker.title')} onClose={onClose}>
+    <Sheet
+      testID="asset-picker"
+      visible={visible}
+      scroll={false}
+      title={t('assets.picker.title')}
+      onClose={onClose}
+    >
       <AssetOptions onSelect={handleSelect} />
     </Sheet>
   );

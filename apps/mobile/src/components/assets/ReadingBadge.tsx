@@ -19,5 +19,11 @@ export function ReadingBadge({ asset }: { asset: Asset }): ReactNode {
   const { reading, status } = primary;
   if (status === 'stale') return <Badge label={t('assets.readings.staleBadge')} />;
   const tone = READING_TONES[status];
-  return <Badge tone={tone} icon={tone === 'error' ? 'alert' : undefined} label={formatReading(reading, direction)} />;
+  return (
+    <Badge
+      tone={tone}
+      icon={tone === 'error' ? 'alert' : undefined}
+      label={formatReading(reading, direction)}
+    />
+  );
 }

@@ -1,4 +1,10 @@
-import { formatMetricLabel, getReadingStatus, type Asset, type MetricLimit, type MetricSeries } from '@nearhand/shared/assets';
+import {
+  formatMetricLabel,
+  getReadingStatus,
+  type Asset,
+  type MetricLimit,
+  type MetricSeries,
+} from '@nearhand/shared/assets';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -30,9 +36,16 @@ function ReadingTile({ series, limits, now }: ReadingTileProps): ReactNode {
   const seconds = Math.max(0, Math.round((now - series.at) / 1000));
   const age = seconds < 60 ? t('assets.readings.secondsAgo', { seconds }) : formatRelativeTime(series.at);
   return (
-    <Card testID={`reading-${series.metric}`} style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * textScale }]}>
-      <AppText variant="detail" tone="secondary">{formatMetricLabel(series.metric)}</AppText>
-      <AppText variant="step" tone={tone}>{formatReading(series, direction)}</AppText>
+    <Card
+      testID={`reading-${series.metric}`}
+      style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * textScale }]}
+    >
+      <AppText variant="detail" tone="secondary">
+        {formatMetricLabel(series.metric)}
+      </AppText>
+      <AppText variant="step" tone={tone}>
+        {formatReading(series, direction)}
+      </AppText>
       <TrendPlot trend={series.trend} color={colors[tone].text} />
       <AppText variant="detail" tone="secondary">
         {status === 'fresh' || status === 'normal' ? age : t(`assets.readings.${status}`, { age })}
@@ -45,12 +58,19 @@ export function ReadingsPanel({ asset }: { asset: Pick<Asset, 'iotDeviceId' | 'l
   const { t } = useTranslation();
   const { brokerStatus, series } = useReadings(asset);
   const now = useNow(1000);
-  const statusText = asset.iotDeviceId ? t(`assets.readings.broker.${brokerStatus}`) : t('assets.readings.noDevice');
+  const statusText = asset.iotDeviceId
+    ? t(`assets.readings.broker.${brokerStatus}`)
+    : t('assets.readings.noDevice');
 
   if (series.length === 0) {
     return (
       <Card testID="readings-panel">
-        <ListRow icon="access-point-off" tone="neutral" title={t('assets.readings.none')} detail={statusText} />
+        <ListRow
+          icon="access-point-off"
+          tone="neutral"
+          title={t('assets.readings.none')}
+          detail={statusText}
+        />
       </Card>
     );
   }
@@ -58,7 +78,9 @@ export function ReadingsPanel({ asset }: { asset: Pick<Asset, 'iotDeviceId' | 'l
     <View testID="readings-panel" style={styles.panel}>
       {brokerStatus !== 'connected' && <Notice tone="warning" icon="access-point-off" text={statusText} />}
       <View style={styles.tiles}>
-        {series.map((entry) => <ReadingTile key={entry.metric} series={entry} limits={asset.limits} now={now} />)}
+        {series.map((entry) => (
+          <ReadingTile key={entry.metric} series={entry} limits={asset.limits} now={now} />
+        ))}
       </View>
     </View>
   );

@@ -12,9 +12,15 @@ async function encodePhoto(uri: string): Promise<string> {
   // Rendering applies the EXIF orientation, so the dimensions are known only afterwards.
   const original = await ImageManipulator.manipulate(uri).renderAsync();
   const scale = Math.min(1, OCR_PHOTO_MAX_SIDE / Math.max(original.width, original.height));
-  const resized = await ImageManipulator.manipulate(original).resize({ width: Math.round(original.width * scale) }).renderAsync();
+  const resized = await ImageManipulator.manipulate(original)
+    .resize({ width: Math.round(original.width * scale) })
+    .renderAsync();
   try {
-    const saved = await resized.saveAsync({ format: SaveFormat.JPEG, compress: OCR_PHOTO_QUALITY, base64: true });
+    const saved = await resized.saveAsync({
+      format: SaveFormat.JPEG,
+      compress: OCR_PHOTO_QUALITY,
+      base64: true,
+    });
     new File(saved.uri).delete();
     return saved.base64 ?? '';
   } finally {
@@ -23,7 +29,13 @@ async function encodePhoto(uri: string): Promise<string> {
   }
 }
 
-export function ScannerView({ onCode, onError, onReady, torchEnabled = false, ref }: ScannerViewProps): ReactNode {
+export function ScannerView({
+  onCode,
+  onError,
+  onReady,
+  torchEnabled = false,
+  ref,
+}: ScannerViewProps): ReactNode {
   const camera = useRef<CameraView>(null);
   useImperativeHandle(ref, () => ({
     async takePhoto(): Promise<string> {

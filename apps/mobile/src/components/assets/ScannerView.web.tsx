@@ -1,10 +1,25 @@
 import { AppError } from '@nearhand/shared/core';
-import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type CSSProperties, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type CSSProperties,
+  type ReactNode,
+} from 'react';
 import { startBarcodeDecoder } from '../../services/assets/barcode-decoder.web';
 import { OCR_PHOTO_MAX_SIDE, OCR_PHOTO_QUALITY, type ScannerViewProps } from './scanner.types';
 
-const CAMERA_CONSTRAINTS: MediaStreamConstraints = { video: { facingMode: 'environment', width: 1280, height: 720 } };
-const VIDEO_STYLE: CSSProperties = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' };
+const CAMERA_CONSTRAINTS: MediaStreamConstraints = {
+  video: { facingMode: 'environment', width: 1280, height: 720 },
+};
+const VIDEO_STYLE: CSSProperties = {
+  position: 'absolute',
+  width: '100%',
+  height: '100%',
+  objectFit: 'cover',
+};
 
 function encodeFrame(video: HTMLVideoElement | null): string {
   if (!video?.videoWidth) throw new AppError('unavailable', 'assets.scan.cameraFailed');
@@ -21,7 +36,13 @@ function stopStream(stream: MediaStream): void {
 }
 
 /** Does not use expo-camera, whose web scanner loads its decoder from a CDN. */
-export function ScannerView({ onCode, onError, onReady, torchEnabled = false, ref }: ScannerViewProps): ReactNode {
+export function ScannerView({
+  onCode,
+  onError,
+  onReady,
+  torchEnabled = false,
+  ref,
+}: ScannerViewProps): ReactNode {
   const video = useRef<HTMLVideoElement>(null);
   const [track, setTrack] = useState<MediaStreamTrack>();
   const hasTorch = Boolean(track?.getCapabilities && 'torch' in track.getCapabilities());
@@ -54,8 +75,21 @@ export function ScannerView({ onCode, onError, onReady, torchEnabled = false, re
 
   useEffect(() => {
     if (!hasTorch) return;
-    track?.applyConstraints({ advanced: [{ torch: torchEnabled } as MediaTrackConstraintSet] }).catch(console.warn);
+    track
+      ?.applyConstraints({ advanced: [{ torch: torchEnabled } as MediaTrackConstraintSet] })
+      .catch(console.warn);
   }, [track, hasTorch, torchEnabled]);
 
-  return <video ref={video} data-testid="scanner-view" aria-hidden autoPlay muted playsInline style={VIDEO_STYLE} onPlaying={() => onReady?.({ hasTorch })} />;
+  return (
+    <video
+      ref={video}
+      data-testid="scanner-view"
+      aria-hidden
+      autoPlay
+      muted
+      playsInline
+      style={VIDEO_STYLE}
+      onPlaying={() => onReady?.({ hasTorch })}
+    />
+  );
 }

@@ -28,7 +28,15 @@ export function TrendPlot({ trend, color }: { trend: readonly TrendPoint[]; colo
   return (
     <View aria-hidden>
       <Svg width="100%" height={HEIGHT} viewBox={`0 0 ${WIDTH} ${HEIGHT}`} preserveAspectRatio="none">
-        <Polyline points={toPolylinePoints(trend)} fill="none" stroke={color} strokeWidth={1.5} strokeLinejoin="round" strokeDasharray={trend.length < 2 ? '2 4' : undefined} vectorEffect="non-scaling-stroke" />
+        <Polyline
+          points={toPolylinePoints(trend)}
+          fill="none"
+          stroke={color}
+          strokeWidth={1.5}
+          strokeLinejoin="round"
+          strokeDasharray={trend.length < 2 ? '2 4' : undefined}
+          vectorEffect="non-scaling-stroke"
+        />
       </Svg>
     </View>
   );

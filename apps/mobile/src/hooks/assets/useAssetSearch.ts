@@ -1,4 +1,11 @@
-import { matchesFilter, NO_FILTER, rankAssets, sortAssetsByName, type Asset, type AssetFilter } from '@nearhand/shared/assets';
+import {
+  matchesFilter,
+  NO_FILTER,
+  rankAssets,
+  sortAssetsByName,
+  type Asset,
+  type AssetFilter,
+} from '@nearhand/shared/assets';
 import { splitSearchWords } from '@nearhand/shared/core';
 import { useMemo } from 'react';
 import { createAssetListSource, createAssetSearchSource } from '../../services/assets/assets.api';
@@ -24,7 +31,9 @@ export function useAssetSearch(query: string, { site, type }: AssetFilter = NO_F
   const cachedEntries = useLive(isOffline ? createCachedAssetsSource(member) : null).data;
   const cachedResults = useMemo(() => {
     if (!cachedEntries?.length) return null;
-    const assets = cachedEntries.map(({ asset }) => asset).filter((asset) => matchesFilter(asset, { site, type }));
+    const assets = cachedEntries
+      .map(({ asset }) => asset)
+      .filter((asset) => matchesFilter(asset, { site, type }));
     return {
       data: debouncedQuery ? rankAssets(assets, debouncedQuery) : sortAssetsByName(assets),
       savedAt: cachedEntries.reduce((oldest, { savedAt }) => Math.min(oldest, savedAt), Infinity),

@@ -1,11 +1,14 @@
 import { readPlate, tagSchema, type Asset, type PlateReading } from '@nearhand/shared/assets';
 import { AppError } from '@nearhand/shared/core';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
 import { lookUpTags } from '../../services/assets/tag-lookup';
 import { invokeOperation } from '../../services/invoke-operation';
 import { describeError } from '../../services/toast';
 import { useConnection } from '../offline/useConnection';
 import { useMember } from '../useMember';
+
+const OCR_TIMEOUT_MS = 60_000;
 
 export type ScanState =
   | { kind: 'idle' | 'searching' }
@@ -22,7 +25,8 @@ export type ScanState =
 
 export interface ScanLookup {
   state: ScanState;
-  /** For a decoded barcode or a typed tag. */
+  /** For `ScannerView.onCode`. It ignores repeats of the same code until `reset`. */
+  lookUpCode: (text: string) => void;
   lookUpText: (text: string) => Promise<void>;
   /** Runs OCR on the server. `takePhoto` resolves with a base64 JPEG. */
   lookUpPhoto: (takePhoto: () => Promise<string>) => Promise<void>;
@@ -36,12 +40,15 @@ export function useScanLookup(onMatch: (asset: Asset) => void): ScanLookup {
   const { online } = useConnection();
   const [state, setState] = useState<ScanState>({ kind: 'idle' });
   const pendingLookup = useRef<AbortController>(null);
-  useEffect(() => () => pendingLookup.current?.abort(), []);
+  const lastCode = useRef<string>(null);
 
   const reset = useCallback(() => {
     pendingLookup.current?.abort();
+    lastCode.current = null;
     setState({ kind: 'idle' });
   }, []);
+  // Resets on blur and unmount, so that the same code can be scanned again after navigating back.
+  useFocusEffect(useCallback(() => reset, [reset]));
 
   async function runLookup(readInput: () => Promise<PlateReading>): Promise<void> {
     pendingLookup.current?.abort();
@@ -56,21 +63,43 @@ export function useScanLookup(onMatch: (asset: Asset) => void): ScanLookup {
         setState({ kind: 'idle' });
         onMatch(match.asset);
       } else {
-        setState({ kind: 'unmatched', plate, verified, candidates: match.kind === 'choice' ? match.assets : [] });
+        setState({
+          kind: 'unmatched',
+          plate,
+          verified,
+          candidates: match.kind === 'choice' ? match.assets : [],
+        });
       }
     } catch (error) {
       if (!signal.aborted) setState({ kind: 'failed', message: describeError(error) });
     }
   }
 
-  return {
-    state,
-    reset,
-    lookUpText: (text) => runLookup(async () => ({ tag: tagSchema.safeParse(text).data ?? null, tagCandidates: [text], fields: {} })),
-    lookUpPhoto: (takePhoto) =>
-      runLookup(async () => {
-        if (!online) throw new AppError('unavailable', 'assets.scan.textNeedsConnection');
-        return invokeOperation(readPlate, { photoBase64: await takePhoto() });
-      }),
-  };
+  function lookUpText(text: string): Promise<void> {
+    return runLookup(async () => ({
+      tag: tagSchema.safeParse(text).data ?? null,
+      tagCandidates: [text],
+      fields: {},
+    }));
+  }
+
+  function lookUpCode(text: string): void {
+    if (state.kind === 'searching' || text === lastCode.current) return;
+    lastCode.current = text;
+    void lookUpText(text);
+  }
+
+  function lookUpPhoto(takePhoto: () => Promise<string>): Promise<void> {
+    // After an unknown code, a photo of a nameplate without a tag adds its fields to that code.
+    const previousTag = state.kind === 'unmatched' ? state.plate.tag : null;
+    return runLookup(async () => {
+      if (!online) throw new AppError('unavailable', 'assets.scan.textNeedsConnection');
+      const plate = await invokeOperation(readPlate, { photoBase64: await takePhoto() }, OCR_TIMEOUT_MS);
+      return plate.tag === null && previousTag
+        ? { ...plate, tag: previousTag, tagCandidates: [previousTag] }
+        : plate;
+    });
+  }
+
+  return { state, lookUpCode, lookUpText, lookUpPhoto, reset };
 }

@@ -5,7 +5,12 @@ import type { Filter, ListSpec } from '../sources';
 const MAX_EXACT_MATCHES = 10;
 const MAX_QUERY_WORDS = 8;
 
-function buildSpec(orgId: string, { site, type }: Partial<AssetFilter>, conditions: Filter[], limit: number): ListSpec {
+function buildSpec(
+  orgId: string,
+  { site, type }: Partial<AssetFilter>,
+  conditions: Filter[],
+  limit: number,
+): ListSpec {
   const where: Filter[] = [['orgId', '==', orgId]];
   if (site) where.push(['site', '==', site]);
   if (type) where.push(['type', '==', type]);
@@ -20,7 +25,12 @@ export function buildListSpec(orgId: string, filter: AssetFilter, limit: number)
  * Builds one bounded query per rank tier, so that many prefix matches cannot displace an exact match.
  * The queries contain only equalities, which Firestore serves without a composite index.
  */
-export function buildSearchSpecs(orgId: string, query: string, filter: AssetFilter, limit: number): ListSpec[] {
+export function buildSearchSpecs(
+  orgId: string,
+  query: string,
+  filter: AssetFilter,
+  limit: number,
+): ListSpec[] {
   const words = [...new Set(splitSearchWords(query))].slice(0, MAX_QUERY_WORDS);
   const matchAllWords = (field: string): Filter[] => words.map((word) => [`${field}.${word}`, '==', true]);
   return [

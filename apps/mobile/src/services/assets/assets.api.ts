@@ -1,7 +1,21 @@
-import { rankAssets, removeSearchIndex, type Asset, type AssetCatalog, type AssetFilter, type StoredAsset } from '@nearhand/shared/assets';
-import { getDocsFromServer, query as extendQuery, startAfter, type Query } from 'firebase/firestore';
+import {
+  rankAssets,
+  removeSearchIndex,
+  type Asset,
+  type AssetCatalog,
+  type AssetFilter,
+  type StoredAsset,
+} from '@nearhand/shared/assets';
+import { getDocsFromServer, query as extendQuery, startAfter } from 'firebase/firestore';
 import type { Source } from '../source.types';
-import { buildQuery, createAsyncSource, createDocumentSource, createListSource, fetchList, readRecord } from '../sources';
+import {
+  buildQuery,
+  createAsyncSource,
+  createDocumentSource,
+  createListSource,
+  fetchList,
+  readRecord,
+} from '../sources';
 import { buildListSpec, buildSearchSpecs, buildTagLookupSpecs } from './asset-queries';
 
 const BULK_PAGE_SIZE = 500;
@@ -19,7 +33,12 @@ export function createAssetListSource(orgId: string, filter: AssetFilter, limit:
 }
 
 /** Emits the best `limit` matches once every tier has responded. `query` must contain at least one word. */
-export function createAssetSearchSource(orgId: string, query: string, filter: AssetFilter, limit: number): Source<Asset[]> {
+export function createAssetSearchSource(
+  orgId: string,
+  query: string,
+  filter: AssetFilter,
+  limit: number,
+): Source<Asset[]> {
   return {
     key: JSON.stringify(['assetSearch', orgId, query, filter, limit]),
     subscribe(observer): () => void {
@@ -48,22 +67,26 @@ export function createAssetSearchSource(orgId: string, query: string, filter: As
 }
 
 /** Reads every asset that matches `filter`, page by page. Used for exports, labels and offline sites. */
-export async function fetchAllAssets(orgId: string, filter: AssetFilter, onProgress?: (assetCount: number) => void): Promise<Asset[]> {
+export async function fetchAllAssets(
+  orgId: string,
+  filter: AssetFilter,
+): Promise<Asset[]> {
   const firstPage = buildQuery(buildListSpec(orgId, filter, BULK_PAGE_SIZE));
   const assets: Asset[] = [];
-  let page: Query | undefined = firstPage;
-  while (page) {
-    const { docs } = await getDocsFromServer(page as Query);
+  let page = firstPage;
+  for (;;) {
+    const { docs } = await getDocsFromServer(page);
     assets.push(...docs.map((snapshot) => removeSearchIndex(readRecord<StoredAsset>(snapshot))));
-    onProgress?.(assets.length);
-    page = docs.length === BULK_PAGE_SIZE ? extendQuery(firstPage, startAfter(docs.at(-1))) : undefined;
+    if (docs.length < BULK_PAGE_SIZE) return assets;
+    page = extendQuery(firstPage, startAfter(docs.at(-1)));
   }
-  return assets;
 }
 
 /** Every asset of `site`. Its cached value backs offline search, scanning and the detail screen. */
 export function createSiteAssetsSource(orgId: string, site: string): Source<Asset[]> {
-  return createAsyncSource(`siteAssets/${site}`, () => fetchAllAssets(orgId, { site, type: null }), { persist: true });
+  return createAsyncSource(`siteAssets/${site}`, () => fetchAllAssets(orgId, { site, type: null }), {
+    persist: true,
+  });
 }
 
 /** Returns the exact and fuzzy matches of `tags`. The result can contain duplicates. */

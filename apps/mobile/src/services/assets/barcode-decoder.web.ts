@@ -2,7 +2,11 @@ const WORKER_URL = '/embedded/barcode-worker.js';
 const FRAME_INTERVAL_MS = 40;
 
 /** Decodes the frames of `video` in a worker, one at a time, until the returned function is called. */
-export function startBarcodeDecoder(video: HTMLVideoElement, onCode: (text: string) => void, onError: () => void): () => void {
+export function startBarcodeDecoder(
+  video: HTMLVideoElement,
+  onCode: (text: string) => void,
+  onError: () => void,
+): () => void {
   const worker = new Worker(WORKER_URL);
   let stopped = false;
 

@@ -28,7 +28,10 @@ export function recordAssetView(userId: string, assetId: string, asset: Asset | 
     const savedAt = getServerTime();
     const others = (await readRecentAssets(userId)).filter((entry) => entry.asset.id !== assetId);
     const entries = asset ? [{ asset: removeSearchIndex(asset), savedAt }, ...others] : others;
-    await writeCachedRecord(userId, RECENT_ASSETS_KEY, { value: entries.slice(0, MAX_RECENT_ASSETS), savedAt });
+    await writeCachedRecord(userId, RECENT_ASSETS_KEY, {
+      value: entries.slice(0, MAX_RECENT_ASSETS),
+      savedAt,
+    });
     changeListeners.forEach((listener) => listener());
   }
   pendingUpdate = pendingUpdate.then(updateList).catch(console.warn);
@@ -38,9 +41,13 @@ export function recordAssetView(userId: string, assetId: string, asset: Asset | 
 async function readSiteAssets({ id, orgId }: User): Promise<CachedAsset[]> {
   const catalog = await readCachedRecord<AssetCatalog | null>(id, createCatalogSource(orgId).key);
   const records = await Promise.all(
-    (catalog?.value?.sites ?? []).map(({ name }) => readCachedRecord<Asset[]>(id, createSiteAssetsSource(orgId, name).key)),
+    (catalog?.value?.sites ?? []).map(({ name }) =>
+      readCachedRecord<Asset[]>(id, createSiteAssetsSource(orgId, name).key),
+    ),
   );
-  return records.flatMap((record) => record?.value.map((asset) => ({ asset, savedAt: record.savedAt })) ?? []);
+  return records.flatMap(
+    (record) => record?.value.map((asset) => ({ asset, savedAt: record.savedAt })) ?? [],
+  );
 }
 
 /** Returns the newest copy of every recently viewed asset and of every asset of a saved site. */

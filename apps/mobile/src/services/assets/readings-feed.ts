@@ -1,4 +1,13 @@
-import { addReading, buildReadingsTopic, MAX_PAYLOAD_BYTES, parseReading, type BrokerAccess, type BrokerStatus, type DeviceReadings, type MetricSeries } from '@nearhand/shared/assets';
+import {
+  addReading,
+  buildReadingsTopic,
+  MAX_PAYLOAD_BYTES,
+  parseReading,
+  type BrokerAccess,
+  type BrokerStatus,
+  type DeviceReadings,
+  type MetricSeries,
+} from '@nearhand/shared/assets';
 import { AppError, computeBackoffMs } from '@nearhand/shared/core';
 import type { IClientOptions, MqttClient } from 'mqtt';
 
@@ -78,7 +87,8 @@ export class ReadingsFeed {
     const client = mqtt.connect(url, { ...CLIENT_OPTIONS, username, password });
     this.client = client;
     client.on('message', (topic, payload) => {
-      if (!signal.aborted && payload.length <= MAX_PAYLOAD_BYTES) this.handleMessage(topic, payload.toString());
+      if (!signal.aborted && payload.length <= MAX_PAYLOAD_BYTES)
+        this.handleMessage(topic, payload.toString());
     });
     client.on('close', () => {
       if (!signal.aborted) this.scheduleRetry('reconnecting');
@@ -102,7 +112,10 @@ export class ReadingsFeed {
     this.setStatus('connected');
     if (tokenExpiresAt === null) return;
     const renewalDelayMs = tokenExpiresAt - this.options.getTime() - TOKEN_RENEWAL_MARGIN_MS;
-    this.reconnectTimer = setTimeout(() => this.reconnect(), Math.max(TOKEN_RENEWAL_MARGIN_MS, renewalDelayMs));
+    this.reconnectTimer = setTimeout(
+      () => this.reconnect(),
+      Math.max(TOKEN_RENEWAL_MARGIN_MS, renewalDelayMs),
+    );
   }
 
   private disconnect(): void {
@@ -117,7 +130,8 @@ export class ReadingsFeed {
     this.setStatus(status);
     this.failureCount += 1;
     const { computeRetryDelayMs = computeBackoffMs } = this.options;
-    const delayMs = status === 'unconfigured' ? UNCONFIGURED_RETRY_MS : computeRetryDelayMs(this.failureCount);
+    const delayMs =
+      status === 'unconfigured' ? UNCONFIGURED_RETRY_MS : computeRetryDelayMs(this.failureCount);
     this.reconnectTimer = setTimeout(() => this.reconnect(), delayMs);
   }
 

@@ -1,4 +1,11 @@
-import { readBrokerSetup, requestBrokerAccess, setBrokerAccount, type BrokerAccount, type BrokerSetup, type DeviceReadings } from '@nearhand/shared/assets';
+import {
+  readBrokerSetup,
+  requestBrokerAccess,
+  setBrokerAccount,
+  type BrokerAccount,
+  type BrokerSetup,
+  type DeviceReadings,
+} from '@nearhand/shared/assets';
 import { AppState } from 'react-native';
 import { getServerTime } from '../clock';
 import { invokeOperation } from '../invoke-operation';

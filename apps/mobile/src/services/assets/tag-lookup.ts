@@ -1,4 +1,10 @@
-import { matchTags, removeDuplicateAssets, tagSchema, type Asset, type TagMatch } from '@nearhand/shared/assets';
+import {
+  matchTags,
+  removeDuplicateAssets,
+  tagSchema,
+  type Asset,
+  type TagMatch,
+} from '@nearhand/shared/assets';
 import type { User } from '@nearhand/shared/core';
 import { toAppError } from '../errors';
 import { fetchAssetsByTags } from './assets.api';
@@ -24,7 +30,11 @@ async function fetchMatches(orgId: string, tags: string[]): Promise<Asset[] | nu
 }
 
 /** Prefers the server, because a cached tag may have been reassigned. `verified` is false for a cache result. */
-export async function lookUpTags(member: User, texts: readonly string[], online: boolean): Promise<{ match: TagMatch<Asset>; verified: boolean }> {
+export async function lookUpTags(
+  member: User,
+  texts: readonly string[],
+  online: boolean,
+): Promise<{ match: TagMatch<Asset>; verified: boolean }> {
   const tags = texts.flatMap((text) => tagSchema.safeParse(text).data ?? []).slice(0, MAX_CANDIDATE_COUNT);
   if (tags.length === 0) return { match: { kind: 'none' }, verified: true };
   const serverAssets = online ? await fetchMatches(member.orgId, tags) : null;

@@ -1,5 +1,11 @@
-const A4 = { width: 210, height: 297 };
-const LETTER = { width: 215.9, height: 279.4 };
+/** In millimetres. */
+export interface PageSize {
+  width: number;
+  height: number;
+}
+
+const A4: PageSize = { width: 210, height: 297 };
+const LETTER: PageSize = { width: 215.9, height: 279.4 };
 
 /** Common sheets of adhesive labels, in millimetres. The label grid is centred on the page. */
 export const LABEL_STOCKS = {
@@ -9,3 +15,7 @@ export const LABEL_STOCKS = {
   letterLarge: { page: LETTER, label: { width: 101.6, height: 50.8 }, columns: 2, rows: 5, gap: 4.76 },
 } as const;
 export type LabelStock = keyof typeof LABEL_STOCKS;
+
+export function getLabelsPerSheet(stock: LabelStock): number {
+  return LABEL_STOCKS[stock].columns * LABEL_STOCKS[stock].rows;
+}

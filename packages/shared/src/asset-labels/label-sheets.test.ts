@@ -9,5 +9,7 @@ test('labels fill each sheet before the next begins', () => {
 
 test("people's text stays text", () => {
   const markup = '<img src=x>';
-  expect(labelSheetsHtml([{ tag: markup, name: markup, site: markup }], 'letterLarge', markup)).not.toContain('<img');
+  expect(labelSheetsHtml([{ tag: markup, name: markup, site: markup }], 'letterLarge', markup)).not.toContain(
+    '<img',
+  );
 });

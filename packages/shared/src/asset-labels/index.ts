@@ -1,0 +1,2 @@
+export * from './label-sheets';
+export * from './label-stocks';
