@@ -1,3 +1,7 @@
+import { selectUnsentEntries } from '../../store/offline/offline.slice';
+import { useAppSelector } from '../useStore';
+
+/** The number of runs and captures that the server does not have yet. */
 export function useUnsentCount(): number {
-  return 0;
+  return useAppSelector((state) => selectUnsentEntries(state).length);
 }

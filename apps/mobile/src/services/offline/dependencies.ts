@@ -1,1 +1,5 @@
-export type MediaStoreDependencies = object;
+import type { MediaStore } from '@nearhand/shared/offline';
+
+export interface MediaStoreDependencies {
+  mediaStore: MediaStore;
+}

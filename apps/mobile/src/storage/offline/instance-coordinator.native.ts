@@ -1,0 +1,1 @@
+export { createSingleInstanceCoordinator as createInstanceCoordinator } from './single-instance-coordinator';

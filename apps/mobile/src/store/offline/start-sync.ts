@@ -1,0 +1,55 @@
+import { AppState } from 'react-native';
+import { syncClock } from '../../services/clock';
+import { startConnectionMonitor, type ConnectionState } from '../../services/offline/connection-monitor';
+import { subscribeToNetworkChanges } from '../../services/offline/network-changes';
+import { isServerReachable, reconnectFirestore } from '../../services/offline/reachability.api';
+import { showError } from '../../services/toast';
+import { requestPersistentStorage } from '../../storage/offline/device-storage';
+import { retrySource } from '../live';
+import type { AppThunk } from '../store';
+import { getOfflineSession } from './offline-session';
+import { connectionChanged, selectConnection } from './offline.slice';
+import { checkFreeSpace } from './outbox';
+import { refreshDeniedPermissions } from './permissions';
+
+function handleConnectionChange(state: ConnectionState, previous: ConnectionState | null): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const isRestored = state === 'online' && previous !== null;
+    // Reconnecting fails any read in flight, so it happens before listeners of `connectionChanged` start theirs.
+    if (isRestored) await reconnectFirestore().catch(console.warn);
+    dispatch(connectionChanged(state));
+    if (isRestored) {
+      for (const [key, { status }] of Object.entries(getState().live)) if (status === 'offline') retrySource(key);
+      syncClock().catch(console.warn);
+    }
+    const { outbox } = await dispatch(getOfflineSession());
+    outbox.setOnline(selectConnection(getState()) !== 'offline');
+  };
+}
+
+/** Opens the outbox and monitors the connection until the returned function is called. */
+export function startSync(): AppThunk<() => void> {
+  return (dispatch) => {
+    requestPersistentStorage();
+    dispatch(checkFreeSpace()).catch(console.warn);
+    dispatch(getOfflineSession()).then(({ intake }) => intake.recoverInterrupted()).catch(showError);
+
+    const monitor = startConnectionMonitor({
+      isReachable: isServerReachable,
+      isForeground: () => AppState.currentState === 'active',
+      onStateChange: (state, previous) => void dispatch(handleConnectionChange(state, previous)).catch(console.warn),
+    });
+    const unsubscribeFromNetwork = subscribeToNetworkChanges(monitor.checkNow);
+    const appStateSubscription = AppState.addEventListener('change', (appState) => {
+      if (appState !== 'active') return;
+      monitor.checkNow();
+      dispatch(refreshDeniedPermissions()).catch(console.warn);
+    });
+
+    return () => {
+      monitor.stop();
+      unsubscribeFromNetwork();
+      appStateSubscription.remove();
+    };
+  };
+}
