@@ -1,5 +1,104 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useConnection } from '../../hooks/offline/useConnection';
+import { useSyncWarnings } from '../../hooks/offline/useSyncWarnings';
+import { useUnsentCount } from '../../hooks/offline/useUnsentCount';
+import { navigationRef } from '../../navigation/navigation-ref';
+import { spacing, touchTarget, useTheme, type Tone } from '../../theme';
+import { AppText } from '../common/AppText';
+import { Icon, type IconName } from '../common/Icon';
+import { Touchable } from '../common/Touchable';
 
-export function ConnectionBanner(): ReactNode {
-  return null;
+interface BannerRowProps {
+  tone: Tone;
+  icon: IconName;
+  title: string;
+  detail: string;
+  trailingText?: string;
+  onPress: () => void;
+  testID: string;
 }
+
+function BannerRow({ tone, icon, title, detail, trailingText, onPress, testID }: BannerRowProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Touchable testID={testID} onPress={onPress} style={[styles.row, { backgroundColor: colors[tone].fill }]}>
+      <Icon name={icon} tone="onFill" />
+      <View style={styles.text}>
+        <AppText bold tone="onFill">
+          {title}
+        </AppText>
+        <AppText variant="detail" tone="onFill">
+          {detail}
+        </AppText>
+      </View>
+      {trailingText ? (
+        <AppText bold tone="onFill">
+          {trailingText}
+        </AppText>
+      ) : null}
+    </Touchable>
+  );
+}
+
+function openOutbox(): void {
+  navigationRef.navigate('Outbox');
+}
+
+/** Reports a lost connection, work that failed to send, and low storage. Empty when there is nothing to report. */
+export function ConnectionBanner(): ReactNode {
+  const { t } = useTranslation();
+  const { online } = useConnection();
+  const unsentCount = useUnsentCount();
+  const { hasFailures, storageWarning, dismissStorageWarning } = useSyncWarnings();
+  return (
+    <View aria-live="polite">
+      {!online && (
+        <BannerRow
+          testID="connection-banner"
+          tone="error"
+          icon="cloud-off-outline"
+          title={t('offline.banner.offline')}
+          detail={t('offline.banner.offlineDetail')}
+          trailingText={unsentCount > 0 ? t('offline.banner.queued', { total: unsentCount }) : undefined}
+          onPress={openOutbox}
+        />
+      )}
+      {online && hasFailures && (
+        <BannerRow
+          testID="sync-failure-banner"
+          tone="warning"
+          icon="cloud-alert"
+          title={t('offline.banner.failed')}
+          detail={t('offline.banner.failedDetail')}
+          onPress={openOutbox}
+        />
+      )}
+      {storageWarning && (
+        <BannerRow
+          testID="storage-banner"
+          tone="warning"
+          icon="harddisk"
+          title={t(`offline.banner.${storageWarning}`)}
+          detail={t(`offline.banner.${storageWarning}Detail`)}
+          trailingText={t('common.close')}
+          onPress={dismissStorageWarning}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    minHeight: touchTarget.normal,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
+});

@@ -8,7 +8,10 @@ import { useAppSelector } from '../useStore';
 
 /** `uploadState` is the only mutable field of a capture. */
 function areCapturesEqual(a: Capture[], b: Capture[]): boolean {
-  return a.length === b.length && a.every(({ id, uploadState }, index) => id === b[index]?.id && uploadState === b[index].uploadState);
+  return (
+    a.length === b.length &&
+    a.every(({ id, uploadState }, index) => id === b[index]?.id && uploadState === b[index].uploadState)
+  );
 }
 
 /** A local capture replaces the server's copy, because only it knows that an upload is in flight. */
@@ -22,7 +25,13 @@ function mergeCaptures(remote: Capture[], local: Capture[], filter: CaptureFilte
 export function useCaptures(filter: CaptureFilter): Live<Capture[]> {
   const source = createCapturesSource(useMember().orgId, filter);
   const remote = useLive(source);
-  const captures = useAppSelector((state) => mergeCaptures(remote.data ?? [], selectLocalCaptures(state), filter), areCapturesEqual);
+  const captures = useAppSelector(
+    (state) => mergeCaptures(remote.data ?? [], selectLocalCaptures(state), filter),
+    areCapturesEqual,
+  );
   const hasResult = source === null || remote.data !== undefined || captures.length > 0;
-  return useMemo(() => (hasResult ? { ...remote, status: 'ready', data: captures } : remote), [captures, hasResult, remote]);
+  return useMemo(
+    () => (hasResult ? { ...remote, status: 'ready', data: captures } : remote),
+    [captures, hasResult, remote],
+  );
 }

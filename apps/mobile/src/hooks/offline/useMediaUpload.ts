@@ -19,7 +19,10 @@ export function useMediaUpload(): MediaUpload {
   const uploadMedia = useCallback<MediaUpload['uploadMedia']>(
     (directory, recordId, file) => {
       setProgress(0);
-      return uploadToStore({ orgId, directory, recordId }, file, { shareLocation, onProgress: setProgress }).finally(() => setProgress(null));
+      return uploadToStore({ orgId, directory, recordId }, file, {
+        shareLocation,
+        onProgress: setProgress,
+      }).finally(() => setProgress(null));
     },
     [orgId, shareLocation],
   );

@@ -10,7 +10,9 @@ export function useMediaUrl(storageKey: string | null): Live<string> {
   const userId = useMember().id;
   // The outbox deletes its copy after the upload, so the URL is resolved again at that point.
   const isInOutbox = useAppSelector((state) =>
-    selectUnsentEntries(state).some((entry) => entry.kind === 'capture' && entry.capture.storageKey === storageKey),
+    selectUnsentEntries(state).some(
+      (entry) => entry.kind === 'capture' && entry.capture.storageKey === storageKey,
+    ),
   );
   const sourceKey = `media-url/${isInOutbox ? 'outbox' : 'store'}/${storageKey}`;
   return useLive(storageKey ? createAsyncSource(sourceKey, () => resolveMediaUrl(userId, storageKey)) : null);

@@ -5,5 +5,9 @@ export type OfflineParams = {
 };
 
 export const offlineRoutes: Routes<OfflineParams> = {
-  Outbox: { path: 'outbox', title: 'common.tabs.assets', tab: 'Assets', load: async () => () => null },
+  Outbox: {
+    path: 'outbox',
+    title: 'offline.outbox.title',
+    load: async () => (await import('../../screens/offline/OutboxScreen')).OutboxScreen,
+  },
 };

@@ -1,6 +1,11 @@
 import { AppError } from '@nearhand/shared/core';
 import type { CaptureType } from '@nearhand/shared/offline';
-import { CameraType, getPendingResultAsync, launchCameraAsync, type ImagePickerResult } from 'expo-image-picker';
+import {
+  CameraType,
+  getPendingResultAsync,
+  launchCameraAsync,
+  type ImagePickerResult,
+} from 'expo-image-picker';
 
 /** At typical phone bit rates this stays below MAX_FILE_BYTES.video. */
 const MAX_VIDEO_DURATION_SEC = 180;
@@ -15,7 +20,10 @@ export interface RawMedia {
 function toRawMedia({ assets }: ImagePickerResult): RawMedia | null {
   const asset = assets?.[0];
   if (!asset) return null;
-  return { uri: asset.uri, mimeType: asset.mimeType ?? (asset.type === 'video' ? 'video/mp4' : 'image/jpeg') };
+  return {
+    uri: asset.uri,
+    mimeType: asset.mimeType ?? (asset.type === 'video' ? 'video/mp4' : 'image/jpeg'),
+  };
 }
 
 /** Opens the system camera. Resolves with null if the user cancels. */

@@ -1,5 +1,14 @@
 import { AppError, type User } from '@nearhand/shared/core';
-import { buildStorageKey, getStoredExtension, type Capture, type CaptureContext, type CaptureType, type KeyedMutex, type LocalFile, type Outbox } from '@nearhand/shared/offline';
+import {
+  buildStorageKey,
+  getStoredExtension,
+  type Capture,
+  type CaptureContext,
+  type CaptureType,
+  type KeyedMutex,
+  type LocalFile,
+  type Outbox,
+} from '@nearhand/shared/offline';
 import { isDiskFullError } from '../../storage/offline/device-storage';
 import { createStorageFullError, type DurableStorage } from '../../storage/offline/durable-storage';
 import { getServerTime } from '../clock';
@@ -40,7 +49,12 @@ function getOriginalKey(id: string, { mimeType }: RawMedia): string {
   return `${id}.${mimeType.startsWith('image/') ? 'jpg' : getStoredExtension({ name: '', mimeType })}`;
 }
 
-function buildCapture({ id, context, takenAt, media }: IntakeRecord, taker: User, prepared: PreparedCapture, position: Position | null): Capture {
+function buildCapture(
+  { id, context, takenAt, media }: IntakeRecord,
+  taker: User,
+  prepared: PreparedCapture,
+  position: Position | null,
+): Capture {
   const type = prepared.file.mimeType.startsWith('image/') ? 'photo' : 'video';
   const fileName = `${type}.${getStoredExtension(prepared.file)}`;
   return {
@@ -91,8 +105,13 @@ export class CaptureIntake {
     return this.dependencies.runExclusive(id, () => {
       if (!BASE64_URL_PREFIX.test(media.uri)) return this.importMedia(record, media);
       // The native file system cannot copy from a `data:` URL.
-      const bytes = Uint8Array.from(atob(media.uri.replace(BASE64_URL_PREFIX, '')), (character) => character.charCodeAt(0));
-      return this.importTemporaryFile(record, { ...media, uri: createTemporaryFile(bytes, id, media.mimeType).uri });
+      const bytes = Uint8Array.from(atob(media.uri.replace(BASE64_URL_PREFIX, '')), (character) =>
+        character.charCodeAt(0),
+      );
+      return this.importTemporaryFile(record, {
+        ...media,
+        uri: createTemporaryFile(bytes, id, media.mimeType).uri,
+      });
     });
   }
 
@@ -118,13 +137,20 @@ export class CaptureIntake {
     return capture;
   }
 
-  private async importMedia(pending: IntakeRecord, { uri, mimeType, durationSec = null }: RawMedia): Promise<Capture> {
+  private async importMedia(
+    pending: IntakeRecord,
+    { uri, mimeType, durationSec = null }: RawMedia,
+  ): Promise<Capture> {
     const record = { ...pending, media: { uri, mimeType, durationSec } };
     await this.dependencies.records.write(record.id, record);
     return this.processMedia(record, record.media, { attachPosition: true });
   }
 
-  private async processMedia(record: IntakeRecord, media: RawMedia, { attachPosition }: { attachPosition: boolean }): Promise<Capture> {
+  private async processMedia(
+    record: IntakeRecord,
+    media: RawMedia,
+    { attachPosition }: { attachPosition: boolean },
+  ): Promise<Capture> {
     const { records, files, taker, outbox, isLocationShared, readPosition } = this.dependencies;
     const original = await this.persistOriginal(record.id, media).catch(async (error: unknown) => {
       await records.remove(record.id);
@@ -137,13 +163,16 @@ export class CaptureIntake {
 
     const prepared = await prepareCapture(original, isLocationShared()).catch(async (error: unknown) => {
       // An undecodable file never becomes valid. After any other failure the original is retried on the next start.
-      if (isDiskFullError(error instanceof AppError ? error.cause : error)) throw createStorageFullError(error);
+      if (isDiskFullError(error instanceof AppError ? error.cause : error))
+        throw createStorageFullError(error);
       if (error instanceof AppError && error.kind === 'invalid-argument') await removeOriginal();
       throw error;
     });
     const position = attachPosition && isLocationShared() ? await readPosition() : null;
     const capture = buildCapture(record, taker, prepared, position);
-    await outbox.addCapture(capture, prepared.file).finally(() => deletePreparedFile(prepared.file, original));
+    await outbox
+      .addCapture(capture, prepared.file)
+      .finally(() => deletePreparedFile(prepared.file, original));
     await removeOriginal();
     return capture;
   }

@@ -24,12 +24,26 @@ export function matchesFilter(capture: Capture, filter: CaptureFilter): boolean 
 }
 
 /** Returns a query whose results include all matches of `filter`, or null if nothing can match. */
-export function createCapturesSource(orgId: string, { runId, callId, assetId, captureIds }: CaptureFilter): Source<Capture[]> | null {
-  const buildSpec = (filter: Filter): ListSpec => ({ path: 'captures', where: [['orgId', '==', orgId], filter], limit: MAX_CAPTURES_PER_JOB });
+export function createCapturesSource(
+  orgId: string,
+  { runId, callId, assetId, captureIds }: CaptureFilter,
+): Source<Capture[]> | null {
+  const buildSpec = (filter: Filter): ListSpec => ({
+    path: 'captures',
+    where: [['orgId', '==', orgId], filter],
+    limit: MAX_CAPTURES_PER_JOB,
+  });
   if (captureIds?.length === 0) return null;
   if (runId) return createListSource(buildSpec(['runId', '==', runId]), { persist: true });
   if (callId) return createListSource(buildSpec(['callId', '==', callId]));
   if (captureIds) return createListSource(buildSpec(['id', 'in', captureIds.slice(0, MAX_IN_FILTER_SIZE)]));
   if (!assetId) return null;
-  return createListSource({ ...buildSpec(['assetId', '==', assetId]), orderBy: [['takenAt', 'desc']], limit: MAX_CAPTURES_PER_ASSET }, { persist: true });
+  return createListSource(
+    {
+      ...buildSpec(['assetId', '==', assetId]),
+      orderBy: [['takenAt', 'desc']],
+      limit: MAX_CAPTURES_PER_ASSET,
+    },
+    { persist: true },
+  );
 }

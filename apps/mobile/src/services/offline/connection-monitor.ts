@@ -19,7 +19,11 @@ export interface ConnectionMonitor {
   stop(): void;
 }
 
-export function startConnectionMonitor({ isReachable, isForeground, onStateChange }: MonitorDependencies): ConnectionMonitor {
+export function startConnectionMonitor({
+  isReachable,
+  isForeground,
+  onStateChange,
+}: MonitorDependencies): ConnectionMonitor {
   let state: ConnectionState | null = null;
   let latestCheckId = 0;
   let failureCount = 0;
@@ -45,7 +49,8 @@ export function startConnectionMonitor({ isReachable, isForeground, onStateChang
   async function runCheck(): Promise<void> {
     cancelCheck();
     const checkId = latestCheckId;
-    if (state !== 'offline') responseTimer ??= setTimeout(() => setState('unresponsive'), RESPONSE_TIMEOUT_MS);
+    if (state !== 'offline')
+      responseTimer ??= setTimeout(() => setState('unresponsive'), RESPONSE_TIMEOUT_MS);
     // One failure can be a single reset socket, so it is confirmed before the state changes.
     const reachable = (await isReachable()) || (state !== 'offline' && (await isReachable()));
     if (checkId !== latestCheckId) return;
@@ -53,7 +58,10 @@ export function startConnectionMonitor({ isReachable, isForeground, onStateChang
     clearResponseTimer();
     failureCount = reachable ? 0 : failureCount + 1;
     const intervalMs = isForeground() ? FOREGROUND_INTERVAL_MS : BACKGROUND_INTERVAL_MS;
-    nextCheckTimer = setTimeout(runCheck, reachable ? intervalMs : computeBackoffMs(failureCount, intervalMs));
+    nextCheckTimer = setTimeout(
+      runCheck,
+      reachable ? intervalMs : computeBackoffMs(failureCount, intervalMs),
+    );
     setState(reachable ? 'online' : 'offline');
   }
 

@@ -1,6 +1,7 @@
 import { AppError } from '@nearhand/shared/core';
 import { runWithInactivityTimeout } from '@nearhand/shared/offline';
-import { readCachedFile, writeBundle, type OfflineBundle } from '../../storage/offline/media-cache';
+import { getFileStorage } from '../../storage/offline/device-storage';
+import { invalidateBundle, writeBundle } from '../../storage/offline/media-cache';
 import { readCachedRecord, writeCachedRecord } from '../../storage/offline/record-cache';
 import { getServerTime } from '../clock';
 import type { Source } from '../source.types';
@@ -11,7 +12,7 @@ const DOWNLOAD_BATCH_SIZE = 4;
 
 export interface DownloadProgress {
   completedCount: number;
-  /** Zero until the records are loaded and the files are known. */
+  /** Zero until the records are loaded and their files are known. */
   totalCount: number;
   sizeBytes: number;
 }
@@ -22,8 +23,18 @@ interface BundleDownload {
   /** Loads the bundle's records through `loadSource` and returns the storage keys of their media. */
   loadContent(loadSource: SourceLoader): Promise<string[]>;
   signal: AbortSignal;
-  onSaved(bundle: OfflineBundle): void;
   onProgress(progress: DownloadProgress): void;
+}
+
+interface LoadedRecord {
+  sourceKey: string;
+  value: unknown;
+  isCached: boolean;
+}
+
+/** React Native's AbortSignal has no `throwIfAborted`. */
+function assertNotAborted(signal: AbortSignal): void {
+  if (signal.aborted) throw new AppError('aborted', 'offline.errors.downloadFailed');
 }
 
 /** Resolves with the first value of `source` that the server confirms. */
@@ -31,66 +42,82 @@ function fetchSource<Value>(source: Source<Value>, signal: AbortSignal): Promise
   let unsubscribe: (() => void) | undefined;
   const waitForValue = (): Promise<Value> =>
     new Promise((resolve, reject) => {
-      unsubscribe = source.subscribe({ next: (value, confirmed = true) => confirmed && resolve(value), error: reject });
+      unsubscribe = source.subscribe({
+        next: (value, confirmed = true) => confirmed && resolve(value),
+        error: reject,
+      });
     });
   return runWithInactivityTimeout(signal, waitForValue).finally(() => unsubscribe?.());
 }
 
-/** Caches a bundle's records and files. Files that are already cached are skipped, so a repeat resumes. */
-export async function downloadBundle({ userId, site, loadContent, signal, onSaved, onProgress }: BundleDownload): Promise<void> {
-  const fetchedValues = new Map<string, unknown>();
-  const sizesBySourceKey = new Map<string, number>();
-
+async function loadRecords({
+  userId,
+  site,
+  loadContent,
+  signal,
+}: BundleDownload): Promise<{ records: LoadedRecord[]; storageKeys: string[] }> {
+  const records: LoadedRecord[] = [];
   async function loadSource<Value>(source: Source<Value>, options: LoadOptions<Value> = {}): Promise<Value> {
-    const cachedValue = options.immutable ? (await readCachedRecord<Value>(userId, source.key))?.value : undefined;
-    const value = cachedValue ?? options.value ?? (await fetchSource(source, signal));
-    if (value !== cachedValue) fetchedValues.set(source.key, value);
-    sizesBySourceKey.set(source.key, JSON.stringify(value).length);
+    const cached = options.immutable ? await readCachedRecord<Value>(userId, source.key) : null;
+    // A screen may already have cached a list that references this missing record.
+    if (options.immutable && !cached) await invalidateBundle(userId, site);
+    const value = cached?.value ?? options.value ?? (await fetchSource(source, signal));
+    records.push({ sourceKey: source.key, value, isCached: cached !== null });
     return value;
   }
+  const storageKeys = [...new Set(await loadContent(loadSource))];
+  return { records, storageKeys };
+}
 
-  // React Native's AbortSignal has no `throwIfAborted`.
-  function assertNotAborted(): void {
-    if (signal.aborted) throw new AppError('aborted', 'offline.errors.downloadFailed');
+/** Returns the total size of the files. Attempts every file before it throws the first error. */
+async function cacheFiles(
+  { userId, signal, onProgress }: BundleDownload,
+  storageKeys: string[],
+): Promise<number> {
+  const progress: DownloadProgress = { completedCount: 0, totalCount: storageKeys.length, sizeBytes: 0 };
+  async function cacheFile(key: string): Promise<void> {
+    const fileSize = await ensureCached(userId, key, signal);
+    progress.sizeBytes += fileSize;
+    progress.completedCount += 1;
+    onProgress({ ...progress });
   }
 
-  const storageKeys = [...new Set(await loadContent(loadSource))];
-  const sourceKeys = [...sizesBySourceKey.keys()];
-  const savedAt = getServerTime();
-  let sizeBytes = [...sizesBySourceKey.values()].reduce((sum, size) => sum + size, 0);
+  const errors: unknown[] = [];
+  onProgress({ ...progress });
+  for (let start = 0; start < storageKeys.length; start += DOWNLOAD_BATCH_SIZE) {
+    const batch = storageKeys.slice(start, start + DOWNLOAD_BATCH_SIZE);
+    await Promise.all(batch.map((key) => cacheFile(key).catch((error: unknown) => errors.push(error))));
+    assertNotAborted(signal);
+  }
+  if (errors.length > 0) throw errors[0];
+  return progress.sizeBytes;
+}
 
-  async function saveBundle(isComplete: boolean): Promise<void> {
-    assertNotAborted();
-    const bundle = { site, isComplete, savedAt, sizeBytes, sourceKeys, storageKeys };
-    await writeBundle(userId, bundle);
-    onSaved(bundle);
+/** Caches a bundle's records and files. Files that are already cached are skipped, so a repeat resumes. */
+export async function downloadBundle(download: BundleDownload): Promise<void> {
+  const { userId, site, signal } = download;
+  const { records, storageKeys } = await loadRecords(download);
+  const savedAt = getServerTime();
+  const sourceKeys = records.map(({ sourceKey }) => sourceKey);
+  const recordBytes = records.reduce((sum, { value }) => sum + JSON.stringify(value).length, 0);
+
+  async function areFilesCached(): Promise<boolean> {
+    const cachedKeys = new Set(await getFileStorage(userId, 'media').listKeys());
+    return storageKeys.every((key) => cachedKeys.has(key));
+  }
+
+  async function saveBundle(isComplete: boolean, sizeBytes: number): Promise<void> {
+    assertNotAborted(signal);
+    await writeBundle(userId, { site, isComplete, savedAt, sizeBytes, sourceKeys, storageKeys });
   }
 
   // Marked incomplete before any record is replaced, because a new record may reference a missing file.
-  await saveBundle(false);
-  for (const [key, value] of fetchedValues) {
-    assertNotAborted();
-    await writeCachedRecord(userId, key, { value, savedAt });
+  if (!(await areFilesCached())) await saveBundle(false, recordBytes);
+  for (const { sourceKey, value } of records.filter(({ isCached }) => !isCached)) {
+    assertNotAborted(signal);
+    await writeCachedRecord(userId, sourceKey, { value, savedAt });
   }
-
-  let completedCount = 0;
-  const errors: unknown[] = [];
-  async function cacheFile(key: string): Promise<void> {
-    const fileSize = await ensureCached(userId, key, signal);
-    sizeBytes += fileSize;
-    completedCount += 1;
-    onProgress({ completedCount, totalCount: storageKeys.length, sizeBytes });
-  }
-  onProgress({ completedCount, totalCount: storageKeys.length, sizeBytes });
-  for (let start = 0; start < storageKeys.length; start += DOWNLOAD_BATCH_SIZE) {
-    assertNotAborted();
-    // One unavailable file must not keep the others from being cached.
-    const batch = storageKeys.slice(start, start + DOWNLOAD_BATCH_SIZE);
-    await Promise.all(batch.map((key) => cacheFile(key).catch((error: unknown) => errors.push(error))));
-  }
-  if (errors.length > 0) throw errors[0];
-
-  // A full disk may have evicted the cache during the download.
-  const cachedFiles = await Promise.all(storageKeys.map((key) => readCachedFile(userId, key)));
-  await saveBundle(cachedFiles.every(Boolean));
+  const fileBytes = await cacheFiles(download, storageKeys);
+  // Checked again, because a full disk may have evicted the cache during the download.
+  await saveBundle(await areFilesCached(), recordBytes + fileBytes);
 }

@@ -14,6 +14,10 @@ export async function pickFile(mimeTypes: readonly string[]): Promise<LocalFile 
 }
 
 /** Starts a download in a browser and opens the share sheet on a phone. */
-export async function saveFile(file: { name: string; mimeType: string; content: Uint8Array | string }): Promise<void> {
+export async function saveFile(file: {
+  name: string;
+  mimeType: string;
+  content: Uint8Array | string;
+}): Promise<void> {
   await exportFile(createTemporaryFile(file.content, file.name, file.mimeType));
 }

@@ -1,5 +1,14 @@
 import type { LocalFile } from '@nearhand/shared/offline';
-import { getPhotoSize, getThumbnailSize, PHOTO_QUALITY, THUMBNAIL_QUALITY, type EncodedPhoto, type ImageFormat, type ImageSize, type MediaPreview } from './image-sizes';
+import {
+  getPhotoSize,
+  getThumbnailSize,
+  PHOTO_QUALITY,
+  THUMBNAIL_QUALITY,
+  type EncodedPhoto,
+  type ImageFormat,
+  type ImageSize,
+  type MediaPreview,
+} from './image-sizes';
 
 // The web version of expo-image-manipulator resamples in JavaScript, which blocks the page for seconds.
 function drawToCanvas(source: CanvasImageSource, size: ImageSize): HTMLCanvasElement {
@@ -20,7 +29,9 @@ export async function reencodePhoto(uri: string, format: ImageFormat): Promise<E
   const bitmap = await createImageBitmap(await (await fetch(uri)).blob(), { imageOrientation: 'from-image' });
   const canvas = drawToCanvas(bitmap, getPhotoSize(bitmap));
   bitmap.close();
-  const blob = await new Promise<Blob | null>((resolve) => canvas.toBlob(resolve, `image/${format}`, PHOTO_QUALITY));
+  const blob = await new Promise<Blob | null>((resolve) =>
+    canvas.toBlob(resolve, `image/${format}`, PHOTO_QUALITY),
+  );
   if (!blob) throw new Error(`Could not encode the canvas as image/${format}.`);
   return {
     file: { uri: URL.createObjectURL(blob), name: `photo.${format}`, mimeType: blob.type, size: blob.size },
@@ -29,7 +40,11 @@ export async function reencodePhoto(uri: string, format: ImageFormat): Promise<E
 }
 
 export async function createVideoPreview(video: LocalFile): Promise<MediaPreview> {
-  const element = Object.assign(document.createElement('video'), { muted: true, playsInline: true, preload: 'auto' });
+  const element = Object.assign(document.createElement('video'), {
+    muted: true,
+    playsInline: true,
+    preload: 'auto',
+  });
   try {
     await new Promise((resolve, reject) => {
       element.onseeked = resolve;

@@ -1,4 +1,11 @@
-import { findLocationPatches, getMimeType, type FileUploader, type LocalFile, type RangeReader, type TransferOptions } from '@nearhand/shared/offline';
+import {
+  findLocationPatches,
+  getMimeType,
+  type FileUploader,
+  type LocalFile,
+  type RangeReader,
+  type TransferOptions,
+} from '@nearhand/shared/offline';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { generateId } from '../ids';
@@ -65,14 +72,19 @@ export const uploadFile: FileUploader = async (url, file, { headers, onProgress,
 };
 
 /** Downloads `url` to a temporary file. */
-export async function downloadFile(url: string, name: string, { onProgress, signal }: TransferOptions): Promise<LocalFile> {
+export async function downloadFile(
+  url: string,
+  name: string,
+  { onProgress, signal }: TransferOptions,
+): Promise<LocalFile> {
   const file = reserveTemporaryFile(name);
   try {
     // A `MediaStore` may return a `file:` URL, which the downloader does not accept.
     if (url.startsWith('file:')) await new File(url).copy(file);
     else {
       await File.downloadFileAsync(url, file, {
-        onProgress: ({ bytesWritten, totalBytes }) => onProgress?.(totalBytes > 0 ? bytesWritten / totalBytes : 0),
+        onProgress: ({ bytesWritten, totalBytes }) =>
+          onProgress?.(totalBytes > 0 ? bytesWritten / totalBytes : 0),
         signal,
       });
     }

@@ -1,4 +1,10 @@
-import { findLocationPatches, type FileUploader, type LocalFile, type RangeReader, type TransferOptions } from '@nearhand/shared/offline';
+import {
+  findLocationPatches,
+  type FileUploader,
+  type LocalFile,
+  type RangeReader,
+  type TransferOptions,
+} from '@nearhand/shared/offline';
 
 async function fetchBlob(uri: string): Promise<Blob> {
   return (await fetch(uri)).blob();
@@ -10,7 +16,10 @@ function toLocalFile(blob: Blob, name: string): LocalFile {
 
 /** Returns 0 if the file does not exist. */
 export function getFileSize(uri: string): Promise<number> {
-  return fetchBlob(uri).then(({ size }) => size, () => 0);
+  return fetchBlob(uri).then(
+    ({ size }) => size,
+    () => 0,
+  );
 }
 
 export async function readFileBytes(file: Pick<LocalFile, 'uri'>): Promise<Uint8Array> {
@@ -28,7 +37,8 @@ export function deleteTemporaryFile(file: Pick<LocalFile, 'uri'>): void {
 /** Returns a temporary copy of `video` with its location metadata erased. Blob slices are not read into memory. */
 export async function copyWithoutLocation(video: LocalFile): Promise<LocalFile> {
   const blob = await fetchBlob(video.uri);
-  const readRange: RangeReader = async (offset, length) => new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer());
+  const readRange: RangeReader = async (offset, length) =>
+    new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer());
   const parts: BlobPart[] = [];
   let copiedLength = 0;
   for (const { offset, bytes } of await findLocationPatches(readRange, blob.size)) {
@@ -39,7 +49,11 @@ export async function copyWithoutLocation(video: LocalFile): Promise<LocalFile> 
 }
 
 /** PUTs `body`, or GETs if it is null. Uses XMLHttpRequest because `fetch` reports no upload progress. */
-function sendRequest(url: string, body: Blob | null, { headers = {}, onProgress, signal }: TransferOptions): Promise<XMLHttpRequest> {
+function sendRequest(
+  url: string,
+  body: Blob | null,
+  { headers = {}, onProgress, signal }: TransferOptions,
+): Promise<XMLHttpRequest> {
   return new Promise((resolve, reject) => {
     signal?.throwIfAborted();
     const request = new XMLHttpRequest();
@@ -48,13 +62,15 @@ function sendRequest(url: string, body: Blob | null, { headers = {}, onProgress,
     request.responseType = 'blob';
     const progressTarget = body ? request.upload : request;
     progressTarget.onprogress = ({ loaded, total }): void => onProgress?.(total ? loaded / total : 0);
-    request.onloadend = (): void => (request.status ? resolve(request) : reject(new Error('The request ended without a response.')));
+    request.onloadend = (): void =>
+      request.status ? resolve(request) : reject(new Error('The request ended without a response.'));
     signal?.addEventListener('abort', () => request.abort());
     request.send(body);
   });
 }
 
-export const uploadFile: FileUploader = async (url, file, options) => (await sendRequest(url, await fetchBlob(file.uri), options)).status;
+export const uploadFile: FileUploader = async (url, file, options) =>
+  (await sendRequest(url, await fetchBlob(file.uri), options)).status;
 
 /** Downloads `url` to a temporary file. */
 export async function downloadFile(url: string, name: string, options: TransferOptions): Promise<LocalFile> {

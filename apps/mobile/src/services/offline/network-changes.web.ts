@@ -1,5 +1,6 @@
 export function subscribeToNetworkChanges(listener: () => void): () => void {
   const controller = new AbortController();
-  for (const event of ['online', 'offline']) window.addEventListener(event, listener, { signal: controller.signal });
+  for (const event of ['online', 'offline'])
+    window.addEventListener(event, listener, { signal: controller.signal });
   return () => controller.abort();
 }

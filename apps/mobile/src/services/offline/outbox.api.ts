@@ -47,8 +47,10 @@ export function createOutboxRemote(ownerId: string): OutboxRemote {
   return {
     isReachable: isServerReachable,
     // `maxAttempts: 1` leaves retries and backoff to the outbox.
-    writeRun: (run) => writeAsOwner(() => runTransaction(db, (transaction) => mergeRun(transaction, run), { maxAttempts: 1 })),
+    writeRun: (run) =>
+      writeAsOwner(() => runTransaction(db, (transaction) => mergeRun(transaction, run), { maxAttempts: 1 })),
     createCapture: (capture) => writeAsOwner(() => createCapture(capture)),
-    setUploadState: (captureId, uploadState) => writeAsOwner(() => updateDoc(doc(db, 'captures', captureId), { uploadState })),
+    setUploadState: (captureId, uploadState) =>
+      writeAsOwner(() => updateDoc(doc(db, 'captures', captureId), { uploadState })),
   };
 }

@@ -8,7 +8,10 @@ type PermissionCall = () => Promise<{ granted: boolean }>;
 
 const PERMISSION_APIS: Record<PersistentPermission, { get: PermissionCall; request: PermissionCall }> = {
   camera: { get: Camera.getCameraPermissionsAsync, request: Camera.requestCameraPermissionsAsync },
-  microphone: { get: Camera.getMicrophonePermissionsAsync, request: Camera.requestMicrophonePermissionsAsync },
+  microphone: {
+    get: Camera.getMicrophonePermissionsAsync,
+    request: Camera.requestMicrophonePermissionsAsync,
+  },
   location: { get: getForegroundPermissionsAsync, request: requestForegroundPermissionsAsync },
   notifications: { get: getPermissionsAsync, request: requestPermissionsAsync },
 };
@@ -18,5 +21,8 @@ export const devicePermissions: DevicePermissions = {
   request: async (kind) => (await PERMISSION_APIS[kind].request()).granted,
   openSettings: () => Linking.openSettings(),
   // Android's camera is a separate app with its own microphone permission. On iOS it runs inside this app.
-  requiredForCapture: { photo: ['camera'], video: Platform.OS === 'ios' ? ['camera', 'microphone'] : ['camera'] },
+  requiredForCapture: {
+    photo: ['camera'],
+    video: Platform.OS === 'ios' ? ['camera', 'microphone'] : ['camera'],
+  },
 };

@@ -2,7 +2,10 @@ import type { DevicePermissions, PersistentPermission } from './permission.types
 
 /** Resolves with false in browsers whose Permissions API does not know `kind`. */
 function isGranted(kind: PersistentPermission): Promise<boolean> {
-  return navigator.permissions.query({ name: kind === 'location' ? 'geolocation' : kind }).then(({ state }) => state === 'granted', () => false);
+  return navigator.permissions.query({ name: kind === 'location' ? 'geolocation' : kind }).then(
+    ({ state }) => state === 'granted',
+    () => false,
+  );
 }
 
 function promptForLocation(): Promise<boolean> {
@@ -30,7 +33,8 @@ const PROMPTS: Record<PersistentPermission, () => Promise<boolean>> = {
   camera: () => promptForDevice({ video: true }),
   microphone: () => promptForDevice({ audio: true }),
   location: promptForLocation,
-  notifications: async () => 'Notification' in window && (await Notification.requestPermission()) === 'granted',
+  notifications: async () =>
+    'Notification' in window && (await Notification.requestPermission()) === 'granted',
 };
 
 export const devicePermissions: DevicePermissions = {

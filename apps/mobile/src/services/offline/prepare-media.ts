@@ -17,7 +17,11 @@ function isImage(file: LocalFile): boolean {
   return file.mimeType.startsWith('image/') || getFileType(file.name)?.kind === 'photo';
 }
 
-async function preparePhoto(original: LocalFile, format: ImageFormat, errorKey: MessageKey): Promise<EncodedPhoto> {
+async function preparePhoto(
+  original: LocalFile,
+  format: ImageFormat,
+  errorKey: MessageKey,
+): Promise<EncodedPhoto> {
   assertStorable(`photo.${format}`, original.size);
   return reencodePhoto(original.uri, format).catch((cause: unknown) => {
     throw new AppError('invalid-argument', errorKey, {}, { cause });
@@ -33,12 +37,15 @@ export async function prepareUpload(original: LocalFile, shareLocation: boolean)
   }
   const storedName = `file.${getStoredExtension(original)}`;
   assertStorable(storedName, original.size);
-  return getFileType(storedName)?.kind === 'video' && !shareLocation ? copyWithoutLocation(original) : original;
+  return getFileType(storedName)?.kind === 'video' && !shareLocation
+    ? copyWithoutLocation(original)
+    : original;
 }
 
 /** Like `prepareUpload`, but always encodes photos as JPEG and adds a thumbnail. */
 export async function prepareCapture(original: LocalFile, shareLocation: boolean): Promise<PreparedCapture> {
-  if (isImage(original)) return { ...(await preparePhoto(original, 'jpeg', 'offline.errors.retake')), durationSec: null };
+  if (isImage(original))
+    return { ...(await preparePhoto(original, 'jpeg', 'offline.errors.retake')), durationSec: null };
   const file = await prepareUpload(original, shareLocation);
   const preview = await resolveOrNull(createVideoPreview(file), PREVIEW_TIMEOUT_MS);
   return { file, thumbnail: null, durationSec: null, ...preview };

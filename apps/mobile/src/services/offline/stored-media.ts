@@ -1,5 +1,15 @@
 import { AppError } from '@nearhand/shared/core';
-import { buildStorageKey, getExtension, getFileName, getMimeType, getStoredExtension, runWithInactivityTimeout, type LocalFile, type ProgressListener, type StorageKeyParts } from '@nearhand/shared/offline';
+import {
+  buildStorageKey,
+  getExtension,
+  getFileName,
+  getMimeType,
+  getStoredExtension,
+  runWithInactivityTimeout,
+  type LocalFile,
+  type ProgressListener,
+  type StorageKeyParts,
+} from '@nearhand/shared/offline';
 import { getAppDependencies } from '../../config/dependencies';
 import { getFileStorage } from '../../storage/offline/device-storage';
 import { markRecentlyUsed, readCachedFile, writeCachedFile } from '../../storage/offline/media-cache';
@@ -25,9 +35,11 @@ export async function resolveMediaUrl(userId: string, key: string): Promise<stri
 function downloadToTemporaryFile(key: string, signal?: AbortSignal): Promise<LocalFile> {
   return runWithInactivityTimeout(signal, async (transferSignal, reportActivity) => {
     const url = await getAppDependencies().mediaStore.getUrl(key);
-    return downloadFile(url, getFileName(key), { onProgress: reportActivity, signal: transferSignal }).catch((cause: unknown) => {
-      throw new AppError('unavailable', 'offline.errors.downloadFailed', {}, { cause });
-    });
+    return downloadFile(url, getFileName(key), { onProgress: reportActivity, signal: transferSignal }).catch(
+      (cause: unknown) => {
+        throw new AppError('unavailable', 'offline.errors.downloadFailed', {}, { cause });
+      },
+    );
   });
 }
 
@@ -58,7 +70,10 @@ export async function uploadToStore(
   { shareLocation, onProgress }: { shareLocation: boolean; onProgress: ProgressListener },
 ): Promise<UploadedMedia> {
   const file = await prepareUpload(original, shareLocation);
-  const storageKey = buildStorageKey({ ...destination, fileName: `${generateId()}.${getStoredExtension(file)}` });
+  const storageKey = buildStorageKey({
+    ...destination,
+    fileName: `${generateId()}.${getStoredExtension(file)}`,
+  });
   try {
     await runWithInactivityTimeout(undefined, (signal, reportActivity) => {
       const handleProgress: ProgressListener = (fraction) => {

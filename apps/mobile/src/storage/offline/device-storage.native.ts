@@ -22,7 +22,10 @@ function deleteIfExists(file: File): void {
 }
 
 /** Writes to a temporary file and renames it, so that `target` is never partially written. */
-async function writeAtomically(target: File, writeContent: (temporary: File) => void | Promise<void>): Promise<void> {
+async function writeAtomically(
+  target: File,
+  writeContent: (temporary: File) => void | Promise<void>,
+): Promise<void> {
   // `moveSync` changes the instance's URI, so each step uses a new `File`.
   const temporaryName = `partial-${generateId()}`;
   try {
@@ -62,7 +65,9 @@ export function getRecordStorage(userId: string, area: StorageArea): RecordStora
     },
     async write(key, value): Promise<void> {
       commitPendingWrite(key);
-      await writeAtomically(getFile(key + PENDING_SUFFIX), (temporary) => temporary.write(JSON.stringify(value)));
+      await writeAtomically(getFile(key + PENDING_SUFFIX), (temporary) =>
+        temporary.write(JSON.stringify(value)),
+      );
       commitPendingWrite(key);
     },
     async remove(key): Promise<void> {
@@ -74,14 +79,21 @@ export function getRecordStorage(userId: string, area: StorageArea): RecordStora
 
 export function getFileStorage(userId: string, area: StorageArea): FileStorage {
   // Keys never contain "~", so the mapping is reversible.
-  const getFile = (key: string): File => new File(ensureDirectory(userId, area, 'files'), key.replaceAll('/', '~'));
+  const getFile = (key: string): File =>
+    new File(ensureDirectory(userId, area, 'files'), key.replaceAll('/', '~'));
   return {
-    listKeys: async () => ensureDirectory(userId, area, 'files').list().map(({ name }) => name.replaceAll('~', '/')),
+    listKeys: async () =>
+      ensureDirectory(userId, area, 'files')
+        .list()
+        .map(({ name }) => name.replaceAll('~', '/')),
     async read(key) {
       const file = getFile(key);
-      return file.exists ? { uri: file.uri, name: getFileName(key), mimeType: getMimeType(key), size: file.size } : null;
+      return file.exists
+        ? { uri: file.uri, name: getFileName(key), mimeType: getMimeType(key), size: file.size }
+        : null;
     },
-    write: async (key, file) => writeAtomically(getFile(key), (temporary) => new File(file.uri).copy(temporary)),
+    write: async (key, file) =>
+      writeAtomically(getFile(key), (temporary) => new File(file.uri).copy(temporary)),
     remove: async (key) => deleteIfExists(getFile(key)),
   };
 }

@@ -92,3 +92,7 @@ export async function getFreeBytes(): Promise<number> {
 export function requestPersistentStorage(): void {
   if (isSecureContext) navigator.storage.persist().catch(console.warn);
 }
+
+export function isDiskFullError(error: unknown): boolean {
+  return error instanceof DOMException && error.name === 'QuotaExceededError';
+}

@@ -20,7 +20,11 @@ export async function clearCache(userId: string): Promise<void> {
 }
 
 /** Storage for unsent work. A write that finds the disk full evicts cache areas until it succeeds. */
-export function getDurableStorage(userId: string, area: DurableArea, onCacheEvicted: () => void): DurableStorage {
+export function getDurableStorage(
+  userId: string,
+  area: DurableArea,
+  onCacheEvicted: () => void,
+): DurableStorage {
   async function writeWithEviction(write: () => Promise<void>, evictableAreas = CACHE_AREAS): Promise<void> {
     try {
       await write();

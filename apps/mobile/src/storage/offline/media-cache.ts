@@ -32,11 +32,16 @@ interface CacheIndex {
 
 async function readIndex(userId: string): Promise<CacheIndex> {
   const stored = (await getRecordStorage(userId, 'media').read(INDEX_KEY)) as CacheIndex | null | undefined;
-  return stored?.version === INDEX_FORMAT_VERSION ? stored : { version: INDEX_FORMAT_VERSION, bundles: [], recentFiles: [] };
+  return stored?.version === INDEX_FORMAT_VERSION
+    ? stored
+    : { version: INDEX_FORMAT_VERSION, bundles: [], recentFiles: [] };
 }
 
 function getReferencedKeys({ bundles, recentFiles }: CacheIndex): Set<string> {
-  return new Set([...bundles.flatMap(({ storageKeys }) => storageKeys), ...recentFiles.map(({ key }) => key)]);
+  return new Set([
+    ...bundles.flatMap(({ storageKeys }) => storageKeys),
+    ...recentFiles.map(({ key }) => key),
+  ]);
 }
 
 /** Applies `getChanges` and deletes the files that the index no longer references. */
@@ -57,11 +62,21 @@ export async function readBundles(userId: string): Promise<OfflineBundle[]> {
 }
 
 export function writeBundle(userId: string, bundle: OfflineBundle): Promise<void> {
-  return updateIndex(userId, ({ bundles }) => ({ bundles: [...bundles.filter(({ site }) => site !== bundle.site), bundle] }));
+  return updateIndex(userId, ({ bundles }) => ({
+    bundles: [...bundles.filter(({ site }) => site !== bundle.site), bundle],
+  }));
+}
+
+export function invalidateBundle(userId: string, site: string | null): Promise<void> {
+  return updateIndex(userId, ({ bundles }) => ({
+    bundles: bundles.map((bundle) => (bundle.site === site ? { ...bundle, isComplete: false } : bundle)),
+  }));
 }
 
 export function removeBundle(userId: string, site: string): Promise<void> {
-  return updateIndex(userId, ({ bundles }) => ({ bundles: bundles.filter((bundle) => bundle.site !== site) }));
+  return updateIndex(userId, ({ bundles }) => ({
+    bundles: bundles.filter((bundle) => bundle.site !== site),
+  }));
 }
 
 export function readCachedFile(userId: string, key: string): Promise<LocalFile | null> {
@@ -79,10 +94,12 @@ export function markRecentlyUsed(userId: string, key: string, size: number): Pro
   return updateIndex(userId, ({ recentFiles }) => {
     let totalBytes = 0;
     return {
-      recentFiles: [{ key, size }, ...recentFiles.filter((file) => file.key !== key)].filter((file, index) => {
-        totalBytes += file.size;
-        return index === 0 || totalBytes <= MAX_RECENT_BYTES;
-      }),
+      recentFiles: [{ key, size }, ...recentFiles.filter((file) => file.key !== key)].filter(
+        (file, index) => {
+          totalBytes += file.size;
+          return index === 0 || totalBytes <= MAX_RECENT_BYTES;
+        },
+      ),
     };
   });
 }

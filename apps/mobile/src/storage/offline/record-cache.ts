@@ -16,7 +16,8 @@ function hashKey(key: string): string {
 }
 
 async function readByHash<Value>(userId: string, hash: string): Promise<CachedRecord<Value> | null> {
-  const stored = (await getRecordStorage(userId, 'records').read(hash)) as (CachedRecord<Value> & { version: number }) | null | undefined;
+  const stored = (await getRecordStorage(userId, 'records').read(hash)) as
+    (CachedRecord<Value> & { version: number }) | null | undefined;
   return stored?.version === CACHE_FORMAT_VERSION ? stored : null;
 }
 
@@ -25,11 +26,18 @@ export function readCachedRecord<Value>(userId: string, key: string): Promise<Ca
 }
 
 export function writeCachedRecord(userId: string, key: string, record: CachedRecord<unknown>): Promise<void> {
-  return getRecordStorage(userId, 'records').write(hashKey(key), { ...record, version: CACHE_FORMAT_VERSION });
+  return getRecordStorage(userId, 'records').write(hashKey(key), {
+    ...record,
+    version: CACHE_FORMAT_VERSION,
+  });
 }
 
 /** Removes records saved before `minSavedAt`, except those of `pinnedKeys`. */
-export async function pruneCachedRecords(userId: string, pinnedKeys: string[], minSavedAt: number): Promise<void> {
+export async function pruneCachedRecords(
+  userId: string,
+  pinnedKeys: string[],
+  minSavedAt: number,
+): Promise<void> {
   const records = getRecordStorage(userId, 'records');
   const pinnedHashes = new Set(pinnedKeys.map(hashKey));
   for (const hash of await records.listKeys()) {

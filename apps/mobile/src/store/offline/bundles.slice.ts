@@ -22,7 +22,8 @@ const bundlesSlice = createSlice({
       if (existing) Object.assign(existing, payload);
       else bundles.push({ ...DEFAULT_STATUS, ...payload });
     },
-    bundleRemoved: (bundles, { payload }: PayloadAction<string>) => bundles.filter(({ site }) => site !== payload),
+    bundleRemoved: (bundles, { payload }: PayloadAction<string>) =>
+      bundles.filter(({ site }) => site !== payload),
   },
   extraReducers: (builder) =>
     builder.addCase(storageWarningChanged, (bundles, { payload }) => {

@@ -51,7 +51,11 @@ function openSession(member: User, signal: AbortSignal): AppThunk<Promise<Offlin
       outbox,
       runExclusive: coordinator.runExclusive,
       isLocationShared: () => getState().preferences.shareLocation,
-      readPosition: () => dispatch(requestPermission('location')).then((granted) => (granted ? readPosition() : null), () => null),
+      readPosition: () =>
+        dispatch(requestPermission('location')).then(
+          (granted) => (granted ? readPosition() : null),
+          () => null,
+        ),
     });
     return { member, outbox, intake, signal };
   };

@@ -1,5 +1,11 @@
 import type { Run } from '@nearhand/shared/instructions';
-import { buildEntryId, isUnsent, toCapture, type OutboxEntry, type OutboxSnapshot } from '@nearhand/shared/offline';
+import {
+  buildEntryId,
+  isUnsent,
+  toCapture,
+  type OutboxEntry,
+  type OutboxSnapshot,
+} from '@nearhand/shared/offline';
 import { createSelector, createSlice, type PayloadAction, type WithSlice } from '@reduxjs/toolkit';
 import type { ConnectionState } from '../../services/offline/connection-monitor';
 import type { PermissionKind } from '../../services/offline/permission.types';
@@ -55,14 +61,31 @@ declare module '../store' {
   interface FeatureSlices extends WithSlice<typeof offlineSlice> {}
 }
 
-export const { connectionChanged, outboxChanged, outboxUnavailable, storageWarningChanged, permissionChanged } = offlineSlice.actions;
-export const { selectConnection, selectIsOnline, selectIsOutboxLoaded, selectOutbox, selectStorageWarning, selectPermissions } = offlineSlice.injectInto(rootReducer).selectors;
+export const {
+  connectionChanged,
+  outboxChanged,
+  outboxUnavailable,
+  storageWarningChanged,
+  permissionChanged,
+} = offlineSlice.actions;
+export const {
+  selectConnection,
+  selectIsOnline,
+  selectIsOutboxLoaded,
+  selectOutbox,
+  selectStorageWarning,
+  selectPermissions,
+} = offlineSlice.injectInto(rootReducer).selectors;
 
 function selectEntries(state: RootState): OutboxEntry[] {
   return selectOutbox(state).entries;
 }
 
-export function selectEntry(state: RootState, kind: OutboxEntry['kind'], recordId: string): OutboxEntry | undefined {
+export function selectEntry(
+  state: RootState,
+  kind: OutboxEntry['kind'],
+  recordId: string,
+): OutboxEntry | undefined {
   const entryId = buildEntryId(kind, recordId);
   return selectEntries(state).find(({ id }) => id === entryId);
 }
@@ -70,7 +93,9 @@ export function selectEntry(state: RootState, kind: OutboxEntry['kind'], recordI
 export const selectUnsentEntries = createSelector(selectEntries, (entries) => entries.filter(isUnsent));
 
 export const selectLocalRuns = createSelector(selectEntries, (entries): Run[] =>
-  entries.flatMap((entry) => (entry.kind === 'run' ? [entry.run] : [])).sort((a, b) => b.startedAt - a.startedAt),
+  entries
+    .flatMap((entry) => (entry.kind === 'run' ? [entry.run] : []))
+    .sort((a, b) => b.startedAt - a.startedAt),
 );
 
 export const selectLocalCaptures = createSelector(selectOutbox, ({ entries, progress }) =>

@@ -26,7 +26,8 @@ export function checkFreeSpace(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const isLow = (await getFreeBytes()) < RESERVED_BYTES;
     // An eviction warning stays until the user dismisses it.
-    if (selectStorageWarning(getState()) !== 'cacheEvicted') dispatch(storageWarningChanged(isLow ? 'storageLow' : null));
+    if (selectStorageWarning(getState()) !== 'cacheEvicted')
+      dispatch(storageWarningChanged(isLow ? 'storageLow' : null));
   };
 }
 
@@ -42,7 +43,11 @@ export function takeCapture(type: CaptureType, context: CaptureContext): AppThun
   };
 }
 
-export function addCapture(media: RawMedia, context: CaptureContext, captureId?: string): AppThunk<Promise<Capture>> {
+export function addCapture(
+  media: RawMedia,
+  context: CaptureContext,
+  captureId?: string,
+): AppThunk<Promise<Capture>> {
   return async (dispatch) => {
     dispatch(checkFreeSpace()).catch(console.warn);
     return (await dispatch(getOfflineSession())).intake.addCapture(media, context, captureId);

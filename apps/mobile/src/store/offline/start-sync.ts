@@ -12,16 +12,18 @@ import { connectionChanged, selectConnection } from './offline.slice';
 import { checkFreeSpace } from './outbox';
 import { refreshDeniedPermissions } from './permissions';
 
-function handleConnectionChange(state: ConnectionState, previous: ConnectionState | null): AppThunk<Promise<void>> {
+function handleConnectionChange(
+  state: ConnectionState,
+  previous: ConnectionState | null,
+): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const isRestored = state === 'online' && previous !== null;
-    // Reconnecting fails any read in flight, so it happens before listeners of `connectionChanged` start theirs.
-    if (isRestored) await reconnectFirestore().catch(console.warn);
-    dispatch(connectionChanged(state));
-    if (isRestored) {
-      for (const [key, { status }] of Object.entries(getState().live)) if (status === 'offline') retrySource(key);
+    if (state === 'online' && previous !== null) {
+      reconnectFirestore().catch(console.warn);
+      for (const [key, { status }] of Object.entries(getState().live))
+        if (status === 'offline') retrySource(key);
       syncClock().catch(console.warn);
     }
+    dispatch(connectionChanged(state));
     const { outbox } = await dispatch(getOfflineSession());
     outbox.setOnline(selectConnection(getState()) !== 'offline');
   };
@@ -32,12 +34,15 @@ export function startSync(): AppThunk<() => void> {
   return (dispatch) => {
     requestPersistentStorage();
     dispatch(checkFreeSpace()).catch(console.warn);
-    dispatch(getOfflineSession()).then(({ intake }) => intake.recoverInterrupted()).catch(showError);
+    dispatch(getOfflineSession())
+      .then(({ intake }) => intake.recoverInterrupted())
+      .catch(showError);
 
     const monitor = startConnectionMonitor({
       isReachable: isServerReachable,
       isForeground: () => AppState.currentState === 'active',
-      onStateChange: (state, previous) => void dispatch(handleConnectionChange(state, previous)).catch(console.warn),
+      onStateChange: (state, previous) =>
+        void dispatch(handleConnectionChange(state, previous)).catch(console.warn),
     });
     const unsubscribeFromNetwork = subscribeToNetworkChanges(monitor.checkNow);
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
