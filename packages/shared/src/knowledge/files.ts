@@ -1,72 +1,47 @@
 import { AppError } from '../core';
-import type { FileFormat, KnowledgeKind } from './knowledge.types';
+import { getFileType, getMimeType } from '../offline/file-types';
+import type { FailureReason, FileFormat, KnowledgeKind } from './knowledge.types';
+import { KNOWLEDGE_LIMITS } from './limits';
 
-const MEGABYTE = 1024 * 1024;
+const EXTENSIONS = ['pdf', 'docx', 'txt', 'jpg', 'png', 'webp', 'mp4', 'mov', 'webm'];
 
-export const KNOWLEDGE_LIMITS = {
-  megabytes: { pdf: 100, docx: 50, text: 2, image: 25, video: 500 } satisfies Record<FileFormat, number>,
-  videoMinutes: 45,
-  pages: 1000,
-  scannedPages: 300,
-  characters: 2_000_000,
-  titleLength: 120,
-  fields: 200,
-  chapters: 100,
-  keywords: 8,
-  assets: 50,
-} as const;
+export const KNOWLEDGE_MIME_TYPES = EXTENSIONS.map((extension) => getMimeType(`file.${extension}`));
 
-const FILE_TYPES = new Map<string, { format: FileFormat; contentType: string }>([
-  ['pdf', { format: 'pdf', contentType: 'application/pdf' }],
-  [
-    'docx',
-    {
-      format: 'docx',
-      contentType: 'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
-    },
-  ],
-  ['txt', { format: 'text', contentType: 'text/plain' }],
-  ['md', { format: 'text', contentType: 'text/plain' }],
-  ['jpg', { format: 'image', contentType: 'image/jpeg' }],
-  ['jpeg', { format: 'image', contentType: 'image/jpeg' }],
-  ['png', { format: 'image', contentType: 'image/png' }],
-  ['webp', { format: 'image', contentType: 'image/webp' }],
-  ['mp4', { format: 'video', contentType: 'video/mp4' }],
-  ['m4v', { format: 'video', contentType: 'video/mp4' }],
-  ['mov', { format: 'video', contentType: 'video/quicktime' }],
-  ['webm', { format: 'video', contentType: 'video/webm' }],
-]);
-
-export const KNOWLEDGE_CONTENT_TYPES = [...new Set([...FILE_TYPES.values()].map((type) => type.contentType))];
-
-export interface KnowledgeFileType {
-  extension: string;
-  format: FileFormat;
-  kind: KnowledgeKind;
-  contentType: string;
+/** A permanent failure caused by the file's content, as opposed to a transient infrastructure error. */
+export class UnreadableFileError extends Error {
+  constructor(
+    readonly reason: FailureReason,
+    options?: ErrorOptions,
+  ) {
+    super(`Cannot process the file: reason=${reason}`, options);
+    this.name = 'UnreadableFileError';
+  }
 }
 
-/** What a file's name says it is. The server checks that against the bytes before it reads them. */
-export function fileTypeOf(fileName: string): KnowledgeFileType {
-  const extension = /\.(\w+)$/.exec(fileName.trim())?.[1]?.toLowerCase() ?? '';
-  const type = FILE_TYPES.get(extension);
-  if (!type) throw new AppError('invalid-argument', 'knowledge.errors.unsupported', { name: fileName });
-  return {
-    ...type,
-    extension,
-    kind: type.format === 'video' || type.format === 'image' ? type.format : 'doc',
-  };
+/** The format that the extension of `name` declares. The server verifies it against the file's signature. */
+export function getFileFormat(name: string): FileFormat {
+  const type = getFileType(name);
+  if (type?.kind === 'photo') return 'image';
+  if (type?.kind === 'video') return 'video';
+  if (type?.kind !== 'document') throw new AppError('invalid-argument', 'knowledge.errors.unsupported');
+  if (type.mimeType === 'application/pdf') return 'pdf';
+  return type.mimeType === 'text/plain' ? 'text' : 'docx';
 }
 
-export function largestBytes(format: FileFormat): number {
-  return KNOWLEDGE_LIMITS.megabytes[format] * MEGABYTE;
+export function getKnowledgeKind(format: FileFormat): KnowledgeKind {
+  return format === 'video' || format === 'image' ? format : 'doc';
 }
 
-export function titleFromFileName(fileName: string): string {
+export function getMaxFileBytes(format: FileFormat): number {
+  return KNOWLEDGE_LIMITS.megabytes[format] * 1024 * 1024;
+}
+
+/** `replacing-the_seal.mp4` becomes "Replacing the seal". The hyphen of a tag such as PMP-014 is preserved. */
+export function buildTitleFromFileName(fileName: string): string {
   const words = fileName
-    .replace(/\.\w+$/, '')
+    .replace(/(?<=.)\.\w+$/, '')
     .replace(/_+|(?<=\p{L}{2})-(?=\p{Ll})/gu, ' ')
-    .trim()
-    .slice(0, KNOWLEDGE_LIMITS.titleLength);
-  return words ? words.charAt(0).toUpperCase() + words.slice(1) : fileName;
+    .trim();
+  const title = words ? words.charAt(0).toUpperCase() + words.slice(1) : fileName;
+  return title.slice(0, KNOWLEDGE_LIMITS.titleLength).trim();
 }

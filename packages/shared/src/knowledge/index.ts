@@ -1,2 +1,11 @@
+export * from './chapters';
+export * from './chunks';
+export * from './edits';
 export * from './files';
+export * from './forms';
+export * from './job';
+export * from './knowledge.operations';
+export * from './knowledge.schema';
 export * from './knowledge.types';
+export * from './limits';
+export type * from './suggestion.types';

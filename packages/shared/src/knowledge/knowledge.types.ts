@@ -1,3 +1,6 @@
+import type { AssetRef } from '../assets';
+import type { ChapterDetails, ExtractedField, SourceLocation } from './knowledge.schema';
+
 export const KNOWLEDGE_KINDS = ['doc', 'video', 'image'] as const;
 export type KnowledgeKind = (typeof KNOWLEDGE_KINDS)[number];
 
@@ -5,52 +8,23 @@ export type KnowledgeState = 'processing' | 'review' | 'published' | 'failed';
 
 export type FileFormat = 'pdf' | 'docx' | 'text' | 'image' | 'video';
 
-export const FIELD_NAMES = [
-  'tag',
-  'maker',
-  'model',
-  'serial',
-  'power',
-  'voltage',
-  'speed',
-  'rating',
-  'partNumber',
-  'limit',
-] as const;
-export type FieldName = (typeof FIELD_NAMES)[number];
-
-/** A place in an item: a page of a document, or a second of a video. */
-export interface Place {
-  page: number | null;
-  startSec: number | null;
-}
-
-export interface ExtractedField extends Place {
-  name: FieldName;
-  /** What a rating or a limit is of, in the source's words. */
-  label: string | null;
-  value: string;
-}
-
 /** A paragraph of a document, or a line of a transcript. */
-export interface Passage extends Place {
+export interface Passage extends SourceLocation {
   text: string;
-  heading: boolean;
+  isHeading: boolean;
 }
 
-export interface Chapter {
-  startSec: number;
-  title: string;
-  keywords: string[];
+/** `title` is empty for a chapter without speech. */
+export interface Chapter extends ChapterDetails {
   thumbnailKey: string | null;
 }
 
-/** A frame of a call with the marks that were drawn on it. */
+/** A video frame of a call with its annotations rendered onto it. */
 export interface MarkedFrame {
   storageKey: string;
-  /** Null when it was drawn while nothing was being recorded. */
+  /** Null when the frame was annotated outside the recording. */
   startSec: number | null;
-  /** The words of its text marks. */
+  /** The joined text annotations. */
   caption: string;
 }
 
@@ -58,62 +32,69 @@ export type FailureReason =
   | 'encrypted'
   | 'damaged'
   | 'mislabelled'
+  | 'unknownEncoding'
   | 'empty'
   | 'tooLarge'
   | 'tooLong'
+  | 'tooManyPixels'
   | 'tooManyPages'
   | 'tooManyScans'
   | 'tooMuchText'
   | 'missing'
   | 'interrupted';
 
-export type JobStage = 'queued' | 'reading' | 'listening' | 'watching' | 'finishing';
+export type JobStage = 'queued' | 'extracting' | 'transcribing' | 'finishing';
 
-export interface Job {
-  /** Changes whenever a worker takes the job, so that only the latest one can store its result. */
-  claim: string;
+export interface ProcessingJob {
+  /** Changes on every retry, so that a task of an earlier job is ignored. */
+  id: string;
+  /** The number of workers that have claimed the job. Only the latest may store a result. */
+  attemptCount: number;
   stage: JobStage;
   /** From 0 to 1. */
   progress: number;
-  aliveAt: number;
+  heartbeatAt: number;
 }
 
-export interface AssetLink {
-  id: string;
-  tag: string;
-  name: string;
+/** The call that an item was saved from. */
+export interface CallOrigin {
+  callId: string;
+  /** The storage key of the recording, or null for a call that has only annotated frames. */
+  recordingKey: string | null;
+  frames: { frameCaptureId: string; startSec: number | null }[];
 }
 
 /** `knowledgeItems/{id}`, written only by the server. */
 export interface KnowledgeItem {
   id: string;
   orgId: string;
+  schemaVersion: 1;
   title: string;
   kind: KnowledgeKind;
   format: FileFormat;
   state: KnowledgeState;
-  /** Counts changes to what an author can edit, so that two of them never overwrite each other. */
+  /** Incremented by every edit. Publishing names the revision that the author reviewed. */
   revision: number;
   fileName: string;
   storageKey: string;
-  /** A copy of a video that every phone can play and seek in. */
+  /** An H.264 copy of the video, or null when the original plays on every platform. */
   playbackKey: string | null;
   thumbnailKey: string | null;
   pageCount: number | null;
   durationSec: number | null;
   assetIds: string[];
-  assets: AssetLink[];
-  suggestedAssets: AssetLink[];
-  /** `text` is the opening; the whole text is in `knowledgeChunks`. */
+  assets: AssetRef[];
+  suggestedAssets: AssetRef[];
+  /** `text` is an excerpt; the full text is in `knowledgeChunks`. */
   extracted: { fields: ExtractedField[]; text: string };
   chapters: Chapter[];
-  /** Where each chunk begins, so that a reader fetches only the one it shows. */
-  chunkStarts: Place[];
-  callId: string | null;
+  /** The first location of each chunk, so that a client fetches only the chunks that it displays. */
+  chunkStarts: SourceLocation[];
+  origin: CallOrigin | null;
   frames: MarkedFrame[];
-  job: Job | null;
+  job: ProcessingJob | null;
   failure: FailureReason | null;
-  /** Title, tags and keywords: enough to search the device's cache without a connection. */
+  /** Tokens of the title, tags and keywords, for searching the device's cache offline. */
   searchTokens: string[];
   createdBy: string;
   createdByName: string;
@@ -121,7 +102,7 @@ export interface KnowledgeItem {
   updatedAt: number;
 }
 
-/** `knowledgeChunks/{itemId}_{index}`, written only by the server and readable by whoever may read the item. */
+/** `knowledgeChunks/{itemId}_{index}`, written only by the server and readable by the item's readers. */
 export interface KnowledgeChunk {
   id: string;
   orgId: string;
@@ -130,20 +111,21 @@ export interface KnowledgeChunk {
   passages: Passage[];
 }
 
-/** What a step or a search result opens. */
-export interface KnowledgeLink extends Place {
+/** The target of a step's source link or of a search result. */
+export interface KnowledgeLink extends SourceLocation {
   itemId: string;
   title: string;
 }
 
-export interface Snippet extends Place {
-  parts: { text: string; match: boolean }[];
+export interface Snippet extends SourceLocation {
+  parts: { text: string; isMatch: boolean }[];
 }
 
-export interface SearchHit {
-  itemId: string;
-  title: string;
-  kind: KnowledgeKind;
-  state: KnowledgeState;
+export type KnowledgeSummary = Pick<
+  KnowledgeItem,
+  'id' | 'title' | 'kind' | 'state' | 'thumbnailKey' | 'pageCount' | 'durationSec' | 'assets'
+>;
+
+export interface SearchHit extends KnowledgeSummary {
   snippets: Snippet[];
 }

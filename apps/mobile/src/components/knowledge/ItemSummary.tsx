@@ -1,0 +1,25 @@
+import type { KnowledgeSummary } from '@nearhand/shared/knowledge';
+import type { ReactNode } from 'react';
+import { useKnowledgeLabels } from '../../hooks/knowledge/useKnowledgeLabels';
+import { ListRow } from '../common/ListRow';
+import { StateBadge } from './StateBadge';
+import { Thumbnail } from './Thumbnail';
+
+interface ItemSummaryProps {
+  item: KnowledgeSummary;
+  showState?: boolean;
+  onPress?: () => void;
+}
+
+export function ItemSummary({ item, showState, onPress }: ItemSummaryProps): ReactNode {
+  const { describeItem } = useKnowledgeLabels();
+  return (
+    <ListRow
+      leading={<Thumbnail storageKey={item.thumbnailKey} kind={item.kind} />}
+      title={item.title}
+      detail={describeItem(item)}
+      trailing={showState ? <StateBadge state={item.state} /> : undefined}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,16 @@
+export const KNOWLEDGE_LIMITS = {
+  megabytes: { pdf: 100, docx: 50, text: 2, image: 25, video: 500 },
+  videoMinutes: 45,
+  pageCount: 1000,
+  scannedPageCount: 300,
+  characterCount: 2_000_000,
+  passageLength: 4000,
+  titleLength: 120,
+  fieldCount: 200,
+  chapterCount: 100,
+  keywordCount: 8,
+  keywordLength: 40,
+  assetCount: 50,
+  frameCount: 40,
+  suggestionCount: 10,
+} as const;
