@@ -81,6 +81,20 @@ service cloud.firestore {
       allow read: if isEditor(resource.data.orgId) || (inOrg(resource.data.orgId) && resource.data.published == true);
     }
 
+    // Knowledge. Only the server writes these collections. The search index (knowledgeIndexes) has no client access.
+    function canReadKnowledgeItem(item) {
+      return (inOrg(item.orgId) && item.state == 'published') || isEditor(item.orgId);
+    }
+    match /knowledgeItems/{itemId} {
+      allow read: if canReadKnowledgeItem(resource.data);
+    }
+    match /knowledgeChunks/{chunkId} {
+      allow read: if canReadKnowledgeItem(get(/databases/$(database)/documents/knowledgeItems/$(resource.data.itemId)).data);
+    }
+    match /knowledgeSuggestions/{suggestionId} {
+      allow read: if isEditor(resource.data.orgId);
+    }
+
     // Runs and captures have client-generated ids and are written only by their owner. Neither references its
     // instruction or asset, so work done offline is accepted even if those were archived or deleted meanwhile.
     match /runs/{runId} {
