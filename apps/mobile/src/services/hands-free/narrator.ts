@@ -1,0 +1,48 @@
+import type { Language } from '@nearhand/shared/i18n';
+import * as Speech from 'expo-speech';
+import { findNarrationVoice } from './narration-voice';
+
+// Some engines never report completion, which would block voice commands indefinitely.
+const BASE_TIMEOUT_MS = 4000;
+const TIMEOUT_PER_CHARACTER_MS = 150;
+
+export interface Narrator {
+  /** Reads `text` aloud, interrupting the previous text. */
+  speak(text: string, language: Language): Promise<void>;
+  stop(): void;
+}
+
+export function createNarrator(onSpeakingChange: (isSpeaking: boolean) => void): Narrator {
+  let latestRequestId = 0;
+  let timeout: ReturnType<typeof setTimeout> | null = null;
+
+  function stop(): void {
+    latestRequestId++;
+    if (timeout === null) return;
+    clearTimeout(timeout);
+    timeout = null;
+    void Speech.stop();
+    onSpeakingChange(false);
+  }
+
+  async function speak(text: string, language: Language): Promise<void> {
+    stop();
+    const requestId = latestRequestId;
+    const voice = await findNarrationVoice(language);
+    if (!voice || requestId !== latestRequestId) return;
+
+    const handleEnd = (): void => {
+      if (requestId === latestRequestId) stop();
+    };
+    timeout = setTimeout(handleEnd, BASE_TIMEOUT_MS + text.length * TIMEOUT_PER_CHARACTER_MS);
+    onSpeakingChange(true);
+    Speech.speak(text.slice(0, Speech.maxSpeechInputLength), {
+      ...voice,
+      onDone: handleEnd,
+      onStopped: handleEnd,
+      onError: handleEnd,
+    });
+  }
+
+  return { speak, stop };
+}
