@@ -1,2 +1,4 @@
 export { readAudio } from './read-audio';
 export { loadNodeVoiceDetector } from './voice-detector';
+export { buildModelArchive, getSpeechFilePaths } from './model-files';
+export { loadNodeSpeechEngine } from './node-engine';

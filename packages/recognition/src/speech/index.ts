@@ -1,3 +1,10 @@
 export { concatenateSamples, SAMPLE_RATE } from './audio';
 export { createUtteranceSplitter, type Utterance, type UtteranceLimits } from './utterances';
 export { createVoiceDetector, type VoiceDetector } from './voice-activity';
+export {
+  loadSpeechEngine,
+  type EngineWorker,
+  type RecognizedWord,
+  type SpeechDecoder,
+  type SpeechEngine,
+} from './engine';

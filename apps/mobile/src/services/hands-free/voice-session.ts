@@ -34,7 +34,11 @@ function isStopReadingCommand(text: string): boolean {
 }
 
 /** Connects the recognizer to the registered controls, discarding speech that the device itself played. */
-export function createVoiceSession({ onStatus, onInput, onNarratingChange }: VoiceSessionListeners): VoiceSession {
+export function createVoiceSession({
+  onStatus,
+  onInput,
+  onNarratingChange,
+}: VoiceSessionListeners): VoiceSession {
   const registry = createCommandRegistry();
   const echoGate = createEchoGate();
   const narrator = createNarrator((isSpeaking) => {
