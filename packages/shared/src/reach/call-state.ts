@@ -59,7 +59,8 @@ function firstToAccept(call: Call, parties: readonly CallParty[], host?: CallPar
   if (!isLive(call.state) && call.answeredAt === null) return undefined;
   const cancelledAt = host && host.status !== 'joined' ? host.changedAt : Infinity;
   return parties
-    .filter(({ id, joinedAt }) => call.calleeIds.includes(id) && joinedAt !== null && joinedAt < cancelledAt)
+    .filter(({ id }) => call.calleeIds.includes(id) && call.participantIds.includes(id))
+    .filter(({ joinedAt }) => joinedAt !== null && joinedAt < cancelledAt)
     .sort((a, b) => Number(a.joinedAt) - Number(b.joinedAt) || (a.id < b.id ? -1 : 1))[0];
 }
 
@@ -70,7 +71,7 @@ function statusOf(call: Call, id: string, party: CallParty | undefined, now: num
     if (party.status === 'crossed') return 'left';
     return party.status === 'joined' && now - party.seenAt > PARTY_LOST_MS ? 'lost' : party.status;
   }
-  // The host's party document follows the call's by a moment.
+  // A device hears of a call a moment before it hears of the host's party document.
   if (id === call.hostId && !rungAgain) return now - rungAt > PARTY_LOST_MS ? 'lost' : 'joined';
   return now - rungAt < RING_MS ? 'ringing' : 'missed';
 }
@@ -131,6 +132,7 @@ export type CallSettlement = Pick<
 /** What the server stores of a view, for history and for the rules. */
 export function settlementOf(view: CallView): CallSettlement {
   const idsOf = (members: CallMember[]): string[] => members.map(({ id }) => id);
+  const unanswered = view.members.filter(({ status, hasJoined }) => !hasJoined && (status === 'missed' || status === 'busy'));
   return {
     state: view.state,
     endReason: view.endReason,
@@ -139,10 +141,6 @@ export function settlementOf(view: CallView): CallSettlement {
     lowBandwidth: isLive(view.state) ? view.lowBandwidth : view.call.lowBandwidth,
     participantIds: idsOf(view.members),
     joinedIds: idsOf(view.members.filter(({ hasJoined }) => hasJoined)),
-    missedIds: idsOf(
-      view.members.filter(
-        ({ status, hasJoined }) => !hasJoined && (status === 'missed' || status === 'busy'),
-      ),
-    ),
+    missedIds: view.endReason === 'crossed' ? [] : idsOf(unanswered),
   };
 }

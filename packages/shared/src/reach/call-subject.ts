@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { idSchema } from '../core';
 import type { Translate } from '../i18n';
 
 export const LONGEST_SUBJECT_TEXT = 200;

@@ -1,7 +1,12 @@
+export * from './call-history';
 export * from './call-request';
 export * from './call-state';
 export * from './call-subject';
 export type * from './call.types';
+export * from './contacts';
 export * from './messages';
 export * from './new-call';
+export * from './operations';
 export * from './presence';
+export * from './push';
+export * from './switchboard';

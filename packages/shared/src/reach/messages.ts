@@ -42,15 +42,9 @@ export interface Receipt {
 
 export type Delivery = 'sending' | 'sent' | 'delivered' | 'read';
 
-/** Firestore's SDKs disagree on fractions of a millisecond, so a receipt counts whole ones. */
-export function receiptMark(sentAt: number): number {
-  return Math.floor(sentAt);
-}
-
-export function deliveryOf(message: Pick<ChatMessage, 'sentAt'>, receipt: Receipt | undefined): Delivery {
-  const mark = receiptMark(message.sentAt);
-  if (mark <= (receipt?.readUpTo ?? 0)) return 'read';
-  return mark <= (receipt?.deliveredUpTo ?? 0) ? 'delivered' : 'sent';
+export function deliveryOf({ sentAt }: Pick<ChatMessage, 'sentAt'>, receipt: Receipt | undefined): Delivery {
+  if (sentAt <= (receipt?.readUpTo ?? 0)) return 'read';
+  return sentAt <= (receipt?.deliveredUpTo ?? 0) ? 'delivered' : 'sent';
 }
 
 export function otherMemberId(thread: Pick<Thread, 'memberIds'>, userId: string): string {

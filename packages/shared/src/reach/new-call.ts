@@ -1,3 +1,4 @@
+import type { Role } from '../core';
 import { type CallSubject, subjectOf } from './call-subject';
 import type { Call } from './call.types';
 
@@ -17,6 +18,11 @@ export interface CallPlan {
 interface Caller extends Person {
   orgId: string;
   deviceId: string;
+}
+
+/** Which of two people stands at the machine: the caller, unless only the other is a technician. */
+export function fieldPerson<Who extends { role: Role }>(caller: Who, callee: Who): Who {
+  return callee.role === 'technician' && caller.role !== 'technician' ? callee : caller;
 }
 
 export function newCall(id: string, caller: Caller, plan: CallPlan, now: number): Call {
