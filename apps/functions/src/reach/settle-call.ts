@@ -39,7 +39,7 @@ export async function followCall(parts: ReachParts, callId: string): Promise<voi
   if (view) await announce(parts, view);
 }
 
-/** The rules let no call be created without its host's party document, so this also hears of every new call. */
+/** A call is created together with its host's party document, so this also hears of every new call. */
 export async function followParty(parts: ReachParts, callId: string, before: CallParty | null, after: CallParty): Promise<void> {
   const isHeartbeat = before?.changedAt === after.changedAt && before.lowBandwidth === after.lowBandwidth;
   const view = isHeartbeat ? null : await settleCall(parts, callId);

@@ -1,8 +1,8 @@
 import { isLive } from './call-state';
 import type { CallView, CurrentCall, PartyStatus } from './call.types';
 
-export interface AutomaticReply {
-  callId: string;
+export interface CallReply {
+  to: CurrentCall;
   status: PartyStatus;
 }
 
@@ -11,7 +11,7 @@ export interface Switchboard {
   /** A call that this person is on from another device, or from a tab that has since closed. */
   elsewhere: CallView | null;
   /** What this device answers without asking. */
-  replies: AutomaticReply[];
+  replies: CallReply[];
 }
 
 /** Sorts all of one person's live calls into the one that this device shows and those it turns away. */
@@ -56,6 +56,6 @@ function isWith({ others }: CurrentCall, userId: string): boolean {
   return others.some(({ id, status }) => id === userId && (status === 'ringing' || status === 'joined'));
 }
 
-function reply({ call }: CallView, status: PartyStatus): AutomaticReply {
-  return { callId: call.id, status };
+function reply(to: CurrentCall, status: PartyStatus): CallReply {
+  return { to, status };
 }
