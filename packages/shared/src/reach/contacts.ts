@@ -15,7 +15,7 @@ const SHORTEST_STEM = 3;
 /** "Pumps" is a skill and "Centrifugal pump" a type, so both are compared without a plural's ending. */
 export function wordStems(text: string): string[] {
   return searchWords(text)
-    .map((word) => word.replace(/(ies|y|e?s+(es)?|e|ات|ة)$/u, (ending, _es, at: number) => (at >= SHORTEST_STEM ? '' : ending)))
+    .map((word) => word.replace(/^(.{3,}?)(ies|y|e?s+(es)?|e|ات|ة)$/u, '$1'))
     .filter((stem) => stem.length >= SHORTEST_STEM && stem !== 'and');
 }
 

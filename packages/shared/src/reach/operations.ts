@@ -43,8 +43,9 @@ export const registerPushAddress = defineOperation()({
   input: z.strictObject({ address: pushAddressSchema }),
 });
 
+/** It runs after signing out. Only the device itself knows its address, so naming it is the proof. */
 export const dropPushAddress = defineOperation()({
   name: 'reach.dropPushAddress',
-  access: ROLES,
+  access: 'anyone',
   input: z.strictObject({ address: pushAddressSchema }),
 });

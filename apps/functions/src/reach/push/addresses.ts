@@ -31,10 +31,7 @@ export const addressHandlers = [
     await registrationOf(db, address).set(registration);
   }),
 
-  handle(dropPushAddress, ({ address }, { db, member }) =>
-    db.runTransaction(async (transaction) => {
-      const registration = await transaction.get(registrationOf(db, address));
-      if (registration.get('userId') === member.id) transaction.delete(registration.ref);
-    }),
-  ),
+  handle(dropPushAddress, async ({ address }, { db }) => {
+    await registrationOf(db, address).delete();
+  }),
 ];
