@@ -1,52 +1,58 @@
-import { AppError, notAllowed } from '@nearhand/shared/core';
-import { addToCall, MOST_IN_CALL, RING_MS, saveCallOutcome, seatedMembers, viewCall, type Call, type CallParty, type CallView } from '@nearhand/shared/reach';
-import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+import { AppError, createPermissionDeniedError, type User } from '@nearhand/shared/core';
+import { addToCall, getActiveMembers, MAX_PARTICIPANTS, RING_TIMEOUT_MS, saveCallOutcome, type CallView } from '@nearhand/shared/reach';
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { error as logError } from 'firebase-functions/logger';
-import { handle } from '../core/handler';
-import { spend } from '../core/rate-limit';
-import { ownRecord } from '../core/records';
-import { readColleague, readStamped } from './read-record';
-import { followCall, scheduleWatch } from './settle-call';
+import { defineHandler } from '../core/handler';
+import { enforceRateLimit } from '../core/rate-limit';
+import { requireOrgRecord } from '../core/records';
+import { sendCallNotifications } from './call-notifications';
+import { loadCallView, syncCallState } from './call-sync';
+import { requireColleague } from './read-record';
+import { scheduleTask } from './schedule-task';
 
-const ADD_RATE = { most: 30, perMs: 3_600_000 };
+const ADD_RATE_LIMIT = { maxCount: 30, windowMs: 3_600_000 };
 
-async function readView(transaction: Transaction, reference: DocumentReference, orgId: string, now: number): Promise<CallView> {
-  const snapshot = await transaction.get(reference);
-  ownRecord(snapshot, orgId);
-  const parties = await reference.collection('parties').get();
-  return viewCall(readStamped<Call>(snapshot), parties.docs.map(readStamped<CallParty>), now);
+/** Rejects unless `member` has joined the call at some time. */
+async function requireJoinedCall(snapshot: DocumentSnapshot, member: User, now: number): Promise<CallView> {
+  requireOrgRecord(snapshot, member.orgId);
+  const view = await loadCallView(snapshot, now);
+  if (!view.members.some(({ id, hasJoined }) => id === member.id && hasJoined)) throw createPermissionDeniedError();
+  return view;
 }
 
 export const callHandlers = [
-  handle(addToCall, async ({ callId, userId }, context) => {
+  defineHandler(addToCall, async ({ callId, userId }, context) => {
     const { db, member, now } = context;
-    const added = await readColleague(db, member, userId);
-    await spend(context, `addToCall ${member.id}`, ADD_RATE);
+    const addedUser = await requireColleague(db, member, userId);
+    await enforceRateLimit(context, `addToCall ${member.id}`, ADD_RATE_LIMIT);
     const reference = db.doc(`calls/${callId}`);
 
     await db.runTransaction(async (transaction) => {
-      const view = await readView(transaction, reference, member.orgId, now());
-      if (!view.members.some(({ id, hasJoined }) => id === member.id && hasJoined)) throw notAllowed();
-      const seatedIds = seatedMembers(view).map(({ id }) => id);
-      if (view.state !== 'active' || !seatedIds.includes(member.id)) throw new AppError('failed-precondition', 'reach.errors.callOver');
-      if (seatedIds.includes(userId)) return;
-      if (seatedIds.length >= MOST_IN_CALL) throw new AppError('failed-precondition', 'reach.errors.callFull', { most: MOST_IN_CALL });
+      const view = await requireJoinedCall(await transaction.get(reference), member, now());
+      const activeIds = getActiveMembers(view).map(({ id }) => id);
+      if (view.state !== 'active' || !activeIds.includes(member.id)) {
+        throw new AppError('failed-precondition', 'reach.errors.callOver');
+      }
+      if (activeIds.includes(userId)) return;
+      if (activeIds.length >= MAX_PARTICIPANTS) {
+        throw new AppError('failed-precondition', 'reach.errors.callFull', { max: MAX_PARTICIPANTS });
+      }
       transaction.update(reference, {
         participantIds: [...new Set([...view.members.map(({ id }) => id), userId])],
-        names: { ...view.call.names, [userId]: added.name },
+        names: { ...view.call.names, [userId]: addedUser.name },
         addedAt: { ...view.call.addedAt, [userId]: now() },
       });
     });
-    await scheduleWatch(context, { callId, dueAt: now() + RING_MS, repeats: false });
-    // Their open app rings already. A push channel that is down must not make this look failed.
-    await followCall(context, callId).catch(logError);
+    await scheduleTask(context, 'checkCall', { callId, dueAt: now() + RING_TIMEOUT_MS, recurring: false });
+    const view = await syncCallState(context, callId);
+    // The added user's open app already rings, so a push failure does not fail the operation.
+    if (view) await sendCallNotifications(context, view).catch(logError);
   }),
 
-  handle(saveCallOutcome, ({ callId, outcome }, { db, member, now }) =>
+  defineHandler(saveCallOutcome, ({ callId, outcome }, { db, member, now }) =>
     db.runTransaction(async (transaction) => {
       const reference = db.doc(`calls/${callId}`);
-      const { members } = await readView(transaction, reference, member.orgId, now());
-      if (!members.some(({ id, hasJoined }) => id === member.id && hasJoined)) throw notAllowed();
+      await requireJoinedCall(await transaction.get(reference), member, now());
       transaction.update(reference, { outcome: outcome || null });
     }),
   ),

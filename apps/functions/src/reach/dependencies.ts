@@ -1,1 +1,5 @@
-export type PushDependencies = object;
+import type { PushSender } from './push/push.types';
+
+export interface PushDependencies {
+  sendPush: PushSender;
+}

@@ -1,15 +1,15 @@
-import { RING_MS } from './call-state';
+import { RING_TIMEOUT_MS } from './call-state';
 import type { Call } from './call.types';
 
-/** How a call went, from one person's side. */
+/** The result of a call from one user's perspective. */
 export type CallResult = 'ringing' | 'ongoing' | 'outgoing' | 'incoming' | 'missed' | 'declined' | 'busy' | 'cancelled' | 'no-answer';
 
-export function resultFor(call: Call, userId: string, now: number): CallResult {
+export function getCallResult(call: Call, userId: string, now: number): CallResult {
   const isHost = call.hostId === userId;
   if (call.missedIds.includes(userId)) return 'missed';
   if (call.state === 'active') return 'ongoing';
   if (call.state === 'ringing') {
-    if (now - call.startedAt < RING_MS) return 'ringing';
+    if (now - call.startedAt < RING_TIMEOUT_MS) return 'ringing';
     return isHost ? 'no-answer' : 'missed';
   }
   if (!isHost) return call.joinedIds.includes(userId) ? 'incoming' : 'declined';
@@ -18,13 +18,17 @@ export function resultFor(call: Call, userId: string, now: number): CallResult {
   return endReason === 'declined' || endReason === 'busy' || endReason === 'no-answer' ? endReason : 'cancelled';
 }
 
-/** Whom a call was with. The first is the one to call back. */
-export function counterpartIds(call: Call, userId: string): string[] {
+/** The other users of a call. The first ID is the call-back target. */
+export function getCounterpartIds(call: Call, userId: string): string[] {
   if (call.answeredAt !== null) return call.joinedIds.filter((id) => id !== userId);
   return call.hostId === userId ? call.calleeIds : [call.hostId];
 }
 
-/** The call that gave way when two people rang each other is nobody's history. */
-export function belongsInHistory({ endReason }: Call): boolean {
+export function getCounterpartNames(call: Call, userId: string): string[] {
+  return getCounterpartIds(call, userId).map((id) => call.names[id] ?? '');
+}
+
+/** False for the duplicate call that is dropped when two users call each other simultaneously. */
+export function isListedInHistory({ endReason }: Call): boolean {
   return endReason !== 'crossed';
 }

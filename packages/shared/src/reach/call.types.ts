@@ -2,30 +2,30 @@ import type { CallSubject } from './call-subject';
 
 export type CallState = 'ringing' | 'active' | 'ended' | 'missed' | 'declined';
 
-/** `crossed`: two people rang each other at once, and the other call was kept. `lost`: its people vanished. */
+/** `crossed`: dropped in favour of a simultaneous call between the same users. `lost`: heartbeats timed out. */
 export type EndReason = 'hung-up' | 'lost' | 'crossed' | 'cancelled' | 'no-answer' | 'busy' | 'declined';
 
 /**
- * `calls/{id}`. The host creates it, and the server copies onto it what the party documents add up to.
- * That copy lags by a function run, so a live screen goes by `viewCall` instead of `state`.
+ * `calls/{id}`. The host creates it, and a trigger stores the state derived from the party documents.
+ * The stored `state` lags by one trigger run, so live screens use `buildCallView`.
  */
 export interface Call extends CallSubject {
   id: string;
   orgId: string;
   hostId: string;
   hostDeviceId: string;
-  /** Who stands at the machine. Not the host when an expert joins a request or calls back. */
+  /** ID of the on-site user. It differs from `hostId` when an expert joins a request or calls back. */
   fieldId: string;
-  /** Who was rung at the start. Of several, the first to accept takes the call. */
+  /** Users rung at creation. Only the first to accept joins. */
   calleeIds: string[];
-  /** The host and everyone rung or added, less those who lost a ring for the first available. */
+  /** The host, callees and added users. Once a callee accepts, the other callees are removed. */
   participantIds: string[];
   names: Record<string, string>;
-  /** When each person added during the call was last rung. */
+  /** Start of the latest ring of each user added during the call. */
   addedAt: Record<string, number>;
-  /** Who has taken part. */
+  /** Users who joined at any time. */
   joinedIds: string[];
-  /** Who was rung and never picked up. */
+  /** Users who were rung and neither accepted nor declined. */
   missedIds: string[];
   /** The call request that this call answers, and its note. */
   requestId: string | null;
@@ -42,19 +42,19 @@ export interface Call extends CallSubject {
 
 export type PartyStatus = 'joined' | 'left' | 'declined' | 'busy' | 'crossed';
 
-/** `calls/{callId}/parties/{uid}`: one person's own word on a call. */
+/** `calls/{callId}/parties/{uid}`: one user's participation state, written only by that user. */
 export interface CallParty {
   id: string;
   orgId: string;
   status: PartyStatus;
-  /** The one device that carries this person's media. */
+  /** The device that carries this user's media. */
   deviceId: string;
   lowBandwidth: boolean;
-  /** When they first joined. */
+  /** Time of the first join. */
   joinedAt: number | null;
   /** When `status` last changed. */
   changedAt: number;
-  /** A heartbeat, by which the server ends a call whose people vanished. */
+  /** Time of the latest heartbeat; see `PARTY_TIMEOUT_MS`. */
   seenAt: number;
 }
 
@@ -68,7 +68,7 @@ export interface CallMember {
   hasJoined: boolean;
 }
 
-/** A call as everyone should see it now. */
+/** A call with its derived state. */
 export interface CallView {
   call: Call;
   state: CallState;
@@ -81,10 +81,10 @@ export interface CallView {
   members: CallMember[];
 }
 
-/** The one call that concerns this device: it rings here, is being placed from here, or runs here. */
+/** The incoming, outgoing or active call of this device. */
 export interface CurrentCall extends CallView {
   phase: 'incoming' | 'outgoing' | 'active';
-  /** This browser tab or phone. It survives a reload. */
+  /** ID of this browser tab or phone, stable across reloads. */
   deviceId: string;
   me: CallMember;
   others: CallMember[];

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-export const LONGEST_MESSAGE = 2000;
-/** Counting stops here, so that it costs the same in a thread of any length. */
-export const MOST_UNREAD_COUNTED = 100;
+export const MAX_MESSAGE_LENGTH = 2000;
+/** Caps the count query, so that its cost is independent of thread length. */
+export const MAX_UNREAD_COUNT = 100;
 
-export const messageTextSchema = z.string().trim().min(1).max(LONGEST_MESSAGE);
+export const messageTextSchema = z.string().trim().min(1).max(MAX_MESSAGE_LENGTH);
 
 /** `threads/{threadId}/messages/{id}`, or a message of a call's chat. Only its sender writes it, once. */
 export interface ChatMessage {
@@ -31,7 +31,7 @@ export interface Thread {
   undeliveredIds: string[];
 }
 
-/** `threads/{threadId}/receipts/{uid}`: how far that reader has got, as the `sentAt` of a message. */
+/** `threads/{threadId}/receipts/{uid}`: the `sentAt` of the newest message delivered to, and read by, that user. */
 export interface Receipt {
   id: string;
   orgId: string;
@@ -40,13 +40,13 @@ export interface Receipt {
   readUpTo?: number;
 }
 
-export type Delivery = 'sending' | 'sent' | 'delivered' | 'read';
+export type DeliveryStatus = 'sending' | 'sent' | 'delivered' | 'read';
 
-export function deliveryOf({ sentAt }: Pick<ChatMessage, 'sentAt'>, receipt: Receipt | undefined): Delivery {
+export function getDeliveryStatus({ sentAt }: Pick<ChatMessage, 'sentAt'>, receipt: Receipt | undefined): DeliveryStatus {
   if (sentAt <= (receipt?.readUpTo ?? 0)) return 'read';
   return sentAt <= (receipt?.deliveredUpTo ?? 0) ? 'delivered' : 'sent';
 }
 
-export function otherMemberId(thread: Pick<Thread, 'memberIds'>, userId: string): string {
+export function getOtherMemberId(thread: Pick<Thread, 'memberIds'>, userId: string): string {
   return thread.memberIds.find((id) => id !== userId) ?? userId;
 }

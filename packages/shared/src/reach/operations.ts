@@ -4,8 +4,8 @@ import { type EmailState, requestNoteSchema } from './call-request';
 import { jobSchema } from './call-subject';
 import { pushAddressSchema } from './push';
 
-export const LONGEST_OUTCOME = 2000;
-export const outcomeSchema = z.string().trim().max(LONGEST_OUTCOME);
+export const MAX_OUTCOME_LENGTH = 2000;
+export const outcomeSchema = z.string().trim().max(MAX_OUTCOME_LENGTH);
 
 export const requestCall = defineOperation<{ requestId: string; emailState: EmailState }>()({
   name: 'reach.requestCall',
@@ -43,8 +43,8 @@ export const registerPushAddress = defineOperation()({
   input: z.strictObject({ address: pushAddressSchema }),
 });
 
-/** It runs after signing out. Only the device itself knows its address, so naming it is the proof. */
-export const dropPushAddress = defineOperation()({
+/** Runs after sign-out, so it is unauthenticated: the unguessable address is the credential. */
+export const unregisterPushAddress = defineOperation()({
   name: 'reach.dropPushAddress',
   access: 'anyone',
   input: z.strictObject({ address: pushAddressSchema }),

@@ -2,7 +2,7 @@ import type { Role } from '../core';
 
 export type PresenceState = 'online' | 'busy' | 'offline';
 
-/** `presence/{uid}`, written by that person's open app. */
+/** `presence/{uid}`, written by that user's running app. */
 export interface Presence {
   id: string;
   orgId: string;
@@ -11,16 +11,16 @@ export interface Presence {
   lastSeen: number;
 }
 
-/** A browser runs a background tab's timers once a minute at worst, so a beat may be that late. */
-const LATE_BEAT_MS = 70_000;
+/** Browsers throttle a background tab's timers to once a minute, so a heartbeat can be that late. */
+const HEARTBEAT_GRACE_MS = 70_000;
 
-/** Experts are chosen by their presence. The many others beat seldom, which keeps a large plant cheap. */
-export function heartbeatMs(role: Role): number {
-  return role === 'expert' ? 30_000 : 300_000;
+/** Callers select experts by presence. Other roles use a longer interval to reduce writes. */
+export function getHeartbeatIntervalMs(role: Role): number {
+  return role === 'expert' ? 30_000 : 120_000;
 }
 
-/** A killed app cannot say goodbye, so silence counts as offline. */
-export function presenceAt(presence: Presence | undefined, now: number): PresenceState {
-  if (!presence || now - presence.lastSeen > heartbeatMs(presence.role) + LATE_BEAT_MS) return 'offline';
+/** A killed app cannot write `offline`, so an overdue heartbeat counts as offline. */
+export function getPresenceState(presence: Presence | undefined, now: number): PresenceState {
+  if (!presence || now - presence.lastSeen > getHeartbeatIntervalMs(presence.role) + HEARTBEAT_GRACE_MS) return 'offline';
   return presence.state;
 }

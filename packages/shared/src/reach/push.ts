@@ -1,48 +1,48 @@
 import { z } from 'zod';
 
-/** The server posts to whatever address a browser names, so only the browser makers' own services count. */
+/** The server POSTs to a client-supplied endpoint, so hosts are restricted to the browser vendors' push services. */
 const PUSH_SERVICE_HOST =
   /^(fcm\.googleapis\.com|jmt17\.google\.com|[\w.-]+\.(push\.services\.mozilla|notify\.windows|push\.apple)\.com)$/;
 
-const webPushEndpoint = z
+const webPushEndpointSchema = z
   .url({ protocol: /^https$/, hostname: PUSH_SERVICE_HOST })
   .max(2048)
   .regex(/^https:\/\/[\w.-]+\//);
 
-/** Where one device can be reached, on its platform's own channel. */
+/** A device's FCM token, APNs token or Web Push subscription. */
 export const pushAddressSchema = z.discriminatedUnion('platform', [
   z.strictObject({ platform: z.literal('android'), token: z.string().regex(/^[\w:-]{20,4096}$/) }),
   z.strictObject({ platform: z.literal('ios'), token: z.string().regex(/^[0-9a-f]{64,400}$/) }),
   z.strictObject({
     platform: z.literal('web'),
-    token: webPushEndpoint,
+    token: webPushEndpointSchema,
     keys: z.strictObject({ p256dh: z.string().regex(/^[\w-]{87}$/), auth: z.string().regex(/^[\w-]{22}$/) }),
   }),
 ]);
 export type PushAddress = z.infer<typeof pushAddressSchema>;
 
-export type NoticeKind = 'message' | 'incoming-call' | 'missed-call' | 'call-request';
+export type PushNotificationKind = 'message' | 'incoming-call' | 'missed-call' | 'call-request';
 
-export interface Notice {
-  kind: NoticeKind;
+export interface PushNotification {
+  kind: PushNotificationKind;
   title: string;
   body: string;
   /** The screen that a tap opens, as a path inside the app. */
   path: string;
-  /** A later notice with the same tag replaces the earlier one, as "missed" does "is calling". */
+  /** Collapse key: a notification replaces an earlier one with the same tag. */
   tag: string;
 }
 
-/** Android's notification channels. The app creates them and the server names them. */
-export const NOTICE_CHANNELS = ['calls', 'updates'] as const;
+/** IDs of the notification channels that the app creates and FCM messages refer to. */
+export const ANDROID_CHANNELS = { calls: 'calls', updates: 'updates' } as const;
 export const RINGTONE_FILE = 'ringtone.wav';
 
-export function channelOf({ kind }: Notice): (typeof NOTICE_CHANNELS)[number] {
-  return kind === 'incoming-call' ? 'calls' : 'updates';
+export function getAndroidChannel({ kind }: PushNotification): string {
+  return kind === 'incoming-call' ? ANDROID_CHANNELS.calls : ANDROID_CHANNELS.updates;
 }
 
 export const CALLS_PATH = 'calls';
 
-export function threadPath(threadId: string): string {
+export function buildThreadPath(threadId: string): string {
   return `messages/${threadId}`;
 }

@@ -1,13 +1,13 @@
 import { describe, expect, test } from 'vitest';
-import { deliveryOf, leadingSkills, messageTextSchema, presenceAt, pushAddressSchema, rankContacts, requestStateAt, skillFits, wordStems, type PresenceState } from '.';
+import { getDeliveryStatus, selectTopSkills, messageTextSchema, getPresenceState, pushAddressSchema, rankContacts, getRequestState, isSkillMatch, getWordStems, type PresenceState } from '.';
 import { searchTokens, type User } from '../core';
 
 describe('presence', () => {
   const beat = { id: 'ann', orgId: 'plant', role: 'expert', state: 'online', lastSeen: 0 } as const;
 
-  test('outlasts a background tab’s once-a-minute timers', () => expect(presenceAt(beat, 90_000)).toBe('online'));
-  test('lapses when a killed app falls silent', () => expect(presenceAt(beat, 101_000)).toBe('offline'));
-  test('is offline for someone who never signed in', () => expect(presenceAt(undefined, 0)).toBe('offline'));
+  test('outlasts a background tab’s once-a-minute timers', () => expect(getPresenceState(beat, 90_000)).toBe('online'));
+  test('lapses when a killed app falls silent', () => expect(getPresenceState(beat, 101_000)).toBe('offline'));
+  test('is offline for someone who never signed in', () => expect(getPresenceState(undefined, 0)).toBe('offline'));
 });
 
 describe('contacts', () => {
@@ -21,12 +21,12 @@ describe('contacts', () => {
     ['Gas', 'Gas turbine'],
     ['مضخات', 'مضخة'],
   ])('the skill %s fits a %s, and the server’s tokens find it', (skill, type) => {
-    expect(skillFits(skill, type)).toBe(true);
-    expect(wordStems(type).some((stem) => searchTokens(skill).includes(stem))).toBe(true);
+    expect(isSkillMatch(skill, type)).toBe(true);
+    expect(getWordStems(type).some((stem) => searchTokens(skill).includes(stem))).toBe(true);
   });
 
   test.each([['Electrical', 'Pump'], ['Pressure', 'Press'], ['Health and safety', 'Pick and place'], ['Pumps', '']])('the skill %s does not fit a "%s"', (skill, type) => {
-    expect(skillFits(skill, type)).toBe(false);
+    expect(isSkillMatch(skill, type)).toBe(false);
   });
 
   test('those who fit come first, then those who can answer', () => {
@@ -37,18 +37,18 @@ describe('contacts', () => {
 
   test('the fitting skill leads the chips', () => {
     const users = [{ skills: ['Controls', 'Pumps'] }, { skills: ['Controls', 'Welding'] }] as User[];
-    expect(leadingSkills(users, 'Pump', 2)).toEqual(['Pumps', 'Controls']);
+    expect(selectTopSkills(users, 'Pump', 2)).toEqual(['Pumps', 'Controls']);
   });
 });
 
 test('a request expires by its deadline, unless it was accepted', () => {
-  expect([99, 100].map((now) => requestStateAt({ state: 'pending', expiresAt: 100 }, now))).toEqual(['pending', 'expired']);
-  expect(requestStateAt({ state: 'accepted', expiresAt: 100 }, 200)).toBe('accepted');
+  expect([99, 100].map((now) => getRequestState({ state: 'pending', expiresAt: 100 }, now))).toEqual(['pending', 'expired']);
+  expect(getRequestState({ state: 'accepted', expiresAt: 100 }, 200)).toBe('accepted');
 });
 
 test('a receipt covers every message up to its mark', () => {
   const receipt = { id: 'ann', orgId: 'plant', readUpTo: 1, deliveredUpTo: 2, deliveredAt: 9 };
-  expect([1, 2, 3].map((sentAt) => deliveryOf({ sentAt }, receipt))).toEqual(['read', 'delivered', 'sent']);
+  expect([1, 2, 3].map((sentAt) => getDeliveryStatus({ sentAt }, receipt))).toEqual(['read', 'delivered', 'sent']);
 });
 
 test('a message has 1 to 2,000 characters', () => {

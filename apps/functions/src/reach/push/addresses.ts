@@ -1,10 +1,10 @@
 import { hash } from 'node:crypto';
-import { dropPushAddress, registerPushAddress, type PushAddress } from '@nearhand/shared/reach';
+import { unregisterPushAddress, registerPushAddress, type PushAddress } from '@nearhand/shared/reach';
 import { Timestamp, type DocumentReference, type Firestore } from 'firebase-admin/firestore';
-import { handle } from '../../core/handler';
+import { defineHandler } from '../../core/handler';
 
-/** The app renews its address at every start, so one left this long belongs to no device in use. */
-const KEPT_MS = 60 * 86_400_000;
+/** The app re-registers at every start, so only unused registrations reach this TTL. */
+const REGISTRATION_TTL_MS = 60 * 86_400_000;
 
 export interface PushRegistration {
   orgId: string;
@@ -14,24 +14,24 @@ export interface PushRegistration {
   deleteAt: Timestamp;
 }
 
-/** One document for each device, so that the next person to sign in on it takes it over. */
-function registrationOf(db: Firestore, { token }: PushAddress): DocumentReference {
+/** Keyed by token, so the next user who signs in on a device overwrites its registration. */
+function getRegistrationReference(db: Firestore, { token }: PushAddress): DocumentReference {
   return db.doc(`pushTokens/${hash('sha256', token)}`);
 }
 
 export const addressHandlers = [
-  handle(registerPushAddress, async ({ address }, { db, member, now }) => {
+  defineHandler(registerPushAddress, async ({ address }, { db, member, now }) => {
     const registration: PushRegistration = {
       orgId: member.orgId,
       userId: member.id,
       address,
       registeredAt: now(),
-      deleteAt: Timestamp.fromMillis(now() + KEPT_MS),
+      deleteAt: Timestamp.fromMillis(now() + REGISTRATION_TTL_MS),
     };
-    await registrationOf(db, address).set(registration);
+    await getRegistrationReference(db, address).set(registration);
   }),
 
-  handle(dropPushAddress, async ({ address }, { db }) => {
-    await registrationOf(db, address).delete();
+  defineHandler(unregisterPushAddress, async ({ address }, { db }) => {
+    await getRegistrationReference(db, address).delete();
   }),
 ];

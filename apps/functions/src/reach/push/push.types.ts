@@ -1,11 +1,7 @@
-import type { Notice, PushAddress } from '@nearhand/shared/reach';
+import type { PushAddress, PushNotification } from '@nearhand/shared/reach';
 
-/** `gone`: the address will never work again. `refused`: sending the same again would not help. */
-export type PushOutcome = 'sent' | 'gone' | 'refused';
+/** `unregistered`: the address is permanently invalid. `rejected`: any other non-retryable failure. */
+export type PushResult = 'sent' | 'unregistered' | 'rejected';
 
-/** Rejects only where trying again later may succeed. */
-export type PushSender<Address extends PushAddress = PushAddress> = (
-  address: Address,
-  notice: Notice,
-  lifetimeSec: number,
-) => Promise<PushOutcome>;
+/** Rejects only on a transient, retryable failure. */
+export type PushSender<Address extends PushAddress = PushAddress> = (address: Address, notification: PushNotification, ttlSeconds: number) => Promise<PushResult>;

@@ -6,7 +6,7 @@ import { Agent } from 'node:https';
 import { connect, type AddressInfo, type Server } from 'node:net';
 import type { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
-import type { Notice } from '@nearhand/shared/reach';
+import type { PushNotification } from '@nearhand/shared/reach';
 import apn from '@parse/node-apn';
 import { initializeApp } from 'firebase-admin/app';
 import { getMessaging } from 'firebase-admin/messaging';
@@ -19,7 +19,7 @@ import { createWebPushSender } from './web-push-sender';
 
 vi.mock('firebase-functions/logger');
 
-const notice: Notice = { kind: 'incoming-call', title: 'Demo Technician is calling', body: 'PMP-014 · مضخة', path: 'calls', tag: 'call-1' };
+const notice: PushNotification = { kind: 'incoming-call', title: 'Demo Technician is calling', body: 'PMP-014 · مضخة', path: 'calls', tag: 'call-1' };
 
 let received: { url?: string; headers: IncomingHttpHeaders; body: Buffer };
 let answer: { status: number; body?: object; headers?: Record<string, string> };
@@ -70,10 +70,10 @@ describe('FCM HTTP v1', () => {
   });
 
   test.each([
-    ['gone', fault(404, 'NOT_FOUND', 'UNREGISTERED')],
-    ['gone', fault(400, 'INVALID_ARGUMENT', 'INVALID_ARGUMENT', 'The registration token is not a valid FCM registration token')],
-    ['refused', fault(400, 'INVALID_ARGUMENT', 'INVALID_ARGUMENT', 'Android message is too big')],
-    ['refused', fault(403, 'PERMISSION_DENIED', 'SENDER_ID_MISMATCH')],
+    ['unregistered', fault(404, 'NOT_FOUND', 'UNREGISTERED')],
+    ['unregistered', fault(400, 'INVALID_ARGUMENT', 'INVALID_ARGUMENT', 'The registration token is not a valid FCM registration token')],
+    ['rejected', fault(400, 'INVALID_ARGUMENT', 'INVALID_ARGUMENT', 'Android message is too big')],
+    ['rejected', fault(403, 'PERMISSION_DENIED', 'SENDER_ID_MISMATCH')],
   ])('is %s on %j', async (outcome, reply) => {
     answer = reply;
     expect(await send()).toBe(outcome);
@@ -114,10 +114,10 @@ describe('APNs over HTTP/2', async () => {
   });
 
   test.each([
-    ['gone', 410, 'Unregistered'],
-    ['gone', 400, 'BadDeviceToken'],
-    ['refused', 403, 'InvalidProviderToken'],
-    ['refused', 400, 'DeviceTokenNotForTopic'],
+    ['unregistered', 410, 'Unregistered'],
+    ['unregistered', 400, 'BadDeviceToken'],
+    ['rejected', 403, 'InvalidProviderToken'],
+    ['rejected', 400, 'DeviceTokenNotForTopic'],
   ])('is %s on %i %s', async (outcome, status, reason) => {
     answer = { status, body: { reason } };
     expect(await send()).toBe(outcome);
@@ -161,7 +161,7 @@ describe('Web Push', () => {
     expect(readSignedToken(token, createPublicKey({ format: 'jwk', key: jwk }))).toMatchObject({ aud: 'https://push.plant.test', sub: 'mailto:operator@plant.test' });
   });
 
-  test.each([['gone', 404], ['gone', 410], ['refused', 403], ['refused', 413]])('is %s on %i', async (outcome, status) => {
+  test.each([['unregistered', 404], ['unregistered', 410], ['rejected', 403], ['rejected', 413]])('is %s on %i', async (outcome, status) => {
     answer = { status };
     expect(await send()).toBe(outcome);
   });

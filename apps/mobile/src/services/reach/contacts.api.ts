@@ -1,56 +1,59 @@
-import { queryToken, type User } from '@nearhand/shared/core';
-import { wordStems, type Presence } from '@nearhand/shared/reach';
+import { selectQueryToken, type User } from '@nearhand/shared/core';
+import { getWordStems } from '@nearhand/shared/reach';
 import type { Source } from '../source.types';
-import { documentSource, fetchDocument, fetchList, listSource, loadedSource, type Filter, type ListSpec } from '../sources';
+import { createAsyncSource, createDocumentSource, createListSource, fetchDocument, fetchList, type Filter } from '../sources';
+import { fetchOnlineExpertIds } from './presence.api';
 
-const SHORTLIST_SIZE = 10;
-const EXPERTS: Filter = ['role', '==', 'expert'];
+const MAX_MATCHING_EXPERT_COUNT = 10;
+const MAX_STEM_COUNT = 10;
+const EXPERT_FILTER: Filter = ['role', '==', 'expert'];
 
 export interface DirectoryFilter {
-  search: string;
-  /** Only experts with this skill. */
-  skill: string | null;
-  /** Every colleague, and not only the experts. */
-  everyone: boolean;
+  /** A search covers every role. */
+  search?: string;
+  /** Restricts the list to experts with this skill. */
+  skill?: string;
+  /** False lists only experts. */
+  allRoles?: boolean;
 }
 
-function people(orgId: string, filters: Filter[], limit: number): ListSpec {
-  return { path: 'users', where: [['orgId', '==', orgId], ['active', '==', true], ...filters], limit };
+function buildUserFilters(orgId: string): Filter[] {
+  return [['orgId', '==', orgId], ['active', '==', true]];
 }
 
-function filtersOf({ search, skill, everyone }: DirectoryFilter): Filter[] {
-  const token = queryToken(search);
+function createSortedUsersSource(orgId: string, filters: Filter[], limit: number): Source<User[]> {
+  return createListSource({ path: 'users', where: [...buildUserFilters(orgId), ...filters], orderBy: [['name', 'asc']], limit });
+}
+
+function buildDirectoryFilters({ search = '', skill, allRoles }: DirectoryFilter): Filter[] {
+  const token = selectQueryToken(search);
   if (token) return [['searchTokens', 'array-contains', token]];
-  if (skill) return [EXPERTS, ['skills', 'array-contains', skill]];
-  return everyone ? [] : [EXPERTS];
+  if (skill) return [EXPERT_FILTER, ['skills', 'array-contains', skill]];
+  return allRoles ? [] : [EXPERT_FILTER];
 }
 
-export function directorySource(orgId: string, filter: DirectoryFilter, limit: number): Source<User[]> {
-  return listSource({ ...people(orgId, filtersOf(filter), limit), orderBy: [['name', 'asc']] });
+export function createDirectorySource(orgId: string, filter: DirectoryFilter, limit: number): Source<User[]> {
+  return createSortedUsersSource(orgId, buildDirectoryFilters(filter), limit);
 }
 
-/** The experts who belong at the top, however far down the alphabet they are: those who fit, and those online. */
-export function shortlistSource(orgId: string, assetType: string): Source<User[]> {
-  return loadedSource(`shortlist ${assetType}`, async () => (await Promise.all([fetchFitting(orgId, assetType), fetchOnline(orgId)])).flat());
+/** Experts with a search token that matches `assetType`. Null when `assetType` has no usable word. */
+export function createMatchingExpertsSource(orgId: string, assetType: string): Source<User[]> | null {
+  const stems = getWordStems(assetType).slice(0, MAX_STEM_COUNT);
+  if (stems.length === 0) return null;
+  return createSortedUsersSource(orgId, [EXPERT_FILTER, ['searchTokens', 'array-contains-any', stems]], MAX_MATCHING_EXPERT_COUNT);
 }
 
-async function fetchFitting(orgId: string, assetType: string): Promise<User[]> {
-  const stems = wordStems(assetType).slice(0, SHORTLIST_SIZE);
-  return stems.length === 0 ? [] : fetchList(people(orgId, [EXPERTS, ['searchTokens', 'array-contains-any', stems]], SHORTLIST_SIZE));
-}
-
-async function fetchOnline(orgId: string): Promise<User[]> {
-  const online = await fetchList<Presence>({
-    path: 'presence',
-    where: [['orgId', '==', orgId], EXPERTS, ['state', '==', 'online']],
-    orderBy: [['lastSeen', 'desc']],
-    limit: SHORTLIST_SIZE,
+/** Loaded once: a listener ordered by `lastSeen` would receive the heartbeat of every expert. */
+export function createOnlineExpertsSource(orgId: string): Source<User[]> {
+  return createAsyncSource('onlineExperts', async () => {
+    const userIds = await fetchOnlineExpertIds(orgId);
+    if (userIds.length === 0) return [];
+    return fetchList<User>({ path: 'users', where: [...buildUserFilters(orgId), ['id', 'in', userIds]], limit: userIds.length });
   });
-  return online.length === 0 ? [] : fetchList(people(orgId, [['id', 'in', online.map(({ id }) => id)]], SHORTLIST_SIZE));
 }
 
-export function colleagueSource(userId: string): Source<User | null> {
-  return documentSource(`users/${userId}`);
+export function createColleagueSource(userId: string): Source<User | null> {
+  return createDocumentSource(`users/${userId}`);
 }
 
 export function fetchColleague(userId: string): Promise<User | null> {

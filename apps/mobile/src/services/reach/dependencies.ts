@@ -1,1 +1,5 @@
-export type PushDependencies = object;
+import type { PushChannel } from './push-channel.types';
+
+export interface PushDependencies {
+  push: PushChannel;
+}

@@ -1,16 +1,16 @@
-import { storedValue } from '../../storage/stored-value';
-import { newId } from '../ids';
+import { createStoredValue } from '../../storage/stored-value';
+import { generateId } from '../ids';
 
-const storedId = storedValue<string>('deviceId');
-let loaded: Promise<string> | undefined;
+const storedDeviceId = createStoredValue<string>('deviceId');
+let cachedDeviceId: Promise<string> | undefined;
 
-async function loadId(): Promise<string> {
-  const id = (await storedId.read()) ?? newId();
-  await storedId.write(id);
-  return id;
+async function loadDeviceId(): Promise<string> {
+  const deviceId = (await storedDeviceId.read()) ?? generateId();
+  await storedDeviceId.write(deviceId);
+  return deviceId;
 }
 
-/** The same after a restart, so that a phone that died in a call comes back into it. */
-export function deviceId(): Promise<string> {
-  return (loaded ??= loadId());
+/** Stable across restarts, so that an app killed during a call rejoins it. */
+export function getDeviceId(): Promise<string> {
+  return (cachedDeviceId ??= loadDeviceId());
 }

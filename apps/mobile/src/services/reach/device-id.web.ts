@@ -1,10 +1,10 @@
-import { newId } from '../ids';
+import { generateId } from '../ids';
 
-const KEY = 'nearhand.deviceId.1';
+const STORAGE_KEY = 'nearhand.deviceId.1';
 
-/** Each tab is a device of its own, and is still the same one after a reload. */
-export async function deviceId(): Promise<string> {
-  const id = sessionStorage.getItem(KEY) ?? newId();
-  sessionStorage.setItem(KEY, id);
-  return id;
+/** Unique per tab, and stable across reloads of that tab. */
+export async function getDeviceId(): Promise<string> {
+  const deviceId = sessionStorage.getItem(STORAGE_KEY) ?? generateId();
+  sessionStorage.setItem(STORAGE_KEY, deviceId);
+  return deviceId;
 }

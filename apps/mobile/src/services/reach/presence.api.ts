@@ -1,44 +1,58 @@
 import type { User } from '@nearhand/shared/core';
 import type { Presence, PresenceState } from '@nearhand/shared/reach';
 import { doc, serverTimestamp, setDoc } from 'firebase/firestore';
-import { appParts } from '../../config/parts';
+import { getAppDependencies } from '../../config/dependencies';
 import type { Source } from '../source.types';
-import { fetchList, listSource, type ListSpec } from '../sources';
+import { createListSource, fetchList, type ListSpec } from '../sources';
 
 /** Firestore's limit on the values of one `in` filter. */
-const IDS_PER_QUERY = 30;
+const MAX_IDS_PER_QUERY = 30;
+const MAX_ONLINE_EXPERT_COUNT = 10;
 
 export function writePresence({ id, orgId, role }: User, state: PresenceState): Promise<void> {
-  return setDoc(doc(appParts().firebase.db, `presence/${id}`), { id, orgId, role, state, lastSeen: serverTimestamp() });
+  return setDoc(doc(getAppDependencies().firebase.db, `presence/${id}`), { id, orgId, role, state, lastSeen: serverTimestamp() });
 }
 
-function presenceOf(orgId: string, ids: string[]): ListSpec {
-  return { path: 'presence', where: [['orgId', '==', orgId], ['id', 'in', ids]], limit: ids.length };
+function buildPresenceSpec(orgId: string, userIds: string[]): ListSpec {
+  return { path: 'presence', where: [['orgId', '==', orgId], ['id', 'in', userIds]], limit: userIds.length };
 }
 
 export async function fetchPresence(orgId: string, userId: string): Promise<Presence | undefined> {
-  return (await fetchList<Presence>(presenceOf(orgId, [userId])))[0];
+  return (await fetchList<Presence>(buildPresenceSpec(orgId, [userId])))[0];
 }
 
-/** Watches only the people named: everyone watching everyone would cost the square of the workforce. */
-export function presenceSource(orgId: string, userIds: readonly string[]): Source<Presence[]> {
-  const ids = [...userIds].sort();
-  const groups = Array.from({ length: Math.ceil(ids.length / IDS_PER_QUERY) }, (_, index) => ids.slice(index * IDS_PER_QUERY, (index + 1) * IDS_PER_QUERY));
+/** IDs of the experts with the most recent `online` heartbeats. */
+export async function fetchOnlineExpertIds(orgId: string): Promise<string[]> {
+  const records = await fetchList<Presence>({
+    path: 'presence',
+    where: [['orgId', '==', orgId], ['role', '==', 'expert'], ['state', '==', 'online']],
+    orderBy: [['lastSeen', 'desc']],
+    limit: MAX_ONLINE_EXPERT_COUNT,
+  });
+  return records.map(({ id }) => id);
+}
+
+/** Subscribes to `userIds` only: a listener on the whole organisation would make total reads quadratic. */
+export function createPresenceSource(orgId: string, userIds: readonly string[]): Source<Presence[]> {
+  const sortedIds = [...userIds].sort();
+  const chunks = Array.from({ length: Math.ceil(sortedIds.length / MAX_IDS_PER_QUERY) }, (_, index) =>
+    sortedIds.slice(index * MAX_IDS_PER_QUERY, (index + 1) * MAX_IDS_PER_QUERY),
+  );
   return {
-    key: `presence ${ids.join()}`,
+    key: `presence ${sortedIds.join()}`,
     subscribe(observer): () => void {
-      const answers = new Map<string[], Presence[]>();
-      const stops = groups.map((group) =>
-        listSource<Presence>(presenceOf(orgId, group)).subscribe({
-          fail: observer.fail,
-          next(found, confirmed): void {
-            if (confirmed) answers.set(group, found);
-            if (answers.size === groups.length) observer.next([...answers.values()].flat());
+      const recordsByChunk = new Map<string[], Presence[]>();
+      const unsubscribers = chunks.map((chunk) =>
+        createListSource<Presence>(buildPresenceSpec(orgId, chunk)).subscribe({
+          error: observer.error,
+          next(records, confirmed): void {
+            if (confirmed) recordsByChunk.set(chunk, records);
+            if (recordsByChunk.size === chunks.length) observer.next([...recordsByChunk.values()].flat());
           },
         }),
       );
-      if (groups.length === 0) observer.next([]);
-      return () => stops.forEach((stop) => stop());
+      if (chunks.length === 0) observer.next([]);
+      return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
     },
   };
 }

@@ -1,57 +1,62 @@
-import { RINGTONE_FILE, type PushAddress } from '@nearhand/shared/reach';
+import { ANDROID_CHANNELS, RINGTONE_FILE, type PushAddress } from '@nearhand/shared/reach';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { translations } from '../translations';
+import { i18n } from '../i18n';
 import type { PushChannel, PushSettings, PushStatus } from './push-channel.types';
-import { RING_VIBRATION } from './ring-pattern';
+import { RING_VIBRATION_PATTERN } from './ring-pattern';
 
 function toAddress({ data }: Notifications.DevicePushToken): PushAddress {
   return { platform: Platform.OS === 'ios' ? 'ios' : 'android', token: String(data) };
 }
 
-/** Android 13 asks for the permission only once a channel exists. On iOS these calls do nothing. */
-async function createChannels(): Promise<void> {
-  await Notifications.setNotificationChannelAsync('calls', {
-    name: translations.t('reach.push.callsChannel'),
+/** Android 13 shows the permission prompt only after a channel exists. */
+async function createAndroidChannels(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(ANDROID_CHANNELS.calls, {
+    name: i18n.t('reach.push.callsChannel'),
     importance: Notifications.AndroidImportance.MAX,
     sound: RINGTONE_FILE,
-    vibrationPattern: RING_VIBRATION,
+    vibrationPattern: RING_VIBRATION_PATTERN,
     audioAttributes: { usage: Notifications.AndroidAudioUsage.NOTIFICATION_RINGTONE },
   });
-  await Notifications.setNotificationChannelAsync('updates', { name: translations.t('reach.push.updatesChannel'), importance: Notifications.AndroidImportance.HIGH });
+  await Notifications.setNotificationChannelAsync(ANDROID_CHANNELS.updates, {
+    name: i18n.t('reach.push.updatesChannel'),
+    importance: Notifications.AndroidImportance.HIGH,
+  });
 }
 
-/** It sets no notification handler, so the system shows nothing over the open app, which has its own toasts. */
+/** No notification handler is set, so the OS displays nothing in the foreground, where the app shows toasts. */
 export function createPushChannel(_settings: PushSettings): PushChannel {
   return {
-    async status(): Promise<PushStatus> {
+    async getStatus(): Promise<PushStatus> {
       const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-      return granted ? 'on' : canAskAgain ? 'off' : 'blocked';
+      if (granted) return 'granted';
+      return canAskAgain ? 'undetermined' : 'denied';
     },
-    async ask(): Promise<void> {
-      await createChannels();
+    async requestPermission(): Promise<void> {
+      await createAndroidChannels();
       await Notifications.requestPermissionsAsync();
     },
-    async address(): Promise<PushAddress> {
-      await createChannels();
+    async getAddress(): Promise<PushAddress> {
+      await createAndroidChannels();
       return toAddress(await Notifications.getDevicePushTokenAsync());
     },
-    onAddressChanged(listener): () => void {
+    addAddressListener(listener): () => void {
       const subscription = Notifications.addPushTokenListener((token) => listener(toAddress(token)));
       return () => subscription.remove();
     },
-    onOpened(listener): () => void {
-      function open(response: Notifications.NotificationResponse | null): void {
+    addTapListener(listener): () => void {
+      function handleResponse(response: Notifications.NotificationResponse | null): void {
         const path = response?.notification.request.content.data?.path;
         if (typeof path !== 'string') return;
         Notifications.clearLastNotificationResponse();
         listener(path);
       }
-      const subscription = Notifications.addNotificationResponseReceivedListener(open);
-      open(Notifications.getLastNotificationResponse());
+      const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+      handleResponse(Notifications.getLastNotificationResponse());
       return () => subscription.remove();
     },
-    async forget(): Promise<void> {
+    async unregister(): Promise<void> {
       await Promise.all([Notifications.dismissAllNotificationsAsync(), Notifications.unregisterForNotificationsAsync()]);
     },
   };

@@ -1,23 +1,23 @@
 import type { PushAddress } from '@nearhand/shared/reach';
 
-/** `unavailable`: this device has no push channel. `not-set-up`: the operator has not supplied its key. */
-export type PushStatus = 'on' | 'off' | 'blocked' | 'unavailable' | 'not-set-up';
+/** `unsupported`: the platform has no push API. `not-configured`: `vapidPublicKey` is missing. */
+export type PushStatus = 'granted' | 'undetermined' | 'denied' | 'unsupported' | 'not-configured';
 
-/** This device's end of its platform's push channel. */
+/** The client side of the platform's push service. */
 export interface PushChannel {
-  status(): Promise<PushStatus>;
-  /** Shows the system's question. Browsers allow that only in answer to a tap. */
-  ask(): Promise<void>;
-  /** Only while the status is `on`. */
-  address(): Promise<PushAddress>;
-  onAddressChanged(listener: (address: PushAddress) => void): () => void;
-  /** Reports the path of each tapped notification, including the one that started the app. */
-  onOpened(listener: (path: string) => void): () => void;
-  /** Gives up the address and clears the notifications on show, for the next person on this device. */
-  forget(): Promise<void>;
+  getStatus(): Promise<PushStatus>;
+  /** Shows the system prompt. Browsers require a user gesture. */
+  requestPermission(): Promise<void>;
+  /** Requires the status `granted`. */
+  getAddress(): Promise<PushAddress>;
+  addAddressListener(listener: (address: PushAddress) => void): () => void;
+  /** Reports the `path` of each tapped notification, including the one that launched the app. */
+  addTapListener(listener: (path: string) => void): () => void;
+  /** Invalidates the address and dismisses displayed notifications. */
+  unregister(): Promise<void>;
 }
 
 export interface PushSettings {
-  /** The public half of the server's Web Push key. Phones need none. */
+  /** The server's public Web Push key. Unused on Android and iOS. */
   vapidPublicKey?: string;
 }

@@ -1,38 +1,35 @@
-import { dropPushAddress, registerPushAddress, type PushAddress } from '@nearhand/shared/reach';
-import { appParts } from '../../config/parts';
-import { storedValue } from '../../storage/stored-value';
-import { invoke } from '../invoke';
+import { registerPushAddress, unregisterPushAddress, type PushAddress } from '@nearhand/shared/reach';
+import { Mutex } from 'async-mutex';
+import { getAppDependencies } from '../../config/dependencies';
+import { createStoredValue } from '../../storage/stored-value';
+import { invokeOperation } from '../invoke-operation';
 
-/** What the server knows this device by. It stays until the server has confirmed forgetting it. */
-const registered = storedValue<PushAddress>('pushAddress');
-let lastTurn: Promise<unknown> = Promise.resolve();
-
-/** A quick sign-out and sign-in must reach the server in that order. */
-function inTurn(work: () => Promise<void>): Promise<void> {
-  const turn = lastTurn.then(work, work);
-  lastTurn = turn;
-  return turn;
-}
+/** Cleared only after the server confirms unregistration, so that a failed attempt can be repeated. */
+const storedAddress = createStoredValue<PushAddress>('pushAddress');
+/** Preserves the order of a sign-out and the next sign-in on the server. */
+const registrationMutex = new Mutex();
 
 export function registerAddress(address: PushAddress): Promise<void> {
-  return inTurn(async () => {
-    await registered.write(address);
-    await invoke(registerPushAddress, { address });
+  return registrationMutex.runExclusive(async () => {
+    await storedAddress.write(address);
+    await invokeOperation(registerPushAddress, { address });
   });
 }
 
-/** Does nothing until the person has allowed notifications. */
+/** No-op until the notification permission is granted. */
 export async function registerDevice(): Promise<void> {
-  const { push } = appParts();
-  if ((await push.status()) === 'on') await registerAddress(await push.address());
+  const { push } = getAppDependencies();
+  // A pending unregistration would invalidate the address that is read here.
+  await registrationMutex.waitForUnlock();
+  if ((await push.getStatus()) === 'granted') await registerAddress(await push.getAddress());
 }
 
-/** Both ends forget the address: either is enough to stop the last person's notices. */
-export function releaseDevice(): Promise<void> {
-  return inTurn(async () => {
-    const address = await registered.read();
+/** Unregisters from both the platform and the server; either one stops the previous user's notifications. */
+export function unregisterDevice(): Promise<void> {
+  return registrationMutex.runExclusive(async () => {
+    const address = await storedAddress.read();
     if (!address) return;
-    await Promise.all([appParts().push.forget().catch(console.warn), invoke(dropPushAddress, { address })]);
-    await registered.clear();
+    await Promise.all([getAppDependencies().push.unregister().catch(console.warn), invokeOperation(unregisterPushAddress, { address })]);
+    await storedAddress.clear();
   });
 }

@@ -1,3 +1,2 @@
-/** Pause and buzz in turn, in milliseconds: two long buzzes, strong enough to feel through overalls. */
-export const RING_VIBRATION = [0, 600, 250, 600];
-export const RING_REPEAT_MS = 3000;
+/** Alternating pause and vibration durations in milliseconds, starting with a pause. */
+export const RING_VIBRATION_PATTERN = [0, 600, 250, 600];

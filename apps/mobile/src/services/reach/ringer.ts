@@ -1,15 +1,16 @@
 import { Vibration } from 'react-native';
 import ringback from '../../../assets/sounds/ringback.wav';
 import ringtone from '../../../assets/sounds/ringtone.wav';
-import { loopSound } from './loop-sound';
-import { RING_REPEAT_MS, RING_VIBRATION } from './ring-pattern';
+import { playLoopedSound } from './play-looped';
+import { RING_VIBRATION_PATTERN } from './ring-pattern';
 
-/** Each plays until the returned function is called. */
-export function startRinging(): () => void {
-  const stopSound = loopSound(ringtone);
-  const buzz = (): void => Vibration.vibrate(RING_VIBRATION);
-  const timer = setInterval(buzz, RING_REPEAT_MS);
-  buzz();
+const VIBRATION_INTERVAL_MS = 3000;
+
+/** Plays the ringtone and vibrates until the returned function is called. */
+export function startRingtone(): () => void {
+  const stopSound = playLoopedSound(ringtone);
+  Vibration.vibrate(RING_VIBRATION_PATTERN);
+  const timer = setInterval(() => Vibration.vibrate(RING_VIBRATION_PATTERN), VIBRATION_INTERVAL_MS);
   return () => {
     clearInterval(timer);
     Vibration.cancel();
@@ -17,6 +18,7 @@ export function startRinging(): () => void {
   };
 }
 
+/** Plays the caller's ringback tone until the returned function is called. */
 export function startRingback(): () => void {
-  return loopSound(ringback);
+  return playLoopedSound(ringback);
 }

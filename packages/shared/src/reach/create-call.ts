@@ -1,5 +1,5 @@
 import type { Role } from '../core';
-import { type CallSubject, subjectOf } from './call-subject';
+import { type CallSubject, pickCallSubject } from './call-subject';
 import type { Call } from './call.types';
 
 export interface Person {
@@ -10,7 +10,7 @@ export interface Person {
 export interface CallPlan {
   callees: readonly Person[];
   subject: CallSubject;
-  /** Who stands at the machine, when it is not the caller. */
+  /** ID of the on-site user. Defaults to the caller. */
   fieldId?: string;
   request?: { id: string; note: string };
 }
@@ -20,13 +20,13 @@ interface Caller extends Person {
   deviceId: string;
 }
 
-/** Which of two people stands at the machine: the caller, unless only the other is a technician. */
-export function fieldPerson<Who extends { role: Role }>(caller: Who, callee: Who): Who {
+/** The on-site user is `caller`, unless only `callee` is a technician. */
+export function selectFieldUser<Candidate extends { role: Role }>(caller: Candidate, callee: Candidate): Candidate {
   return callee.role === 'technician' && caller.role !== 'technician' ? callee : caller;
 }
 
-export function newCall(id: string, caller: Caller, plan: CallPlan, now: number): Call {
-  const everyone = [caller, ...plan.callees];
+export function createCall(id: string, caller: Caller, plan: CallPlan, now: number): Call {
+  const participants = [caller, ...plan.callees];
   return {
     id,
     orgId: caller.orgId,
@@ -34,12 +34,12 @@ export function newCall(id: string, caller: Caller, plan: CallPlan, now: number)
     hostDeviceId: caller.deviceId,
     fieldId: plan.fieldId ?? caller.id,
     calleeIds: plan.callees.map((person) => person.id),
-    participantIds: everyone.map((person) => person.id),
-    names: Object.fromEntries(everyone.map((person) => [person.id, person.name])),
+    participantIds: participants.map((person) => person.id),
+    names: Object.fromEntries(participants.map((person) => [person.id, person.name])),
     addedAt: {},
     joinedIds: [caller.id],
     missedIds: [],
-    ...subjectOf(plan.subject),
+    ...pickCallSubject(plan.subject),
     requestId: plan.request?.id ?? null,
     note: plan.request?.note || null,
     state: 'ringing',

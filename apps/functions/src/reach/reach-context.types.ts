@@ -1,0 +1,3 @@
+import type { ServerDependencies } from '../core/dependencies';
+
+export type ReachContext = Pick<ServerDependencies, 'db' | 'now' | 'settings' | 'mailer' | 'enqueueTask' | 'sendPush'>;

@@ -1,0 +1,54 @@
+import type { User } from '@nearhand/shared/core';
+import type { ChatMessage } from '@nearhand/shared/reach';
+import { doc, onSnapshot, serverTimestamp, setDoc, type WithFieldValue } from 'firebase/firestore';
+import { getAppDependencies } from '../../config/dependencies';
+import { addPendingMessage, readPendingMessages, removePendingMessage, type MessageTarget } from '../../storage/reach/pending-messages';
+import type { Source } from '../source.types';
+import { buildQuery, fetchDocument } from '../sources';
+import { readPendingRecord } from './read-pending-record';
+
+export interface ListedMessage extends ChatMessage {
+  /** True until the server acknowledges the write. */
+  pending: boolean;
+}
+
+/** The newest `limit` messages of the collection at `path`, newest first. */
+export function createMessagesSource(path: string, limit: number): Source<ListedMessage[]> {
+  return {
+    key: `${path} ${limit}`,
+    subscribe(observer): () => void {
+      let confirmed = false;
+      return onSnapshot(
+        buildQuery({ path, where: [], orderBy: [['sentAt', 'desc']], limit }),
+        { includeMetadataChanges: true },
+        ({ docs, metadata }) => {
+          confirmed ||= !metadata.fromCache;
+          const messages = docs.map((message) => ({ ...readPendingRecord<ChatMessage>(message), pending: message.metadata.hasPendingWrites }));
+          observer.next(messages, confirmed);
+        },
+        observer.error,
+      );
+    },
+  };
+}
+
+/** Resolves on server acknowledgement. Until then the message is also on disk, since the SDK queues only in memory. */
+export async function sendMessage(member: User, target: MessageTarget, text: string, id: string): Promise<void> {
+  const path = 'callId' in target ? `calls/${target.callId}/messages/${id}` : `threads/${target.threadId}/messages/${id}`;
+  const message: WithFieldValue<ChatMessage> = { id, orgId: member.orgId, threadId: null, callId: null, ...target, senderId: member.id, senderName: member.name, text, sentAt: serverTimestamp() };
+  addPendingMessage(member.id, { id, target, text }).catch(console.warn);
+  try {
+    await setDoc(doc(getAppDependencies().firebase.db, path), message);
+  } catch (error) {
+    // Messages are immutable, so the rules deny resending one that the server already stored.
+    if (!(await fetchDocument(path))) throw error;
+  } finally {
+    await removePendingMessage(member.id, id).catch(console.warn);
+  }
+}
+
+/** Sends the messages that were unacknowledged when the app last terminated. */
+export async function resendPendingMessages(member: User): Promise<void> {
+  const messages = await readPendingMessages(member.id);
+  await Promise.all(messages.map(({ target, text, id }) => sendMessage(member, target, text, id)));
+}
