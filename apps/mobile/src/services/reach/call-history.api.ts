@@ -9,20 +9,20 @@ export function createCallSource(callId: string): Source<Call | null> {
   return createDocumentSource(`calls/${callId}`);
 }
 
-function createCallListSource(orgId: string, filter: Filter, limit: number): Source<Call[]> {
-  return createListSource({ path: 'calls', where: [['orgId', '==', orgId], filter], orderBy: [['startedAt', 'desc']], limit }, { persist: true });
+function createCallListSource(orgId: string, filters: Filter[], limit: number): Source<Call[]> {
+  return createListSource({ path: 'calls', where: [['orgId', '==', orgId], ...filters], orderBy: [['startedAt', 'desc']], limit }, { persist: true });
 }
 
 export function createCallHistorySource(member: User, limit: number): Source<Call[]> {
-  return createCallListSource(member.orgId, ['participantIds', 'array-contains', member.id], limit);
+  return createCallListSource(member.orgId, [['participantIds', 'array-contains', member.id]], limit);
 }
 
 export function createMissedCallsSource(member: User, limit: number): Source<Call[]> {
-  return createCallListSource(member.orgId, ['missedIds', 'array-contains', member.id], limit);
+  return createCallListSource(member.orgId, [['missedIds', 'array-contains', member.id]], limit);
 }
 
 export function createAssetCallsSource(orgId: string, assetId: string, limit: number): Source<Call[]> {
-  return createCallListSource(orgId, ['assetId', '==', assetId], limit);
+  return createCallListSource(orgId, [['assetId', '==', assetId], ['endReason', 'in', ['hung-up', 'lost']]], limit);
 }
 
 export function createHistoryCursorSource(member: User): Source<{ seenUpTo: number } | null> {
