@@ -4,14 +4,18 @@ import type { RecordedPush } from '../stand-ins/start-push-recorder';
 
 /** The row on the Contacts screen that calls `name`. */
 export function getContactRow(page: Page, name: string): Locator {
-  return page.getByTestId('contact-call').filter({ has: page.getByText(name, { exact: true }), visible: true });
+  return page
+    .getByTestId('contact-call')
+    .filter({ has: page.getByText(name, { exact: true }), visible: true });
 }
 
 /** Opens Contacts unless it is open, waits until `calleeName` is online, and rings them. */
 export async function ringContact(callerPage: Page, calleeName = 'Demo Expert'): Promise<void> {
   if (new URL(callerPage.url()).pathname !== '/contacts') await callerPage.goto('/contacts');
   if (!calleeName.includes('Expert')) await callerPage.getByTestId('contact-search').fill(calleeName);
-  await getContactRow(callerPage, calleeName).filter({ hasText: /Online|(?<!غير )متصل/ }).click();
+  await getContactRow(callerPage, calleeName)
+    .filter({ hasText: /Online|(?<!غير )متصل/ })
+    .click();
 }
 
 /** Rings and accepts. Resolves with the call ID once both pages show the call screen. */

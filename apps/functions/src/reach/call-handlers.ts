@@ -1,5 +1,12 @@
 import { AppError, createPermissionDeniedError, type User } from '@nearhand/shared/core';
-import { addToCall, getActiveMembers, MAX_PARTICIPANTS, RING_TIMEOUT_MS, saveCallOutcome, type CallView } from '@nearhand/shared/reach';
+import {
+  addToCall,
+  getActiveMembers,
+  MAX_PARTICIPANTS,
+  RING_TIMEOUT_MS,
+  saveCallOutcome,
+  type CallView,
+} from '@nearhand/shared/reach';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { error as logError } from 'firebase-functions/logger';
 import { defineHandler } from '../core/handler';
@@ -16,7 +23,8 @@ const ADD_RATE_LIMIT = { maxCount: 30, windowMs: 3_600_000 };
 async function requireJoinedCall(snapshot: DocumentSnapshot, member: User, now: number): Promise<CallView> {
   requireOrgRecord(snapshot, member.orgId);
   const view = await loadCallView(snapshot, now);
-  if (!view.members.some(({ id, hasJoined }) => id === member.id && hasJoined)) throw createPermissionDeniedError();
+  if (!view.members.some(({ id, hasJoined }) => id === member.id && hasJoined))
+    throw createPermissionDeniedError();
   return view;
 }
 

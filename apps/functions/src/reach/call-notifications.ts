@@ -1,4 +1,12 @@
-import { CALLS_PATH, describeSubject, getRingStartTime, RING_TIMEOUT_MS, toStoredCallState, type Call, type CallView } from '@nearhand/shared/reach';
+import {
+  CALLS_PATH,
+  describeSubject,
+  getRingStartTime,
+  RING_TIMEOUT_MS,
+  toStoredCallState,
+  type Call,
+  type CallView,
+} from '@nearhand/shared/reach';
 import { NOTIFICATION_TTL_MS, notifyUser, type NotificationEvent } from './push/notify-user';
 import type { ReachContext } from './reach-context.types';
 
@@ -12,7 +20,11 @@ export async function sendCallNotifications(context: ReachContext, view: CallVie
   await Promise.all(events.map((event) => notifyUser(context, event)));
 }
 
-function buildCallEvent(kind: 'incoming-call' | 'missed-call', call: Call, userId: string): NotificationEvent {
+function buildCallEvent(
+  kind: 'incoming-call' | 'missed-call',
+  call: Call,
+  userId: string,
+): NotificationEvent {
   const rungAt = getRingStartTime(call, userId);
   const isRinging = kind === 'incoming-call';
   return {
@@ -21,8 +33,12 @@ function buildCallEvent(kind: 'incoming-call' | 'missed-call', call: Call, userI
     expiresAt: rungAt + (isRinging ? RING_TIMEOUT_MS : NOTIFICATION_TTL_MS),
     buildNotification: (t) => ({
       kind,
-      title: t(isRinging ? 'reach.notification.calling' : 'reach.notification.missed', { name: call.names[call.hostId] }),
-      body: describeSubject(call, t) || t(isRinging ? 'reach.notification.tapToAnswer' : 'reach.notification.tapToCallBack'),
+      title: t(isRinging ? 'reach.notification.calling' : 'reach.notification.missed', {
+        name: call.names[call.hostId],
+      }),
+      body:
+        describeSubject(call, t) ||
+        t(isRinging ? 'reach.notification.tapToAnswer' : 'reach.notification.tapToCallBack'),
       path: CALLS_PATH,
       tag: `call-${call.id}`,
     }),

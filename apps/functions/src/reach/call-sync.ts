@@ -1,5 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
-import { buildCallView, isCallLive, RING_TIMEOUT_MS, toStoredCallState, type Call, type CallParty, type CallView } from '@nearhand/shared/reach';
+import {
+  buildCallView,
+  isCallLive,
+  RING_TIMEOUT_MS,
+  toStoredCallState,
+  type Call,
+  type CallParty,
+  type CallView,
+} from '@nearhand/shared/reach';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { sendCallNotifications } from './call-notifications';
 import type { ReachContext } from './reach-context.types';
@@ -33,13 +41,22 @@ export function syncCallState({ db, now }: ReachContext, callId: string): Promis
 }
 
 /** The rules require the host's party document with every new call, so this also handles call creation. */
-export async function handlePartyWrite(context: ReachContext, callId: string, previous: CallParty | null, party: CallParty): Promise<void> {
+export async function handlePartyWrite(
+  context: ReachContext,
+  callId: string,
+  previous: CallParty | null,
+  party: CallParty,
+): Promise<void> {
   const isHeartbeat = previous?.changedAt === party.changedAt && previous.lowBandwidth === party.lowBandwidth;
   if (isHeartbeat) return;
   const view = await syncCallState(context, callId);
   if (!view) return;
   if (previous === null && party.id === view.call.hostId && isCallLive(view.state)) {
-    await scheduleTask(context, 'checkCall', { callId, dueAt: view.call.startedAt + RING_TIMEOUT_MS, recurring: true });
+    await scheduleTask(context, 'checkCall', {
+      callId,
+      dueAt: view.call.startedAt + RING_TIMEOUT_MS,
+      recurring: true,
+    });
   }
   await sendCallNotifications(context, view);
 }

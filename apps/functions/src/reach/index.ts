@@ -14,15 +14,33 @@ const TASK_OPTIONS = { retryConfig: { maxAttempts: 10, minBackoffSeconds: 5 } };
 export const reachModule: FeatureModule = {
   handlers: [...callHandlers, ...addressHandlers, requestCallHandler, openThreadHandler],
   createJobs: (context) => ({
-    syncCall: onDocumentWritten({ document: 'calls/{callId}/parties/{userId}', retry: true }, async ({ params, data }) => {
-      if (!data?.after.exists) return;
-      await handlePartyWrite(context, params.callId, data.before.exists ? readRecord(data.before) : null, readRecord(data.after));
-    }),
-    syncMessage: onDocumentCreated({ document: 'threads/{threadId}/messages/{messageId}', retry: true }, async ({ params, data }) => {
-      if (data) await handleMessageCreated(context, params.threadId, readRecord(data));
-    }),
-    syncReceipt: onDocumentWritten({ document: 'threads/{threadId}/receipts/{userId}', retry: true }, ({ params }) => syncThreadSummary(context, params.threadId)),
-    checkCall: onTaskDispatched<TaskPayloads['checkCall']>(TASK_OPTIONS, ({ data }) => checkCall(context, data)),
-    checkRequest: onTaskDispatched<TaskPayloads['checkRequest']>(TASK_OPTIONS, ({ data }) => checkRequest(context, data.requestId)),
+    syncCall: onDocumentWritten(
+      { document: 'calls/{callId}/parties/{userId}', retry: true },
+      async ({ params, data }) => {
+        if (!data?.after.exists) return;
+        await handlePartyWrite(
+          context,
+          params.callId,
+          data.before.exists ? readRecord(data.before) : null,
+          readRecord(data.after),
+        );
+      },
+    ),
+    syncMessage: onDocumentCreated(
+      { document: 'threads/{threadId}/messages/{messageId}', retry: true },
+      async ({ params, data }) => {
+        if (data) await handleMessageCreated(context, params.threadId, readRecord(data));
+      },
+    ),
+    syncReceipt: onDocumentWritten(
+      { document: 'threads/{threadId}/receipts/{userId}', retry: true },
+      ({ params }) => syncThreadSummary(context, params.threadId),
+    ),
+    checkCall: onTaskDispatched<TaskPayloads['checkCall']>(TASK_OPTIONS, ({ data }) =>
+      checkCall(context, data),
+    ),
+    checkRequest: onTaskDispatched<TaskPayloads['checkRequest']>(TASK_OPTIONS, ({ data }) =>
+      checkRequest(context, data.requestId),
+    ),
   }),
 };

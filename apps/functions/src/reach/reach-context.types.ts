@@ -1,3 +1,6 @@
 import type { ServerDependencies } from '../core/dependencies';
 
-export type ReachContext = Pick<ServerDependencies, 'db' | 'now' | 'settings' | 'mailer' | 'enqueueTask' | 'sendPush'>;
+export type ReachContext = Pick<
+  ServerDependencies,
+  'db' | 'now' | 'settings' | 'mailer' | 'enqueueTask' | 'sendPush'
+>;

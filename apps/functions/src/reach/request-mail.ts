@@ -1,6 +1,12 @@
 import { AppError, type User } from '@nearhand/shared/core';
 import { createTranslator } from '@nearhand/shared/i18n';
-import { buildJoinPath, describeSubject, getRequestState, type CallRequest, type EmailState } from '@nearhand/shared/reach';
+import {
+  buildJoinPath,
+  describeSubject,
+  getRequestState,
+  type CallRequest,
+  type EmailState,
+} from '@nearhand/shared/reach';
 import { error as logError } from 'firebase-functions/logger';
 import { buildAppUrl, type Settings } from '../core/settings';
 import type { Mail } from '../mail/mail.types';
@@ -19,9 +25,16 @@ export async function sendRequestEmailIfDue(context: ReachContext, requestId: st
   const leaseExpiresAt = now() + LEASE_MS;
   const { request, hasLease } = await db.runTransaction(async (transaction) => {
     const stored = (await transaction.get(reference)).data() as CallRequest | undefined;
-    const isDue = stored !== undefined && getRequestState(stored, now()) === 'pending' && now() >= (stored.emailDueAt ?? Infinity);
+    const isDue =
+      stored !== undefined &&
+      getRequestState(stored, now()) === 'pending' &&
+      now() >= (stored.emailDueAt ?? Infinity);
     if (isDue) {
-      transaction.update(reference, { emailState: 'sending', emailAttempts: stored.emailAttempts + 1, emailDueAt: leaseExpiresAt });
+      transaction.update(reference, {
+        emailState: 'sending',
+        emailAttempts: stored.emailAttempts + 1,
+        emailDueAt: leaseExpiresAt,
+      });
     }
     return { request: stored, hasLease: isDue };
   });
@@ -40,7 +53,11 @@ export async function sendRequestEmailIfDue(context: ReachContext, requestId: st
 }
 
 /** Schedules a retry after a transient error. Rethrows a permanent one, such as a missing setting. */
-async function handleSendFailure(context: ReachContext, request: CallRequest, error: unknown): Promise<EmailState> {
+async function handleSendFailure(
+  context: ReachContext,
+  request: CallRequest,
+  error: unknown,
+): Promise<EmailState> {
   const reference = context.db.doc(`callRequests/${request.id}`);
   const isPermanent = error instanceof AppError && error.kind !== 'unavailable';
   const retryDelayMs = RETRY_DELAYS_MS[request.emailAttempts];
@@ -61,7 +78,9 @@ function buildRequestMail(request: CallRequest, recipient: User, settings: Setti
   return {
     to: recipient.email,
     language: recipient.language,
-    subject: request.assetTag ? t('reach.mail.subjectWithAsset', { name, tag: request.assetTag }) : t('reach.notification.request', { name }),
+    subject: request.assetTag
+      ? t('reach.mail.subjectWithAsset', { name, tag: request.assetTag })
+      : t('reach.notification.request', { name }),
     paragraphs: [t('reach.mail.body', { name }), describeSubject(request, t)].filter(Boolean),
     highlight: request.note || undefined,
     action: { label: t('reach.join.action'), url: buildAppUrl(settings, buildJoinPath(request.id)) },

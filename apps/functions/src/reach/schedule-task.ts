@@ -14,6 +14,14 @@ export interface TaskPayloads {
 }
 
 /** Enqueues `job` to run no earlier than `payload.dueAt`. */
-export function scheduleTask<Job extends keyof TaskPayloads>({ enqueueTask, now }: ReachContext, job: Job, payload: TaskPayloads[Job]): Promise<void> {
-  return enqueueTask(job, payload, Math.max(0, Math.ceil((payload.dueAt - now()) / 1000)) + CLOCK_SKEW_SECONDS);
+export function scheduleTask<Job extends keyof TaskPayloads>(
+  { enqueueTask, now }: ReachContext,
+  job: Job,
+  payload: TaskPayloads[Job],
+): Promise<void> {
+  return enqueueTask(
+    job,
+    payload,
+    Math.max(0, Math.ceil((payload.dueAt - now()) / 1000)) + CLOCK_SKEW_SECONDS,
+  );
 }

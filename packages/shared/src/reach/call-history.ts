@@ -2,7 +2,16 @@ import { RING_TIMEOUT_MS } from './call-state';
 import type { Call } from './call.types';
 
 /** The result of a call from one user's perspective. */
-export type CallResult = 'ringing' | 'ongoing' | 'outgoing' | 'incoming' | 'missed' | 'declined' | 'busy' | 'cancelled' | 'no-answer';
+export type CallResult =
+  | 'ringing'
+  | 'ongoing'
+  | 'outgoing'
+  | 'incoming'
+  | 'missed'
+  | 'declined'
+  | 'busy'
+  | 'cancelled'
+  | 'no-answer';
 
 export function getCallResult(call: Call, userId: string, now: number): CallResult {
   const isHost = call.hostId === userId;
@@ -15,7 +24,9 @@ export function getCallResult(call: Call, userId: string, now: number): CallResu
   if (!isHost) return call.joinedIds.includes(userId) ? 'incoming' : 'declined';
   if (call.answeredAt !== null) return 'outgoing';
   const { endReason } = call;
-  return endReason === 'declined' || endReason === 'busy' || endReason === 'no-answer' ? endReason : 'cancelled';
+  return endReason === 'declined' || endReason === 'busy' || endReason === 'no-answer'
+    ? endReason
+    : 'cancelled';
 }
 
 /** The other users of a call. The first ID is the call-back target. */

@@ -36,7 +36,10 @@ export interface CallRequest extends CallSubject {
 }
 
 /** Derives expiry from `expiresAt`, because the task that stores `expired` can run late. */
-export function getRequestState(request: Pick<CallRequest, 'state' | 'expiresAt'>, now: number): RequestState {
+export function getRequestState(
+  request: Pick<CallRequest, 'state' | 'expiresAt'>,
+  now: number,
+): RequestState {
   return request.state === 'pending' && now >= request.expiresAt ? 'expired' : request.state;
 }
 

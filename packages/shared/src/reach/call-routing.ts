@@ -23,7 +23,8 @@ export function routeCalls(views: readonly CallView[], userId: string, deviceId:
   const incoming = calls.filter(({ phase }) => phase === 'incoming');
   const joined = calls.filter(({ phase }) => phase !== 'incoming');
   const localCalls = joined.filter(({ me }) => me.deviceId === deviceId);
-  const otherDeviceCall = joined.find((call) => call.phase === 'active' && !localCalls.includes(call)) ?? null;
+  const otherDeviceCall =
+    joined.find((call) => call.phase === 'active' && !localCalls.includes(call)) ?? null;
 
   const current = localCalls.find(({ phase }) => phase === 'active') ?? localCalls[0];
   // Only the device in the call replies `busy`, so other devices still ring if it has crashed.
@@ -33,7 +34,11 @@ export function routeCalls(views: readonly CallView[], userId: string, deviceId:
   const earlier = crossing.find((call) => calls.indexOf(call) < calls.indexOf(current));
   if (earlier && current.phase === 'outgoing') {
     // Glare: the later caller drops their own call and accepts the earlier one.
-    return { current, otherDeviceCall, replies: [createReply(current, 'crossed'), createReply(earlier, 'joined')] };
+    return {
+      current,
+      otherDeviceCall,
+      replies: [createReply(current, 'crossed'), createReply(earlier, 'joined')],
+    };
   }
 
   const rejectedCalls = incoming.filter((call) => !crossing.includes(call));
@@ -41,7 +46,10 @@ export function routeCalls(views: readonly CallView[], userId: string, deviceId:
   return {
     current,
     otherDeviceCall,
-    replies: [...rejectedCalls.map((call) => createReply(call, 'busy')), ...extraCalls.map((call) => createReply(call, 'left'))],
+    replies: [
+      ...rejectedCalls.map((call) => createReply(call, 'busy')),
+      ...extraCalls.map((call) => createReply(call, 'left')),
+    ],
   };
 }
 

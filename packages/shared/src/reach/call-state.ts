@@ -60,7 +60,11 @@ export function buildCallView(call: Call, parties: readonly CallParty[], now: nu
 }
 
 /** Orders answers by server timestamp, then by ID, so that every device selects the same answerer. */
-function findFirstAnswerer(call: Call, parties: readonly CallParty[], host?: CallParty): CallParty | undefined {
+function findFirstAnswerer(
+  call: Call,
+  parties: readonly CallParty[],
+  host?: CallParty,
+): CallParty | undefined {
   if (!isCallLive(call.state) && call.answeredAt === null) return undefined;
   const cancelledAt = host && host.status !== 'joined' ? host.changedAt : Infinity;
   return parties
@@ -156,7 +160,9 @@ function getStoredMemberStatus({ state, joinedIds, missedIds }: Call, userId: st
 /** The fields that the server copies to the call document, for history queries and security rules. */
 export function toStoredCallState(view: CallView): StoredCallState {
   const getIds = (members: CallMember[]): string[] => members.map(({ id }) => id);
-  const unanswered = view.members.filter(({ status, hasJoined }) => !hasJoined && (status === 'missed' || status === 'busy'));
+  const unanswered = view.members.filter(
+    ({ status, hasJoined }) => !hasJoined && (status === 'missed' || status === 'busy'),
+  );
   return {
     state: view.state,
     endReason: view.endReason,

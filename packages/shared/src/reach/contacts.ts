@@ -39,7 +39,8 @@ export function rankContacts(contacts: readonly Contact[]): Contact[] {
 export function selectTopSkills(users: readonly User[], assetType: string, maxCount: number): string[] {
   const counts = new Map<string, number>();
   for (const skill of users.flatMap(({ skills }) => skills)) counts.set(skill, (counts.get(skill) ?? 0) + 1);
-  const getWeight = ([skill, count]: [string, number]): number => (isSkillMatch(skill, assetType) ? users.length : 0) + count;
+  const getWeight = ([skill, count]: [string, number]): number =>
+    (isSkillMatch(skill, assetType) ? users.length : 0) + count;
   return [...counts]
     .sort((a, b) => getWeight(b) - getWeight(a) || a[0].localeCompare(b[0]))
     .slice(0, maxCount)

@@ -21,7 +21,10 @@ interface Caller extends Person {
 }
 
 /** The on-site user is `caller`, unless only `callee` is a technician. */
-export function selectFieldUser<Candidate extends { role: Role }>(caller: Candidate, callee: Candidate): Candidate {
+export function selectFieldUser<Candidate extends { role: Role }>(
+  caller: Candidate,
+  callee: Candidate,
+): Candidate {
   return callee.role === 'technician' && caller.role !== 'technician' ? callee : caller;
 }
 

@@ -42,7 +42,10 @@ export interface Receipt {
 
 export type DeliveryStatus = 'sending' | 'sent' | 'delivered' | 'read';
 
-export function getDeliveryStatus({ sentAt }: Pick<ChatMessage, 'sentAt'>, receipt: Receipt | undefined): DeliveryStatus {
+export function getDeliveryStatus(
+  { sentAt }: Pick<ChatMessage, 'sentAt'>,
+  receipt: Receipt | undefined,
+): DeliveryStatus {
   if (sentAt <= (receipt?.readUpTo ?? 0)) return 'read';
   return sentAt <= (receipt?.deliveredUpTo ?? 0) ? 'delivered' : 'sent';
 }

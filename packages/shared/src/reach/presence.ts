@@ -21,6 +21,7 @@ export function getHeartbeatIntervalMs(role: Role): number {
 
 /** A killed app cannot write `offline`, so an overdue heartbeat counts as offline. */
 export function getPresenceState(presence: Presence | undefined, now: number): PresenceState {
-  if (!presence || now - presence.lastSeen > getHeartbeatIntervalMs(presence.role) + HEARTBEAT_GRACE_MS) return 'offline';
+  if (!presence || now - presence.lastSeen > getHeartbeatIntervalMs(presence.role) + HEARTBEAT_GRACE_MS)
+    return 'offline';
   return presence.state;
 }

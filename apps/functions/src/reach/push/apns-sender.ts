@@ -23,7 +23,8 @@ export function createApnsSender(provider: apn.Provider, bundleId: string, now: 
     const status = Number(failure.status);
     const reason = failure.response?.reason ?? '';
     if (INVALID_TOKEN_REASONS.includes(reason)) return 'unregistered';
-    if (!status || status === 429 || status >= 500) throw new Error(`APNs is unavailable: status ${status}, reason "${reason}"`, { cause: failure.error });
+    if (!status || status === 429 || status >= 500)
+      throw new Error(`APNs is unavailable: status ${status}, reason "${reason}"`, { cause: failure.error });
     logError('APNs rejected a notification', { status, reason });
     return 'rejected';
   };

@@ -24,19 +24,37 @@ export interface NotificationEvent {
 export async function notifyUser(context: ReachContext, event: NotificationEvent): Promise<void> {
   const { db, now } = context;
   if (now() >= event.expiresAt) return;
-  const registrations = await db.collection('pushTokens').where('userId', '==', event.userId).orderBy('registeredAt', 'desc').limit(MAX_DEVICE_COUNT).get();
+  const registrations = await db
+    .collection('pushTokens')
+    .where('userId', '==', event.userId)
+    .orderBy('registeredAt', 'desc')
+    .limit(MAX_DEVICE_COUNT)
+    .get();
   if (registrations.empty) return;
   const user = (await db.doc(`users/${event.userId}`).get()).data() as User | undefined;
   if (!user?.active) return;
 
   const fullNotification = event.buildNotification(createTranslator(user.language));
-  const notification = { ...fullNotification, body: [...fullNotification.body].slice(0, MAX_BODY_LENGTH).join('') };
-  const results = await Promise.allSettled(registrations.docs.map((registration) => sendOnce(context, registration, event, notification)));
-  const errors = results.flatMap((result): unknown[] => (result.status === 'rejected' ? [result.reason] : []));
-  if (errors.length > 0) throw new AggregateError(errors, `Push failed for ${errors.length} of ${results.length} devices`);
+  const notification = {
+    ...fullNotification,
+    body: [...fullNotification.body].slice(0, MAX_BODY_LENGTH).join(''),
+  };
+  const results = await Promise.allSettled(
+    registrations.docs.map((registration) => sendOnce(context, registration, event, notification)),
+  );
+  const errors = results.flatMap((result): unknown[] =>
+    result.status === 'rejected' ? [result.reason] : [],
+  );
+  if (errors.length > 0)
+    throw new AggregateError(errors, `Push failed for ${errors.length} of ${results.length} devices`);
 }
 
-async function sendOnce({ db, now, sendPush }: ReachContext, registration: QueryDocumentSnapshot, { idempotencyKey, expiresAt }: NotificationEvent, notification: PushNotification): Promise<void> {
+async function sendOnce(
+  { db, now, sendPush }: ReachContext,
+  registration: QueryDocumentSnapshot,
+  { idempotencyKey, expiresAt }: NotificationEvent,
+  notification: PushNotification,
+): Promise<void> {
   const logEntry = db.doc(`pushLog/${hash('sha256', `${idempotencyKey} ${registration.id}`)}`);
   try {
     await logEntry.create({ deleteAt: Timestamp.fromMillis(expiresAt) });

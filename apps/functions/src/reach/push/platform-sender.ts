@@ -5,7 +5,10 @@ import { requireSetting } from '../../core/settings';
 import type { PushSender } from './push.types';
 
 /** Routes each address to FCM, APNs or Web Push. Each client library is imported on first use. */
-export function createPlatformSender({ settings, now }: Pick<CoreDependencies, 'settings' | 'now'>): PushSender {
+export function createPlatformSender({
+  settings,
+  now,
+}: Pick<CoreDependencies, 'settings' | 'now'>): PushSender {
   // Cached, because APNs requires reuse of the connection and the provider token.
   let apnsSender: Promise<PushSender> | undefined;
 
@@ -18,7 +21,11 @@ export function createPlatformSender({ settings, now }: Pick<CoreDependencies, '
     const bundleId = requireSetting(settings, 'APNS_BUNDLE_ID');
     const { default: apn } = await import('@parse/node-apn');
     const { createApnsSender } = await import('./apns-sender');
-    return createApnsSender(new apn.Provider({ token, production: settings.APNS_ENVIRONMENT !== 'sandbox' }), bundleId, now);
+    return createApnsSender(
+      new apn.Provider({ token, production: settings.APNS_ENVIRONMENT !== 'sandbox' }),
+      bundleId,
+      now,
+    );
   }
 
   const sendToPlatform: PushSender = async (address, notification, ttlSeconds) => {

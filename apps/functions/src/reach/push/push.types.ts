@@ -4,4 +4,8 @@ import type { PushAddress, PushNotification } from '@nearhand/shared/reach';
 export type PushResult = 'sent' | 'unregistered' | 'rejected';
 
 /** Rejects only on a transient, retryable failure. */
-export type PushSender<Address extends PushAddress = PushAddress> = (address: Address, notification: PushNotification, ttlSeconds: number) => Promise<PushResult>;
+export type PushSender<Address extends PushAddress = PushAddress> = (
+  address: Address,
+  notification: PushNotification,
+  ttlSeconds: number,
+) => Promise<PushResult>;

@@ -7,7 +7,13 @@ import { useAction } from '../../hooks/useAction';
 import { showToast } from '../../services/toast';
 import { ContactPickerSheet } from './ContactPickerSheet';
 
-export function AddParticipantSheet({ visible, onClose }: { visible: boolean; onClose: () => void }): ReactNode {
+export function AddParticipantSheet({
+  visible,
+  onClose,
+}: {
+  visible: boolean;
+  onClose: () => void;
+}): ReactNode {
   const { t } = useTranslation();
   const current = useCurrentCall();
   const { addParticipant } = useCallActions();
@@ -17,5 +23,12 @@ export function AddParticipantSheet({ visible, onClose }: { visible: boolean; on
     showToast('info', t('reach.addParticipant.ringing', { name: user.name }));
   });
   if (!visible || !current) return null;
-  return <ContactPickerSheet title={t('reach.addParticipant.title')} excludedIds={getActiveMembers(current).map(({ id }) => id)} onPick={addContact.run} onClose={onClose} />;
+  return (
+    <ContactPickerSheet
+      title={t('reach.addParticipant.title')}
+      excludedIds={getActiveMembers(current).map(({ id }) => id)}
+      onPick={addContact.run}
+      onClose={onClose}
+    />
+  );
 }

@@ -18,7 +18,10 @@ export function AssetCalls({ assetId }: { assetId: string }): ReactNode {
   const navigation = useNavigation();
   const formatters = useFormatters();
   const member = useMember();
-  const { data: calls = [], loadMore } = usePaged((limit) => createAssetCallsSource(member.orgId, assetId, limit), CALLS_PER_PAGE);
+  const { data: calls = [], loadMore } = usePaged(
+    (limit) => createAssetCallsSource(member.orgId, assetId, limit),
+    CALLS_PER_PAGE,
+  );
   if (calls.length === 0) return null;
   return (
     <Card testID="asset-calls" title={t('common.tabs.calls')}>
@@ -28,7 +31,11 @@ export function AssetCalls({ assetId }: { assetId: string }): ReactNode {
           icon="video-outline"
           title={call.joinedIds.map((id) => call.names[id]).join(t('reach.listSeparator'))}
           detail={[formatCallTime(call, formatters), call.outcome].filter(Boolean).join('\n')}
-          onPress={call.participantIds.includes(member.id) ? () => navigation.navigate('CallSummary', { callId: call.id }) : undefined}
+          onPress={
+            call.participantIds.includes(member.id)
+              ? () => navigation.navigate('CallSummary', { callId: call.id })
+              : undefined
+          }
         />
       ))}
       {loadMore && <Button variant="text" label={t('reach.history.showMore')} onPress={loadMore} />}

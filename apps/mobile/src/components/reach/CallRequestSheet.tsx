@@ -28,12 +28,37 @@ function CallRequestForm({ dialer, target }: { dialer: Dialer; target: DialTarge
 
   const footer = (
     <>
-      <Button grow testID="ring-anyway" variant="tonal" label={t('reach.request.ringAnyway')} busy={dialer.ring.busy} onPress={() => dialer.ring.run(target)} />
-      <Button grow testID="send-request" icon="email-outline" label={t('reach.request.send')} disabled={!isNoteValid} busy={sendRequest.busy} onPress={sendRequest.run} />
+      <Button
+        grow
+        testID="ring-anyway"
+        variant="tonal"
+        label={t('reach.request.ringAnyway')}
+        busy={dialer.ring.busy}
+        onPress={() => dialer.ring.run(target)}
+      />
+      <Button
+        grow
+        testID="send-request"
+        icon="email-outline"
+        label={t('reach.request.send')}
+        disabled={!isNoteValid}
+        busy={sendRequest.busy}
+        onPress={sendRequest.run}
+      />
     </>
   );
   return (
-    <Sheet visible dialog testID="call-request-sheet" title={t(presence === 'busy' ? 'reach.request.busyTitle' : 'reach.request.offlineTitle', { name: user.name })} dirty={note.trim() !== ''} footer={footer} onClose={dialer.clearRequestTarget}>
+    <Sheet
+      visible
+      dialog
+      testID="call-request-sheet"
+      title={t(presence === 'busy' ? 'reach.request.busyTitle' : 'reach.request.offlineTitle', {
+        name: user.name,
+      })}
+      dirty={note.trim() !== ''}
+      footer={footer}
+      onClose={dialer.clearRequestTarget}
+    >
       <AppText tone="secondary">{t('reach.request.explanation')}</AppText>
       <SubjectBanner label={t('reach.subject.preview')} subject={subject} />
       <TextField
@@ -43,7 +68,11 @@ function CallRequestForm({ dialer, target }: { dialer: Dialer; target: DialTarge
         placeholder={t('reach.request.notePlaceholder')}
         value={note}
         onChangeText={setNote}
-        error={isNoteValid ? undefined : t('reach.errors.tooLong', { length: note.trim().length, max: MAX_REQUEST_NOTE_LENGTH })}
+        error={
+          isNoteValid
+            ? undefined
+            : t('reach.errors.tooLong', { length: note.trim().length, max: MAX_REQUEST_NOTE_LENGTH })
+        }
       />
     </Sheet>
   );

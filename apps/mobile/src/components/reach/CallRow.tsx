@@ -1,4 +1,12 @@
-import { describeSubject, getCallResult, getCounterpartIds, getCounterpartNames, pickCallSubject, type Call, type CallResult } from '@nearhand/shared/reach';
+import {
+  describeSubject,
+  getCallResult,
+  getCounterpartIds,
+  getCounterpartNames,
+  pickCallSubject,
+  type Call,
+  type CallResult,
+} from '@nearhand/shared/reach';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -37,15 +45,29 @@ export function CallRow({ call, now, dialer }: { call: Call; now: number; dialer
 
   return (
     <Row>
-      <PersonRow name={names.join(t('reach.listSeparator'))} details={[describeSubject(call, t)]} onPress={hasSummary ? () => navigation.navigate('CallSummary', { callId: call.id }) : undefined}>
+      <PersonRow
+        name={names.join(t('reach.listSeparator'))}
+        details={[describeSubject(call, t)]}
+        onPress={hasSummary ? () => navigation.navigate('CallSummary', { callId: call.id }) : undefined}
+      >
         <Row wrap gap="xs">
           <Icon name={icon} size={16} tone={tone} />
-          <AppText variant="label" tone={tone}>{t(`reach.history.results.${result}`)}</AppText>
-          <AppText variant="detail" tone="secondary">{formatCallTime(call, formatters)}</AppText>
+          <AppText variant="label" tone={tone}>
+            {t(`reach.history.results.${result}`)}
+          </AppText>
+          <AppText variant="detail" tone="secondary">
+            {formatCallTime(call, formatters)}
+          </AppText>
         </Row>
       </PersonRow>
       {callBackId && result !== 'ongoing' && result !== 'ringing' && (
-        <IconButton tonal testID="call-back" icon="video-outline" label={t('reach.callName', { name: names[0] })} onPress={() => dialer.dialById.run(callBackId, pickCallSubject(call))} />
+        <IconButton
+          tonal
+          testID="call-back"
+          icon="video-outline"
+          label={t('reach.callName', { name: names[0] })}
+          onPress={() => dialer.dialById.run(callBackId, pickCallSubject(call))}
+        />
       )}
     </Row>
   );

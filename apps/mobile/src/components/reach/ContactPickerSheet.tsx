@@ -19,7 +19,12 @@ interface ContactPickerSheetProps {
 }
 
 /** Subscribes to the directory while mounted, so mount it only while it is open. */
-export function ContactPickerSheet({ title, excludedIds = [], onPick, onClose }: ContactPickerSheetProps): ReactNode {
+export function ContactPickerSheet({
+  title,
+  excludedIds = [],
+  onPick,
+  onClose,
+}: ContactPickerSheetProps): ReactNode {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const contacts = useContacts({ search: useDebounced(search), allRoles: true });
@@ -32,8 +37,14 @@ export function ContactPickerSheet({ title, excludedIds = [], onPick, onClose }:
         onEndReached={contacts.loadMore}
         onEndReachedThreshold={0.3}
         contentContainerStyle={styles.list}
-        ListEmptyComponent={<AsyncContent live={contacts}>{() => <AppText tone="secondary">{t('common.noMatches')}</AppText>}</AsyncContent>}
-        renderItem={({ item }) => <ContactRow testID={`pick-contact-${item.id}`} contact={item} onPress={() => onPick(item)} />}
+        ListEmptyComponent={
+          <AsyncContent live={contacts}>
+            {() => <AppText tone="secondary">{t('common.noMatches')}</AppText>}
+          </AsyncContent>
+        }
+        renderItem={({ item }) => (
+          <ContactRow testID={`pick-contact-${item.id}`} contact={item} onPress={() => onPick(item)} />
+        )}
       />
     </Sheet>
   );

@@ -13,12 +13,26 @@ interface ContactRowProps {
   testID?: string;
 }
 
-export function ContactRow({ contact: { user, presence, lastSeen }, offlineHint, ...row }: ContactRowProps): ReactNode {
+export function ContactRow({
+  contact: { user, presence, lastSeen },
+  offlineHint,
+  ...row
+}: ContactRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatRelativeTime } = useFormatters();
   const skillsText = user.skills.join(t('reach.listSeparator'));
   const roleText = user.role === 'expert' && skillsText ? '' : t(`common.roles.${user.role}`);
-  const lastSeenText = lastSeen === null ? t('reach.presence.neverSeen') : t('reach.presence.lastSeen', { age: formatRelativeTime(lastSeen) });
+  const lastSeenText =
+    lastSeen === null
+      ? t('reach.presence.neverSeen')
+      : t('reach.presence.lastSeen', { age: formatRelativeTime(lastSeen) });
   const lines = [[roleText, skillsText], presence === 'offline' ? [lastSeenText, offlineHint] : []];
-  return <PersonRow {...row} name={user.name} details={lines.map((parts) => parts.filter(Boolean).join(' · '))} trailing={<PresenceBadge presence={presence} />} />;
+  return (
+    <PersonRow
+      {...row}
+      name={user.name}
+      details={lines.map((parts) => parts.filter(Boolean).join(' · '))}
+      trailing={<PresenceBadge presence={presence} />}
+    />
+  );
 }

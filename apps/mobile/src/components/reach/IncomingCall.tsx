@@ -32,7 +32,14 @@ export function IncomingCall({ current: { call, others } }: { current: CurrentCa
     <TopmostOverlay label={t('reach.incoming.title')}>
       <AppStatusBar style="light" />
       <DirectionalView style={styles.backdrop}>
-        <View testID="incoming-call" style={[styles.panel, wide ? styles.dialog : styles.fullScreen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+        <View
+          testID="incoming-call"
+          style={[
+            styles.panel,
+            wide ? styles.dialog : styles.fullScreen,
+            { paddingTop: insets.top, paddingBottom: insets.bottom },
+          ]}
+        >
           <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
             <AppText role="alert" center style={styles.secondaryText}>
               {t('reach.incoming.title')}
@@ -43,16 +50,52 @@ export function IncomingCall({ current: { call, others } }: { current: CurrentCa
             </AppText>
             {subjectText || call.note ? (
               <View style={styles.subject}>
-                {subjectText ? <AppText variant="title" tone="onFill" center>{subjectText}</AppText> : null}
-                {call.note ? <AppText tone="onFill" center>{call.note}</AppText> : null}
+                {subjectText ? (
+                  <AppText variant="title" tone="onFill" center>
+                    {subjectText}
+                  </AppText>
+                ) : null}
+                {call.note ? (
+                  <AppText tone="onFill" center>
+                    {call.note}
+                  </AppText>
+                ) : null}
               </View>
             ) : null}
-            {call.requestId && <AppText center style={styles.secondaryText}>{t('reach.incoming.answersRequest')}</AppText>}
-            {call.state === 'ringing' && call.calleeIds.length > 1 && <AppText center style={styles.secondaryText}>{t('reach.incoming.firstAvailable')}</AppText>}
+            {call.requestId && (
+              <AppText center style={styles.secondaryText}>
+                {t('reach.incoming.answersRequest')}
+              </AppText>
+            )}
+            {call.state === 'ringing' && call.calleeIds.length > 1 && (
+              <AppText center style={styles.secondaryText}>
+                {t('reach.incoming.firstAvailable')}
+              </AppText>
+            )}
           </ScrollView>
           <Row wrap gap="lg" style={styles.actions}>
-            <Button large grow testID="decline-call" tone="error" icon="phone-hangup" label={t('reach.incoming.decline')} disabled={accept.busy} onPress={declineCall} style={styles.action} />
-            <Button large grow testID="accept-call" tone="success" icon="video" label={t('reach.incoming.accept')} busy={accept.busy} onPress={accept.run} style={styles.action} />
+            <Button
+              large
+              grow
+              testID="decline-call"
+              tone="error"
+              icon="phone-hangup"
+              label={t('reach.incoming.decline')}
+              disabled={accept.busy}
+              onPress={declineCall}
+              style={styles.action}
+            />
+            <Button
+              large
+              grow
+              testID="accept-call"
+              tone="success"
+              icon="video"
+              label={t('reach.incoming.accept')}
+              busy={accept.busy}
+              onPress={accept.run}
+              style={styles.action}
+            />
           </Row>
         </View>
         <ToastHost />
@@ -66,9 +109,21 @@ const useStyles = makeStyles(({ colors }) => ({
   panel: { backgroundColor: colors.stage.bar },
   fullScreen: { flex: 1 },
   dialog: { margin: 'auto', width: 440, maxHeight: '90%', borderRadius: radius.sheet },
-  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg, padding: spacing.xxl },
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    padding: spacing.xxl,
+  },
   secondaryText: { color: colors.stage.textSecondary },
-  subject: { alignSelf: 'stretch', gap: spacing.sm, padding: spacing.lg, borderRadius: radius.card, backgroundColor: colors.stage.control },
+  subject: {
+    alignSelf: 'stretch',
+    gap: spacing.sm,
+    padding: spacing.lg,
+    borderRadius: radius.card,
+    backgroundColor: colors.stage.control,
+  },
   actions: { padding: spacing.xxl },
   action: { minHeight: 72, borderRadius: radius.round },
 }));

@@ -9,6 +9,22 @@ import { Button } from '../common/Button';
 export function JoinRequestButton({ request, large }: { request: CallRequest; large?: boolean }): ReactNode {
   const { t } = useTranslation();
   const { placeCall } = useCallActions();
-  const join = useAction(() => placeCall({ callees: [{ id: request.fromId, name: request.fromName }], subject: request, fieldId: request.fieldId, request }));
-  return <Button testID="join-request" large={large} icon="video" label={t('reach.join.action')} busy={join.busy} onPress={join.run} />;
+  const join = useAction(() =>
+    placeCall({
+      callees: [{ id: request.fromId, name: request.fromName }],
+      subject: request,
+      fieldId: request.fieldId,
+      request,
+    }),
+  );
+  return (
+    <Button
+      testID="join-request"
+      large={large}
+      icon="video"
+      label={t('reach.join.action')}
+      busy={join.busy}
+      onPress={join.run}
+    />
+  );
 }

@@ -42,7 +42,11 @@ function DraftEditor({ draftKey, onSend }: MessageComposerProps): ReactNode {
 
   /** In a browser, Enter sends and Shift+Enter inserts a line break. */
   function handleKeyPress(event: TextInputKeyPressEvent): void {
-    const { key, shiftKey, isComposing } = event.nativeEvent as { key: string; shiftKey?: boolean; isComposing?: boolean };
+    const { key, shiftKey, isComposing } = event.nativeEvent as {
+      key: string;
+      shiftKey?: boolean;
+      isComposing?: boolean;
+    };
     if (key !== 'Enter' || shiftKey || isComposing) return;
     event.preventDefault();
     sendDraft();
@@ -50,8 +54,16 @@ function DraftEditor({ draftKey, onSend }: MessageComposerProps): ReactNode {
 
   return (
     <View style={styles.composer}>
-      {!online && <AppText testID="composer-offline" variant="detail" tone="warning">{t('reach.messages.offline')}</AppText>}
-      {length > MAX_MESSAGE_LENGTH && <AppText role="alert" variant="detail" tone="error">{t('reach.errors.tooLong', { length, max: MAX_MESSAGE_LENGTH })}</AppText>}
+      {!online && (
+        <AppText testID="composer-offline" variant="detail" tone="warning">
+          {t('reach.messages.offline')}
+        </AppText>
+      )}
+      {length > MAX_MESSAGE_LENGTH && (
+        <AppText role="alert" variant="detail" tone="error">
+          {t('reach.errors.tooLong', { length, max: MAX_MESSAGE_LENGTH })}
+        </AppText>
+      )}
       <Row style={styles.inputRow}>
         <TextInput
           multiline
@@ -64,14 +76,28 @@ function DraftEditor({ draftKey, onSend }: MessageComposerProps): ReactNode {
           {...(Platform.OS === 'web' && { rows: 1, onKeyPress: handleKeyPress })}
           style={styles.input}
         />
-        <IconButton testID="message-send" icon="send" color={colors.onFill} label={t('reach.messages.send')} disabled={!text || !online} onPress={sendDraft} style={styles.sendButton} />
+        <IconButton
+          testID="message-send"
+          icon="send"
+          color={colors.onFill}
+          label={t('reach.messages.send')}
+          disabled={!text || !online}
+          onPress={sendDraft}
+          style={styles.sendButton}
+        />
       </Row>
     </View>
   );
 }
 
 const useStyles = makeStyles(({ colors, textScale, direction }) => ({
-  composer: { gap: spacing.xs, padding: spacing.md, borderTopWidth: 1, borderTopColor: colors.divider, backgroundColor: colors.surface },
+  composer: {
+    gap: spacing.xs,
+    padding: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
   inputRow: { alignItems: 'flex-end' },
   input: {
     flex: 1,

@@ -29,7 +29,11 @@ export function MessageList({ threadId }: { threadId: string }): ReactNode {
     const previous = items[index + 1];
     return (
       <View style={styles.item}>
-        {(!previous || !isSameDay(previous.sentAt, item.sentAt)) && <AppText center variant="caption" tone="secondary">{formatDate(item.sentAt)}</AppText>}
+        {(!previous || !isSameDay(previous.sentAt, item.sentAt)) && (
+          <AppText center variant="caption" tone="secondary">
+            {formatDate(item.sentAt)}
+          </AppText>
+        )}
         <MessageBubble message={item} isOwn={isOwn} status={isOwn ? status : undefined} />
       </View>
     );
@@ -38,11 +42,32 @@ export function MessageList({ threadId }: { threadId: string }): ReactNode {
   if (items.length === 0) {
     return (
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-        <AsyncContent live={messages}>{() => <EmptyState icon="message-outline" title={t('reach.messages.emptyThreadTitle')} message={t('reach.messages.emptyThreadMessage')} />}</AsyncContent>
+        <AsyncContent live={messages}>
+          {() => (
+            <EmptyState
+              icon="message-outline"
+              title={t('reach.messages.emptyThreadTitle')}
+              message={t('reach.messages.emptyThreadMessage')}
+            />
+          )}
+        </AsyncContent>
       </ScrollView>
     );
   }
-  return <FlatList inverted tabIndex={0} testID="message-list" data={items} renderItem={renderMessage} initialNumToRender={14} keyboardShouldPersistTaps="handled" onEndReached={messages.loadMore} onEndReachedThreshold={0.3} contentContainerStyle={styles.content} />;
+  return (
+    <FlatList
+      inverted
+      tabIndex={0}
+      testID="message-list"
+      data={items}
+      renderItem={renderMessage}
+      initialNumToRender={14}
+      keyboardShouldPersistTaps="handled"
+      onEndReached={messages.loadMore}
+      onEndReachedThreshold={0.3}
+      contentContainerStyle={styles.content}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -17,7 +17,14 @@ interface PersonRowProps extends PropsWithChildren {
 }
 
 /** The layout shared by contacts, calls, requests and threads. */
-export function PersonRow({ name, details = [], trailing, onPress, testID, children }: PersonRowProps): ReactNode {
+export function PersonRow({
+  name,
+  details = [],
+  trailing,
+  onPress,
+  testID,
+  children,
+}: PersonRowProps): ReactNode {
   const Container = onPress ? Touchable : View;
   return (
     <Container {...(onPress && { onPress })} testID={testID} style={styles.container}>
@@ -43,7 +50,14 @@ export function PersonRow({ name, details = [], trailing, onPress, testID, child
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: touchTarget.normal },
+  container: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: touchTarget.normal,
+  },
   body: { flex: 1, gap: 2 },
   name: { flexShrink: 1 },
 });

@@ -18,7 +18,15 @@ import { PersonRow } from './PersonRow';
 
 const STATE_TONES = { pending: 'warning', accepted: 'success', expired: 'neutral' } as const;
 
-export function RequestRow({ request, now, dialer }: { request: CallRequest; now: number; dialer: Dialer }): ReactNode {
+export function RequestRow({
+  request,
+  now,
+  dialer,
+}: {
+  request: CallRequest;
+  now: number;
+  dialer: Dialer;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatRelativeTime } = useFormatters();
@@ -27,10 +35,13 @@ export function RequestRow({ request, now, dialer }: { request: CallRequest; now
   const isRecipient = request.toId === useMember().id;
   const state = getRequestState(request, now);
   const { emailState } = request;
-  const peer = isRecipient ? { id: request.fromId, name: request.fromName } : { id: request.toId, name: request.toName };
+  const peer = isRecipient
+    ? { id: request.fromId, name: request.fromName }
+    : { id: request.toId, name: request.toName };
   const statusText = isRecipient ? t('reach.request.received') : t(`reach.email.${emailState}.title`);
   const canJoin = isRecipient && state === 'pending';
-  const canResend = !isRecipient && state === 'pending' && (emailState === 'retrying' || emailState === 'failed');
+  const canResend =
+    !isRecipient && state === 'pending' && (emailState === 'retrying' || emailState === 'failed');
 
   return (
     <>
@@ -39,14 +50,28 @@ export function RequestRow({ request, now, dialer }: { request: CallRequest; now
           name={peer.name}
           details={[`${statusText} · ${formatRelativeTime(request.createdAt)}`, describeSubject(request, t)]}
           trailing={<Badge tone={STATE_TONES[state]} label={t(`reach.request.states.${state}`)} />}
-          onPress={isRecipient ? () => navigation.navigate('JoinRequest', { requestId: request.id }) : undefined}
+          onPress={
+            isRecipient ? () => navigation.navigate('JoinRequest', { requestId: request.id }) : undefined
+          }
         />
-        {!canJoin && <IconButton tonal icon="video-outline" label={t('reach.callName', { name: peer.name })} onPress={() => dialer.dialById.run(peer.id, pickCallSubject(request))} />}
+        {!canJoin && (
+          <IconButton
+            tonal
+            icon="video-outline"
+            label={t('reach.callName', { name: peer.name })}
+            onPress={() => dialer.dialById.run(peer.id, pickCallSubject(request))}
+          />
+        )}
       </Row>
       {request.note ? <AppText numberOfLines={4}>{request.note}</AppText> : null}
       {canJoin && <JoinRequestButton request={request} />}
       {canResend && (
-        <Notice tone="warning" icon="email-alert-outline" text={t(`reach.email.${emailState}.detail`)} action={<Button variant="text" label={t('common.retry')} busy={resend.busy} onPress={resend.run} />} />
+        <Notice
+          tone="warning"
+          icon="email-alert-outline"
+          text={t(`reach.email.${emailState}.detail`)}
+          action={<Button variant="text" label={t('common.retry')} busy={resend.busy} onPress={resend.run} />}
+        />
       )}
     </>
   );

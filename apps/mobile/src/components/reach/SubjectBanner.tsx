@@ -13,12 +13,19 @@ export function SubjectBanner({ label, subject }: { label: string; subject: Call
   if (!subjectText) return null;
   return (
     <View testID="call-subject" style={styles.banner}>
-      <AppText variant="detail" tone="secondary">{label}</AppText>
+      <AppText variant="detail" tone="secondary">
+        {label}
+      </AppText>
       <AppText bold>{subjectText}</AppText>
     </View>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  banner: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, borderRadius: radius.card, backgroundColor: colors.primary.tint },
+  banner: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.primary.tint,
+  },
 }));

@@ -28,9 +28,21 @@ export function ThreadList({ header, empty }: { header?: ReactNode; empty: React
     const unreadCount = thread.unread[member.id] ?? 0;
     const date = formatDate(lastMessageAt);
     return (
-      <PersonRow name={thread.names[getOtherMemberId(thread, member.id)] ?? ''} trailing={<AppText variant="detail" tone={unreadCount > 0 ? 'primary' : 'secondary'}>{date === today ? formatTime(lastMessageAt) : date}</AppText>}>
+      <PersonRow
+        name={thread.names[getOtherMemberId(thread, member.id)] ?? ''}
+        trailing={
+          <AppText variant="detail" tone={unreadCount > 0 ? 'primary' : 'secondary'}>
+            {date === today ? formatTime(lastMessageAt) : date}
+          </AppText>
+        }
+      >
         <Row>
-          <AppText numberOfLines={1} bold={unreadCount > 0} tone={unreadCount > 0 ? 'default' : 'secondary'} style={styles.preview}>
+          <AppText
+            numberOfLines={1}
+            bold={unreadCount > 0}
+            tone={unreadCount > 0 ? 'default' : 'secondary'}
+            style={styles.preview}
+          >
             {lastMessage.senderId === member.id && t('reach.messages.ownPrefix')}
             {lastMessage.text}
           </AppText>
@@ -40,7 +52,16 @@ export function ThreadList({ header, empty }: { header?: ReactNode; empty: React
     );
   }
 
-  return <RecordList list={threads} header={header} empty={empty} renderCard={renderThread} getItemTestID={() => 'thread-row'} onPress={({ id }) => navigation.navigate('Thread', { threadId: id })} />;
+  return (
+    <RecordList
+      list={threads}
+      header={header}
+      empty={empty}
+      renderCard={renderThread}
+      getItemTestID={() => 'thread-row'}
+      onPress={({ id }) => navigation.navigate('Thread', { threadId: id })}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ preview: { flex: 1 } });

@@ -7,7 +7,13 @@ export function TopmostOverlay({ label, children }: PropsWithChildren<{ label: s
   // iOS cannot present a second `Modal` while a sheet is presented.
   if (Platform.OS === 'ios') return <FullWindowOverlay>{children}</FullWindowOverlay>;
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={() => undefined}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={() => undefined}
+    >
       {children}
     </Modal>
   );

@@ -29,28 +29,42 @@ export function useActivityToasts(): void {
     ({ id, lastMessageAt }) => `${id} ${lastMessageAt}`,
     ({ id: threadId, names, lastMessage }) => {
       if (!lastMessage || lastMessage.senderId === member.id || isThreadOpen(threadId)) return;
-      showToast('info', names[lastMessage.senderId] ?? '', lastMessage.text, () => navigationRef.navigate('Thread', { threadId }));
+      showToast('info', names[lastMessage.senderId] ?? '', lastMessage.text, () =>
+        navigationRef.navigate('Thread', { threadId }),
+      );
     },
   );
 
   useOnNewItem(
     getServerData(missedCalls),
     ({ id }) => id,
-    (call) => showToast('info', t('reach.notification.missed', { name: call.names[call.hostId] }), describeSubject(call, t), () => openTab('Calls')),
+    (call) =>
+      showToast(
+        'info',
+        t('reach.notification.missed', { name: call.names[call.hostId] }),
+        describeSubject(call, t),
+        () => openTab('Calls'),
+      ),
   );
 
   useOnNewItem(
     getServerData(requests)?.filter(({ toId }) => toId === member.id),
     ({ id }) => id,
     (request) =>
-      showToast('info', t('reach.notification.request', { name: request.fromName }), request.note || describeSubject(request, t), () =>
-        navigationRef.navigate('JoinRequest', { requestId: request.id }),
+      showToast(
+        'info',
+        t('reach.notification.request', { name: request.fromName }),
+        request.note || describeSubject(request, t),
+        () => navigationRef.navigate('JoinRequest', { requestId: request.id }),
       ),
   );
 
   // `requestCall` reports the first attempt itself.
   useOnNewItem(
-    getServerData(requests)?.filter(({ fromId, emailAttempts, emailDueAt }) => fromId === member.id && emailAttempts > 1 && emailDueAt === null),
+    getServerData(requests)?.filter(
+      ({ fromId, emailAttempts, emailDueAt }) =>
+        fromId === member.id && emailAttempts > 1 && emailDueAt === null,
+    ),
     ({ id, emailState }) => `${id} ${emailState}`,
     ({ emailState }) => showEmailStateToast(emailState),
   );

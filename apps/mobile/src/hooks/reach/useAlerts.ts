@@ -19,7 +19,9 @@ export function useAlerts(): Alerts {
   const cursor = useLive(createHistoryCursorSource(member)).data;
   const seenUpTo = cursor === undefined ? Infinity : (cursor?.seenUpTo ?? 0);
   return {
-    pendingRequests: (requests.data ?? []).filter((request) => request.toId === member.id && getRequestState(request, now) === 'pending'),
+    pendingRequests: (requests.data ?? []).filter(
+      (request) => request.toId === member.id && getRequestState(request, now) === 'pending',
+    ),
     unseenMissedCalls: (missedCalls.data ?? []).filter(({ startedAt }) => startedAt > seenUpTo),
     unreadThreads: (threads.data ?? []).filter(({ unread }) => (unread[member.id] ?? 0) > 0),
   };

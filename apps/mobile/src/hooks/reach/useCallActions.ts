@@ -1,5 +1,13 @@
 import { AppError } from '@nearhand/shared/core';
-import { addToCall, requestCall, saveCallOutcome, type CallPlan, type CallSubject, type CurrentCall, type EmailState } from '@nearhand/shared/reach';
+import {
+  addToCall,
+  requestCall,
+  saveCallOutcome,
+  type CallPlan,
+  type CallSubject,
+  type CurrentCall,
+  type EmailState,
+} from '@nearhand/shared/reach';
 import { useMemo, useRef } from 'react';
 import { toAppError } from '../../services/errors';
 import { invokeOperation } from '../../services/invoke-operation';
@@ -63,7 +71,8 @@ export function useCallActions(): CallActions {
       },
       async declineCall() {
         const current = getCurrentCall();
-        if (current?.phase === 'incoming') writeReplies(member, [{ to: current, status: 'declined' }]).catch(console.warn);
+        if (current?.phase === 'incoming')
+          writeReplies(member, [{ to: current, status: 'declined' }]).catch(console.warn);
       },
       async leaveCall() {
         const current = getJoinedCall();

@@ -1,7 +1,11 @@
 import { getRequestState, isListedInHistory, type Call, type CallRequest } from '@nearhand/shared/reach';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { createCallHistorySource, createMissedCallsSource, writeHistoryCursor } from '../../services/reach/call-history.api';
+import {
+  createCallHistorySource,
+  createMissedCallsSource,
+  writeHistoryCursor,
+} from '../../services/reach/call-history.api';
 import { createRequestsSource } from '../../services/reach/requests.api';
 import { useMember } from '../useMember';
 import { usePaged, type Paged } from '../usePaged';
@@ -17,7 +21,9 @@ export function useCallHistory(filter: HistoryFilter, now: number): Paged<Call |
   const isFocused = useIsFocused();
   const isVisible = useIsAppActive() && isFocused;
   const requests = usePaged((limit) => createRequestsSource(member, limit));
-  const calls = usePaged((limit) => (filter === 'missed' ? createMissedCallsSource(member, limit) : createCallHistorySource(member, limit)));
+  const calls = usePaged((limit) =>
+    filter === 'missed' ? createMissedCallsSource(member, limit) : createCallHistorySource(member, limit),
+  );
 
   const latestUnseenAt = useAlerts().unseenMissedCalls[0]?.startedAt;
   useEffect(() => {
@@ -26,6 +32,8 @@ export function useCallHistory(filter: HistoryFilter, now: number): Paged<Call |
 
   if (filter === 'requests') return requests;
   if (filter === 'missed' || !calls.data) return calls;
-  const pendingRequests = (requests.data ?? []).filter((request) => getRequestState(request, now) === 'pending');
+  const pendingRequests = (requests.data ?? []).filter(
+    (request) => getRequestState(request, now) === 'pending',
+  );
   return { ...calls, data: [...pendingRequests, ...calls.data.filter(isListedInHistory)] };
 }

@@ -12,7 +12,13 @@ export interface ResolvedSubject {
 }
 
 /** Builds the context that a callee sees from the caller's asset and run. */
-export function useCallSubject({ assetId, runId }: { assetId?: string | null; runId?: string | null }): ResolvedSubject {
+export function useCallSubject({
+  assetId,
+  runId,
+}: {
+  assetId?: string | null;
+  runId?: string | null;
+}): ResolvedSubject {
   const run = useLive(runId ? createDocumentSource<Run>(`runs/${runId}`) : null);
   const asset = useLive(assetId ? createDocumentSource<Asset>(`assets/${assetId}`) : null);
   return {
@@ -20,7 +26,13 @@ export function useCallSubject({ assetId, runId }: { assetId?: string | null; ru
       assetId: asset.data?.id ?? null,
       assetTag: asset.data?.tag ?? null,
       runId: run.data?.id ?? null,
-      job: run.data ? { title: run.data.instructionTitle.slice(0, MAX_SUBJECT_TEXT_LENGTH), step: run.data.currentStepOrder, answer: null } : null,
+      job: run.data
+        ? {
+            title: run.data.instructionTitle.slice(0, MAX_SUBJECT_TEXT_LENGTH),
+            step: run.data.currentStepOrder,
+            answer: null,
+          }
+        : null,
     },
     assetType: asset.data?.type ?? '',
     loading: Boolean((assetId && asset.status === 'loading') || (runId && run.status === 'loading')),

@@ -1,6 +1,17 @@
 import { matchesSearch, type User } from '@nearhand/shared/core';
-import { isSkillMatch, MAX_CALLEES, rankContacts, selectTopSkills, type Contact } from '@nearhand/shared/reach';
-import { createDirectorySource, createMatchingExpertsSource, createOnlineExpertsSource, type DirectoryFilter } from '../../services/reach/contacts.api';
+import {
+  isSkillMatch,
+  MAX_CALLEES,
+  rankContacts,
+  selectTopSkills,
+  type Contact,
+} from '@nearhand/shared/reach';
+import {
+  createDirectorySource,
+  createMatchingExpertsSource,
+  createOnlineExpertsSource,
+  type DirectoryFilter,
+} from '../../services/reach/contacts.api';
 import { useLive } from '../useLive';
 import { useMember } from '../useMember';
 import { PAGE_SIZE, usePaged, type Paged } from '../usePaged';
@@ -21,7 +32,10 @@ function matchesFilter(user: User, { search = '', skill }: DirectoryFilter): boo
 }
 
 /** Colleagues with their presence, ranked by `rankContacts`. */
-export function useContacts({ assetType = '', ...filter }: DirectoryFilter & { assetType?: string } = {}): Contacts {
+export function useContacts({
+  assetType = '',
+  ...filter
+}: DirectoryFilter & { assetType?: string } = {}): Contacts {
   const member = useMember();
   const directory = usePaged((limit) => createDirectorySource(member.orgId, filter, limit));
   const firstExpertPage = useLive(createDirectorySource(member.orgId, {}, PAGE_SIZE)).data ?? [];
@@ -29,8 +43,12 @@ export function useContacts({ assetType = '', ...filter }: DirectoryFilter & { a
   const matchingExperts = useLive(createMatchingExpertsSource(member.orgId, assetType)).data ?? [];
   const onlineExperts = useLive(createOnlineExpertsSource(member.orgId)).data ?? [];
 
-  const usersById = new Map([...onlineExperts, ...matchingExperts, ...(directory.data ?? [])].map((user) => [user.id, user]));
-  const users = directory.data ? [...usersById.values()].filter((user) => user.id !== member.id && matchesFilter(user, filter)) : [];
+  const usersById = new Map(
+    [...onlineExperts, ...matchingExperts, ...(directory.data ?? [])].map((user) => [user.id, user]),
+  );
+  const users = directory.data
+    ? [...usersById.values()].filter((user) => user.id !== member.id && matchesFilter(user, filter))
+    : [];
   const presenceById = usePresence(users.map(({ id }) => id));
   const contacts = rankContacts(
     users.flatMap((user): Contact[] => {
@@ -44,7 +62,10 @@ export function useContacts({ assetType = '', ...filter }: DirectoryFilter & { a
   return {
     ...directory,
     data: isLoaded ? contacts : undefined,
-    availableExperts: contacts.filter(({ user, presence }) => user.role === 'expert' && presence === 'online').slice(0, MAX_CALLEES).map(({ user }) => user),
+    availableExperts: contacts
+      .filter(({ user, presence }) => user.role === 'expert' && presence === 'online')
+      .slice(0, MAX_CALLEES)
+      .map(({ user }) => user),
     skills: selectTopSkills([...matchingExperts, ...firstExpertPage], assetType, MAX_SKILL_FILTER_COUNT),
   };
 }

@@ -1,5 +1,10 @@
 import { AppError, type User } from '@nearhand/shared/core';
-import { getPresenceState, selectFieldUser, type CallSubject, type PresenceState } from '@nearhand/shared/reach';
+import {
+  getPresenceState,
+  selectFieldUser,
+  type CallSubject,
+  type PresenceState,
+} from '@nearhand/shared/reach';
 import { useState } from 'react';
 import { getServerTime } from '../../services/clock';
 import { fetchColleague } from '../../services/reach/contacts.api';
@@ -50,5 +55,11 @@ export function useDialer(): Dialer {
     await dialTarget({ user, presence: getPresenceState(presence, getServerTime()), subject });
   }
 
-  return { dial: useAction(dialTarget), dialById: useAction(dialUserId), ring: useAction(ringTarget), requestTarget, clearRequestTarget: () => setRequestTarget(null) };
+  return {
+    dial: useAction(dialTarget),
+    dialById: useAction(dialUserId),
+    ring: useAction(ringTarget),
+    requestTarget,
+    clearRequestTarget: () => setRequestTarget(null),
+  };
 }

@@ -18,7 +18,12 @@ export function useMessageDelivery(): void {
   useEffect(() => {
     if (!threads || savedAt !== undefined) return;
     for (const { id, undeliveredIds, lastMessageAt } of threads) {
-      if (!lastMessageAt || !undeliveredIds.includes(member.id) || deliveredUpToRef.current.get(id) === lastMessageAt) continue;
+      if (
+        !lastMessageAt ||
+        !undeliveredIds.includes(member.id) ||
+        deliveredUpToRef.current.get(id) === lastMessageAt
+      )
+        continue;
       deliveredUpToRef.current.set(id, lastMessageAt);
       writeReceipt(member, id, 'delivered', lastMessageAt);
     }

@@ -3,9 +3,14 @@ import { createStoredValue } from '../../storage/stored-value';
 import { useMember } from '../useMember';
 
 /** Unsent text, persisted per user and `draftKey` on every change. */
-export function useMessageDraft(draftKey: string): [draft: string, updateDraft: (update: (draft: string) => string) => void] {
+export function useMessageDraft(
+  draftKey: string,
+): [draft: string, updateDraft: (update: (draft: string) => string) => void] {
   const userId = useMember().id;
-  const storedDraft = useMemo(() => createStoredValue<string>(`messageDraft.${userId}.${draftKey}`), [userId, draftKey]);
+  const storedDraft = useMemo(
+    () => createStoredValue<string>(`messageDraft.${userId}.${draftKey}`),
+    [userId, draftKey],
+  );
   const [draft, setDraft] = useState('');
   // Lets an update that runs after unmount, such as restoring a failed message, still reach storage.
   const draftRef = useRef('');

@@ -6,5 +6,7 @@ import { useAction, type Action } from '../useAction';
 /** Navigates to the thread with `userId`, creating it on first use. */
 export function useOpenThread(): Action<[userId: string]> {
   const navigation = useNavigation();
-  return useAction(async (userId: string) => navigation.navigate('Thread', await invokeOperation(openThread, { userId })));
+  return useAction(async (userId: string) =>
+    navigation.navigate('Thread', await invokeOperation(openThread, { userId })),
+  );
 }

@@ -17,7 +17,10 @@ export function usePresence(userIds: readonly string[]): Map<string, UserPresenc
   const now = useNow(EXPIRY_CHECK_INTERVAL_MS);
   const { data: records } = useLive(createPresenceSource(useMember().orgId, userIds));
   // Retains the previous result while the subscription for changed `userIds` loads.
-  const [loaded, setLoaded] = useState<{ userIds: readonly string[]; records: Presence[] }>({ userIds: [], records: [] });
+  const [loaded, setLoaded] = useState<{ userIds: readonly string[]; records: Presence[] }>({
+    userIds: [],
+    records: [],
+  });
   if (records && records !== loaded.records) setLoaded({ userIds, records });
 
   return new Map(

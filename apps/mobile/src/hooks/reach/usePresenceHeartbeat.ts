@@ -13,11 +13,13 @@ export function usePresenceHeartbeat(isBusy: boolean): void {
   const member = useMember();
   const { online } = useConnection();
   const isAppActive = useIsAppActive();
-  const isStoredOffline = useLive(createPresenceSource(member.orgId, [member.id])).data?.[0]?.state === 'offline';
+  const isStoredOffline =
+    useLive(createPresenceSource(member.orgId, [member.id])).data?.[0]?.state === 'offline';
   const isSigningOutRef = useRef(false);
 
   const sendHeartbeat = useCallback(() => {
-    if (online && !isSigningOutRef.current) writePresence(member, isBusy ? 'busy' : 'online').catch(console.warn);
+    if (online && !isSigningOutRef.current)
+      writePresence(member, isBusy ? 'busy' : 'online').catch(console.warn);
   }, [member, online, isBusy]);
 
   // `isAppActive` restarts the interval, because timers do not run in a suspended app.

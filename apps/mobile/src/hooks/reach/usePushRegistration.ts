@@ -20,7 +20,13 @@ export function usePushRegistration(): void {
     if (online && isAppActive) registerDevice().catch(console.warn);
   }, [online, isAppActive]);
 
-  useEffect(() => push.addAddressListener((address) => void registerAddress(address).catch(console.warn)), [push]);
+  useEffect(
+    () => push.addAddressListener((address) => void registerAddress(address).catch(console.warn)),
+    [push],
+  );
 
-  useEffect(() => (isNavigationReady ? push.addTapListener((path) => linkTo(`/${path}`)) : undefined), [push, isNavigationReady, linkTo]);
+  useEffect(
+    () => (isNavigationReady ? push.addTapListener((path) => linkTo(`/${path}`)) : undefined),
+    [push, isNavigationReady, linkTo],
+  );
 }

@@ -27,7 +27,12 @@ export function useThreadMessages(threadId: string): ThreadMessages {
   const latestReceivedAt = messages.data?.find(({ senderId }) => senderId !== member.id)?.sentAt ?? 0;
   const readUpTo = receipts && (receipts.find(({ id }) => id === member.id)?.readUpTo ?? 0);
   useEffect(() => {
-    if (!isVisible || readUpTo === undefined || latestReceivedAt <= Math.max(readUpTo, writtenUpToRef.current)) return;
+    if (
+      !isVisible ||
+      readUpTo === undefined ||
+      latestReceivedAt <= Math.max(readUpTo, writtenUpToRef.current)
+    )
+      return;
     writtenUpToRef.current = latestReceivedAt;
     writeReceipt(member, threadId, 'read', latestReceivedAt);
   }, [member, threadId, isVisible, latestReceivedAt, readUpTo]);

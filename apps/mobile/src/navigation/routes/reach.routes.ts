@@ -9,9 +9,34 @@ export type ReachParams = {
 };
 
 export const reachRoutes: Routes<ReachParams> = {
-  Calls: { path: 'calls', title: 'common.tabs.calls', tab: 'Calls', load: async () => (await import('../../screens/reach/CallsScreen')).CallsScreen },
-  Messages: { path: 'messages', title: 'common.tabs.messages', tab: 'Messages', load: async () => (await import('../../screens/reach/MessagesScreen')).MessagesScreen },
-  Contacts: { path: 'contacts', title: 'reach.contacts.title', tab: 'Calls', load: async () => (await import('../../screens/reach/ContactsScreen')).ContactsScreen },
-  Thread: { path: 'messages/:threadId', title: 'common.tabs.messages', tab: 'Messages', load: async () => (await import('../../screens/reach/ThreadScreen')).ThreadScreen },
-  JoinRequest: { path: 'join/:requestId', title: 'reach.join.title', tab: 'Calls', load: async () => (await import('../../screens/reach/JoinRequestScreen')).JoinRequestScreen },
+  Calls: {
+    path: 'calls',
+    title: 'common.tabs.calls',
+    tab: 'Calls',
+    load: async () => (await import('../../screens/reach/CallsScreen')).CallsScreen,
+  },
+  Messages: {
+    path: 'messages',
+    title: 'common.tabs.messages',
+    tab: 'Messages',
+    load: async () => (await import('../../screens/reach/MessagesScreen')).MessagesScreen,
+  },
+  Contacts: {
+    path: 'contacts',
+    title: 'reach.contacts.title',
+    tab: 'Calls',
+    load: async () => (await import('../../screens/reach/ContactsScreen')).ContactsScreen,
+  },
+  Thread: {
+    path: 'messages/:threadId',
+    title: 'common.tabs.messages',
+    tab: 'Messages',
+    load: async () => (await import('../../screens/reach/ThreadScreen')).ThreadScreen,
+  },
+  JoinRequest: {
+    path: 'join/:requestId',
+    title: 'reach.join.title',
+    tab: 'Calls',
+    load: async () => (await import('../../screens/reach/JoinRequestScreen')).JoinRequestScreen,
+  },
 };

@@ -1,7 +1,7 @@
 import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IncomingCall } from '../../components/reach/IncomingCall';
-import { OngoingCallBar } from '../../components/reach/OngoingCallBar';
+import { TransferCallBar } from '../../components/reach/TransferCallBar';
 import { useActivityToasts } from '../../hooks/reach/useActivityToasts';
 import { useCallLifecycle } from '../../hooks/reach/useCallLifecycle';
 import { useLiveCalls } from '../../hooks/reach/useLiveCalls';
@@ -9,7 +9,6 @@ import { useMessageDelivery } from '../../hooks/reach/useMessageDelivery';
 import { usePresenceHeartbeat } from '../../hooks/reach/usePresenceHeartbeat';
 import { usePushRegistration } from '../../hooks/reach/usePushRegistration';
 import { usePreferences } from '../../hooks/usePreferences';
-import { useCurrentScreen } from '../../navigation/useCurrentScreen';
 import type { LiveCalls } from '../../services/reach/live-calls.api';
 
 const NO_CALLS: LiveCalls = { current: null, otherDeviceCall: null, replies: [], views: [] };
@@ -18,7 +17,6 @@ const NO_CALLS: LiveCalls = { current: null, otherDeviceCall: null, replies: [],
 export function ReachProvider({ children }: PropsWithChildren): ReactNode {
   const { current, otherDeviceCall, replies } = useLiveCalls().data ?? NO_CALLS;
   const [{ handsFree }] = usePreferences();
-  const isCallScreenOpen = useCurrentScreen() === 'Call';
   const joinedCall = current?.phase === 'incoming' ? null : current;
 
   usePresenceHeartbeat(joinedCall !== null || otherDeviceCall !== null);
@@ -27,8 +25,7 @@ export function ReachProvider({ children }: PropsWithChildren): ReactNode {
   useActivityToasts();
   usePushRegistration();
 
-  const barCall = joinedCall && isCallScreenOpen ? null : (joinedCall ?? otherDeviceCall);
-  const hasBar = barCall !== null;
+  const hasBar = otherDeviceCall !== null;
   // The bar applies the bottom inset, so the screens above it must not apply it again.
   const insets = useSafeAreaInsets();
   const screenInsets = useMemo(() => (hasBar ? { ...insets, bottom: 0 } : insets), [hasBar, insets]);
@@ -36,8 +33,10 @@ export function ReachProvider({ children }: PropsWithChildren): ReactNode {
   return (
     <>
       <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
-      {barCall && <OngoingCallBar current={barCall} />}
-      {current?.phase === 'incoming' && !handsFree && <IncomingCall key={current.call.id} current={current} />}
+      {otherDeviceCall && <TransferCallBar current={otherDeviceCall} />}
+      {current?.phase === 'incoming' && !handsFree && (
+        <IncomingCall key={current.call.id} current={current} />
+      )}
     </>
   );
 }

@@ -24,28 +24,55 @@ export function CallsScreen(): ReactNode {
   const dialer = useDialer();
   const [filter, setFilter] = useState<HistoryFilter>('all');
   const history = useCallHistory(filter, now);
-  const newCallProps = { icon: 'video-plus-outline', label: t('reach.contacts.title'), onPress: () => navigation.navigate('Contacts') } as const;
+  const newCallProps = {
+    icon: 'video-plus-outline',
+    label: t('reach.contacts.title'),
+    onPress: () => navigation.navigate('Contacts'),
+  } as const;
 
   const header = (
     <>
       <PushPrompt />
-      <ChipGroup scroll label={t('reach.history.filter')} value={filter} onChange={setFilter} options={HISTORY_FILTERS.map((value) => ({ value, label: t(`reach.history.${value}.label`) }))} />
+      <ChipGroup
+        scroll
+        label={t('reach.history.filter')}
+        value={filter}
+        onChange={setFilter}
+        options={HISTORY_FILTERS.map((value) => ({ value, label: t(`reach.history.${value}.label`) }))}
+      />
     </>
   );
   const empty = (
-    <EmptyState icon="video-outline" title={t(`reach.history.${filter}.emptyTitle`)} message={t(`reach.history.${filter}.emptyMessage`)}>
+    <EmptyState
+      icon="video-outline"
+      title={t(`reach.history.${filter}.emptyTitle`)}
+      message={t(`reach.history.${filter}.emptyMessage`)}
+    >
       {filter === 'all' && <Button {...newCallProps} />}
     </EmptyState>
   );
 
   return (
-    <Screen tab testID="calls-screen" scroll={false} maxWidth={880} title={t('common.tabs.calls')} actions={wide && <Button testID="new-call" {...newCallProps} />}>
+    <Screen
+      tab
+      testID="calls-screen"
+      scroll={false}
+      maxWidth={880}
+      title={t('common.tabs.calls')}
+      actions={wide && <Button testID="new-call" {...newCallProps} />}
+    >
       <RecordList
         list={history}
         header={header}
         empty={empty}
         getItemTestID={(item) => ('hostId' in item ? 'call-row' : 'request-row')}
-        renderCard={(item) => ('hostId' in item ? <CallRow call={item} now={now} dialer={dialer} /> : <RequestRow request={item} now={now} dialer={dialer} />)}
+        renderCard={(item) =>
+          'hostId' in item ? (
+            <CallRow call={item} now={now} dialer={dialer} />
+          ) : (
+            <RequestRow request={item} now={now} dialer={dialer} />
+          )
+        }
       />
       {!wide && <Fab testID="new-call" {...newCallProps} />}
       <CallRequestSheet dialer={dialer} />

@@ -51,9 +51,22 @@ export function ContactsScreen(): ReactNode {
     if (!online) return <Notice tone="warning" icon="cloud-off-outline" text={t('reach.contacts.offline')} />;
     if (loading || !contacts.data?.length) return null;
     if (availableExperts.length > 0) {
-      return <Button large testID="ring-first-available" icon="account-multiple-outline" label={t('reach.contacts.ringFirstAvailable', { total: availableExperts.length })} busy={ringFirstAvailable.busy} onPress={ringFirstAvailable.run} />;
+      return (
+        <Button
+          large
+          testID="ring-first-available"
+          icon="account-multiple-outline"
+          label={t('reach.contacts.ringFirstAvailable', { total: availableExperts.length })}
+          busy={ringFirstAvailable.busy}
+          onPress={ringFirstAvailable.run}
+        />
+      );
     }
-    return isUnfiltered && <Notice tone="neutral" icon="email-outline" text={t('reach.contacts.nobodyAvailable')} />;
+    return (
+      isUnfiltered && (
+        <Notice tone="neutral" icon="email-outline" text={t('reach.contacts.nobodyAvailable')} />
+      )
+    );
   }
 
   function renderContact(contact: Contact): ReactNode {
@@ -61,9 +74,28 @@ export function ContactsScreen(): ReactNode {
     const dialContact = (): unknown => dialer.dial.run({ ...contact, subject });
     return (
       <Row>
-        <ContactRow testID="contact-call" contact={contact} offlineHint={t('reach.contacts.getsEmail')} onPress={dialContact} />
-        {wide && <IconButton tonal icon="video-outline" label={t('reach.callName', { name: user.name })} onPress={dialContact} />}
-        <IconButton tonal={wide} testID="contact-message" icon="message-outline" tone="primary" label={t('reach.messageName', { name: user.name })} onPress={() => openThread.run(id)} />
+        <ContactRow
+          testID="contact-call"
+          contact={contact}
+          offlineHint={t('reach.contacts.getsEmail')}
+          onPress={dialContact}
+        />
+        {wide && (
+          <IconButton
+            tonal
+            icon="video-outline"
+            label={t('reach.callName', { name: user.name })}
+            onPress={dialContact}
+          />
+        )}
+        <IconButton
+          tonal={wide}
+          testID="contact-message"
+          icon="message-outline"
+          tone="primary"
+          label={t('reach.messageName', { name: user.name })}
+          onPress={() => openThread.run(id)}
+        />
       </Row>
     );
   }
@@ -72,7 +104,12 @@ export function ContactsScreen(): ReactNode {
     <>
       <SubjectBanner label={t('reach.subject.preview')} subject={subject} />
       {renderAvailability()}
-      <SearchField testID="contact-search" label={t('reach.contacts.search')} value={search} onChangeText={setSearch} />
+      <SearchField
+        testID="contact-search"
+        label={t('reach.contacts.search')}
+        value={search}
+        onChangeText={setSearch}
+      />
       {search === '' && (
         <ChipGroup<ContactFilter>
           scroll
@@ -89,16 +126,35 @@ export function ContactsScreen(): ReactNode {
     </>
   );
   const empty = isUnfiltered ? (
-    <EmptyState icon="account-search-outline" title={t('reach.contacts.emptyTitle')} message={t('reach.contacts.emptyMessage')}>
-      <Button variant="tonal" label={t('reach.contacts.showEveryone')} onPress={() => setFilter('everyone')} />
+    <EmptyState
+      icon="account-search-outline"
+      title={t('reach.contacts.emptyTitle')}
+      message={t('reach.contacts.emptyMessage')}
+    >
+      <Button
+        variant="tonal"
+        label={t('reach.contacts.showEveryone')}
+        onPress={() => setFilter('everyone')}
+      />
     </EmptyState>
   ) : (
-    <EmptyState icon="account-search-outline" tone="neutral" title={t('common.noMatches')} message={t('reach.contacts.noMatches')} />
+    <EmptyState
+      icon="account-search-outline"
+      tone="neutral"
+      title={t('common.noMatches')}
+      message={t('reach.contacts.noMatches')}
+    />
   );
 
   return (
     <Screen testID="contacts-screen" scroll={false} maxWidth={880} title={t('reach.contacts.title')}>
-      <RecordList list={loading ? { status: 'loading', retry: contacts.retry } : contacts} header={header} empty={empty} renderCard={renderContact} getItemTestID={({ id }) => `contact-${id}`} />
+      <RecordList
+        list={loading ? { status: 'loading', retry: contacts.retry } : contacts}
+        header={header}
+        empty={empty}
+        renderCard={renderContact}
+        getItemTestID={({ id }) => `contact-${id}`}
+      />
       <CallRequestSheet dialer={dialer} />
     </Screen>
   );

@@ -35,7 +35,13 @@ export function JoinRequestScreen(): ReactNode {
           request?.toId === member.id ? (
             <RequestDetails request={request} />
           ) : (
-            <EmptyState testID="request-refused" icon="link-off" tone="neutral" title={t('reach.join.wrongUserTitle')} message={t('reach.join.wrongUserMessage', { email: member.email })}>
+            <EmptyState
+              testID="request-refused"
+              icon="link-off"
+              tone="neutral"
+              title={t('reach.join.wrongUserTitle')}
+              message={t('reach.join.wrongUserMessage', { email: member.email })}
+            >
               <Button variant="tonal" label={t('reach.join.openCalls')} onPress={() => openTab('Calls')} />
             </EmptyState>
           )
@@ -55,19 +61,37 @@ function RequestDetails({ request }: { request: CallRequest }): ReactNode {
   return (
     <>
       <Card>
-        <PersonRow name={name} details={[`${t('reach.request.received')} · ${formatRelativeTime(request.createdAt)}`]} trailing={senderPresence && <PresenceBadge presence={senderPresence.presence} />} />
+        <PersonRow
+          name={name}
+          details={[`${t('reach.request.received')} · ${formatRelativeTime(request.createdAt)}`]}
+          trailing={senderPresence && <PresenceBadge presence={senderPresence.presence} />}
+        />
         <SubjectBanner label={t('reach.subject.about')} subject={request} />
         {request.note ? <AppText selectable>{request.note}</AppText> : null}
       </Card>
       {state === 'pending' ? (
         <>
-          <AppText tone="secondary">{t('reach.join.explanation', { name, time: formatDateTime(request.expiresAt) })}</AppText>
+          <AppText tone="secondary">
+            {t('reach.join.explanation', { name, time: formatDateTime(request.expiresAt) })}
+          </AppText>
           <JoinRequestButton large request={request} />
         </>
       ) : (
-        <Notice testID={`request-${state}`} tone={state === 'expired' ? 'warning' : 'success'} icon={state === 'expired' ? 'clock-alert-outline' : 'check-circle-outline'} title={t(`reach.join.${state}Title`)} text={t(`reach.join.${state}Message`)} />
+        <Notice
+          testID={`request-${state}`}
+          tone={state === 'expired' ? 'warning' : 'success'}
+          icon={state === 'expired' ? 'clock-alert-outline' : 'check-circle-outline'}
+          title={t(`reach.join.${state}Title`)}
+          text={t(`reach.join.${state}Message`)}
+        />
       )}
-      <Button variant="tonal" icon="message-outline" label={t('reach.messageName', { name })} busy={openThread.busy} onPress={() => openThread.run(request.fromId)} />
+      <Button
+        variant="tonal"
+        icon="message-outline"
+        label={t('reach.messageName', { name })}
+        busy={openThread.busy}
+        onPress={() => openThread.run(request.fromId)}
+      />
     </>
   );
 }

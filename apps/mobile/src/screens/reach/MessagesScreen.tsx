@@ -16,7 +16,12 @@ export function MessagesScreen(): ReactNode {
   const wide = useIsWideLayout();
   const openThread = useOpenThread();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const newMessageProps = { icon: 'message-plus-outline', label: t('reach.messages.new'), disabled: openThread.busy, onPress: () => setIsPickerOpen(true) } as const;
+  const newMessageProps = {
+    icon: 'message-plus-outline',
+    label: t('reach.messages.new'),
+    disabled: openThread.busy,
+    onPress: () => setIsPickerOpen(true),
+  } as const;
 
   async function handlePick({ id }: Contact): Promise<void> {
     setIsPickerOpen(false);
@@ -24,15 +29,32 @@ export function MessagesScreen(): ReactNode {
   }
 
   const empty = (
-    <EmptyState icon="message-outline" title={t('reach.messages.emptyTitle')} message={t('reach.messages.emptyMessage')}>
+    <EmptyState
+      icon="message-outline"
+      title={t('reach.messages.emptyTitle')}
+      message={t('reach.messages.emptyMessage')}
+    >
       <Button {...newMessageProps} />
     </EmptyState>
   );
   return (
-    <Screen tab testID="messages-screen" scroll={false} maxWidth={880} title={t('common.tabs.messages')} actions={wide && <Button testID="new-message" {...newMessageProps} />}>
+    <Screen
+      tab
+      testID="messages-screen"
+      scroll={false}
+      maxWidth={880}
+      title={t('common.tabs.messages')}
+      actions={wide && <Button testID="new-message" {...newMessageProps} />}
+    >
       <ThreadList header={<PushPrompt />} empty={empty} />
       {!wide && <Fab testID="new-message" {...newMessageProps} />}
-      {isPickerOpen && <ContactPickerSheet title={t('reach.messages.new')} onPick={handlePick} onClose={() => setIsPickerOpen(false)} />}
+      {isPickerOpen && (
+        <ContactPickerSheet
+          title={t('reach.messages.new')}
+          onPick={handlePick}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -42,14 +42,29 @@ export function ThreadScreen(): ReactNode {
   function getSubtitle(): string | undefined {
     if (!peerPresence || isPeerRemoved) return undefined;
     const { presence, lastSeen } = peerPresence;
-    return presence === 'offline' && lastSeen ? t('reach.presence.lastSeen', { age: formatRelativeTime(lastSeen) }) : t(`reach.presence.${presence}`);
+    return presence === 'offline' && lastSeen
+      ? t('reach.presence.lastSeen', { age: formatRelativeTime(lastSeen) })
+      : t(`reach.presence.${presence}`);
   }
 
   const callButton = peerId !== '' && !isPeerRemoved && (
-    <IconButton tonal testID="thread-call" icon="video-outline" label={t('reach.callName', { name })} onPress={() => dialer.dialById.run(peerId, EMPTY_SUBJECT)} />
+    <IconButton
+      tonal
+      testID="thread-call"
+      icon="video-outline"
+      label={t('reach.callName', { name })}
+      onPress={() => dialer.dialById.run(peerId, EMPTY_SUBJECT)}
+    />
   );
   return (
-    <Screen testID="thread-screen" scroll={false} maxWidth={1200} title={name} subtitle={getSubtitle()} actions={callButton}>
+    <Screen
+      testID="thread-screen"
+      scroll={false}
+      maxWidth={1200}
+      title={name}
+      subtitle={getSubtitle()}
+      actions={callButton}
+    >
       <View style={styles.panes}>
         {wide && (
           <View style={styles.sidebar}>
@@ -63,9 +78,16 @@ export function ThreadScreen(): ReactNode {
                 <MessageList key={threadId} threadId={threadId} />
                 <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
                   {isPeerRemoved ? (
-                    <Notice tone="neutral" icon="account-off-outline" text={t('reach.errors.noSuchColleague')} />
+                    <Notice
+                      tone="neutral"
+                      icon="account-off-outline"
+                      text={t('reach.errors.noSuchColleague')}
+                    />
                   ) : (
-                    <MessageComposer draftKey={threadId} onSend={(text, messageId) => sendMessage(member, { threadId }, text, messageId)} />
+                    <MessageComposer
+                      draftKey={threadId}
+                      onSend={(text, messageId) => sendMessage(member, { threadId }, text, messageId)}
+                    />
                   )}
                 </View>
               </>
@@ -82,6 +104,14 @@ const useStyles = makeStyles(({ colors }) => ({
   panes: { flex: 1, flexDirection: 'row' },
   sidebar: { width: '36%', minWidth: 320 },
   conversation: { flex: 1 },
-  wideConversation: { marginEnd: spacing.xxl, marginTop: spacing.xs, marginBottom: spacing.xxl, borderWidth: 1, borderColor: colors.border, borderRadius: radius.card, overflow: 'hidden' },
+  wideConversation: {
+    marginEnd: spacing.xxl,
+    marginTop: spacing.xs,
+    marginBottom: spacing.xxl,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.card,
+    overflow: 'hidden',
+  },
   footer: { backgroundColor: colors.surface },
 }));

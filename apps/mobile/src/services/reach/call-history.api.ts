@@ -10,7 +10,10 @@ export function createCallSource(callId: string): Source<Call | null> {
 }
 
 function createCallListSource(orgId: string, filters: Filter[], limit: number): Source<Call[]> {
-  return createListSource({ path: 'calls', where: [['orgId', '==', orgId], ...filters], orderBy: [['startedAt', 'desc']], limit }, { persist: true });
+  return createListSource(
+    { path: 'calls', where: [['orgId', '==', orgId], ...filters], orderBy: [['startedAt', 'desc']], limit },
+    { persist: true },
+  );
 }
 
 export function createCallHistorySource(member: User, limit: number): Source<Call[]> {
@@ -22,7 +25,14 @@ export function createMissedCallsSource(member: User, limit: number): Source<Cal
 }
 
 export function createAssetCallsSource(orgId: string, assetId: string, limit: number): Source<Call[]> {
-  return createCallListSource(orgId, [['assetId', '==', assetId], ['endReason', 'in', ['hung-up', 'lost']]], limit);
+  return createCallListSource(
+    orgId,
+    [
+      ['assetId', '==', assetId],
+      ['endReason', 'in', ['hung-up', 'lost']],
+    ],
+    limit,
+  );
 }
 
 export function createHistoryCursorSource(member: User): Source<{ seenUpTo: number } | null> {
@@ -31,5 +41,8 @@ export function createHistoryCursorSource(member: User): Source<{ seenUpTo: numb
 
 /** Marks the missed calls with `startedAt <= seenUpTo` as seen on all of the user's devices. */
 export function writeHistoryCursor(member: User, seenUpTo: number): Promise<void> {
-  return setDoc(doc(getAppDependencies().firebase.db, `callHistoryCursors/${member.id}`), { orgId: member.orgId, seenUpTo });
+  return setDoc(doc(getAppDependencies().firebase.db, `callHistoryCursors/${member.id}`), {
+    orgId: member.orgId,
+    seenUpTo,
+  });
 }

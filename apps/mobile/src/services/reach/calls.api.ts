@@ -1,6 +1,20 @@
 import { AppError, type User } from '@nearhand/shared/core';
-import { createCall, type CallParty, type CallPlan, type CallReply, type PartyStatus } from '@nearhand/shared/reach';
-import { doc, serverTimestamp, setDoc, updateDoc, writeBatch, type DocumentReference, type PartialWithFieldValue } from 'firebase/firestore';
+import {
+  createCall,
+  type CallParty,
+  type CallPlan,
+  type CallReply,
+  type PartyStatus,
+} from '@nearhand/shared/reach';
+import {
+  doc,
+  serverTimestamp,
+  setDoc,
+  updateDoc,
+  writeBatch,
+  type DocumentReference,
+  type PartialWithFieldValue,
+} from 'firebase/firestore';
 import { getAppDependencies } from '../../config/dependencies';
 import { getServerTime } from '../clock';
 import { generateId } from '../ids';
@@ -12,7 +26,12 @@ function getPartyReference(member: User, callId: string): DocumentReference {
   return doc(getAppDependencies().firebase.db, `calls/${callId}/parties/${member.id}`);
 }
 
-function buildPartyFields(member: User, deviceId: string, status: PartyStatus, hasJoined: boolean): PartialWithFieldValue<CallParty> {
+function buildPartyFields(
+  member: User,
+  deviceId: string,
+  status: PartyStatus,
+  hasJoined: boolean,
+): PartialWithFieldValue<CallParty> {
   return {
     id: member.id,
     orgId: member.orgId,
@@ -39,7 +58,9 @@ export async function writeCall(member: User, plan: CallPlan): Promise<void> {
   await new Promise((resolve, reject) => {
     const timer = setTimeout(() => {
       // The SDK still sends the batch after reconnecting, so a cancellation is queued behind it.
-      setDoc(partyReference, buildPartyFields(member, deviceId, 'left', true), { merge: true }).catch(console.warn);
+      setDoc(partyReference, buildPartyFields(member, deviceId, 'left', true), { merge: true }).catch(
+        console.warn,
+      );
       reject(new AppError('unavailable', 'common.errors.noConnection'));
     }, CREATE_CALL_TIMEOUT_MS);
     commit.finally(() => clearTimeout(timer)).then(resolve, reject);
@@ -49,12 +70,20 @@ export async function writeCall(member: User, plan: CallPlan): Promise<void> {
 export function writeReplies(member: User, replies: readonly CallReply[]): Promise<void> {
   const batch = writeBatch(getAppDependencies().firebase.db);
   for (const { to, status } of replies) {
-    batch.set(getPartyReference(member, to.call.id), buildPartyFields(member, to.deviceId, status, to.me.hasJoined), { merge: true });
+    batch.set(
+      getPartyReference(member, to.call.id),
+      buildPartyFields(member, to.deviceId, status, to.me.hasJoined),
+      { merge: true },
+    );
   }
   return batch.commit();
 }
 
 /** Every update refreshes `seenAt`, so an empty `changes` is a heartbeat. */
-export function updateParty(member: User, callId: string, changes: Partial<Pick<CallParty, 'lowBandwidth' | 'deviceId'>> = {}): Promise<void> {
+export function updateParty(
+  member: User,
+  callId: string,
+  changes: Partial<Pick<CallParty, 'lowBandwidth' | 'deviceId'>> = {},
+): Promise<void> {
   return updateDoc(getPartyReference(member, callId), { ...changes, seenAt: serverTimestamp() });
 }

@@ -1,7 +1,14 @@
 import { selectQueryToken, type User } from '@nearhand/shared/core';
 import { getWordStems } from '@nearhand/shared/reach';
 import type { Source } from '../source.types';
-import { createAsyncSource, createDocumentSource, createListSource, fetchDocument, fetchList, type Filter } from '../sources';
+import {
+  createAsyncSource,
+  createDocumentSource,
+  createListSource,
+  fetchDocument,
+  fetchList,
+  type Filter,
+} from '../sources';
 import { fetchOnlineExpertIds } from './presence.api';
 
 const MAX_MATCHING_EXPERT_COUNT = 10;
@@ -18,11 +25,19 @@ export interface DirectoryFilter {
 }
 
 function buildUserFilters(orgId: string): Filter[] {
-  return [['orgId', '==', orgId], ['active', '==', true]];
+  return [
+    ['orgId', '==', orgId],
+    ['active', '==', true],
+  ];
 }
 
 function createSortedUsersSource(orgId: string, filters: Filter[], limit: number): Source<User[]> {
-  return createListSource({ path: 'users', where: [...buildUserFilters(orgId), ...filters], orderBy: [['name', 'asc']], limit });
+  return createListSource({
+    path: 'users',
+    where: [...buildUserFilters(orgId), ...filters],
+    orderBy: [['name', 'asc']],
+    limit,
+  });
 }
 
 function buildDirectoryFilters({ search = '', skill, allRoles }: DirectoryFilter): Filter[] {
@@ -40,7 +55,11 @@ export function createDirectorySource(orgId: string, filter: DirectoryFilter, li
 export function createMatchingExpertsSource(orgId: string, assetType: string): Source<User[]> | null {
   const stems = getWordStems(assetType).slice(0, MAX_STEM_COUNT);
   if (stems.length === 0) return null;
-  return createSortedUsersSource(orgId, [EXPERT_FILTER, ['searchTokens', 'array-contains-any', stems]], MAX_MATCHING_EXPERT_COUNT);
+  return createSortedUsersSource(
+    orgId,
+    [EXPERT_FILTER, ['searchTokens', 'array-contains-any', stems]],
+    MAX_MATCHING_EXPERT_COUNT,
+  );
 }
 
 /** Loaded once: a listener ordered by `lastSeen` would receive the heartbeat of every expert. */
@@ -48,7 +67,11 @@ export function createOnlineExpertsSource(orgId: string): Source<User[]> {
   return createAsyncSource('onlineExperts', async () => {
     const userIds = await fetchOnlineExpertIds(orgId);
     if (userIds.length === 0) return [];
-    return fetchList<User>({ path: 'users', where: [...buildUserFilters(orgId), ['id', 'in', userIds]], limit: userIds.length });
+    return fetchList<User>({
+      path: 'users',
+      where: [...buildUserFilters(orgId), ['id', 'in', userIds]],
+      limit: userIds.length,
+    });
   });
 }
 

@@ -1,5 +1,12 @@
 import type { User } from '@nearhand/shared/core';
-import { buildCallView, routeCalls, type Call, type CallParty, type CallRouting, type CallView } from '@nearhand/shared/reach';
+import {
+  buildCallView,
+  routeCalls,
+  type Call,
+  type CallParty,
+  type CallRouting,
+  type CallView,
+} from '@nearhand/shared/reach';
 import { collection, onSnapshot, type QueryDocumentSnapshot, type QuerySnapshot } from 'firebase/firestore';
 import { getAppDependencies } from '../../config/dependencies';
 import { getServerTime } from '../clock';
@@ -31,7 +38,10 @@ export function createLiveCallsSource(member: User): Source<LiveCalls> {
   return {
     key: `liveCalls ${member.id}`,
     subscribe(observer): () => void {
-      const subscription = getDeviceId().then((deviceId) => subscribeToCalls(member, deviceId, observer), observer.error);
+      const subscription = getDeviceId().then(
+        (deviceId) => subscribeToCalls(member, deviceId, observer),
+        observer.error,
+      );
       return () => void subscription.then((unsubscribe) => unsubscribe?.());
     },
   };
@@ -74,7 +84,8 @@ function subscribeToCalls(member: User, deviceId: string, observer: SourceObserv
         subscription.parties = parties.map(readPendingRecord<CallParty>);
         emitIfChanged();
       },
-      (error) => setTimeout(() => subscriptions.has(call.id) && observer.error(error), PARTIES_ERROR_DELAY_MS),
+      (error) =>
+        setTimeout(() => subscriptions.has(call.id) && observer.error(error), PARTIES_ERROR_DELAY_MS),
     );
   }
 
@@ -99,7 +110,11 @@ function subscribeToCalls(member: User, deviceId: string, observer: SourceObserv
 
   const query = buildQuery({
     path: 'calls',
-    where: [['orgId', '==', member.orgId], ['participantIds', 'array-contains', member.id], ['state', 'in', ['ringing', 'active']]],
+    where: [
+      ['orgId', '==', member.orgId],
+      ['participantIds', 'array-contains', member.id],
+      ['state', 'in', ['ringing', 'active']],
+    ],
     orderBy: [['startedAt', 'desc']],
     limit: MAX_LIVE_CALL_COUNT,
   });

@@ -2,7 +2,12 @@ import type { User } from '@nearhand/shared/core';
 import type { ChatMessage } from '@nearhand/shared/reach';
 import { doc, onSnapshot, serverTimestamp, setDoc, type WithFieldValue } from 'firebase/firestore';
 import { getAppDependencies } from '../../config/dependencies';
-import { addPendingMessage, readPendingMessages, removePendingMessage, type MessageTarget } from '../../storage/reach/pending-messages';
+import {
+  addPendingMessage,
+  readPendingMessages,
+  removePendingMessage,
+  type MessageTarget,
+} from '../../storage/reach/pending-messages';
 import type { Source } from '../source.types';
 import { buildQuery, fetchDocument } from '../sources';
 import { readPendingRecord } from './read-pending-record';
@@ -23,7 +28,10 @@ export function createMessagesSource(path: string, limit: number): Source<Listed
         { includeMetadataChanges: true },
         ({ docs, metadata }) => {
           confirmed ||= !metadata.fromCache;
-          const messages = docs.map((message) => ({ ...readPendingRecord<ChatMessage>(message), pending: message.metadata.hasPendingWrites }));
+          const messages = docs.map((message) => ({
+            ...readPendingRecord<ChatMessage>(message),
+            pending: message.metadata.hasPendingWrites,
+          }));
           observer.next(messages, confirmed);
         },
         observer.error,
@@ -33,9 +41,27 @@ export function createMessagesSource(path: string, limit: number): Source<Listed
 }
 
 /** Resolves on server acknowledgement. Until then the message is also on disk, since the SDK queues only in memory. */
-export async function sendMessage(member: User, target: MessageTarget, text: string, id: string): Promise<void> {
-  const path = 'callId' in target ? `calls/${target.callId}/messages/${id}` : `threads/${target.threadId}/messages/${id}`;
-  const message: WithFieldValue<ChatMessage> = { id, orgId: member.orgId, threadId: null, callId: null, ...target, senderId: member.id, senderName: member.name, text, sentAt: serverTimestamp() };
+export async function sendMessage(
+  member: User,
+  target: MessageTarget,
+  text: string,
+  id: string,
+): Promise<void> {
+  const path =
+    'callId' in target
+      ? `calls/${target.callId}/messages/${id}`
+      : `threads/${target.threadId}/messages/${id}`;
+  const message: WithFieldValue<ChatMessage> = {
+    id,
+    orgId: member.orgId,
+    threadId: null,
+    callId: null,
+    ...target,
+    senderId: member.id,
+    senderName: member.name,
+    text,
+    sentAt: serverTimestamp(),
+  };
   addPendingMessage(member.id, { id, target, text }).catch(console.warn);
   try {
     await setDoc(doc(getAppDependencies().firebase.db, path), message);

@@ -10,11 +10,24 @@ const MAX_IDS_PER_QUERY = 30;
 const MAX_ONLINE_EXPERT_COUNT = 10;
 
 export function writePresence({ id, orgId, role }: User, state: PresenceState): Promise<void> {
-  return setDoc(doc(getAppDependencies().firebase.db, `presence/${id}`), { id, orgId, role, state, lastSeen: serverTimestamp() });
+  return setDoc(doc(getAppDependencies().firebase.db, `presence/${id}`), {
+    id,
+    orgId,
+    role,
+    state,
+    lastSeen: serverTimestamp(),
+  });
 }
 
 function buildPresenceSpec(orgId: string, userIds: string[]): ListSpec {
-  return { path: 'presence', where: [['orgId', '==', orgId], ['id', 'in', userIds]], limit: userIds.length };
+  return {
+    path: 'presence',
+    where: [
+      ['orgId', '==', orgId],
+      ['id', 'in', userIds],
+    ],
+    limit: userIds.length,
+  };
 }
 
 export async function fetchPresence(orgId: string, userId: string): Promise<Presence | undefined> {
@@ -25,7 +38,11 @@ export async function fetchPresence(orgId: string, userId: string): Promise<Pres
 export async function fetchOnlineExpertIds(orgId: string): Promise<string[]> {
   const records = await fetchList<Presence>({
     path: 'presence',
-    where: [['orgId', '==', orgId], ['role', '==', 'expert'], ['state', '==', 'online']],
+    where: [
+      ['orgId', '==', orgId],
+      ['role', '==', 'expert'],
+      ['state', '==', 'online'],
+    ],
     orderBy: [['lastSeen', 'desc']],
     limit: MAX_ONLINE_EXPERT_COUNT,
   });

@@ -57,7 +57,10 @@ export function createPushChannel(_settings: PushSettings): PushChannel {
       return () => subscription.remove();
     },
     async unregister(): Promise<void> {
-      await Promise.all([Notifications.dismissAllNotificationsAsync(), Notifications.unregisterForNotificationsAsync()]);
+      await Promise.all([
+        Notifications.dismissAllNotificationsAsync(),
+        Notifications.unregisterForNotificationsAsync(),
+      ]);
     },
   };
 }

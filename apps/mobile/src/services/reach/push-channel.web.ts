@@ -3,7 +3,8 @@ import type { PushChannel, PushSettings, PushStatus } from './push-channel.types
 
 export function createPushChannel({ vapidPublicKey }: PushSettings): PushChannel {
   // Push is unavailable on insecure origins, and in iOS Safari outside a home-screen app.
-  const serviceWorker = 'PushManager' in window && 'serviceWorker' in navigator ? navigator.serviceWorker : null;
+  const serviceWorker =
+    'PushManager' in window && 'serviceWorker' in navigator ? navigator.serviceWorker : null;
 
   return {
     async getStatus(): Promise<PushStatus> {
@@ -16,7 +17,10 @@ export function createPushChannel({ vapidPublicKey }: PushSettings): PushChannel
     },
     async getAddress(): Promise<PushAddress> {
       const { pushManager } = await navigator.serviceWorker.ready;
-      const subscription = await pushManager.subscribe({ userVisibleOnly: true, applicationServerKey: vapidPublicKey });
+      const subscription = await pushManager.subscribe({
+        userVisibleOnly: true,
+        applicationServerKey: vapidPublicKey,
+      });
       const { endpoint, keys } = subscription.toJSON();
       return pushAddressSchema.parse({ platform: 'web', token: endpoint, keys });
     },

@@ -19,17 +19,29 @@ export interface PushScope {
     matchAll(options: { type: 'window'; includeUncontrolled: true }): Promise<readonly WindowClient[]>;
     openWindow(url: string): Promise<unknown>;
   };
-  addEventListener<Type extends keyof WorkerEvents>(type: Type, listener: (event: WorkerEvents[Type] & { waitUntil(promise: Promise<unknown>): void }) => void): void;
+  addEventListener<Type extends keyof WorkerEvents>(
+    type: Type,
+    listener: (event: WorkerEvents[Type] & { waitUntil(promise: Promise<unknown>): void }) => void,
+  ): void;
 }
 
 /** Runs in the service worker, which receives push events even when no tab is open. */
 export function registerPushHandlers(scope: PushScope): void {
-  const listWindows = (): Promise<readonly WindowClient[]> => scope.clients.matchAll({ type: 'window', includeUncontrolled: true });
+  const listWindows = (): Promise<readonly WindowClient[]> =>
+    scope.clients.matchAll({ type: 'window', includeUncontrolled: true });
 
   async function showNotification({ kind, title, body, path, tag }: PushNotification): Promise<void> {
     // A focused window rings or shows a toast instead.
     if ((await listWindows()).some(({ focused }) => focused)) return;
-    await scope.registration.showNotification(title, { body, tag, data: path, dir: 'auto', icon: '/favicon.ico', renotify: true, requireInteraction: kind === 'incoming-call' });
+    await scope.registration.showNotification(title, {
+      body,
+      tag,
+      data: path,
+      dir: 'auto',
+      icon: '/favicon.ico',
+      renotify: true,
+      requireInteraction: kind === 'incoming-call',
+    });
   }
 
   async function openPath(path: string): Promise<unknown> {

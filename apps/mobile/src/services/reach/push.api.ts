@@ -29,7 +29,10 @@ export function unregisterDevice(): Promise<void> {
   return registrationMutex.runExclusive(async () => {
     const address = await storedAddress.read();
     if (!address) return;
-    await Promise.all([getAppDependencies().push.unregister().catch(console.warn), invokeOperation(unregisterPushAddress, { address })]);
+    await Promise.all([
+      getAppDependencies().push.unregister().catch(console.warn),
+      invokeOperation(unregisterPushAddress, { address }),
+    ]);
     await storedAddress.clear();
   });
 }

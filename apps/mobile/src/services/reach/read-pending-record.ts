@@ -7,8 +7,11 @@ export function readPendingRecord<Doc>(snapshot: DocumentSnapshot): Doc {
   const record = readRecord<Record<string, unknown>>(snapshot);
   if (!snapshot.metadata.hasPendingWrites) return record as Doc;
   const clockOffsetMs = getServerTime() - Date.now();
-  for (const [field, value] of Object.entries<unknown>(snapshot.data({ serverTimestamps: 'estimate' }) ?? {})) {
-    if (value instanceof Timestamp && snapshot.get(field) === null) record[field] = value.toMillis() + clockOffsetMs;
+  for (const [field, value] of Object.entries<unknown>(
+    snapshot.data({ serverTimestamps: 'estimate' }) ?? {},
+  )) {
+    if (value instanceof Timestamp && snapshot.get(field) === null)
+      record[field] = value.toMillis() + clockOffsetMs;
   }
   return record as Doc;
 }

@@ -9,7 +9,11 @@ export function createThreadsSource(member: User, limit: number): Source<Thread[
   return createListSource(
     {
       path: 'threads',
-      where: [['orgId', '==', member.orgId], ['memberIds', 'array-contains', member.id], ['lastMessageAt', '>', 0]],
+      where: [
+        ['orgId', '==', member.orgId],
+        ['memberIds', 'array-contains', member.id],
+        ['lastMessageAt', '>', 0],
+      ],
       orderBy: [['lastMessageAt', 'desc']],
       limit,
     },
@@ -26,7 +30,20 @@ export function createReceiptsSource(threadId: string): Source<Receipt[]> {
 }
 
 /** The rules deny a receipt older than the stored one. That is expected with several devices, so it is only logged. */
-export function writeReceipt(member: User, threadId: string, status: 'delivered' | 'read', sentAt: number): void {
-  const receipt: WithFieldValue<Receipt> = { id: member.id, orgId: member.orgId, deliveredUpTo: sentAt, deliveredAt: serverTimestamp(), ...(status === 'read' && { readUpTo: sentAt }) };
-  setDoc(doc(getAppDependencies().firebase.db, `threads/${threadId}/receipts/${member.id}`), receipt, { merge: true }).catch(console.warn);
+export function writeReceipt(
+  member: User,
+  threadId: string,
+  status: 'delivered' | 'read',
+  sentAt: number,
+): void {
+  const receipt: WithFieldValue<Receipt> = {
+    id: member.id,
+    orgId: member.orgId,
+    deliveredUpTo: sentAt,
+    deliveredAt: serverTimestamp(),
+    ...(status === 'read' && { readUpTo: sentAt }),
+  };
+  setDoc(doc(getAppDependencies().firebase.db, `threads/${threadId}/receipts/${member.id}`), receipt, {
+    merge: true,
+  }).catch(console.warn);
 }

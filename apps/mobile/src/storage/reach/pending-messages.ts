@@ -19,12 +19,20 @@ export async function readPendingMessages(userId: string): Promise<PendingMessag
   return (await getStoredMessages(userId).read()) ?? [];
 }
 
-function updatePendingMessages(userId: string, update: (messages: PendingMessage[]) => PendingMessage[]): Promise<void> {
-  return storageMutex.runExclusive(async () => getStoredMessages(userId).write(update(await readPendingMessages(userId))));
+function updatePendingMessages(
+  userId: string,
+  update: (messages: PendingMessage[]) => PendingMessage[],
+): Promise<void> {
+  return storageMutex.runExclusive(async () =>
+    getStoredMessages(userId).write(update(await readPendingMessages(userId))),
+  );
 }
 
 export function addPendingMessage(userId: string, message: PendingMessage): Promise<void> {
-  return updatePendingMessages(userId, (messages) => [...messages.filter(({ id }) => id !== message.id), message]);
+  return updatePendingMessages(userId, (messages) => [
+    ...messages.filter(({ id }) => id !== message.id),
+    message,
+  ]);
 }
 
 export function removePendingMessage(userId: string, messageId: string): Promise<void> {

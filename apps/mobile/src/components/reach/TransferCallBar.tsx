@@ -2,7 +2,6 @@ import type { CurrentCall } from '@nearhand/shared/reach';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { openCallScreen } from '../../hooks/reach/useCallLifecycle';
 import { useAction } from '../../hooks/useAction';
 import { useMember } from '../../hooks/useMember';
 import { updateParty } from '../../services/reach/calls.api';
@@ -12,20 +11,23 @@ import { Icon } from '../common/Icon';
 import { Row } from '../common/Row';
 import { Touchable } from '../common/Touchable';
 
-/** Returns to this device's call, or transfers the user's call from another device to this one. */
-export function OngoingCallBar({ current: { call, me, deviceId } }: { current: CurrentCall }): ReactNode {
+/** Transfers the user's call from another device to this one. */
+export function TransferCallBar({ current: { call, deviceId } }: { current: CurrentCall }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const member = useMember();
   const transferCall = useAction(() => updateParty(member, call.id, { deviceId }));
-  const isOnThisDevice = me.deviceId === deviceId;
   return (
-    <Touchable testID={isOnThisDevice ? 'return-to-call' : 'transfer-call'} onPress={isOnThisDevice ? () => openCallScreen(call.id) : transferCall.run} style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <Touchable
+      testID="transfer-call"
+      onPress={transferCall.run}
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
       <Row style={styles.content}>
         <Icon name="phone-in-talk" tone="onFill" />
         <AppText bold tone="onFill" style={styles.label}>
-          {t(isOnThisDevice ? 'reach.ongoing.return' : 'reach.ongoing.transfer')}
+          {t('reach.transferCall')}
         </AppText>
       </Row>
     </Touchable>
