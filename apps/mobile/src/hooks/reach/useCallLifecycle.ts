@@ -12,8 +12,6 @@ import { startRingback, startRingtone } from '../../services/reach/ringer';
 import { useBeforeSignOut } from '../accounts/useSignOut';
 import { useMember } from '../useMember';
 
-
-
 /** Runs the side effects of the current call: sounds, navigation, heartbeats and automatic replies. */
 export function useCallLifecycle(current: CurrentCall | null, replies: readonly CallReply[]): void {
   const member = useMember();
@@ -28,7 +26,8 @@ export function useCallLifecycle(current: CurrentCall | null, replies: readonly 
   }, [phase]);
 
   useEffect(() => {
-    if (joinedCallId && isNavigationReady) navigationRef.navigate('Call', { callId: joinedCallId }, { pop: true });
+    if (joinedCallId && isNavigationReady)
+      navigationRef.navigate('Call', { callId: joinedCallId }, { pop: true });
   }, [joinedCallId, isNavigationReady]);
 
   useEffect(() => {
