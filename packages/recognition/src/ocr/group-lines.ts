@@ -1,8 +1,8 @@
 import type { TextBox, TextLine, TextSpan } from './ocr.types';
 
-/** How far `right` lies off the row that runs through `left`, in heights of the text. */
-function offRow(left: TextBox, right: TextBox): number {
-  // The rows of a plate seen from the side fan out, so each pair goes by its own slant.
+/** The vertical distance of `right` from the row through `left`, in text heights. */
+function computeRowOffset(left: TextBox, right: TextBox): number {
+  // Under perspective the rows are not parallel, so each pair uses its own angle.
   const [leftWeight, rightWeight] = [left.width ** 2, right.width ** 2];
   const slant = (left.angle * leftWeight + right.angle * rightWeight) / (leftWeight + rightWeight);
   const expected = left.y + Math.tan(slant) * (right.x - left.x);
@@ -21,14 +21,14 @@ function toLine(spans: TextSpan[]): TextLine {
   };
 }
 
-/** Puts upright spans into rows, from top to bottom. */
+/** Groups deskewed spans into rows, from top to bottom. */
 export function groupLines(spans: readonly TextSpan[]): TextLine[] {
   const rows: { spans: TextSpan[]; last: TextBox }[] = [];
   for (const span of [...spans].sort((a, b) => a.box.x - b.box.x)) {
     const { box } = span;
     const [nearest] = rows
-      .filter(({ last }) => box.x - last.x > Math.max(box.width, last.width) / 2 && offRow(last, box) < 0.6)
-      .sort((a, b) => offRow(a.last, box) - offRow(b.last, box));
+      .filter(({ last }) => box.x - last.x > Math.max(box.width, last.width) / 2 && computeRowOffset(last, box) < 0.6)
+      .sort((a, b) => computeRowOffset(a.last, box) - computeRowOffset(b.last, box));
     if (nearest) {
       nearest.spans.push(span);
       nearest.last = box;

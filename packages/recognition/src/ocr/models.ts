@@ -5,32 +5,32 @@ import { InferenceSession, Tensor } from 'onnxruntime-node';
 
 export interface OcrModels {
   detector: InferenceSession;
-  reader: InferenceSession;
-  /** The reader's classes: a blank, the dictionary, then a space. */
+  recogniser: InferenceSession;
+  /** The recogniser's CTC classes: a blank, the dictionary, then a space. */
   alphabet: string[];
 }
 
-let loading: Promise<OcrModels> | undefined;
+let modelsPromise: Promise<OcrModels> | undefined;
 
-async function load(): Promise<OcrModels> {
+async function loadModels(): Promise<OcrModels> {
   const paths = modelFiles as Record<'detectionPath' | 'recognitionPath' | 'dictionaryPath', string>;
-  // Inputs differ in size, so an arena would only grow. More threads spin on a function's small share of CPU.
+  // Inputs differ in size, so an arena would only grow. Extra threads only busy-wait on a function's single CPU.
   const options = { intraOpNumThreads: 1, enableCpuMemArena: false };
-  const [detector, reader, dictionary] = await Promise.all([
+  const [detector, recogniser, dictionary] = await Promise.all([
     InferenceSession.create(paths.detectionPath, options),
     InferenceSession.create(paths.recognitionPath, options),
     readFile(paths.dictionaryPath, 'utf8'),
   ]);
-  return { detector, reader, alphabet: ['', ...dictionary.split(/\r?\n/).filter(Boolean), ' '] };
+  return { detector, recogniser, alphabet: ['', ...dictionary.split(/\r?\n/).filter(Boolean), ' '] };
 }
 
-/** PP-OCRv4, loaded once a process. */
-export function ocrModels(): Promise<OcrModels> {
-  return (loading ??= load());
+/** PP-OCRv4, loaded once per process. */
+export function getOcrModels(): Promise<OcrModels> {
+  return (modelsPromise ??= loadModels());
 }
 
-/** `planes` holds blue, green and red in turn, each from -1 to 1. */
-export async function infer(
+/** `planes` is planar BGR, normalized to [-1, 1]. */
+export async function runInference(
   session: InferenceSession,
   planes: Float32Array,
   width: number,

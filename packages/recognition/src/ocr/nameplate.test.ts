@@ -1,11 +1,11 @@
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { groupLines } from './group-lines';
-import { nameplateOf } from './nameplate';
+import { parseNameplate } from './nameplate';
 import { readNameplate } from './read-nameplate';
 import { UnreadableImageError } from './recognise-text';
 
-function plateOf(...rows: string[]) {
+function parseRows(...rows: string[]) {
   const spans = rows.flatMap((row, y) =>
     row
       .split('|')
@@ -15,7 +15,7 @@ function plateOf(...rows: string[]) {
         box: { x: x * 300, y: y * 50, width: 200, height: 40, angle: 0 },
       })),
   );
-  return nameplateOf(groupLines(spans));
+  return parseNameplate(groupLines(spans));
 }
 
 const FIELDS = {
@@ -47,12 +47,12 @@ describe('the layout of a plate does not matter', () => {
     ],
     ['units before values', ['PMP-014', 'Typ HD41-192|SN 13687617', 'kW 7.5|Volts 400|RPM 1475']],
   ])('%s', (_, rows) => {
-    expect(plateOf(...rows)).toMatchObject({ tag: 'PMP-014', fields: FIELDS });
+    expect(parseRows(...rows)).toMatchObject({ tag: 'PMP-014', fields: FIELDS });
   });
 });
 
 test('a model number is not taken for the tag', () => {
-  expect(plateOf('MODEL|HD41-192', 'VOLTS|230/400 V')).toEqual({
+  expect(parseRows('MODEL|HD41-192', 'VOLTS|230/400 V')).toEqual({
     tag: null,
     tagCandidates: [],
     fields: { model: 'HD41-192', voltage: '230/400 V' },
@@ -60,10 +60,10 @@ test('a model number is not taken for the tag', () => {
 });
 
 test.each(['007', '10-FV-2201A', 'SN-12', 'V-101', 'CAT-7'])('a printed label offers its tag %s', (tag) => {
-  expect(plateOf(tag, 'Dosing pump').tagCandidates).toEqual([tag]);
+  expect(parseRows(tag, 'Dosing pump').tagCandidates).toEqual([tag]);
 });
 
-test.each([0, 97, 180])('a photo turned by %i degrees is read', async (degrees) => {
+test.each([0, 97, 180])('a photo rotated by %i degrees is read', async (degrees) => {
   const texts = ROWS.flatMap((row, y) =>
     row.split('|').map((text, x) => `<text x="${30 + x * 250}" y="${55 + y * 48}">${text}</text>`),
   );
@@ -72,10 +72,13 @@ test.each([0, 97, 180])('a photo turned by %i degrees is read', async (degrees) 
   expect(await readNameplate(photo)).toMatchObject({ tag: 'PMP-014', fields: FIELDS });
 });
 
-test('a blank wall gives nothing, and a file that is no picture says so', async () => {
-  const wall = await sharp({ create: { width: 64, height: 64, channels: 3, background: 'gray' } })
+test('an image without text yields no tag or field', async () => {
+  const blankImage = await sharp({ create: { width: 64, height: 64, channels: 3, background: 'gray' } })
     .png()
     .toBuffer();
-  expect(await readNameplate(wall)).toEqual({ tag: null, tagCandidates: [], fields: {} });
+  expect(await readNameplate(blankImage)).toEqual({ tag: null, tagCandidates: [], fields: {} });
+});
+
+test('a file that is not an image is rejected', async () => {
   await expect(readNameplate(Buffer.from('no picture'))).rejects.toThrow(UnreadableImageError);
 });

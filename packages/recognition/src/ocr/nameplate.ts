@@ -5,7 +5,7 @@ type Label = NameplateField | 'tag';
 
 const NUMBER_WORD = String.raw`(?:[\s.-]*(?:number|n[o0r]\b|n°|id\b|#))?`;
 
-/** Earlier words win: a plate with both "Model" and "Type" has its model under the first. */
+/** Ordered by priority: on a plate with both "Model" and "Type", "Model" is used. */
 const LABELS = (
   [
     ['tag', String.raw`(?:asset\s*)?tag${NUMBER_WORD}`],
@@ -20,8 +20,8 @@ const LABELS = (
   ] satisfies [Label, string][]
 ).map(([label, words]) => ({ label, pattern: new RegExp(`^(?:${words})(?![a-z-])[\\s.:=]*`, 'i') }));
 
-/** One figure or several, as in 230/400. */
-const FIGURES = String.raw`\d+(?:[.,]\d+)*(?:\s?[/-]\s?\d+(?:[.,]\d+)*)*`;
+/** One number or several, as in 230/400. */
+const NUMBERS = String.raw`\d+(?:[.,]\d+)*(?:\s?[/-]\s?\d+(?:[.,]\d+)*)*`;
 
 const QUANTITIES = (
   [
@@ -35,16 +35,16 @@ const QUANTITIES = (
 ).map(([label, unit, spelling]) => ({
   label,
   unit,
-  unitLast: new RegExp(String.raw`(?<![\w.,-])(${FIGURES})\s?(?:${spelling})(?![a-z\d])`, 'i'),
+  unitLast: new RegExp(String.raw`(?<![\w.,-])(${NUMBERS})\s?(?:${spelling})(?![a-z\d])`, 'i'),
   unitFirst: new RegExp(String.raw`^(?:${spelling})(?![\w-])[\s:=]*`, 'i'),
 }));
 
 const TAG_LIKE =
   /\b(?:\d{1,4}-)?[A-Z][A-Z\d]{0,5}(?:[-_./][A-Z\d]{1,8}){1,4}\b|\b[A-Z]{1,5} ?\d{2,6}[A-Z]?\b/gi;
-const MOST_CANDIDATES = 10;
+const MAX_TAG_CANDIDATES = 10;
 
-/** Closes the gaps that wide lettering leaves inside a number or a code. */
-function tidy(text: string): string {
+/** Removes the spaces that wide letter spacing produces inside a number or a code. */
+function removeInnerSpaces(text: string): string {
   return text.replace(/(?<=\d) ?([.,]) ?(?=\d)/g, '$1').replace(/(?<=\w) ?- ?(?=\w)/g, '-');
 }
 
@@ -52,71 +52,71 @@ function isLabel(text: string): boolean {
   return LABELS.some(({ pattern }) => pattern.test(text));
 }
 
-/** The text that follows a heading: in its own span, else beside it, else under it. */
-function valuesAfter(heading: RegExp, lines: readonly TextLine[]): string[] {
+/** Finds the value of each `heading`: in the same span, else in the next span, else in the row below. */
+function findValuesAfter(heading: RegExp, lines: readonly TextLine[]): string[] {
   return lines.flatMap(({ spans }, row) =>
     spans.flatMap(({ text, box }, column) => {
       if (!heading.test(text)) return [];
       const isUnder = (other: TextSpan): boolean =>
         Math.abs(other.box.x - box.x) < (other.box.width + box.width) / 2 &&
         other.box.y - box.y < 3 * box.height;
-      const places = [
+      const candidates = [
         text.replace(heading, ''),
         spans[column + 1]?.text,
         lines[row + 1]?.spans.find(isUnder)?.text,
       ];
-      const value = places.find((place, index) => place && (index === 0 || !isLabel(place)));
-      return value ? [tidy(value)] : [];
+      const value = candidates.find((candidate, index) => candidate && (index === 0 || !isLabel(candidate)));
+      return value ? [removeInnerSpaces(value)] : [];
     }),
   );
 }
 
-function labelledValues(label: Label, lines: readonly TextLine[]): string[] {
+function findLabelledValues(label: Label, lines: readonly TextLine[]): string[] {
   return LABELS.filter((entry) => entry.label === label).flatMap(({ pattern }) =>
-    valuesAfter(pattern, lines),
+    findValuesAfter(pattern, lines),
   );
 }
 
-/** A quantity is known by its unit, so glare on its label loses nothing. */
-function quantity(label: Label, lines: readonly TextLine[]): string | undefined {
+/** Matches a quantity by its unit, so an unreadable label does not matter. */
+function findQuantity(label: Label, lines: readonly TextLine[]): string | undefined {
   const spans = lines.flatMap((line) => line.spans);
-  const bareFigures = new RegExp(`^${FIGURES}$`);
+  const numbersOnly = new RegExp(`^${NUMBERS}$`);
   return QUANTITIES.filter((entry) => entry.label === label).flatMap(({ unit, unitLast, unitFirst }) => {
-    const beforeUnit = ({ text }: { text: string }): string[] => unitLast.exec(tidy(text))?.slice(1) ?? [];
+    const matchBeforeUnit = ({ text }: { text: string }): string[] => unitLast.exec(removeInnerSpaces(text))?.slice(1) ?? [];
     return [
-      ...spans.flatMap(beforeUnit),
-      ...valuesAfter(unitFirst, lines).filter((value) => bareFigures.test(value)),
-      ...lines.flatMap(beforeUnit),
-    ].map((figures) => `${figures} ${unit}`);
+      ...spans.flatMap(matchBeforeUnit),
+      ...findValuesAfter(unitFirst, lines).filter((value) => numbersOnly.test(value)),
+      ...lines.flatMap(matchBeforeUnit),
+    ].map((numbers) => `${numbers} ${unit}`);
   })[0];
 }
 
-/** Picks the tag and the rated values out of the text of a nameplate or a printed label. */
-export function nameplateOf(lines: readonly TextLine[]): PlateReading {
-  const code = (label: Label): string | undefined =>
-    labelledValues(label, lines).find((value) => /\d/.test(value));
+/** Extracts the tag and the rated values from the text of a nameplate or a printed label. */
+export function parseNameplate(lines: readonly TextLine[]): PlateReading {
+  const findCode = (label: Label): string | undefined =>
+    findLabelledValues(label, lines).find((value) => /\d/.test(value));
   const found: PlateReading['fields'] = {
-    manufacturer: labelledValues('manufacturer', lines)[0],
-    model: code('model') ?? labelledValues('model', lines)[0],
-    serial: code('serial')?.replace(/(?<=\d) (?=\d)/g, ''),
-    power: quantity('power', lines),
-    voltage: quantity('voltage', lines),
-    speed: quantity('speed', lines),
+    manufacturer: findLabelledValues('manufacturer', lines)[0],
+    model: findCode('model') ?? findLabelledValues('model', lines)[0],
+    serial: findCode('serial')?.replace(/(?<=\d) (?=\d)/g, ''),
+    power: findQuantity('power', lines),
+    voltage: findQuantity('voltage', lines),
+    speed: findQuantity('speed', lines),
   };
   const entries = Object.entries(found).filter(([, value]) => value && value.length <= 60);
 
   const texts = lines
-    .flatMap(({ spans }) => spans.map(({ text }) => tidy(text)))
+    .flatMap(({ spans }) => spans.map(({ text }) => removeInnerSpaces(text)))
     .filter((text) => !entries.some(([, value]) => text.includes(value)));
   const tagLike = texts.flatMap((text) => text.match(TAG_LIKE) ?? []).filter((text) => /\d/.test(text));
-  const labelled = code('tag');
-  const guesses = labelled ? [labelled] : [...tagLike.filter((text) => text.includes('-')), ...tagLike];
-  // A plant's tags may be plain numbers, so without a label any short text with a digit is worth looking up.
+  const labelled = findCode('tag');
+  const likelyTags = labelled ? [labelled] : [...tagLike.filter((text) => text.includes('-')), ...tagLike];
+  // Tags can be plain numbers, so without a tag label every text that contains a digit is a candidate.
   const others = labelled ? [] : texts.filter((text) => /\d/.test(text));
 
   return {
-    tag: guesses[0] ?? null,
-    tagCandidates: [...new Set([...guesses, ...others])].slice(0, MOST_CANDIDATES),
+    tag: likelyTags[0] ?? null,
+    tagCandidates: [...new Set([...likelyTags, ...others])].slice(0, MAX_TAG_CANDIDATES),
     fields: Object.fromEntries(entries),
   };
 }

@@ -1,11 +1,11 @@
-/** Three bytes a pixel: red, green, blue. */
-export interface Picture {
+/** Three bytes per pixel: red, green, blue. */
+export interface RgbImage {
   data: Uint8Array;
   width: number;
   height: number;
 }
 
-/** A rectangle around its centre. `angle` is the direction of reading, in radians clockwise from rightwards. */
+/** A rectangle around its centre. `angle` is the direction of reading, in radians clockwise from the x axis. */
 export interface TextBox {
   x: number;
   y: number;
@@ -14,14 +14,14 @@ export interface TextBox {
   angle: number;
 }
 
-/** Words that stand together. A label and a value with a wide gap between them are two spans. */
+/** Adjacent words. A label and a value with a wide gap between them are two spans. */
 export interface TextSpan {
   text: string;
   confidence: number;
   box: TextBox;
 }
 
-/** The spans of one row, left to right, in pixels of the picture once it is upright. */
+/** The spans of one row, left to right, in pixels of the deskewed image. */
 export interface TextLine {
   text: string;
   spans: TextSpan[];

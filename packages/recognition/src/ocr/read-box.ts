@@ -1,14 +1,14 @@
-import { infer, type OcrModels } from './models';
-import type { Picture, TextBox, TextSpan } from './ocr.types';
+import { runInference, type OcrModels } from './models';
+import type { RgbImage, TextBox, TextSpan } from './ocr.types';
 import { sampleBox } from './sample-box';
 
 const LINE_HEIGHT = 48;
-const WIDEST_LINE = 3200;
-/** The model learnt mostly from Chinese and underrates spaces, so a faint one in a gap counts. */
-const FAINT_SPACE = 0.05;
+const MAX_LINE_WIDTH = 3200;
+/** The model was trained mostly on Chinese and underestimates spaces, so the threshold is low. */
+const MIN_SPACE_SCORE = 0.05;
 
-/** The model takes a stop and the space after it for one wide Chinese stop, and sees a small sign twice. */
-function spaced(text: string): string {
+/** The model merges punctuation and its trailing space into one full-width character, and repeats `°`. */
+function normalizeSpacing(text: string): string {
   return text
     .normalize('NFKC')
     .replace(/[,:;](?=\p{L})|[.?!](?=\p{Lu}\p{Ll})/gu, '$& ')
@@ -18,36 +18,36 @@ function spaced(text: string): string {
 }
 
 export async function readBox(
-  { reader, alphabet }: OcrModels,
-  picture: Picture,
+  { recogniser: reader, alphabet }: OcrModels,
+  image: RgbImage,
   box: TextBox,
 ): Promise<TextSpan> {
   const width = Math.min(
-    WIDEST_LINE,
+    MAX_LINE_WIDTH,
     Math.max(16, Math.round((LINE_HEIGHT * 1.15 * box.width) / box.height)),
   );
-  const scores = await infer(reader, sampleBox(picture, box, width, LINE_HEIGHT), width, LINE_HEIGHT);
+  const scores = await runInference(reader, sampleBox(image, box, width, LINE_HEIGHT), width, LINE_HEIGHT);
 
-  const space = alphabet.length - 1;
-  const certainties: number[] = [];
+  const spaceIndex = alphabet.length - 1;
+  const characterScores: number[] = [];
   let text = '';
   let previous = 0;
   for (let start = 0; start < scores.length; start += alphabet.length) {
     const step = scores.subarray(start, start + alphabet.length);
-    let best = 0;
+    let bestIndex = 0;
     for (let index = 1; index < step.length; index++)
-      if ((step[index] ?? 0) > (step[best] ?? 0)) best = index;
+      if ((step[index] ?? 0) > (step[bestIndex] ?? 0)) bestIndex = index;
 
-    if (best === space || (best === 0 && (step[space] ?? 0) > FAINT_SPACE)) text += ' ';
-    else if (best !== 0 && best !== previous) {
-      text += alphabet[best];
-      certainties.push(step[best] ?? 0);
+    if (bestIndex === spaceIndex || (bestIndex === 0 && (step[spaceIndex] ?? 0) > MIN_SPACE_SCORE)) text += ' ';
+    else if (bestIndex !== 0 && bestIndex !== previous) {
+      text += alphabet[bestIndex];
+      characterScores.push(step[bestIndex] ?? 0);
     }
-    previous = best;
+    previous = bestIndex;
   }
   return {
-    text: spaced(text),
-    confidence: certainties.reduce((sum, value) => sum + value, 0) / Math.max(1, certainties.length),
+    text: normalizeSpacing(text),
+    confidence: characterScores.reduce((sum, value) => sum + value, 0) / Math.max(1, characterScores.length),
     box,
   };
 }

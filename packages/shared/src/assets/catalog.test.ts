@@ -1,21 +1,22 @@
 import { expect, test } from 'vitest';
-import { MAX_GROUP_COUNT, createCatalogBuilder } from './catalog';
+import { CatalogBuilder, MAX_GROUP_COUNT } from './catalog';
 
-test('a site keeps one spelling, and goes with its last asset', () => {
-  const tally = createCatalogBuilder('plant');
-  tally.add({ site: 'North plant', type: 'Pump' });
-  expect(tally.add({ site: 'north PLANT', type: '' })).toEqual({ site: 'North plant', type: '' });
-  tally.remove({ site: 'North plant', type: 'Pump' });
-  expect(tally.catalog()).toEqual({
-    orgId: 'plant',
-    total: 1,
-    sites: [{ name: 'North plant', count: 1 }],
-    types: [],
-  });
+test('a site keeps its first spelling', () => {
+  const builder = new CatalogBuilder('plant');
+  builder.addAsset({ site: 'North plant', type: '' });
+  expect(builder.addAsset({ site: 'north PLANT', type: '' }).site).toBe('North plant');
 });
 
-test('more types than one document should hold are refused', () => {
-  const tally = createCatalogBuilder('plant');
-  for (let index = 0; index <= MAX_GROUP_COUNT; index++) tally.add({ site: '', type: `Type ${index}` });
-  expect(() => tally.catalog()).toThrow('assets.errors.tooManyGroups');
+test('a group is removed with its last asset', () => {
+  const builder = new CatalogBuilder('plant');
+  builder.addAsset({ site: 'North plant', type: 'Pump' });
+  builder.addAsset({ site: 'North plant', type: '' });
+  builder.removeAsset({ site: 'North plant', type: 'Pump' });
+  expect(builder.buildCatalog()).toEqual({ orgId: 'plant', total: 1, sites: [{ name: 'North plant', count: 1 }], types: [] });
+});
+
+test('more than MAX_GROUP_COUNT types are rejected', () => {
+  const builder = new CatalogBuilder('plant');
+  for (let index = 0; index <= MAX_GROUP_COUNT; index++) builder.addAsset({ site: '', type: `Type ${index}` });
+  expect(() => builder.buildCatalog()).toThrow('assets.errors.tooManyGroups');
 });

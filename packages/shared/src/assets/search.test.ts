@@ -11,17 +11,24 @@ const assets = [
   ['SEP-001', 'Séparateur'],
 ].map(([tag, name]) => ({ ...EMPTY_ASSET_FIELDS, id: tag, tag, name, site: 'North plant' }) as Asset);
 
-const found = (query: string) => rankAssets([...assets, ...assets], query).map(({ tag }) => tag);
+const searchTags = (query: string) => rankAssets([...assets, ...assets], query).map(({ tag }) => tag);
 
 test.each(['PMP-014', 'pmp 014', 'pmp014'])('%s puts its own asset first', (query) => {
-  expect(found(query)).toEqual(['PMP-014', 'MTR-014', 'PMP-0140']);
+  expect(searchTags(query)).toEqual(['PMP-014', 'MTR-014', 'PMP-0140']);
 });
 
-test('a whole name comes first, and numbers sort as people count', () => {
-  expect(found('pump')).toEqual(['PMP-001', 'PMP-014', 'PMP-0140']);
+test('an exact name ranks before a word match', () => {
+  expect(searchTags('pump')[0]).toBe('PMP-001');
 });
 
-test('every word must match, in any order and without accents', () => {
-  expect(found('north separ')).toEqual(['SEP-001']);
-  expect(found('cooling motor')).toEqual([]);
+test('numbers in names sort numerically', () => {
+  expect(searchTags('cooling')).toEqual(['PMP-014', 'PMP-0140']);
+});
+
+test('prefixes match in any order and without accents', () => {
+  expect(searchTags('north separ')).toEqual(['SEP-001']);
+});
+
+test('every query word must match', () => {
+  expect(searchTags('cooling motor')).toEqual([]);
 });

@@ -12,7 +12,7 @@ test.each(['PMP-014', 'pmp-014', ' pmp - 014\n', 'PMP–014', 'ＰＭＰ-０１�
   },
 );
 
-test.each(['PMP-O14', 'PMP-0I4', 'pmp-0l4', 'PMP014', 'PMP_014', 'PMP-14'])('%s is only offered', (text) => {
+test.each(['PMP-O14', 'PMP-0I4', 'pmp-0l4', 'PMP014', 'PMP_014', 'PMP-14'])('%s is a near miss', (text) => {
   expect(matchTags([text], assets)).toEqual({ kind: 'choice', assets: [pump] });
 });
 
@@ -24,11 +24,15 @@ test('007 and 7 are two tags', () => {
   expect(matchTags(['007'], assets)).toEqual({ kind: 'exact', asset: { tag: '007' } });
 });
 
-test('two known tags in one picture are a choice', () => {
+test('a match of a less probable text is a choice', () => {
+  expect(matchTags(['VLV-220', 'PMP-014'], assets)).toEqual({ kind: 'choice', assets: [pump] });
+});
+
+test('two known tags in one photo are a choice', () => {
   expect(matchTags(['PMP-014', 'PMP-015'], assets)).toMatchObject({ kind: 'choice', assets: { length: 2 } });
 });
 
-test('case and spaces never change the key or the shape', () => {
+test('case and spaces never change either key', () => {
   fc.assert(
     fc.property(fc.string(), (tag) => {
       const retyped = [...tag.toLowerCase()].join(' ');

@@ -22,14 +22,14 @@ export function toFuzzyTagKey(tag: string): string {
 export type TagMatch<Tagged> =
   { kind: 'exact'; asset: Tagged } | { kind: 'choice'; assets: Tagged[] } | { kind: 'none' };
 
-/** Returns `exact` only for a single exact match. Several exact matches or any fuzzy match give `choice`. */
+/** `texts` is ordered by probability. Returns `exact` only if the first text, and no other, matches exactly. */
 export function matchTags<Tagged extends { tag: string }>(
   texts: readonly string[],
   assets: readonly Tagged[],
 ): TagMatch<Tagged> {
   const keys = new Set(texts.map(toTagKey));
   const [exact, ...otherExactMatches] = assets.filter(({ tag }) => keys.has(toTagKey(tag)));
-  if (exact && otherExactMatches.length === 0) return { kind: 'exact', asset: exact };
+  if (exact && otherExactMatches.length === 0 && toTagKey(exact.tag) === toTagKey(texts[0] ?? '')) return { kind: 'exact', asset: exact };
 
   const fuzzyKeys = new Set(texts.map(toFuzzyTagKey));
   const nearMatches = assets.filter(({ tag }) => fuzzyKeys.has(toFuzzyTagKey(tag)));
