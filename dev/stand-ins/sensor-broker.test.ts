@@ -34,17 +34,27 @@ function subscribeToPump(requestAccess: () => Promise<BrokerAccess>) {
   const updates: DeviceReadings[] = [];
   const feed = new ReadingsFeed({ requestAccess, getTime: Date.now, computeRetryDelayMs: () => 20 });
   onTestFinished(feed.subscribe('pump', (readings) => updates.push(readings)));
-  return { updates, getStatus: () => updates.at(-1)?.brokerStatus, getValue: () => updates.at(-1)?.series[0]?.value };
+  return {
+    updates,
+    getStatus: () => updates.at(-1)?.brokerStatus,
+    getValue: () => updates.at(-1)?.series[0]?.value,
+  };
 }
 
 test('two organisations with the same device id each get their own values', async () => {
   await Promise.all([publishPayloads('north', 1), publishPayloads('south', 2)]);
-  const [north, south] = [subscribeToPump(() => createAccess('north')), subscribeToPump(() => createAccess('south'))];
+  const [north, south] = [
+    subscribeToPump(() => createAccess('north')),
+    subscribeToPump(() => createAccess('south')),
+  ];
   await expect.poll(() => [north.getValue(), south.getValue()], POLL_OPTIONS).toEqual([1, 2]);
 });
 
 test.each([
-  ["another organisation's token", async () => ({ ...(await createAccess('south')), url: getBrokerUrl('north') })],
+  [
+    "another organisation's token",
+    async () => ({ ...(await createAccess('south')), url: getBrokerUrl('north') }),
+  ],
   ['an expired token', () => createAccess('north', Date.now() - 16 * 60_000)],
 ])('%s is refused', async (_, requestAccess) => {
   await publishPayloads('north', 1);
@@ -66,7 +76,11 @@ test('readings resume with new credentials after the connection drops', async ()
 
 test.each([
   ['malformed', () => '{'],
-  ['oversized', () => JSON.stringify({ value: -1, unit: 'C', at: new Date(Date.now() + 20_000), padding: 'x'.repeat(2000) })],
+  [
+    'oversized',
+    () =>
+      JSON.stringify({ value: -1, unit: 'C', at: new Date(Date.now() + 20_000), padding: 'x'.repeat(2000) }),
+  ],
 ])('a %s message does not affect later readings', async (_, buildPayload) => {
   const pump = subscribeToPump(() => createAccess('north'));
   await expect.poll(pump.getStatus, POLL_OPTIONS).toBe('connected');

@@ -48,7 +48,9 @@ function subscribeToDevice(access: BrokerAccess) {
 test('a retained reading keeps its original timestamp', async () => {
   const at = Date.now() - 11 * 60_000;
   await publishReading(getBrokerUrl('NORTH', 'SENSORS'), 'temp', 1, at);
-  await expect.poll(subscribeToDevice(getReaderAccess('NORTH')).getLatest, POLL_OPTIONS).toMatchObject({ series: [{ value: 1, at }] });
+  await expect
+    .poll(subscribeToDevice(getReaderAccess('NORTH')).getLatest, POLL_OPTIONS)
+    .toMatchObject({ series: [{ value: 1, at }] });
 });
 
 test('readings resume after a reconnection', async () => {
@@ -60,7 +62,10 @@ test('readings resume after a reconnection', async () => {
 });
 
 test('an organisation gets nothing from the same device id of another', async () => {
-  const [north, south] = [subscribeToDevice(getReaderAccess('NORTH')), subscribeToDevice(getReaderAccess('SOUTH'))];
+  const [north, south] = [
+    subscribeToDevice(getReaderAccess('NORTH')),
+    subscribeToDevice(getReaderAccess('SOUTH')),
+  ];
   // Each one's last value is sent after one of the other's, so a leak would have arrived by then.
   for (const value of [1, 2]) {
     await publishReading(getBrokerUrl('NORTH', 'SENSORS'), 'north', value);

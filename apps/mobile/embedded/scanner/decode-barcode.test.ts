@@ -9,7 +9,9 @@ import { decodeBarcode } from './decode-barcode';
 const FRAME = { width: 1280, height: 720 };
 
 function readWasm(name: 'reader' | 'writer') {
-  return new Uint8Array(readFileSync(createRequire(import.meta.url).resolve(`zxing-wasm/${name}/zxing_${name}.wasm`))).buffer;
+  return new Uint8Array(
+    readFileSync(createRequire(import.meta.url).resolve(`zxing-wasm/${name}/zxing_${name}.wasm`)),
+  ).buffer;
 }
 
 beforeAll(() => {
@@ -24,7 +26,10 @@ async function renderFrame(...codes: { text: string; format: WriterOptions['form
       return { input: Buffer.from(await image!.arrayBuffer()), gravity };
     }),
   );
-  const pixels = await sharp({ create: { ...FRAME, channels: 4, background: 'white' } }).composite(overlays).raw().toBuffer();
+  const pixels = await sharp({ create: { ...FRAME, channels: 4, background: 'white' } })
+    .composite(overlays)
+    .raw()
+    .toBuffer();
   return { ...FRAME, data: new Uint8ClampedArray(pixels) } as ImageData;
 }
 
@@ -33,7 +38,11 @@ test.each(['QRCode', 'DataMatrix', 'Code128'] as const)('decodes %s', async (for
 });
 
 test('selects the code nearest to the centre', async () => {
-  const frame = await renderFrame({ text: 'PMP-013', format: 'QRCode', gravity: 'northwest' }, { text: 'PMP-014', format: 'QRCode' }, { text: 'PMP-015', format: 'QRCode', gravity: 'southeast' });
+  const frame = await renderFrame(
+    { text: 'PMP-013', format: 'QRCode', gravity: 'northwest' },
+    { text: 'PMP-014', format: 'QRCode' },
+    { text: 'PMP-015', format: 'QRCode', gravity: 'southeast' },
+  );
   expect(await decodeBarcode(frame)).toBe('PMP-014');
 });
 

@@ -89,10 +89,7 @@ export async function detectText(models: OcrModels, image: RgbImage, maxSide: nu
   );
 
   const regions = findRegions(map, width).map((region) => {
-    const points = region.map(([x, y]): Point => [
-      (x * image.width) / width,
-      (y * image.height) / height,
-    ]);
+    const points = region.map(([x, y]): Point => [(x * image.width) / width, (y * image.height) / height]);
     return { points, box: computeBoundingBox(points, computePrincipalAngle(points)) };
   });
 

@@ -27,7 +27,10 @@ export function groupLines(spans: readonly TextSpan[]): TextLine[] {
   for (const span of [...spans].sort((a, b) => a.box.x - b.box.x)) {
     const { box } = span;
     const [nearest] = rows
-      .filter(({ last }) => box.x - last.x > Math.max(box.width, last.width) / 2 && computeRowOffset(last, box) < 0.6)
+      .filter(
+        ({ last }) =>
+          box.x - last.x > Math.max(box.width, last.width) / 2 && computeRowOffset(last, box) < 0.6,
+      )
       .sort((a, b) => computeRowOffset(a.last, box) - computeRowOffset(b.last, box));
     if (nearest) {
       nearest.spans.push(span);

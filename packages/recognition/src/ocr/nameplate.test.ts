@@ -7,13 +7,11 @@ import { UnreadableImageError } from './recognise-text';
 
 function parseRows(...rows: string[]) {
   const spans = rows.flatMap((row, y) =>
-    row
-      .split('|')
-      .map((text, x) => ({
-        text,
-        confidence: 1,
-        box: { x: x * 300, y: y * 50, width: 200, height: 40, angle: 0 },
-      })),
+    row.split('|').map((text, x) => ({
+      text,
+      confidence: 1,
+      box: { x: x * 300, y: y * 50, width: 200, height: 40, angle: 0 },
+    })),
   );
   return parseNameplate(groupLines(spans));
 }

@@ -53,7 +53,7 @@ function isLabel(text: string): boolean {
 }
 
 /** Finds the value of each `heading`: in the same span, else in the next span, else in the row below. */
-function findValuesAfter(heading: RegExp, lines: readonly TextLine[]): string[] {
+function findValuesAfter(heading: RegExp, lines: readonly TextLine[], valuePattern = /./): string[] {
   return lines.flatMap(({ spans }, row) =>
     spans.flatMap(({ text, box }, column) => {
       if (!heading.test(text)) return [];
@@ -65,7 +65,12 @@ function findValuesAfter(heading: RegExp, lines: readonly TextLine[]): string[] 
         spans[column + 1]?.text,
         lines[row + 1]?.spans.find(isUnder)?.text,
       ];
-      const value = candidates.find((candidate, index) => candidate && (index === 0 || !isLabel(candidate)));
+      const value = candidates.find(
+        (candidate, index) =>
+          candidate &&
+          valuePattern.test(removeInnerSpaces(candidate)) &&
+          (index === 0 || !isLabel(candidate)),
+      );
       return value ? [removeInnerSpaces(value)] : [];
     }),
   );
@@ -82,10 +87,11 @@ function findQuantity(label: Label, lines: readonly TextLine[]): string | undefi
   const spans = lines.flatMap((line) => line.spans);
   const numbersOnly = new RegExp(`^${NUMBERS}$`);
   return QUANTITIES.filter((entry) => entry.label === label).flatMap(({ unit, unitLast, unitFirst }) => {
-    const matchBeforeUnit = ({ text }: { text: string }): string[] => unitLast.exec(removeInnerSpaces(text))?.slice(1) ?? [];
+    const matchBeforeUnit = ({ text }: { text: string }): string[] =>
+      unitLast.exec(removeInnerSpaces(text))?.slice(1) ?? [];
     return [
       ...spans.flatMap(matchBeforeUnit),
-      ...findValuesAfter(unitFirst, lines).filter((value) => numbersOnly.test(value)),
+      ...findValuesAfter(unitFirst, lines, numbersOnly),
       ...lines.flatMap(matchBeforeUnit),
     ].map((numbers) => `${numbers} ${unit}`);
   })[0];

@@ -38,7 +38,8 @@ export async function readBox(
     for (let index = 1; index < step.length; index++)
       if ((step[index] ?? 0) > (step[bestIndex] ?? 0)) bestIndex = index;
 
-    if (bestIndex === spaceIndex || (bestIndex === 0 && (step[spaceIndex] ?? 0) > MIN_SPACE_SCORE)) text += ' ';
+    if (bestIndex === spaceIndex || (bestIndex === 0 && (step[spaceIndex] ?? 0) > MIN_SPACE_SCORE))
+      text += ' ';
     else if (bestIndex !== 0 && bestIndex !== previous) {
       text += alphabet[bestIndex];
       characterScores.push(step[bestIndex] ?? 0);

@@ -38,7 +38,11 @@ async function readBoxes(models: OcrModels, image: RgbImage, boxes: TextBox[]): 
 }
 
 /** Reads the longest boxes at 0° and 180°, and the rest in the orientation that scored higher. */
-async function readInBestOrientation(models: OcrModels, image: RgbImage, boxes: TextBox[]): Promise<TextSpan[]> {
+async function readInBestOrientation(
+  models: OcrModels,
+  image: RgbImage,
+  boxes: TextBox[],
+): Promise<TextSpan[]> {
   const longestFirst = [...boxes].sort((a, b) => b.width / b.height - a.width / a.height);
   const [sampleBoxes, rest] = [longestFirst.slice(0, 5), longestFirst.slice(5, MAX_SPAN_COUNT)];
   const scoreSpans = (spans: TextSpan[]): number =>
@@ -75,7 +79,10 @@ function deskewSpans(spans: TextSpan[], image: RgbImage): RecognisedText {
  * Reads the Latin text of `encodedImage` in any orientation.
  * `detectionMaxSide` is the detector's resolution in pixels. A page of small print needs the default.
  */
-export async function recogniseText(encodedImage: Uint8Array, detectionMaxSide = 1600): Promise<RecognisedText> {
+export async function recogniseText(
+  encodedImage: Uint8Array,
+  detectionMaxSide = 1600,
+): Promise<RecognisedText> {
   const image = await decodeImage(encodedImage);
   const models = await getOcrModels();
   const spans = await readInBestOrientation(models, image, await detectText(models, image, detectionMaxSide));

@@ -21,9 +21,20 @@ test.each([
   ['UTF-8', Buffer.from(CLEAN_CSV)],
   ['Windows-1252', Buffer.from(CLEAN_CSV, 'latin1')],
   ['UTF-16 with tabs', Buffer.from(`\ufeff${CLEAN_CSV.replaceAll(',', '\t')}`, 'utf16le')],
-  ['other headers, semicolons and decimal commas', Buffer.from('\ufeffCategory;Description;LAT;Lon;Asset Tag;Cost\r\nPump; Kühl  pump ;52,520;-1,405;PMP-014;9')],
+  [
+    'other headers, semicolons and decimal commas',
+    Buffer.from(
+      '\ufeffCategory;Description;LAT;Lon;Asset Tag;Cost\r\nPump; Kühl  pump ;52,520;-1,405;PMP-014;9',
+    ),
+  ],
 ])('a file in %s yields the same asset', async (_, bytes) => {
-  const asset = { tag: 'PMP-014', name: 'Kühl pump', type: 'Pump', location: { lat: 52.52, lng: -1.405 }, nameplate: {} };
+  const asset = {
+    tag: 'PMP-014',
+    name: 'Kühl pump',
+    type: 'Pump',
+    location: { lat: 52.52, lng: -1.405 },
+    nameplate: {},
+  };
   expect(await readAssetSheet(bytes)).toEqual({ rows: [{ row: 2, asset }], errors: [] });
 });
 
@@ -38,7 +49,9 @@ test.each([
   ['PMP-2,Pump, large,,,', undefined, 'assets.import.shifted'],
 ])('the row %j is reported with its spreadsheet row number', async (line, column, messageKey) => {
   const { errors } = await readLines('Tag,Name,Device ID,Latitude,Longitude', 'PMP-1,Pump,,,', '', line);
-  expect(errors.map((error) => [error.row, error.column, error.messageKey])).toEqual([[4, column, messageKey]]);
+  expect(errors.map((error) => [error.row, error.column, error.messageKey])).toEqual([
+    [4, column, messageKey],
+  ]);
 });
 
 const STRIPPED_TAGS = [{ tag: '7', storedTag: '007' }];
@@ -54,7 +67,9 @@ test('the tag 7 is accepted when the file also contains 007', async () => {
 });
 
 test('an export escapes formulas', async () => {
-  expect(await buildAssetCsv([{ ...EMPTY_ASSET_FIELDS, tag: '=A1+P2', name: '@SUM(1)' }])).toContain(`"'=A1+P2","'@SUM(1)"`);
+  expect(await buildAssetCsv([{ ...EMPTY_ASSET_FIELDS, tag: '=A1+P2', name: '@SUM(1)' }])).toContain(
+    `"'=A1+P2","'@SUM(1)"`,
+  );
 });
 
 test('importing an export yields the original fields', async () => {
@@ -62,10 +77,20 @@ test('importing an export yields the original fields', async () => {
   const degrees = fc.integer({ min: -90_000, max: 90_000 }).map((value) => value / 1000);
   await fc.assert(
     fc.asyncProperty(text, text, degrees, degrees, async (tag, name, lat, lng) => {
-      const { data } = assetFieldsSchema.safeParse({ ...EMPTY_ASSET_FIELDS, tag, name, location: { lat, lng } });
+      const { data } = assetFieldsSchema.safeParse({
+        ...EMPTY_ASSET_FIELDS,
+        tag,
+        name,
+        location: { lat, lng },
+      });
       fc.pre(data !== undefined);
       const { rows } = await readLines(await buildAssetCsv([data]));
-      expect(rows[0]?.asset).toEqual({ tag: data.tag, name: data.name, location: { lat, lng }, nameplate: {} });
+      expect(rows[0]?.asset).toEqual({
+        tag: data.tag,
+        name: data.name,
+        location: { lat, lng },
+        nameplate: {},
+      });
     }),
     { seed: 9, numRuns: 300 },
   );

@@ -3,7 +3,8 @@ import { expect, test } from 'vitest';
 import { toGlb } from './model-file';
 
 const SCENE = { asset: { version: '2.0' }, meshes: [{}], buffers: [{ uri: 'data:;base64,AAAA' }] };
-const encodeGltf = (overrides: object = {}, prefix = '') => new TextEncoder().encode(prefix + JSON.stringify({ ...SCENE, ...overrides }));
+const encodeGltf = (overrides: object = {}, prefix = '') =>
+  new TextEncoder().encode(prefix + JSON.stringify({ ...SCENE, ...overrides }));
 
 test('a JSON glTF file is wrapped in a GLB container', () => {
   const glb = Buffer.from(toGlb(encodeGltf()));
@@ -32,5 +33,10 @@ test.each([
 });
 
 test('random bytes are rejected as broken', () => {
-  fc.assert(fc.property(fc.uint8Array({ maxLength: 64 }), (bytes) => { expect(() => toGlb(bytes)).toThrow('assets.model.broken'); }), { seed: 9 });
+  fc.assert(
+    fc.property(fc.uint8Array({ maxLength: 64 }), (bytes) => {
+      expect(() => toGlb(bytes)).toThrow('assets.model.broken');
+    }),
+    { seed: 9 },
+  );
 });

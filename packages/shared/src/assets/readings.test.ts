@@ -3,7 +3,6 @@ import { describe, expect, test } from 'vitest';
 import {
   addReading,
   selectPrimaryReading,
-  isStale,
   formatMetricLabel,
   MAX_METRIC_COUNT,
   selectUsableReadings,
@@ -25,7 +24,8 @@ const buildReading = (overrides: Partial<Reading> = {}): Reading => ({
   at: NOW,
   ...overrides,
 });
-const buildPayload = (overrides: object = {}) => JSON.stringify({ value: 82.4, unit: 'C', at: AT, ...overrides });
+const buildPayload = (overrides: object = {}) =>
+  JSON.stringify({ value: 82.4, unit: 'C', at: AT, ...overrides });
 const buildSeries = (readings: Reading[]) => readings.reduce<readonly MetricSeries[]>(addReading, []);
 
 describe('a message', () => {
@@ -35,7 +35,8 @@ describe('a message', () => {
       reading: buildReading(),
     });
     expect(
-      parseReading('assets/pump/temp', buildPayload({ at: '2025-01-01T13:00:00.000000+03:00' }), NOW)?.reading.at,
+      parseReading('assets/pump/temp', buildPayload({ at: '2025-01-01T13:00:00.000000+03:00' }), NOW)?.reading
+        .at,
     ).toBe(NOW);
   });
 
@@ -83,7 +84,9 @@ test('the trend length is bounded', () => {
 });
 
 test('a unit change resets the trend', () => {
-  expect(buildSeries([buildReading(), buildReading({ unit: '°F', at: NOW + 5000 })])[0]?.trend).toHaveLength(1);
+  expect(buildSeries([buildReading(), buildReading({ unit: '°F', at: NOW + 5000 })])[0]?.trend).toHaveLength(
+    1,
+  );
 });
 
 const LIMITS = [{ metric: 'temp', min: 20, max: 80 }];
@@ -98,7 +101,9 @@ test.each([
 });
 
 test('an out-of-range reading is the primary one', () => {
-  expect(selectPrimaryReading([buildReading({ metric: 'flow' }), buildReading()], LIMITS, NOW)?.status).toBe('high');
+  expect(selectPrimaryReading([buildReading({ metric: 'flow' }), buildReading()], LIMITS, NOW)?.status).toBe(
+    'high',
+  );
 });
 
 describe('a reading step', () => {
@@ -106,7 +111,11 @@ describe('a reading step', () => {
     expect(selectUsableReadings([buildReading()], unit, NOW)).toEqual([buildReading()]);
   });
 
-  test.each([['°C', '°F'], ['mW', 'MW'], [null, '°C']])('in %s cannot use a reading in %s', (stepUnit, unit) => {
+  test.each([
+    ['°C', '°F'],
+    ['mW', 'MW'],
+    [null, '°C'],
+  ])('in %s cannot use a reading in %s', (stepUnit, unit) => {
     expect(selectUsableReadings([buildReading({ unit })], stepUnit, NOW)).toEqual([]);
   });
 
@@ -115,6 +124,12 @@ describe('a reading step', () => {
   });
 });
 
-test.each([['bearing-temp', 'Bearing temp'], ['bearing_temp', 'Bearing temp'], ['bearingTemp', 'Bearing temp'], ['pH', 'pH'], ['CO2', 'CO2']])('the metric %s is labelled %s', (metric, expected) => {
+test.each([
+  ['bearing-temp', 'Bearing temp'],
+  ['bearing_temp', 'Bearing temp'],
+  ['bearingTemp', 'Bearing temp'],
+  ['pH', 'pH'],
+  ['CO2', 'CO2'],
+])('the metric %s is labelled %s', (metric, expected) => {
   expect(formatMetricLabel(metric)).toBe(expected);
 });

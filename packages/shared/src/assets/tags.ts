@@ -29,7 +29,8 @@ export function matchTags<Tagged extends { tag: string }>(
 ): TagMatch<Tagged> {
   const keys = new Set(texts.map(toTagKey));
   const [exact, ...otherExactMatches] = assets.filter(({ tag }) => keys.has(toTagKey(tag)));
-  if (exact && otherExactMatches.length === 0 && toTagKey(exact.tag) === toTagKey(texts[0] ?? '')) return { kind: 'exact', asset: exact };
+  if (exact && otherExactMatches.length === 0 && toTagKey(exact.tag) === toTagKey(texts[0] ?? ''))
+    return { kind: 'exact', asset: exact };
 
   const fuzzyKeys = new Set(texts.map(toFuzzyTagKey));
   const nearMatches = assets.filter(({ tag }) => fuzzyKeys.has(toFuzzyTagKey(tag)));
