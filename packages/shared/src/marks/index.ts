@@ -1,3 +1,15 @@
 export * from './annotation';
 export * from './board';
+export * from './call-record';
+export * from './homography';
+export * from './mark-theme';
+export * from './observable-value';
+export type * from './pdf-messages.types';
+export type * from './photo-messages.types';
 export * from './shape';
+export * from './shape-geometry';
+export * from './shapes-svg';
+export * from './stroke-recorder';
+export type * from './tracker-messages.types';
+export * from './view-state';
+export * from './viewport';
