@@ -1,0 +1,5 @@
+// esbuild inlines an import with `{ type: 'bytes' }`.
+declare module 'pdfjs-dist/wasm/*.wasm' {
+  const bytes: Uint8Array;
+  export default bytes;
+}

@@ -1,0 +1,38 @@
+import { BLANK_SHEET, listUsedSheets, type BoardItem, type BoardSheet } from '@nearhand/shared/marks';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../common/AppText';
+import { BoardSheetView } from './BoardSheetView';
+import { CanvasThumbnail } from './CanvasThumbnail';
+
+const THUMBNAIL_HEIGHT = 280;
+
+interface BoardThumbnailProps {
+  items: readonly BoardItem[];
+  onOpen: (sheet: BoardSheet) => void;
+}
+
+/** The first used sheet of a board. Renders nothing for an empty board. */
+export function BoardThumbnail({ items, onOpen }: BoardThumbnailProps): ReactNode {
+  const { t } = useTranslation();
+  const sheets = useMemo(() => listUsedSheets(items), [items]);
+  if (items.length === 0) return null;
+  const firstSheet = sheets[0] ?? BLANK_SHEET;
+  return (
+    <>
+      <CanvasThumbnail
+        testID="board-preview"
+        label={t('marks.board.open')}
+        height={THUMBNAIL_HEIGHT}
+        onPress={() => onOpen(firstSheet)}
+      >
+        <BoardSheetView items={items} sheet={firstSheet} />
+      </CanvasThumbnail>
+      {sheets.length > 1 && (
+        <AppText variant="detail" tone="secondary">
+          {t('marks.board.moreSheets', { sheetCount: sheets.length })}
+        </AppText>
+      )}
+    </>
+  );
+}
