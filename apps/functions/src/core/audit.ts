@@ -10,7 +10,7 @@ interface Writer {
 /** Takes the change's own transaction or batch, so that neither lands without the other. */
 export function writeAuditEntry(
   writer: Writer,
-  { db, now, member }: Pick<CoreDependencies, 'db' | 'now'> & { member: User },
+  { db, now, member }: Pick<CoreDependencies, 'db' | 'now'> & { member: Pick<User, 'id' | 'orgId' | 'name'> },
   messageKey: MessageKey,
   values: MessageValues,
 ): void {

@@ -1,23 +1,28 @@
-import { createHash } from 'node:crypto';
 import { AppError } from '@nearhand/shared/core';
 import { Timestamp } from 'firebase-admin/firestore';
 import type { CoreDependencies } from './dependencies';
+import { hashText } from './hash';
 
 export interface RateLimit {
   maxCount: number;
   windowMs: number;
 }
 
-/** Counts one use of `subject`, and refuses past the rate. The subject is hashed: it may hold an address. */
+interface RateCounter {
+  count: number;
+  /** End of the fixed window, and the document's TTL. */
+  deleteAt: Timestamp;
+}
+
+/** Increments the counter of `key` and throws once it exceeds `limit`. `key` is hashed: it may contain an address. */
 export async function enforceRateLimit(
   { db, now }: Pick<CoreDependencies, 'db' | 'now'>,
   key: string,
   limit: RateLimit,
 ): Promise<void> {
-  const reference = db.doc(`rateLimits/${createHash('sha256').update(key).digest('hex')}`);
+  const reference = db.doc(`rateLimits/${hashText(key)}`);
   await db.runTransaction(async (transaction) => {
-    const stored = (await transaction.get(reference)).data() as
-      { count: number; deleteAt: Timestamp } | undefined;
+    const stored = (await transaction.get(reference)).data() as RateCounter | undefined;
     const { count, deleteAt } =
       stored && stored.deleteAt.toMillis() > now()
         ? stored

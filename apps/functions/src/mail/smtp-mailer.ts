@@ -2,12 +2,16 @@ import { AppError } from '@nearhand/shared/core';
 import { Timestamp } from 'firebase-admin/firestore';
 import { error as logError } from 'firebase-functions/logger';
 import type { CoreDependencies } from '../core/dependencies';
-import { requireSetting } from '../core/settings';
+import { requireSetting, type Settings } from '../core/settings';
 import { renderMailHtml, renderMailText } from './mail-layout';
 import type { Mailer } from './mail.types';
 
 const TIMEOUT_MS = 15_000;
 const LOG_RETENTION_MS = 90 * 86_400_000;
+
+export function requireMailSettings(settings: Settings): { serverUrl: string; from: string } {
+  return { serverUrl: requireSetting(settings, 'SMTP_URL'), from: requireSetting(settings, 'MAIL_FROM') };
+}
 
 export function createSmtpMailer({
   db,
@@ -16,8 +20,8 @@ export function createSmtpMailer({
 }: Pick<CoreDependencies, 'db' | 'now' | 'settings'>): Mailer {
   return {
     async send(mail): Promise<void> {
-      const server = new URL(requireSetting(settings, 'SMTP_URL'));
-      const from = requireSetting(settings, 'MAIL_FROM');
+      const { serverUrl, from } = requireMailSettings(settings);
+      const server = new URL(serverUrl);
       for (const limit of ['connectionTimeout', 'greetingTimeout', 'socketTimeout']) {
         server.searchParams.set(limit, String(TIMEOUT_MS));
       }

@@ -1,9 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { usePreferences } from '../../hooks/usePreferences';
 import { spacing } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
+import { LanguageChips } from './LanguageChips';
 import { Logo } from './Logo';
 
 /** The centred card of the screens that come before Home. */
@@ -12,6 +14,7 @@ export function AuthLayout({
   subtitle,
   children,
 }: PropsWithChildren<{ title: string; subtitle: string }>): ReactNode {
+  const [preferences, updatePreferences] = usePreferences();
   return (
     <SafeAreaView role="main" style={styles.fill}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -28,6 +31,10 @@ export function AuthLayout({
             </View>
             {children}
           </Card>
+          <LanguageChips
+            value={preferences.language}
+            onChange={(language) => updatePreferences({ language })}
+          />
         </ScrollView>
       </KeyboardAvoidingView>
     </SafeAreaView>
@@ -36,7 +43,7 @@ export function AuthLayout({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  page: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
+  page: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm, padding: spacing.lg },
   card: { width: '100%', maxWidth: 420, gap: spacing.md, padding: spacing.xxl },
   head: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.xs },
 });

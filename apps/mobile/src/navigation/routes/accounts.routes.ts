@@ -1,7 +1,10 @@
+import { ADMIN_ROLES } from '@nearhand/shared/core';
 import type { Routes } from '../route.types';
 
 export type AccountsParams = {
   Settings: undefined;
+  Users: undefined;
+  AuditLog: undefined;
 };
 
 export const accountsRoutes: Routes<AccountsParams> = {
@@ -9,5 +12,17 @@ export const accountsRoutes: Routes<AccountsParams> = {
     path: 'settings',
     title: 'accounts.settings.title',
     load: async () => (await import('../../screens/accounts/SettingsScreen')).SettingsScreen,
+  },
+  Users: {
+    path: 'admin/people',
+    title: 'accounts.users.title',
+    roles: ADMIN_ROLES,
+    load: async () => (await import('../../screens/accounts/UsersScreen')).UsersScreen,
+  },
+  AuditLog: {
+    path: 'admin/audit-log',
+    title: 'accounts.auditLog.title',
+    roles: ADMIN_ROLES,
+    load: async () => (await import('../../screens/accounts/AuditLogScreen')).AuditLogScreen,
   },
 };

@@ -1,91 +1,108 @@
+import { refreshClaims } from '@nearhand/shared/accounts';
 import { computeBackoffMs, type User } from '@nearhand/shared/core';
-import { onAuthStateChanged, signOut as endAuthSession, type User as Account } from 'firebase/auth';
+import { onAuthStateChanged, signOut as signOutOfFirebase, type User as Account } from 'firebase/auth';
 import { getAppDependencies } from '../../config/dependencies';
 import { createStoredValue } from '../../storage/stored-value';
 import type { Session } from '../../store/session.slice';
 import { syncClock } from '../clock';
+import { invokeOperation } from '../invoke-operation';
 import { createDocumentSource } from '../sources';
+
+const CLOCK_SYNC_TIMEOUT_MS = 10_000;
 
 const storedMember = createStoredValue<User>('member');
 
-/** Reports who is signed in, for as long as the app runs. The last member is trusted until the server answers. */
+/** Calls `onChange` for every session change. The cached member is used until the server responds. */
 export async function watchSession(onChange: (session: Session) => void): Promise<void> {
   let currentSession: Session = { status: 'starting' };
+
   function setSession(session: Session): void {
     if (JSON.stringify(session) === JSON.stringify(currentSession)) return;
     currentSession = session;
     onChange(session);
-    (session.status === 'member' ? storedMember.write(session.member) : storedMember.clear()).catch(
-      console.warn,
-    );
+    const persisted = session.status === 'member' ? storedMember.write(session.member) : storedMember.clear();
+    persisted.catch(console.warn);
+  }
+
+  function handleMembership(account: Account, member: User | null): void {
+    if (member) {
+      setSession({ status: 'member', member });
+    } else if (currentSession.status === 'member') {
+      setSession({ status: 'removed' });
+      void signOut();
+    } else if (currentSession.status !== 'removed') {
+      setSession({ status: 'no-organisation', email: account.email ?? '' });
+    }
   }
 
   const cachedMember = await storedMember.read();
   if (cachedMember) setSession({ status: 'member', member: cachedMember });
 
-  let unsubscribeFromAccount: (() => void) | undefined;
+  let unsubscribeFromMembership: (() => void) | undefined;
   onAuthStateChanged(getAppDependencies().firebase.auth, (account) => {
-    unsubscribeFromAccount?.();
-    if (!account)
-      return setSession({ status: currentSession.status === 'removed' ? 'removed' : 'signed-out' });
-    if (currentSession.status !== 'member' || currentSession.member.id !== account.uid)
-      setSession({ status: 'starting' });
-    unsubscribeFromAccount = watchAccount(account, setSession);
+    unsubscribeFromMembership?.();
+    if (!account) {
+      if (currentSession.status !== 'removed') setSession({ status: 'signed-out' });
+      return;
+    }
+    const isCachedMember = currentSession.status === 'member' && currentSession.member.id === account.uid;
+    if (!isCachedMember) setSession({ status: 'starting' });
+    unsubscribeFromMembership = watchMembership(account, (member) => handleMembership(account, member));
   });
 }
 
-function watchAccount(account: Account, setSession: (session: Session) => void): () => void {
+/** Subscribes to the account's user document, with backoff. `onChange` receives null unless it is active. */
+function watchMembership(account: Account, onChange: (member: User | null) => void): () => void {
   let latestUpdateId = 0;
   let failureCount = 0;
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let unsubscribe: (() => void) | undefined;
-  const clockSynced = syncClock(10_000).catch(() => undefined);
+  const clockSynced = syncClock(CLOCK_SYNC_TIMEOUT_MS).catch(() => undefined);
 
-  async function handleMember(member: User | null): Promise<void> {
-    const updateId = (latestUpdateId += 1);
-    if (!member) return setSession({ status: 'no-organisation', email: account.email ?? '' });
-    if (!member.active) {
-      setSession({ status: 'removed' });
-      return signOut();
-    }
-    await Promise.all([ensureClaimsMatch(account, member), clockSynced]);
+  async function handleUser(user: User | null): Promise<void> {
+    latestUpdateId += 1;
+    const updateId = latestUpdateId;
+    if (!user?.active) return onChange(null);
+    await Promise.all([ensureClaimsMatch(account, user), clockSynced]);
     failureCount = 0;
-    if (updateId === latestUpdateId) setSession({ status: 'member', member });
+    if (updateId === latestUpdateId) onChange(user);
   }
 
-  function stop(): void {
+  function stopWatching(): void {
     latestUpdateId += 1;
-    clearTimeout(timer);
+    clearTimeout(retryTimer);
     unsubscribe?.();
   }
 
   function scheduleRetry(): void {
-    stop();
+    stopWatching();
     failureCount += 1;
-    if (getAppDependencies().firebase.auth.currentUser === account)
-      timer = setTimeout(subscribe, computeBackoffMs(failureCount));
+    if (getAppDependencies().firebase.auth.currentUser !== account) return;
+    retryTimer = setTimeout(subscribe, computeBackoffMs(failureCount));
   }
 
   function subscribe(): void {
     unsubscribe = createDocumentSource<User>(`users/${account.uid}`).subscribe({
-      next: (member, confirmed) => confirmed && handleMember(member).catch(scheduleRetry),
+      next(user, confirmed) {
+        if (confirmed) handleUser(user).catch(scheduleRetry);
+      },
       error: scheduleRetry,
     });
   }
 
   subscribe();
-  return stop;
+  return stopWatching;
 }
 
-/** The rules read the token too, so a new role is shown only once the token carries it. */
+/** Security rules check the ID token too, so it must carry a new role before the screens use that role. */
 async function ensureClaimsMatch(account: Account, { orgId, role }: User): Promise<void> {
-  for (const refresh of [false, true]) {
-    const { claims } = await account.getIdTokenResult(refresh);
-    if (claims.orgId === orgId && claims.role === role) return;
-  }
-  throw new Error('The token does not carry the new role yet.');
+  const { claims } = await account.getIdTokenResult();
+  if (claims.orgId === orgId && claims.role === role) return;
+  // The document snapshot can arrive before the server has written the claims.
+  await invokeOperation(refreshClaims, {});
+  await account.getIdToken(true);
 }
 
 export function signOut(): Promise<void> {
-  return endAuthSession(getAppDependencies().firebase.auth);
+  return signOutOfFirebase(getAppDependencies().firebase.auth);
 }

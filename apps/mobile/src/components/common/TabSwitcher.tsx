@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { makeStyles, spacing, touchTarget } from '../../theme';
+import { AppText } from './AppText';
+import type { Option } from './ChipGroup';
+import { Touchable } from './Touchable';
+
+interface TabSwitcherProps<Value> {
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** Underlined tabs that switch between the views of one screen. */
+export function TabSwitcher<Value extends string>({
+  options,
+  value,
+  onChange,
+}: TabSwitcherProps<Value>): ReactNode {
+  const styles = useStyles();
+  const isWide = useIsWideLayout();
+  return (
+    <View role="tablist" style={[styles.tabs, isWide ? styles.wideTabs : styles.phoneTabs]}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.tab, !isWide && styles.phoneTab, isSelected && styles.selectedTab]}
+          >
+            <AppText bold={isSelected} tone={isSelected ? 'primary' : 'secondary'} center>
+              {option.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  tabs: { flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: colors.border },
+  phoneTabs: { backgroundColor: colors.surface },
+  wideTabs: { marginHorizontal: spacing.xxl, marginBottom: spacing.md },
+  tab: { minHeight: touchTarget.normal, justifyContent: 'center', paddingHorizontal: spacing.lg },
+  phoneTab: { flex: 1 },
+  selectedTab: { boxShadow: `inset 0 -3px 0 ${colors.primary.text}` },
+}));
