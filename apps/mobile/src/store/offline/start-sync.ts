@@ -1,5 +1,6 @@
 import { AppState } from 'react-native';
 import { syncClock } from '../../services/clock';
+import { cacheAppShell } from '../../services/offline/app-shell-cache';
 import { startConnectionMonitor, type ConnectionState } from '../../services/offline/connection-monitor';
 import { subscribeToNetworkChanges } from '../../services/offline/network-changes';
 import { isServerReachable, reconnectFirestore } from '../../services/offline/reachability.api';
@@ -33,6 +34,7 @@ function handleConnectionChange(
 export function startSync(): AppThunk<() => void> {
   return (dispatch) => {
     requestPersistentStorage();
+    cacheAppShell().catch(console.warn);
     dispatch(checkFreeSpace()).catch(console.warn);
     dispatch(getOfflineSession())
       .then(({ intake }) => intake.recoverInterrupted())
