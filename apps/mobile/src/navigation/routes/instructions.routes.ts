@@ -46,12 +46,12 @@ export const instructionsRoutes: Routes<InstructionsParams> = {
     path: 'runs/:runId',
     title: 'instructions.runner.title',
     tab: 'Instructions',
-    load: async () => () => null,
+    load: async () => (await import('../../screens/instructions/RunnerScreen')).RunnerScreen,
   },
   RunSummary: {
     path: 'runs/:runId/summary',
     title: 'instructions.summary.title',
     tab: 'Instructions',
-    load: async () => () => null,
+    load: async () => (await import('../../screens/instructions/RunSummaryScreen')).RunSummaryScreen,
   },
 };
