@@ -3,7 +3,7 @@ rules_version = '2';
 // Every request that no rule below allows is denied. Cloud Functions use the Admin SDK and bypass these rules.
 service cloud.firestore {
   match /databases/{database}/documents {
-    // A token lives for an hour, so the user's own document is checked too: removal and demotion bite at once.
+    // An ID token stays valid for an hour, so the user document is checked too: removal and demotion apply immediately.
     function me() {
       return get(/databases/$(database)/documents/users/$(request.auth.uid)).data;
     }
@@ -36,12 +36,12 @@ service cloud.firestore {
       return value == null || isText(value, longest);
     }
 
-    // Accounts. Only the server writes these, so nobody gives themselves a role or a plan.
+    // Accounts. Only the server writes these collections, so clients cannot set a role or plan.
     match /organisations/{orgId} {
       allow get: if inOrg(orgId);
     }
     match /users/{uid} {
-      // A removed person still reads their own document: that is how their open app learns of it.
+      // A removed user can still read their own document, so their open app detects the removal.
       allow get: if isMe(uid) || inOrg(resource.data.orgId);
       allow list: if inOrg(resource.data.orgId);
     }

@@ -1,6 +1,6 @@
 import { defineConfig } from 'vitest/config';
 
-const emulated = { testTimeout: 60_000, hookTimeout: 120_000 };
+const longTimeouts = { testTimeout: 60_000, hookTimeout: 120_000 };
 
 export default defineConfig({
   test: {
@@ -13,10 +13,11 @@ export default defineConfig({
           testTimeout: 60_000,
         },
       },
-      { test: { name: 'rules', include: ['test/rules/**/*.test.ts'], ...emulated } },
-      { test: { name: 'functions', include: ['test/functions/**/*.test.ts'], ...emulated } },
-      // Needs real servers, whose addresses .ci/run passes in.
-      { test: { name: 'servers', include: ['test/servers/**/*.test.ts'], ...emulated } },
+      { test: { name: 'rules', include: ['test/rules/**/*.test.ts'], ...longTimeouts } },
+      { test: { name: 'functions', include: ['test/functions/**/*.test.ts'], ...longTimeouts } },
+      // The last two run only in .ci/run, which builds the release bundles and starts the real servers.
+      { test: { name: 'release', include: ['test/release/**/*.test.ts'], ...longTimeouts } },
+      { test: { name: 'servers', include: ['test/servers/**/*.test.ts'], ...longTimeouts } },
     ],
   },
 });

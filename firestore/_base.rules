@@ -1,4 +1,4 @@
-// A token lives for an hour, so the user's own document is checked too: removal and demotion bite at once.
+// An ID token stays valid for an hour, so the user document is checked too: removal and demotion apply immediately.
 function me() {
   return get(/databases/$(database)/documents/users/$(request.auth.uid)).data;
 }

@@ -1,9 +1,9 @@
-// Accounts. Only the server writes these, so nobody gives themselves a role or a plan.
+// Accounts. Only the server writes these collections, so clients cannot set a role or plan.
 match /organisations/{orgId} {
   allow get: if inOrg(orgId);
 }
 match /users/{uid} {
-  // A removed person still reads their own document: that is how their open app learns of it.
+  // A removed user can still read their own document, so their open app detects the removal.
   allow get: if isMe(uid) || inOrg(resource.data.orgId);
   allow list: if inOrg(resource.data.orgId);
 }

@@ -4,8 +4,8 @@ import { join } from 'node:path';
 import { build } from 'esbuild';
 
 /**
- * Makes a folder that Firebase can install and load by itself: the workspace's packages are inlined, and the
- * npm packages that remain are listed at their locked versions.
+ * Builds a self-contained functions package: workspace packages are inlined, and the external
+ * npm packages are listed in its package.json at their locked versions.
  */
 export async function bundleFunctions(entry: string, outdir: string): Promise<void> {
   const { metafile, outputFiles } = await build({
@@ -46,6 +46,8 @@ export async function bundleFunctions(entry: string, outdir: string): Promise<vo
 
   await mkdir(outdir, { recursive: true });
   await writeFile(join(outdir, 'package.json'), JSON.stringify(manifest, null, 2));
+  // By default, the install script of onnxruntime-node downloads CUDA libraries.
+  await writeFile(join(outdir, '.npmrc'), 'onnxruntime-node-install=skip\n');
   await Promise.all(outputFiles.map(({ path, contents }) => writeFile(path, contents)));
 }
 

@@ -1,4 +1,4 @@
-// The production entry: it reads the build's settings, makes the real parts and hands them to the app.
+// The production entry point: reads the build settings and injects the real dependencies.
 import { registerRootComponent } from 'expo';
 import { createCallDependencies } from './entry/calls';
 import { createMediaStoreDependencies } from './entry/media-store';

@@ -1,4 +1,4 @@
-// Each library's own mock for its native module.
+// Mocks of native modules.
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

@@ -6,5 +6,5 @@ const [host = '', port] = (
   Platform.OS === 'web' ? location.host : (Constants.expoConfig?.hostUri ?? '')
 ).split(':');
 
-/** The computer that served this app. The emulators and stand-ins run on it too. */
+/** The host that served this bundle. The emulators and stand-ins run on the same host. */
 export const devServer = { host, ports: derivePorts(Number(port)) };

@@ -1,4 +1,4 @@
-// The dev entry: the same app, handed the emulators and the stand-ins.
+// The development entry point: injects the emulators and stand-ins.
 import { createApp } from '@nearhand/mobile/src/App';
 import { registerRootComponent } from 'expo';
 import { createCallDependencies } from './calls';

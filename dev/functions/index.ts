@@ -8,7 +8,7 @@ const real = createCoreDependencies(process.env);
 
 const core: CoreDependencies = {
   ...real,
-  // The emulator runs a task at once whatever its delay, so the wait happens here.
+  // The emulator ignores `scheduleDelaySeconds`, so `delaySeconds` is applied with a timer.
   async enqueueTask(job, data, delaySeconds): Promise<void> {
     if (!delaySeconds) return real.enqueueTask(job, data);
     setTimeout(() => real.enqueueTask(job, data).catch(console.error), delaySeconds * 1000).unref();

@@ -12,7 +12,7 @@ const FLAGS = [
   '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
 ];
 
-/** `flags` adds to Chromium's command line: a file for the fake camera or microphone, say. */
+/** `flags` are extra Chromium arguments, such as a fake camera or microphone file. */
 export function getLaunchOptions(flags: string[] = []): LaunchOptions {
   return { executablePath: findChromium(), args: [...FLAGS, ...flags] };
 }

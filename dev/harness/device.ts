@@ -2,6 +2,7 @@ import type { Browser, BrowserContext, BrowserContextOptions, CDPSession, Page }
 import type { Preferences } from '../../apps/mobile/src/storage/preferences.types';
 import { DEMO_PASSWORD } from '../seed/emulator-client';
 import { LOOPBACK, TEST_PORTS } from '../stack/addresses';
+import { redirectFirebaseToEmulators } from './firebase-redirect';
 import { startNetworkProxy } from './network-proxy';
 
 export const APP_URL = `http://${LOOPBACK}:${TEST_PORTS.web}`;
@@ -13,7 +14,7 @@ export const VIEWPORTS = {
 
 export interface DeviceOptions {
   size?: keyof typeof VIEWPORTS;
-  /** Where the app opens. */
+  /** Initial URL path. */
   path?: string;
   preferences?: Partial<Preferences>;
   context?: BrowserContextOptions;
@@ -21,12 +22,12 @@ export interface DeviceOptions {
   beforeLoad?: (device: Device) => Promise<unknown>;
 }
 
-/** One person's browser, with storage and a network path of its own. */
+/** A browser context with its own storage and network proxy. */
 export interface Device {
   page: Page;
   context: BrowserContext;
   cdp: CDPSession;
-  /** Airplane mode, or with `swallow`, a network that is up and leads nowhere. */
+  /** `reject` simulates airplane mode. `drop` simulates a connected network with an unreachable server. */
   goOffline(mode?: 'reject' | 'drop'): Promise<void>;
   goOnline(): Promise<void>;
 }
@@ -42,6 +43,7 @@ export async function openDevice(browser: Browser, options: DeviceOptions = {}):
     ...options.context,
   });
   context.on('close', proxy.close);
+  if (process.env.WEB_ENTRY_POINT === 'production') await redirectFirebaseToEmulators(context);
   if (options.preferences) {
     const stored = JSON.stringify({ version: 1, value: options.preferences });
     await context.addInitScript(
@@ -51,7 +53,7 @@ export async function openDevice(browser: Browser, options: DeviceOptions = {}):
 
   const page = await context.newPage();
   const cdp = await context.newCDPSession(page);
-  // With only loopback up, Chromium believes that it is offline.
+  // With only a loopback interface, `navigator.onLine` is false unless overridden.
   const setBrowserOffline = async (offline: boolean): Promise<void> => {
     await cdp.send('Network.overrideNetworkState', {
       offline,

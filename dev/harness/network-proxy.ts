@@ -2,10 +2,10 @@ import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { LOOPBACK } from '../stack/addresses';
 
-/** A browser's whole path to the servers. Playwright's `setOffline` leaves open listeners running; this does not. */
+/** Proxies all TCP traffic of a browser context. Unlike Playwright's `setOffline`, it closes open connections. */
 export interface NetworkProxy {
   url: string;
-  /** `refuse` fails each connection at once; `swallow` lets it hang, as Wi-Fi with no way out does. */
+  /** `reject` fails new connections immediately. `drop` accepts them and never responds. */
   disconnect(mode?: 'reject' | 'drop'): void;
   reconnect(): void;
   close(): void;

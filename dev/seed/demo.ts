@@ -6,9 +6,9 @@ import { seedKnowledge } from './knowledge';
 import { createPlant, PERSONS } from './plant';
 import { seedReach } from './reach';
 
-/** Fills the emulators once. What people change afterwards is theirs, and a restart leaves it alone. */
+/** Seeds the emulators once. Later starts preserve the existing data. */
 export async function seedDemo(ports: Ports): Promise<void> {
-  // The empty organisation is made last, so it also marks a finished seeding.
+  // The `empty` organisation is created last, so its existence marks a completed seed.
   if ((await getEmulatorAdmin(ports).db.doc('organisations/empty').get()).exists) return;
   console.log('Filling the demo plant…');
   const plant = await createPlant({ orgId: 'demo', ports });

@@ -8,7 +8,7 @@ import { OFFLINE_ENV } from '../stack/environment';
 
 export const DEMO_PASSWORD = 'nearhand-demo';
 
-/** The Admin SDK on the emulators: it passes no rules. */
+/** Returns Admin SDK clients for the emulators. They bypass security rules. */
 export function getEmulatorAdmin(ports: Ports = TEST_PORTS): { db: Firestore; auth: Auth } {
   Object.assign(process.env, OFFLINE_ENV, {
     FIRESTORE_EMULATOR_HOST: `${LOOPBACK}:${ports.firestore}`,
@@ -33,7 +33,7 @@ async function postJson<Reply>(
   return JSON.parse(text) as Reply;
 }
 
-/** One of the Auth emulator's `accounts:` sign-in methods. It gives the ID token. */
+/** Calls the Auth emulator's `accounts:<method>` endpoint and returns the ID token. */
 export async function signInWithMethod(
   method: string,
   body: object,

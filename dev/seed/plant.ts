@@ -38,7 +38,7 @@ interface PlantOptions {
   ports?: Ports;
 }
 
-/** With no `orgId` it is a new one, so tests share the emulators and see nothing of each other. */
+/** `orgId` defaults to a random id, which isolates tests that share the emulators. */
 export async function createPlant({
   orgId = `org${randomBytes(5).toString('hex')}`,
   name = 'Demo Plant',

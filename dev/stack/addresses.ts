@@ -1,10 +1,10 @@
 // Shared by the launcher, the tests and the dev entry of the app, so it imports nothing.
 
-/** The `demo-` prefix keeps the Firebase tools away from any real project. */
+/** The `demo-` prefix prevents the Firebase tools from accessing a real project. */
 export const PROJECT_ID = 'demo-nearhand';
 export const LOOPBACK = '127.0.0.1';
 
-/** Tests have ports of their own, so they run beside `npm run dev` and never touch its data. */
+/** Tests use separate ports, so they can run concurrently with `npm run dev`. */
 export const DEV_WEB_PORT = 8100;
 export const TEST_WEB_PORT = 8200;
 
@@ -26,7 +26,7 @@ const SERVICES = [
 ] as const;
 export type Ports = Record<(typeof SERVICES)[number], number>;
 
-/** Every service sits at a fixed distance from the web port, so the app finds them from its own address. */
+/** Each port is a fixed offset from `webPort`, so the app can derive them from its own URL. */
 export function derivePorts(webPort: number): Ports {
   return Object.fromEntries(SERVICES.map((service, offset) => [service, webPort + offset])) as Ports;
 }

@@ -27,10 +27,12 @@ async function startExpo({ host, ports }: StackConfig): Promise<number> {
     ['start', '--dev-client', '--port', String(ports.web), host === LOOPBACK ? '--localhost' : '--lan'],
     {
       cwd: DEV_APP_DIRECTORY,
-      // IPv4 first, so that the server answers at both `localhost` and 127.0.0.1.
       env: {
         ...OFFLINE_ENV,
+        // With lazy bundling, a screen that was not visited online could not open offline.
+        EXPO_NO_METRO_LAZY: '1',
         REACT_NATIVE_PACKAGER_HOSTNAME: host,
+        // Binds `localhost` to IPv4, so the server is also reachable at 127.0.0.1.
         NODE_OPTIONS: '--dns-result-order=ipv4first',
       },
       preferLocal: true,

@@ -33,7 +33,8 @@ export async function startEmulators(
   // Detached, so that Ctrl-C reaches it once, from here: a second interrupt would abandon the export.
   const emulators = execa('firebase', ['emulators:start', ...flags], {
     cwd: ROOT_DIRECTORY,
-    env: OFFLINE_ENV,
+    // The default of 10 s is too short while Metro builds on the same cores.
+    env: { ...OFFLINE_ENV, FUNCTIONS_DISCOVERY_TIMEOUT: '120' },
     all: true,
     buffer: false,
     detached: true,
@@ -61,7 +62,7 @@ export async function startEmulators(
 }
 
 async function writeConfig(
-  { bindHost: host, ports, dataDirectory: dataDir }: StackConfig,
+  { bindHost: host, ports, dataDirectory }: StackConfig,
   functionsDirectory: string,
 ): Promise<string> {
   const config = {
@@ -80,7 +81,7 @@ async function writeConfig(
     },
   };
   // The CLI takes the folder of its config file for the project's root.
-  const file = join(ROOT_DIRECTORY, `.firebase.${basename(dataDir)}.json`);
+  const file = join(ROOT_DIRECTORY, `.firebase.${basename(dataDirectory)}.json`);
   await writeFile(file, JSON.stringify(config, null, 2));
   return file;
 }

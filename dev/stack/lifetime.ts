@@ -20,7 +20,7 @@ export function isShuttingDown(): boolean {
   return shuttingDown;
 }
 
-/** However `main` ends, by itself, by failing or by Ctrl-C, all that it started is stopped in reverse order. */
+/** Runs the registered cleanups in reverse order when `main` settles or the process receives a signal. */
 export function runWithCleanup(main: () => Promise<number>): void {
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => void shutDown(130));
   main().then(shutDown, (error: unknown) => {

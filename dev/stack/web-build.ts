@@ -1,26 +1,36 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import execa from 'execa';
+import { join } from 'node:path';
 import sirv from 'sirv';
-import { buildEmbedded } from '../../apps/mobile/embedded/build-embedded';
-import { LOOPBACK } from './addresses';
-import { OFFLINE_ENV } from './environment';
+import { exportWebApp } from '../../apps/mobile/embedded/export-web-app';
+import { LOOPBACK, PROJECT_ID } from './addresses';
+import { DEV_APP_DIRECTORY, OFFLINE_ENV, PRODUCTION_APP_DIRECTORY, type EntryPoint } from './environment';
 import { registerCleanup } from './lifetime';
 
-export async function exportWeb(projectDirectory: string, outputDirectory: string): Promise<void> {
-  await buildEmbedded(projectDirectory);
-  await execa('expo', ['export', '--platform', 'web', '--output-dir', outputDirectory], {
-    cwd: projectDirectory,
-    env: OFFLINE_ENV,
-    preferLocal: true,
-  });
+/** Build settings under which the production entry uses the emulators' project. */
+export const PRODUCTION_BUILD_ENV = {
+  ...OFFLINE_ENV,
+  EXPO_PUBLIC_FIREBASE_CONFIG: JSON.stringify({
+    projectId: PROJECT_ID,
+    apiKey: 'test',
+    authDomain: LOOPBACK,
+  }),
+};
+
+const PROJECT_DIRECTORIES = { development: DEV_APP_DIRECTORY, production: PRODUCTION_APP_DIRECTORY };
+
+/** Separate from the output of `npm run build:web`, so a build for the emulators is never deployed. */
+export function getTestExportDirectory(entryPoint: EntryPoint, platform = 'web'): string {
+  return join(PROJECT_DIRECTORIES[entryPoint], 'dist', `test-${platform}`);
+}
+
+export function exportWebForTests(entryPoint: EntryPoint): Promise<void> {
+  const env = entryPoint === 'production' ? PRODUCTION_BUILD_ENV : OFFLINE_ENV;
+  return exportWebApp(PROJECT_DIRECTORIES[entryPoint], getTestExportDirectory(entryPoint), env);
 }
 
 export async function serveWeb(directory: string, port: number): Promise<void> {
-  const server = createServer(sirv(directory, { single: true, dev: true, etag: true })).listen(
-    port,
-    LOOPBACK,
-  );
-  await once(server, 'listening');
+  const server = createServer(sirv(directory, { single: true, dev: true, etag: true }));
+  await once(server.listen(port, LOOPBACK), 'listening');
   registerCleanup(async () => server.close().closeAllConnections());
 }

@@ -105,17 +105,21 @@ test(
   },
 );
 
-test('a password reset signs the user in', { tag: ['@accounts', '@a11y'] }, async ({ openApp, plant }) => {
-  const { email } = plant.people.technician;
-  const { page } = await openApp(null);
-  await page.getByTestId('reset-password').click();
-  await page.getByTestId('sign-in-email').fill(email);
-  await enterMailedCode(page, email);
-  await page.getByTestId('new-password').fill('a new long password');
-  await checkScreen(page, 'reset-password');
-  await page.getByTestId('submit-code').click();
-  await expect(page.getByTestId('signed-in')).toBeVisible();
-});
+test(
+  'a password reset signs the user in',
+  { tag: ['@accounts', '@a11y', '@production'] },
+  async ({ openApp, plant }) => {
+    const { email } = plant.people.technician;
+    const { page } = await openApp(null);
+    await page.getByTestId('reset-password').click();
+    await page.getByTestId('sign-in-email').fill(email);
+    await enterMailedCode(page, email);
+    await page.getByTestId('new-password').fill('a new long password');
+    await checkScreen(page, 'reset-password');
+    await page.getByTestId('submit-code').click();
+    await expect(page.getByTestId('signed-in')).toBeVisible();
+  },
+);
 
 test('a server refusal is shown as a toast', { tag: ['@accounts', '@a11y'] }, async ({ openApp }) => {
   const { page } = await openApp('admin', { path: '/admin/people' });

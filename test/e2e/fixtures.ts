@@ -5,14 +5,14 @@ import { openDevice, signIn, type Device, type DeviceOptions } from '../../dev/h
 import { createPlant, type Person, type Plant } from '../../dev/seed/plant';
 import { ROOT_DIRECTORY } from '../../dev/stack/environment';
 
-// Firebase's SDK asks for the image after a transport error, and loads the script for sign-in popups.
+// The Firebase SDK requests cleardot.gif after a transport error, and api.js for sign-in popups.
 const ALLOWED_URL_PATTERN =
   /^(data:|blob:|about:|(https?|wss?):\/\/(127\.0\.0\.1|localhost)[:/]|https?:\/\/www\.google\.com\/images\/cleardot\.gif|https:\/\/apis\.google\.com\/js\/api\.js)/;
 
 interface Fixtures {
   /** A new, empty organisation with a login for each role. */
   plant: Plant;
-  /** Opens the app on a device of its own, signed in as `who`, or signed out with null. */
+  /** Opens the app in a new browser context, signed in as `person`, or signed out when it is null. */
   openApp: (person: Person | null, options?: DeviceOptions) => Promise<Device>;
 }
 
@@ -20,7 +20,7 @@ export const test = base.extend<Fixtures>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   plant: async ({}, provide) => provide(await createPlant()),
 
-  // Every journey also proves that the app throws nothing and contacts no outside host.
+  // Teardown asserts that there was no uncaught error and no request to an external host.
   openApp: async ({ browser, plant }, provide) => {
     const devices: Device[] = [];
     const externalUrls: string[] = [];
@@ -46,7 +46,7 @@ export const test = base.extend<Fixtures>({
   },
 });
 
-/** Fails on a serious or critical accessibility finding, and keeps a picture in test-results/screens. */
+/** Fails on serious or critical axe violations, and saves a screenshot in test-results/screens. */
 export async function checkScreen(page: Page, name: string) {
   await page.evaluate('document.fonts.ready');
   await page.screenshot({

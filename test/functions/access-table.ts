@@ -4,11 +4,11 @@ import type { Person, Plant } from '../../dev/seed/plant';
 export const ALL_ROLES: Role[] = ['technician', 'expert', 'author', 'admin'];
 
 export interface AccessRow {
-  /** Written out here, not read from the operation, so that a change of access has to be made twice. */
+  /** Duplicated from the operation on purpose, so that an accidental change fails the test. */
   access: 'anyone' | 'signed-in' | Role[];
-  /** For an operation on an existing record: makes one in `plant`, and gives a valid input that names it. */
+  /** For operations on an existing record: creates one in `plant` and returns a valid input for it. */
   createInput?: (plant: Plant) => Promise<unknown>;
-  /** Members whose role is admitted but whose record it is not. */
+  /** Members who have an allowed role but do not own the record. */
   nonOwners?: Person[];
 }
 

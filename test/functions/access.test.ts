@@ -36,7 +36,7 @@ const getOutcome = (operation: Operation, input: unknown, token?: string) =>
     (error: AppError) => error.kind ?? error.message,
   );
 
-/** Malformed input changes nothing, and is only noticed once the caller has been let in. */
+/** Input is validated after authorization, so `invalid-argument` proves that the caller was authorized. */
 function getExpectedOutcome({ access }: AccessRow, { token, role }: (typeof callers)[string]) {
   if (access === 'anyone') return 'invalid-argument';
   if (!token) return 'unauthenticated';

@@ -32,7 +32,7 @@ const ALL_ACTORS = [...Object.keys(ACTORS), 'signedOut', 'removedOwner', 'demote
 
 function getToken(actor: TestActor | 'server') {
   if (actor === 'signedOut') return undefined;
-  // The emulator lets the literal token "owner" past all rules.
+  // The emulator bypasses all rules for the literal token "owner".
   if (actor === 'server') return 'owner';
   if (actor === 'demoted') return { sub: actor, ...ACTORS.admin };
   return actor === 'removedOwner' ? { sub: 'owner', ...ACTORS.owner } : { sub: actor, ...ACTORS[actor] };
@@ -50,7 +50,7 @@ function getClient(actor: TestActor | 'server') {
 
 let seededPaths: string[] = [];
 
-/** Leaves in the database only the actors and what this one attempt needs. */
+/** Resets the database to the actors' user documents plus `documents`. */
 async function seedDatabase(actor: TestActor, documents: Record<string, object | null>) {
   const users = Object.entries({ ...ACTORS, demoted: ACTORS.technician }).map(([id, claims]) => [
     `users/${id}`,

@@ -29,19 +29,19 @@ type Fields = Record<string, unknown>;
 
 export interface WriteCase {
   name: string;
-  /** The owner, unless named. */
+  /** Defaults to `owner`. */
   actor?: Actor;
-  /** Laid over the row's document. */
+  /** Merged into the row's `data`. */
   create?: Fields;
   update?: Fields;
-  /** Laid over the stored document before an update. */
+  /** Merged into the stored document before an update. */
   stored?: Fields;
-  /** Laid over the row's `given`. */
+  /** Merged into the row's `existingDocuments`. */
   existingDocuments?: Record<string, Fields>;
 }
 
 export interface RuleRow {
-  /** Tells apart several rows of one collection. */
+  /** Distinguishes several rows for one collection. */
   name?: string;
   path: string;
   /** A valid document, as the owner would create it. */
@@ -50,9 +50,9 @@ export interface RuleRow {
   validUpdate: Fields;
   /** Other documents that the rules look up, by path. */
   existingDocuments?: Record<string, Fields>;
-  /** The filters with which the app lists the collection. `orgId == ORG` unless named. */
+  /** The query filters that the app uses. Defaults to `orgId == ORG`. */
   where?: [string, WhereFilterOp, unknown][];
-  /** Whoever is not named is refused. */
+  /** Every actor that is not listed must be denied. */
   allow: Partial<Record<Verb, Actor[]>>;
   /** The field that names the owner. The table forges it, along with `orgId`, `role`, `plan` and an unknown field. */
   ownerField?: string;

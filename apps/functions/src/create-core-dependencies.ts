@@ -6,7 +6,7 @@ import type { CoreDependencies } from './core/dependencies';
 import type { Settings } from './core/settings';
 import { createSmtpMailer } from './mail/smtp-mailer';
 
-/** The parts that every entry point builds alike. */
+/** Creates the dependencies that are identical for every entry point. */
 export function createCoreDependencies(settings: Settings): CoreDependencies {
   const app = initializeApp();
   const db = getFirestore(app);

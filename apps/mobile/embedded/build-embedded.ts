@@ -42,7 +42,7 @@ async function writeOutputFile(path: string, content: string): Promise<void> {
   await writeFile(path, content);
 }
 
-/** Fills an Expo project's `public` folder, and the phone's web-view pages. */
+/** Builds the `public` directory of `projectDirectory`, and the native app's WebView pages. */
 export async function buildEmbedded(projectDirectory: string): Promise<void> {
   const publicDirectory = join(projectDirectory, 'public');
   await rm(publicDirectory, { recursive: true, force: true });

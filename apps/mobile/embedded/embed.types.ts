@@ -1,14 +1,14 @@
 /**
- * Browser code that runs outside the app's own bundle. Each folder here declares its own in `embed.ts`.
- * Sources are relative to that folder, or absolute; targets are paths on the web app's origin.
+ * Browser code built outside the Metro bundle. Each subdirectory declares its outputs in `embed.ts`.
+ * Source paths are absolute or relative to that directory. Target paths are relative to the web root.
  */
 export interface EmbedConfig {
   /** Workers, worklets and heavy libraries, by target. `.mjs` is built as a module, `.js` as a classic script. */
   scripts?: Record<string, string>;
   /** Models and WASM, copied as they are, by target. */
   files?: Record<string, string>;
-  /** A script wrapped in one self-contained page: `assets/embedded/<folder>.html` for the phone's web view. */
+  /** A script inlined into `assets/embedded/<directory>.html`, for a native WebView. */
   page?: string;
-  /** Also serves that page at `/embedded/<folder>.html`, for a frame in the browser. */
+  /** Also serves `page` at `/embedded/<directory>.html`, for an iframe on the web. */
   pageOnWeb?: boolean;
 }

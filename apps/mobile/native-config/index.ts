@@ -17,7 +17,7 @@ const REQUIREMENTS = [
 ];
 const BRAND_COLOR = PALETTES.light.primary.fill;
 
-/** `assets` is the path from the Expo project to the folder of icons. */
+/** `assetsDirectory` is the icon directory, relative to the Expo project. */
 export function createAppConfig(assetsDirectory: string): ExpoConfig {
   const identifier = process.env.APP_IDENTIFIER ?? 'app.nearhand';
   const linkHost = process.env.APP_URL ? new URL(process.env.APP_URL).hostname : null;
@@ -41,7 +41,7 @@ export function createAppConfig(assetsDirectory: string): ExpoConfig {
     },
     android: {
       package: identifier,
-      // A backup would carry one person's cached records and unsent work to another phone.
+      // A backup would copy a user's cache and outbox to another device.
       allowBackup: false,
       googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
       adaptiveIcon: {

@@ -1,6 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 
-/** What one area of the app needs from the phone. */
+/** The config plugins, permissions and background modes that one feature requires. */
 export interface NativeRequirements {
   plugins?: ExpoConfig['plugins'];
   androidPermissions?: string[];

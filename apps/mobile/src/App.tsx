@@ -20,7 +20,7 @@ export function createApp(dependencies: AppDependencies): ComponentType {
   };
 }
 
-/** What a build shows when a setting that it cannot start without was left out. */
+/** Creates an app that only reports the missing build `setting`. */
 export function createNotConfiguredApp(setting: string): ComponentType {
   const store = createStore();
   return function NotSetUpApp(): ReactNode {

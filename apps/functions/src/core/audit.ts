@@ -7,7 +7,7 @@ interface Writer {
   create: (reference: DocumentReference, data: AuditEntry) => unknown;
 }
 
-/** Takes the change's own transaction or batch, so that neither lands without the other. */
+/** `writer` is the transaction or batch of the audited change, so both commit atomically. */
 export function writeAuditEntry(
   writer: Writer,
   { db, now, member }: Pick<CoreDependencies, 'db' | 'now'> & { member: Pick<User, 'id' | 'orgId' | 'name'> },

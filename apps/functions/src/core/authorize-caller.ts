@@ -3,7 +3,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import type { CallableRequest } from 'firebase-functions/https';
 import type { Caller } from './handler';
 
-/** A token lives for an hour, so the user's document is checked too: removal and demotion bite at once. */
+/** An ID token stays valid for an hour, so the user document is checked too: removal and demotion apply immediately. */
 export async function authorizeCaller(
   db: Firestore,
   access: Access,
@@ -25,7 +25,7 @@ export async function authorizeCaller(
   return { member };
 }
 
-/** Google's front end appends the address it saw. Earlier entries are the caller's own claim. */
+/** Google's front end appends the client IP to `x-forwarded-for`. Earlier entries are client-supplied. */
 function getClientIpAddress({ rawRequest }: CallableRequest<unknown>): string {
   return rawRequest.get('x-forwarded-for')?.split(',').at(-1)?.trim() ?? 'local';
 }

@@ -11,9 +11,9 @@ export interface CoreDependencies {
   settings: Settings;
   mailer: Mailer;
   now: () => number;
-  /** Queues a call of the task function that an area lists in `jobs` under this name. */
+  /** Enqueues a task for the function that a feature module's `createJobs` returns under the key `job`. */
   enqueueTask: (job: string, data: object, delaySeconds?: number) => Promise<void>;
 }
 
-/** Everything outside the functions' own logic. An entry point builds it and hands it in. */
+/** The external services of the functions, injected by an entry point. */
 export type ServerDependencies = CoreDependencies & FileDependencies & PushDependencies;

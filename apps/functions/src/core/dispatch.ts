@@ -7,7 +7,7 @@ import type { ServerDependencies } from './dependencies';
 
 const envelopeSchema = z.object({ operation: z.string(), input: z.unknown() });
 
-/** One callable serves many operations, so a single warm instance answers the whole app. */
+/** One callable dispatches many operations, so one warm instance serves all of them. */
 export function createDispatcher(
   handlers: Handler[],
   dependencies: ServerDependencies,

@@ -2,7 +2,7 @@ import type { Access, Operation, User } from '@nearhand/shared/core';
 import type { z } from 'zod';
 import type { ServerDependencies } from './dependencies';
 
-/** Someone signed in, who may belong to no organisation yet. */
+/** An authenticated caller, who may not be a member of an organisation. */
 export interface Account {
   uid: string;
   email: string;
@@ -20,7 +20,7 @@ export interface Handler {
   run: (input: never, context: never) => Promise<unknown>;
 }
 
-/** `run` starts only once the caller is admitted and the input is valid. It still checks whose records it touches. */
+/** `run` is called after authorization and input validation. It must still check record ownership. */
 export function defineHandler<Input extends z.ZodType, Output, AccessLevel extends Access>(
   operation: Operation<Input, Output, AccessLevel>,
   run: (

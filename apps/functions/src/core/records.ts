@@ -1,7 +1,7 @@
 import { createNotFoundError } from '@nearhand/shared/core';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 
-/** Another organisation's record answers exactly as a missing one does. */
+/** Throws the same `not-found` error for a missing document and for one with another `orgId`. */
 export function requireOrgRecord<Doc extends { orgId: string }>(
   snapshot: DocumentSnapshot,
   orgId: string,

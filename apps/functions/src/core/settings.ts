@@ -9,7 +9,7 @@ export function requireSetting(settings: Settings, name: string): string {
   return value;
 }
 
-/** An address inside the web app. The phone app claims the same links. */
+/** Resolves `path` against `APP_URL`. The native app handles the same URLs as deep links. */
 export function buildAppUrl(settings: Settings, path: string): string {
   return new URL(path, requireSetting(settings, 'APP_URL')).href;
 }

@@ -6,7 +6,7 @@ export interface Mail {
   language: Language;
   subject: string;
   paragraphs: string[];
-  /** Set apart from the paragraphs: someone's note, or a code to type. */
+  /** Rendered in a highlighted box, for example a note or a sign-in code. */
   highlight?: string;
   action?: { label: string; url: string };
   footnote?: string;

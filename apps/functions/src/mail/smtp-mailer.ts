@@ -39,7 +39,7 @@ export function createSmtpMailer({
         logError('The mail server did not accept a message', cause);
         throw new AppError('unavailable', 'common.errors.mailFailed', {}, { cause });
       }
-      // The mail has gone: a failure to log it must not make the caller send it again.
+      // The message was accepted, so a logging failure must not make the caller resend it.
       await db
         .collection('mailLog')
         .add({

@@ -20,7 +20,7 @@ export const TEST_MEMBER: User = {
   createdAt: 0,
 };
 
-/** A store with a member in it, and the providers to wrap a component or a hook in. */
+/** Creates a store with `member` signed in, and a provider wrapper for components and hooks. */
 export function createSignedInWrapper(member: User = TEST_MEMBER) {
   const store = createStore();
   store.dispatch(sessionChanged({ status: 'member', member }));

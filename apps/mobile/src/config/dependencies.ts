@@ -4,7 +4,7 @@ import type { MediaStoreDependencies } from '../services/offline/dependencies';
 import type { PushDependencies } from '../services/reach/dependencies';
 import type { SsoProvider } from './sso-providers';
 
-/** Everything outside the app's own logic. An entry point builds it and hands it to `createApp`. */
+/** The external services of the app. An entry point passes them to `createApp`. */
 export type AppDependencies = {
   firebase: FirebaseServices;
   ssoProviders: SsoProvider[];
@@ -19,6 +19,6 @@ export function setAppDependencies(dependencies: AppDependencies): void {
 }
 
 export function getAppDependencies(): AppDependencies {
-  if (!installed) throw new Error('The entry point has not handed the app its dependencies.');
+  if (!installed) throw new Error('getAppDependencies was called before setAppDependencies.');
   return installed;
 }

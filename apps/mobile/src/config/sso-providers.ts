@@ -2,10 +2,10 @@ import { z } from 'zod';
 
 export const ssoProvidersSchema = z.array(
   z.object({
-    /** As Firebase Authentication names it: `google.com`, `microsoft.com` or `oidc.NAME`. */
+    /** The Firebase Authentication provider id: `google.com`, `microsoft.com` or `oidc.NAME`. */
     id: z.string(),
     label: z.string(),
-    /** The phone has no popup, so it runs the OpenID Connect flow itself and needs these two. */
+    /** `issuer` and `clientId` are required by the native OpenID Connect flow only. */
     issuer: z.url().optional(),
     clientId: z.string().optional(),
   }),

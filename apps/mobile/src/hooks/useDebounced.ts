@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-/** The value once it has stood still, so that a search is not sent for every key. */
+/** Returns `value` after it has been unchanged for `delayMs`. */
 export function useDebounced<Value>(value: Value, delayMs = 250): Value {
   const [debouncedValue, setDebouncedValue] = useState(value);
   useEffect(() => {

@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { WIDE_LAYOUT_MIN_WIDTH } from '../theme';
 
-/** A phone on its side or a headset is broad too, but has no height for a header and panels. */
+/** Excludes landscape phones and headsets, which meet the width breakpoint. */
 const WIDE_LAYOUT_MIN_HEIGHT = 500;
 
 export function useIsWideLayout(): boolean {

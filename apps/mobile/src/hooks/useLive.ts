@@ -8,11 +8,11 @@ export interface Live<Value> extends LiveEntry<Value> {
   retry: () => void;
 }
 
-/** Watches a source while the component is mounted. With null it watches nothing and stays loading. */
+/** Subscribes to `source` while mounted. A null `source` stays in the `loading` status. */
 export function useLive<Value>(source: Source<Value> | null): Live<Value> {
   const dispatch = useAppDispatch();
   const key = source?.key ?? '';
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- The key stands for the source, which is built anew on every render.
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- `source` is recreated on every render; `key` identifies it.
   useEffect(() => (source ? dispatch(watchSource(source)) : undefined), [dispatch, key]);
   const entry = useAppSelector((state) => state.live[key]) as LiveEntry<Value> | undefined;
   return useMemo(() => ({ status: 'loading', ...entry, retry: () => retrySource(key) }), [entry, key]);

@@ -3,9 +3,9 @@ import { createContext, useContext } from 'react';
 
 export const MemberContext = createContext<User | null>(null);
 
-/** The signed-in person. Everything behind the sign-in screen can count on one. */
+/** Returns the signed-in user. Throws outside `SignedInApp`. */
 export function useMember(): User {
   const member = useContext(MemberContext);
-  if (!member) throw new Error('useMember is for screens behind the sign-in.');
+  if (!member) throw new Error('useMember was called outside MemberContext.');
   return member;
 }

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { getServerTime } from '../services/clock';
 
-/** The server's time, renewed every `everyMs`, for ages and timers that move without a reload. */
+/** Returns the server time and re-renders every `intervalMs`. */
 export function useNow(intervalMs = 30_000): number {
   const [now, setNow] = useState(getServerTime);
   useEffect(() => {

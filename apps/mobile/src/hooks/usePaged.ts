@@ -5,11 +5,11 @@ import { useLive, type Live } from './useLive';
 export const PAGE_SIZE = 25;
 
 export interface Paged<Item> extends Live<Item[]> {
-  /** Absent at the end of the list. */
+  /** Undefined on the last page. */
   loadMore?: () => void;
 }
 
-/** A live list that grows a page at a time, and starts over when its query changes. */
+/** A live list whose limit grows by `pageSize`, and resets when the source key changes. */
 export function usePaged<Item>(
   createSource: (limit: number) => Source<Item[]> | null,
   pageSize = PAGE_SIZE,

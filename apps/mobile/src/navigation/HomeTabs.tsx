@@ -45,7 +45,7 @@ export function HomeTabs(): ReactNode {
   );
 }
 
-/** In a browser the other tabs stay in the page underneath, where the keyboard would still reach them. */
+/** On the web, inactive tabs stay in the DOM and would otherwise receive keyboard focus. */
 function HiddenWhenUnfocused({ children }: PropsWithChildren): ReactNode {
   const hidden = !useIsFocused() && Platform.OS === 'web';
   return <View style={{ flex: 1, display: hidden ? 'none' : 'flex' }}>{children}</View>;

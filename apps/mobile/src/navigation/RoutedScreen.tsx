@@ -16,7 +16,7 @@ import { useHandsFreeScreen } from './useHandsFreeScreen';
 
 const loadedScreens = new Map<ScreenLoader, ComponentType>();
 
-/** Not `React.lazy`: Suspense holds a fallback for 300 ms however soon the code arrives, and never retries. */
+/** Avoids `React.lazy`, which shows its fallback for at least 300 ms and caches a failed import. */
 function LazyScreen({ load, fallback }: { load: ScreenLoader; fallback: ReactNode }): ReactNode {
   const [outcome, setOutcome] = useState<{ error?: unknown }>({});
   useEffect(() => {
@@ -35,7 +35,7 @@ function LazyScreen({ load, fallback }: { load: ScreenLoader; fallback: ReactNod
   return screen ? createElement(screen) : fallback;
 }
 
-/** What every route shows: its screen, loaded on first use, if the member's role may see it. */
+/** Checks the route's `roles`, then lazily loads its screen inside an error boundary. */
 export function RoutedScreen(): ReactNode {
   const { t } = useTranslation();
   const name = useRoute().name as ScreenName;

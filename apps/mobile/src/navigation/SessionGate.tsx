@@ -6,7 +6,7 @@ import { SignInScreen } from '../screens/accounts/SignInScreen';
 import { StartingScreen } from '../screens/accounts/StartingScreen';
 import { SignedInApp } from './SignedInApp';
 
-/** The sign-in stands outside the navigator, so the URL that was asked for is still there afterwards. */
+/** Sign-in renders outside the navigator, so the requested URL is preserved until the user has signed in. */
 export function SessionGate(): ReactNode {
   const session = useAppSelector((state) => state.session);
   if (session.status === 'starting') return <StartingScreen />;

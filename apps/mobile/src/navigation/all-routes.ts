@@ -19,7 +19,7 @@ export const ROUTES: Routes<ScreenParams> = {
   ...reachRoutes,
 };
 
-/** The screens that open over the tabs. */
+/** The screens of the root stack navigator. */
 export const STACK_SCREEN_NAMES = Object.keys(ROUTES).filter((name) => !isTab(name)) as Exclude<
   keyof ScreenParams,
   TabName

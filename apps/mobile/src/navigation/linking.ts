@@ -5,9 +5,9 @@ import type { StackParams } from './params.types';
 import { TABS } from './tabs';
 
 export const linking: LinkingOptions<StackParams> = {
-  // The phone hands over https links only for the host that the app's native config claims.
+  // The OS delivers https links only for the host in the native config.
   prefixes: ['nearhand://', 'https://*'],
-  // The newest link and not the one at launch, so that one opened at the sign-in screen survives signing in.
+  // `getLinkingURL` returns the latest URL, so a link opened before sign-in is handled after it.
   getInitialURL: getLinkingURL,
   config: {
     initialRouteName: 'Home',

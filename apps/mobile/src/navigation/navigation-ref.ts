@@ -2,10 +2,10 @@ import { createNavigationContainerRef, StackActions } from '@react-navigation/na
 import type { StackParams } from './params.types';
 import type { TabName } from './tabs';
 
-/** For navigating from outside a screen: a header, a notification, an incoming call. */
+/** For navigation outside screen components, such as headers, notifications and incoming calls. */
 export const navigationRef = createNavigationContainerRef<StackParams>();
 
-/** Closes whatever is open over the tabs, so the stack does not grow with each change of tab. */
+/** Pops the stack to `Home`, so switching tabs does not grow it. */
 export function openTab(screen: TabName): void {
   navigationRef.dispatch(StackActions.popTo('Home', { screen }));
 }

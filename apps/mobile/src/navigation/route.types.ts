@@ -6,15 +6,15 @@ import type { TabName } from './tabs';
 export type ScreenLoader = () => Promise<ComponentType>;
 
 export interface RouteSpec {
-  /** Its URL. Parameters that the path does not name go in the query. */
+  /** URL path pattern. Other route parameters become query parameters. */
   path: string;
-  /** Reads a parameter that is not a string from the URL. */
+  /** Parsers for non-string URL parameters. */
   parse?: Record<string, (text: string) => unknown>;
-  /** The browser's tab shows it, and so does the screen while its code loads. */
+  /** The document title, and the screen title while its code loads. */
   title: MessageKey;
-  /** The tab that the wide header marks. */
+  /** The tab that is selected in the wide header. */
   tab?: TabName;
-  /** Everyone, unless named. */
+  /** Defaults to all roles. */
   roles?: readonly Role[];
   load: ScreenLoader;
 }

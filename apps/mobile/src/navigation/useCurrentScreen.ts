@@ -6,7 +6,7 @@ function subscribe(onChange: () => void): () => void {
   return navigationRef.addListener('state', onChange);
 }
 
-/** The name of the screen in front, for parts of the app that stand outside the screens. */
+/** Returns the focused screen's name, for components outside the navigator. */
 export function useCurrentScreen(): ScreenName | undefined {
   return useSyncExternalStore(subscribe, () => {
     const name: string | undefined = navigationRef.isReady()

@@ -7,7 +7,7 @@ import { i18n } from '../services/i18n';
 import type { AppStore } from '../store/store';
 import { AppearanceProvider } from './AppearanceProvider';
 
-/** What every screen needs, signed in or not. */
+/** The providers that do not depend on a session. */
 export function BaseProviders({ store, children }: PropsWithChildren<{ store: AppStore }>): ReactNode {
   return (
     <StoreProvider store={store}>

@@ -5,7 +5,7 @@ import { invokeOperation } from './invoke-operation';
 const storedOffset = createStoredValue<number>('clockOffset');
 let offsetMs = 0;
 
-/** The server's time. Use it for every age, deadline and record: a device's own clock can be far off. */
+/** Returns the device time corrected by `offsetMs`. Use it for all timestamps, ages and deadlines. */
 export function getServerTime(): number {
   return Date.now() + offsetMs;
 }
@@ -18,7 +18,7 @@ export async function restoreClockOffset(): Promise<void> {
 export async function syncClock(timeoutMs?: number): Promise<void> {
   const sentAt = Date.now();
   const { now } = await invokeOperation(readServerTime, {}, timeoutMs);
-  // The server read its clock somewhere between sending and receiving. A slow reply must not move a right clock.
+  // `now` was sampled during the round trip, so `offsetMs` is only clamped to the interval that this implies.
   const corrected = Math.min(Math.max(offsetMs, now - Date.now()), now - sentAt);
   if (corrected === offsetMs) return;
   offsetMs = corrected;

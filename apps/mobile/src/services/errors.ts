@@ -19,7 +19,7 @@ const BY_CODE: Record<string, [ErrorKind, MessageKey]> = {
   'network-request-failed': OFFLINE,
 };
 
-/** Turns whatever Firebase or a device threw into something that a person can read. */
+/** Converts any thrown value to an `AppError` with a translatable message. */
 export function toAppError(error: unknown): AppError {
   if (error instanceof AppError) return error;
   const { code, details } = (error ?? {}) as CodedError;

@@ -1,5 +1,5 @@
 import 'intl-pluralrules';
 import { createI18n } from '@nearhand/shared/i18n';
 
-/** Components use `useTranslation`. This is for text made outside them. */
+/** The i18next instance, for code outside components. Components use `useTranslation`. */
 export const i18n = createI18n('en');

@@ -1,6 +1,6 @@
 import uuid from 'react-native-uuid';
 
-/** Made on the device, so that a record has its id offline and sending it twice is harmless. */
+/** Client-generated ids work offline and make repeated writes idempotent. */
 export function generateId(): string {
   return uuid.v4();
 }

@@ -21,7 +21,7 @@ export async function invokeOperation<Input extends z.ZodType, Output>(
     // The SDK would send an undefined field as null; JSON leaves it out.
     return (await call({ operation: operation.name, input: JSON.parse(JSON.stringify(input)) })).data;
   } catch (error) {
-    // A request that never arrived is a lower-case "internal" to the SDK. The server's own is "INTERNAL".
+    // The SDK reports a network failure as lower-case "internal", and a server error as "INTERNAL".
     if (error instanceof FunctionsError && error.message.startsWith('internal')) {
       throw new AppError('unavailable', 'common.errors.noConnection');
     }

@@ -1,13 +1,13 @@
 export interface SourceObserver<Value> {
-  /** `confirmed` is false while the server has not answered, when the value may be only a part of the truth. */
+  /** `confirmed` is false until the server has responded; `value` may then be incomplete. */
   next(value: Value, confirmed?: boolean): void;
   error(error: unknown): void;
 }
 
-/** Something that a screen can watch with `useLive`. Screens that ask for the same key share one subscription. */
+/** A data source for `useLive`. Sources with the same `key` share one subscription. */
 export interface Source<Value> {
   key: string;
-  /** Keeps the last value on the device, for a start with no network. */
+  /** Caches the last confirmed value on the device, for offline use. */
   persist?: boolean;
   subscribe(observer: SourceObserver<Value>): () => void;
 }

@@ -23,13 +23,13 @@ export interface ListSpec {
   path: string;
   where: Filter[];
   orderBy?: [field: string, direction: OrderByDirection][];
-  /** Required: no list may grow with the organisation. */
+  /** Required, so that read cost does not depend on the size of the collection. */
   limit: number;
 }
 
 type SourceOptions = Pick<Source<unknown>, 'persist'>;
 
-/** A plain record with its id, and with times as milliseconds, so that it can be stored as JSON. */
+/** Converts `snapshot` to a JSON-serializable record with its `id` and timestamps in milliseconds. */
 export function readRecord<Doc>(snapshot: DocumentSnapshot): Doc {
   const fields = Object.entries<unknown>(snapshot.data({ serverTimestamps: 'estimate' }) ?? {});
   const plain = fields.map(([name, value]) => [
@@ -48,7 +48,7 @@ export function buildQuery(spec: ListSpec): Query {
   );
 }
 
-/** Null where there is no such document. */
+/** Emits null when the document does not exist. */
 export function createDocumentSource<Doc>(path: string, options?: SourceOptions): Source<Doc | null> {
   return {
     key: path,
@@ -75,7 +75,7 @@ export function createListSource<Doc>(spec: ListSpec, options?: SourceOptions): 
     ...options,
     subscribe(observer): () => void {
       let confirmed = false;
-      // An unchanged document keeps its object, so that its row need not draw again.
+      // Unchanged documents keep their object identity, so memoized rows do not re-render.
       const records: Doc[] = [];
       return onSnapshot(
         buildQuery(spec),
@@ -96,7 +96,7 @@ export function createListSource<Doc>(spec: ListSpec, options?: SourceOptions): 
   };
 }
 
-/** A value that is loaded once, with the same states, retries and keeping as a live one. */
+/** A source that calls `load` once per subscription. */
 export function createAsyncSource<Value>(
   key: string,
   load: () => Promise<Value>,

@@ -18,7 +18,7 @@ export function showToast(
     Toast.hide();
     onPress?.();
   };
-  // A sheet has a toast host of its own. One that is closing now must be gone first, or it takes the toast along.
+  // Each sheet mounts its own toast host. The delay lets a closing sheet unmount before the toast is shown.
   setTimeout(
     () =>
       Toast.show({

@@ -1,6 +1,6 @@
 import type { Language } from '@nearhand/shared/i18n';
 
-/** They belong to the device: a headset stays hands-free whoever wears it. */
+/** Stored per device, so a headset stays in hands-free mode for every user. */
 export interface Preferences {
   theme: 'system' | 'light' | 'dark' | 'highContrast';
   textScale: number;
@@ -8,6 +8,6 @@ export interface Preferences {
   language: Language;
   handsFree: boolean;
   lowBandwidth: boolean;
-  /** A person's own consent, so signing out turns it off. */
+  /** Per-user consent, reset on sign-out. */
   shareLocation: boolean;
 }

@@ -8,7 +8,7 @@ export interface StoredValue<Value> {
   clear(): Promise<void>;
 }
 
-/** One small value on the device. Android gives all of them 6 MB together, so large things belong in files. */
+/** A small, versioned AsyncStorage value. Android limits AsyncStorage to 6 MB in total. */
 export function createStoredValue<Value>(name: string): StoredValue<Value> {
   const key = `nearhand.${name}`;
   return {

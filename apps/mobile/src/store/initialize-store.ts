@@ -20,7 +20,7 @@ startListening({
   },
 });
 
-/** Reads only the device, so the app opens as fast in a basement as in the office. */
+/** Restores state from local storage only, so startup does not wait for the network. */
 export function initializeStore(): AppThunk<Promise<void>> {
   return async (dispatch) => {
     const [stored] = await Promise.all([storedPreferences.read(), restoreClockOffset()]);

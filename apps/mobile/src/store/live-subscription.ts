@@ -11,7 +11,7 @@ export interface Subscription {
   stop(): void;
 }
 
-/** Follows one source for one user: the kept copy first, then the server, resubscribing with backoff. */
+/** Publishes the cached value of `source`, then its server values. Resubscribes with backoff after an error. */
 export function subscribeWithRetry(
   source: Source<unknown>,
   userId: string,
@@ -38,7 +38,7 @@ export function subscribeWithRetry(
         writeCachedRecord(userId, source.key, { value: data, savedAt: getServerTime() }).catch(console.warn);
       return;
     }
-    // Firestore answers from an empty memory when it cannot reach the server. That is not "there are none".
+    // Offline, Firestore emits an empty snapshot from its memory cache. That is not a confirmed empty result.
     const isEmpty = data === null || (Array.isArray(data) && data.length === 0);
     if (isEmpty) setEntry({ ...entry, status: entry.data === undefined ? 'offline' : entry.status });
     else if (entry.savedAt === undefined) setEntry({ status: 'ready', data });

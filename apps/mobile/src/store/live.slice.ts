@@ -1,10 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-/** `offline` and `error` describe the newest attempt. Data from before it stays, unless the server refused. */
+/** `status` describes the latest attempt. Earlier `data` is retained unless permission was denied. */
 export interface LiveEntry<Value = unknown> {
   status: 'loading' | 'ready' | 'offline' | 'error';
   data?: Value;
-  /** Set while `data` is the copy kept on the device: when it was saved. */
+  /** The cache timestamp. Set only while `data` comes from the cache. */
   savedAt?: number;
   error?: string;
 }

@@ -4,7 +4,7 @@ import { liveEntryChanged, liveEntryRemoved } from './live.slice';
 import { selectMember } from './session.slice';
 import { startListening, type AppThunk } from './store';
 
-/** Going back to a screen within this time costs no reads. */
+/** Resubscribing within this delay reuses the listener and costs no reads. */
 const UNSUBSCRIBE_DELAY_MS = 5000;
 
 interface SharedSubscription {

@@ -11,7 +11,7 @@ import { liveSlice } from './live.slice';
 import { preferencesSlice } from './preferences.slice';
 import { selectMember, sessionSlice } from './session.slice';
 
-/** An area adds its slice with `slice.injectInto(rootReducer)`, and its state's type by augmenting this. */
+/** A feature registers its slice with `slice.injectInto(rootReducer)` and augments this interface. */
 // eslint-disable-next-line @typescript-eslint/no-empty-object-type
 export interface FeatureSlices {}
 
@@ -29,7 +29,7 @@ export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 const listeners = createListenerMiddleware();
 export const startListening = listeners.startListening.withTypes<RootState, AppDispatch>();
 
-/** Nothing of one person's stays in memory for the next. */
+/** Resets every slice except session and preferences when the signed-in user changes. */
 function reducer(before: RootState | undefined, action: UnknownAction): RootState {
   const after = rootReducer(before, action);
   const previousMember = before && selectMember(before);
@@ -40,7 +40,7 @@ function reducer(before: RootState | undefined, action: UnknownAction): RootStat
 export function createStore(): AppStore {
   return configureStore({
     reducer,
-    // Both checks walk the whole state on every action, which a 500-step draft makes too slow to type in.
+    // Both checks traverse the state on every action, which causes input lag with 500-step drafts.
     middleware: (defaults) =>
       defaults({ immutableCheck: false, serializableCheck: false }).prepend(listeners.middleware),
   });

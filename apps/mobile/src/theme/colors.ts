@@ -1,4 +1,4 @@
-/** `fill` carries white text, `tint` is a soft ground, and `ink` is readable on the tint or on a surface. */
+/** `fill` is a background for `onFill` text, `tint` is a light background, and `text` is a foreground color. */
 export interface ToneColors {
   fill: string;
   tint: string;

@@ -1,7 +1,7 @@
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 } as const;
 export const radius = { input: 8, button: 10, card: 12, chip: 20, sheet: 20, round: 999 } as const;
 
-/** People wear gloves. */
+/** Sized for gloved hands. */
 export const touchTarget = { normal: 48, large: 56 } as const;
 
 export const WIDE_LAYOUT_MIN_WIDTH = 768;

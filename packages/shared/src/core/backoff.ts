@@ -1,4 +1,4 @@
-/** Doubles from one second up to `longestMs`. The jitter keeps a whole shift from retrying in step. */
+/** Exponential backoff from 1 s to `maxDelayMs`, with jitter to spread out retries from many clients. */
 export function computeBackoffMs(
   failureCount: number,
   maxDelayMs = 30_000,

@@ -1,6 +1,6 @@
 import type { MessageKey, MessageValues } from '../i18n/message.types';
 
-/** The names are Firebase's own, so a kind crosses a callable unchanged. */
+/** A subset of Firebase's error codes, so `kind` passes through a callable unchanged. */
 export const ERROR_KINDS = [
   'invalid-argument',
   'unauthenticated',
@@ -15,7 +15,7 @@ export const ERROR_KINDS = [
 ] as const;
 export type ErrorKind = (typeof ERROR_KINDS)[number];
 
-/** A failure that a person can read: it carries a translation key, so each reader gets their own language. */
+/** A user-facing error. `messageKey` and `values` are translated where the error is displayed. */
 export class AppError extends Error {
   constructor(
     readonly kind: ErrorKind,

@@ -8,21 +8,21 @@ interface OperationSpec<Input extends z.ZodType, AccessLevel extends Access> {
   name: `${string}.${string}`;
   access: AccessLevel;
   input: Input;
-  /** Long or memory-hungry work runs in a function of its own, so that everyday calls stay quick. */
+  /** Routes the operation to the `heavyApi` function, which has more memory and a longer timeout. */
   heavy?: boolean;
 }
 
-/** One thing the server does on request. The app and the functions share this declaration. */
+/** The declaration of a remote procedure, shared by the app and the functions. */
 export interface Operation<
   Input extends z.ZodType = z.ZodType,
   Output = unknown,
   AccessLevel extends Access = Access,
 > extends OperationSpec<Input, AccessLevel> {
-  /** Never set: it only carries the type of the reply. */
+  /** Phantom property that carries the response type. Never set at run time. */
   readonly output?: Output;
 }
 
-/** Curried, so that the reply type is written out while the input type is inferred. */
+/** Curried, so that `Output` is explicit while `Input` is inferred. */
 export function defineOperation<Output = void>() {
   return <Input extends z.ZodType, const AccessLevel extends Access>(
     spec: OperationSpec<Input, AccessLevel>,

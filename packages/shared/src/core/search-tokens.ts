@@ -11,7 +11,7 @@ export function toWesternDigits(text: string): string {
   return text.replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16));
 }
 
-/** Letters and digits part, so `PMP-014`, `pmp 014` and `PMP014` are the same two words. */
+/** Splits between letters and digits, so `PMP-014`, `pmp 014` and `PMP014` give the same words. */
 export function splitSearchWords(text: string): string[] {
   return (normalizeText(text).match(/\p{L}+|\p{N}+/gu) ?? []).map((word) =>
     [...word].slice(0, MAX_PREFIX_LENGTH).join(''),
@@ -26,7 +26,7 @@ export function buildSearchTokens(...texts: string[]): string[] {
   return [...new Set(prefixes)].slice(0, MAX_TOKEN_COUNT);
 }
 
-/** A query can ask for one token only, so it asks for the longest; `matchesSearch` applies the rest. */
+/** Firestore allows one `array-contains` filter, so this selects the longest word. `matchesSearch` checks the others. */
 export function selectQueryToken(query: string): string | null {
   return splitSearchWords(query).sort((a, b) => b.length - a.length)[0] ?? null;
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineOperation } from './operation';
 
-/** A device's clock can be minutes off, so ages and deadlines go by the server's. */
+/** Clients use this to measure their clock offset. */
 export const readServerTime = defineOperation<{ now: number }>()({
   name: 'core.readServerTime',
   access: 'anyone',

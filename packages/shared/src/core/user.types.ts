@@ -11,7 +11,7 @@ export interface User {
   skills: string[];
   /** The language of the e-mails and notifications that this person gets. */
   language: Language;
-  /** False once removed. The document stays, so that past work keeps its name. */
+  /** False after removal. The document is retained for the names on past records. */
   active: boolean;
   searchTokens: string[];
   createdAt: number;
@@ -24,7 +24,7 @@ export interface Organisation {
   createdAt: number;
 }
 
-/** `auditLog/{id}`: who changed what. The sentence is a translation key, so each admin reads their own language. */
+/** `auditLog/{id}`. `messageKey` and `values` describe the change and are translated for display. */
 export interface AuditEntry {
   id: string;
   orgId: string;

@@ -13,13 +13,13 @@ export function createI18n(language: Language): i18n {
     fallbackLng: 'en',
     resources: { en: { translation: en }, ar: { translation: ar } },
     initAsync: false,
-    // The result is plain text. Whatever puts it into HTML escapes it there.
+    // Translations are plain text. HTML renderers escape them.
     interpolation: { escapeValue: false },
   });
   return instance;
 }
 
-/** For text made outside a screen: e-mails, notifications and reports. */
+/** For server-side text: e-mails, notifications and reports. */
 export function createTranslator(language: Language): Translate {
   return createI18n(language).t;
 }

@@ -8,7 +8,7 @@ import { Card } from '../common/Card';
 import { LanguageChips } from './LanguageChips';
 import { Logo } from './Logo';
 
-/** The centred card of the screens that come before Home. */
+/** The centered card layout of the sign-in and enrollment screens. */
 export function AuthLayout({
   title,
   subtitle,
@@ -20,7 +20,7 @@ export function AuthLayout({
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
           <Card style={styles.card}>
-            <View style={styles.head}>
+            <View style={styles.header}>
               <Logo />
               <AppText variant="step" role="heading" center>
                 {title}
@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   page: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm, padding: spacing.lg },
   card: { width: '100%', maxWidth: 420, gap: spacing.md, padding: spacing.xxl },
-  head: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.xs },
+  header: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.xs },
 });

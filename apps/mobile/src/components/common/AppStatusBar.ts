@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ComponentType } from 'react';
 
-/** The library's browser version draws nothing and declares no props, so both platforms share this type. */
+/** The web implementation declares no props, so this type is shared by both platforms. */
 export const AppStatusBar: ComponentType<{ style: 'light' | 'dark' }> = StatusBar;

@@ -30,7 +30,7 @@ export function AppText({
 }: AppTextProps): ReactNode {
   const { colors, textScale, direction } = useTheme();
   const fontSize = (size ?? typeScale[variant].fontSize) * textScale;
-  // A phone mirrors "left" by itself. A browser would align each text by its own script.
+  // Native RTL layout mirrors `left`. Browsers align by the text's script unless the side is explicit.
   const start = Platform.OS === 'web' && direction === 'rtl' ? 'right' : 'left';
   const textStyle: TextStyle = {
     color: getTextColor(colors, tone),

@@ -12,7 +12,7 @@ interface AsyncContentProps<Value> {
   children: (data: NonNullable<Value>) => ReactNode;
 }
 
-/** Shows its children once there is data, and until then the loading, offline, error or missing state. */
+/** Renders `children` with `live.data`, or else the loading, offline, error or not-found state. */
 export function AsyncContent<Value>({ live, skeletonCards, children }: AsyncContentProps<Value>): ReactNode {
   const { t } = useTranslation();
   const { online } = useConnection();

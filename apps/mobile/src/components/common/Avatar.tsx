@@ -4,7 +4,7 @@ import { radius, useTheme, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 
 interface AvatarProps {
-  /** Shows this person's initials. */
+  /** The initials of `name` are shown unless `icon` is set. */
   name?: string;
   icon?: IconName;
   tone?: Tone;
@@ -20,7 +20,7 @@ function getInitials(name: string): string {
 }
 
 export function Avatar({ name = '', icon, tone = 'primary', size = 44 }: AvatarProps): ReactNode {
-  const { tint, text: ink } = useTheme().colors[tone];
+  const { tint, text: textColor } = useTheme().colors[tone];
   return (
     <View
       aria-hidden
@@ -38,7 +38,7 @@ export function Avatar({ name = '', icon, tone = 'primary', size = 44 }: AvatarP
       ) : (
         <Text
           allowFontScaling={false}
-          style={{ color: ink, fontSize: Math.round(size * 0.36), fontWeight: '700' }}
+          style={{ color: textColor, fontSize: Math.round(size * 0.36), fontWeight: '700' }}
         >
           {getInitials(name)}
         </Text>

@@ -11,7 +11,7 @@ interface BadgeProps {
   testID?: string;
 }
 
-/** Put it in a `Row`: alone in a column it would stretch. */
+/** Use inside a `Row`: in a column it stretches to the full width. */
 export function Badge({ label, tone = 'neutral', icon, testID }: BadgeProps): ReactNode {
   const { colors } = useTheme();
   return (

@@ -12,9 +12,9 @@ export interface ButtonProps extends TouchableProps {
   icon?: IconName;
   iconAfter?: IconName;
   busy?: boolean;
-  /** 56 high, for the runner and the call. */
+  /** Uses the large touch target of the runner and call screens. */
   large?: boolean;
-  /** Takes the free width of its row. */
+  /** Fills the remaining width of its row. */
   grow?: boolean;
 }
 

@@ -4,7 +4,7 @@ import { useConnection } from '../../hooks/offline/useConnection';
 import { useFormatters } from '../../hooks/useFormatters';
 import { Notice } from './Notice';
 
-/** Says how old a kept copy is. Online, the server's answer replaces the copy too soon for that to matter. */
+/** Shows the age of cached data while offline. Online, the server's value replaces it immediately. */
 export function CacheAgeNotice({ savedAt }: { savedAt: number | undefined }): ReactNode {
   const { t } = useTranslation();
   const format = useFormatters();

@@ -6,7 +6,7 @@ import { Touchable } from './Touchable';
 
 interface CardProps extends PropsWithChildren {
   title?: string;
-  /** Makes the whole card one button, which then must hold no other control. */
+  /** Makes the card a button. It must then contain no other interactive element. */
   onPress?: () => unknown;
   selected?: boolean;
   style?: StyleProp<ViewStyle>;

@@ -8,7 +8,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 interface ChipProps extends TouchableProps {
   label: string;
   icon?: IconName;
-  /** Leave it out for a chip that acts and holds no state. */
+  /** Omit for a stateless action chip. */
   selected?: boolean;
 }
 

@@ -9,16 +9,16 @@ export interface Option<Value> {
 }
 
 interface ChipGroupProps<Value> {
-  /** What a screen reader calls the group. */
+  /** Accessibility label of the group. */
   label: string;
   options: readonly Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
-  /** One line that scrolls, for filters above a list. Otherwise the chips wrap. */
+  /** Scrolls horizontally instead of wrapping. */
   scroll?: boolean;
 }
 
-/** Chips of which exactly one is chosen. */
+/** A single-select group of chips. */
 export function ChipGroup<Value>({
   label,
   options,

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Text, View, type StyleProp, type ViewStyle } from 'react-native';
 import { makeStyles, radius, spacing } from '../../theme';
 
-/** How many things wait behind an icon. Nothing shows for zero. */
+/** A numeric badge. Renders nothing when `count` is 0. */
 export function CountBadge({ count, style }: { count: number; style?: StyleProp<ViewStyle> }): ReactNode {
   const styles = useStyles();
   if (count <= 0) return null;

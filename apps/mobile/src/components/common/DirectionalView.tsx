@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Platform, View, type ViewProps } from 'react-native';
 import { useTheme } from '../../theme';
 
-/** Fills its parent and lays its children out in the language's direction. The app and each modal start with one. */
+/** Applies the language's layout direction. Wraps the app root and the content of each modal. */
 export function DirectionalView({ style, ...view }: ViewProps): ReactNode {
   const { direction } = useTheme();
   if (Platform.OS === 'web') return <View {...view} {...{ dir: direction }} style={[{ flex: 1 }, style]} />;

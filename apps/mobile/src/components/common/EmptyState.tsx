@@ -8,13 +8,13 @@ import type { IconName } from './Icon';
 interface EmptyStateProps extends PropsWithChildren {
   icon: IconName;
   title: string;
-  /** What to do next. */
+  /** Tells the user the next action. */
   message: string;
   tone?: Tone;
   testID?: string;
 }
 
-/** Its children are the buttons that lead on. */
+/** `children` are the action buttons. */
 export function EmptyState({
   icon,
   title,

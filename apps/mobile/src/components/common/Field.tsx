@@ -5,7 +5,7 @@ import { AppText } from './AppText';
 
 export interface FieldProps {
   label: string;
-  /** The label then only speaks to a screen reader. */
+  /** Uses `label` for accessibility only. */
   hideLabel?: boolean;
   hint?: string;
   error?: string;

@@ -14,7 +14,7 @@ const BY_ZOD_CODE: Record<string, MessageKey> = {
   too_big: 'common.form.tooLong',
 };
 
-/** A text field of a form checked by a shared schema. A schema's own message must be a translation key. */
+/** A react-hook-form text field. A custom error message in the schema must be a translation key. */
 export function FormField<Values extends FieldValues, Output>({
   control,
   name,

@@ -12,7 +12,7 @@ interface IconProps {
   color?: string;
 }
 
-/** These point along the line of reading, so they turn round with it. */
+/** Icons that are mirrored in right-to-left layouts. */
 const DIRECTIONAL = /^((arrow|chevron)-(left|right)|send|undo|redo|logout)/;
 const MIRRORED = { transform: [{ scaleX: -1 }] };
 

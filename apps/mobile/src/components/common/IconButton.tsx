@@ -7,11 +7,11 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 export interface IconButtonProps extends TouchableProps {
   icon: IconName;
-  /** What a screen reader says. */
+  /** Accessibility label. */
   label: string;
   tone?: Tone;
   color?: string;
-  /** Sits on a circle of the tone's tint. */
+  /** Adds a circular background in the tint of `tone`. */
   tonal?: boolean;
   count?: number;
 }

@@ -11,9 +11,9 @@ interface ListRowProps {
   detail?: string;
   icon?: IconName;
   tone?: Tone;
-  /** In place of the icon: an avatar or a thumbnail. */
+  /** Replaces `icon`, for example with an avatar or thumbnail. */
   leading?: ReactNode;
-  /** In place of the chevron. With `onPress` it must hold no control. */
+  /** Replaces the chevron. Must not be interactive when `onPress` is set. */
   trailing?: ReactNode;
   onPress?: () => unknown;
   testID?: string;
@@ -33,7 +33,7 @@ export function ListRow({
   return (
     <Frame {...(onPress && { onPress })} testID={testID} style={styles.row}>
       {leading ?? (icon && <Avatar icon={icon} tone={tone} />)}
-      <View style={styles.words}>
+      <View style={styles.textColumn}>
         <AppText variant="title">{title}</AppText>
         {detail ? (
           <AppText variant="detail" tone="secondary">
@@ -48,5 +48,5 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: touchTarget.normal },
-  words: { flex: 1 },
+  textColumn: { flex: 1 },
 });

@@ -9,22 +9,22 @@ interface NoticeProps {
   title?: string;
   tone?: Tone;
   icon?: IconName;
-  /** A button at the end. */
+  /** A trailing button. */
   action?: ReactNode;
   testID?: string;
 }
 
-/** A tinted box for something that stays true while the screen is open. */
+/** A persistent inline message. */
 export function Notice({ text, title, tone = 'primary', icon, action, testID }: NoticeProps): ReactNode {
-  const { tint, text: ink } = useTheme().colors[tone];
+  const { tint, text: textColor } = useTheme().colors[tone];
   return (
     <View
       testID={testID}
       role={tone === 'error' ? 'alert' : undefined}
-      style={[styles.notice, { backgroundColor: tint, borderStartColor: ink }]}
+      style={[styles.notice, { backgroundColor: tint, borderStartColor: textColor }]}
     >
       {icon && <Icon name={icon} tone={tone} />}
-      <View style={styles.words}>
+      <View style={styles.textColumn}>
         {title ? <AppText bold>{title}</AppText> : null}
         <AppText>{text}</AppText>
       </View>
@@ -44,5 +44,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.input,
     borderStartWidth: 4,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  textColumn: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
 });

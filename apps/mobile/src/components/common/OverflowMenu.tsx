@@ -14,7 +14,7 @@ export interface MenuItem {
 }
 
 interface OverflowMenuProps {
-  /** `false` leaves an item out, so that a list can say `mayEdit && { … }`. */
+  /** `false` entries are skipped, which allows `canEdit && { … }`. */
   items: (MenuItem | false)[];
   title?: string;
   color?: string;

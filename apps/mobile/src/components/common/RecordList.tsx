@@ -10,12 +10,12 @@ import { TableHeader, TableRow, type Column } from './Table';
 
 interface RecordListProps<Item> {
   list: Paged<Item>;
-  /** What goes inside an item's card. */
+  /** Renders the content of an item's card. */
   renderCard: (item: Item) => ReactNode;
-  /** With these, a wide screen shows a table in place of the cards. */
+  /** When set, the wide layout renders a table instead of cards. */
   columns?: Column<Item>[];
   onPress?: (item: Item) => unknown;
-  /** Search and filters. They scroll away with the list. */
+  /** Search and filter controls, rendered as the list header. */
   header?: ReactNode;
   empty: ReactNode;
   getItemTestID?: (item: Item) => string;
@@ -69,7 +69,7 @@ export function RecordList<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  // The foot leaves room for a floating button.
+  // The bottom padding leaves space for a floating action button.
   content: { padding: spacing.lg, paddingBottom: 96 },
   wide: { paddingHorizontal: spacing.xxl, paddingTop: spacing.xs },
   header: { gap: spacing.sm },

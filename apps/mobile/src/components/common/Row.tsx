@@ -5,7 +5,7 @@ import { spacing } from '../../theme';
 interface RowProps extends ViewProps {
   gap?: keyof typeof spacing;
   wrap?: boolean;
-  /** Pushes the first and last child to the two ends. */
+  /** Sets `justifyContent` to `space-between`. */
   spaceBetween?: boolean;
 }
 

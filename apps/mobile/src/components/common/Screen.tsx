@@ -13,17 +13,17 @@ import { Row } from './Row';
 export interface ScreenProps extends PropsWithChildren {
   title: string;
   subtitle?: string;
-  /** Controls at the end of the title's line. */
+  /** Trailing controls of the title bar. */
   actions?: ReactNode;
-  /** In place of the title's line. It must keep clear of the status bar itself. */
+  /** Replaces the title bar. It must apply the top safe-area inset itself. */
   header?: ReactNode;
-  /** The main buttons, in a bar at the foot. */
+  /** Primary buttons, in a fixed bottom bar. */
   footer?: ReactNode;
-  /** One of the five tabs, which has nothing to go back to. */
+  /** Marks a tab's root screen, which has no back button. */
   tab?: boolean;
-  /** False when the content brings its own list or panes. It then fills the screen, with no padding. */
+  /** When false, `children` fill the screen without padding and handle their own scrolling. */
   scroll?: boolean;
-  /** How far the content spreads on a wide screen. */
+  /** Maximum content width in the wide layout. */
   maxWidth?: number;
   testID?: string;
 }
@@ -47,11 +47,11 @@ export function Screen({
   const goBack = useGoBack();
   const column = [styles.column, { maxWidth }];
 
-  const titleLine = (
+  const titleBar = (
     <View style={!wide && [styles.bar, { paddingTop: insets.top }]}>
       <Row
         gap={wide ? 'sm' : 'xs'}
-        style={[column, wide ? styles.wideTitle : styles.phoneTitle, !tab && styles.besideBack]}
+        style={[column, wide ? styles.wideTitle : styles.phoneTitle, !tab && styles.withBackButton]}
       >
         {!tab && (
           <IconButton
@@ -84,7 +84,7 @@ export function Screen({
       style={[styles.page, { paddingLeft: insets.left, paddingRight: insets.right }]}
     >
       {wide && <ConnectionBanner />}
-      {header ?? titleLine}
+      {header ?? titleBar}
       {!wide && <ConnectionBanner />}
       {scroll ? (
         <ScrollView
@@ -120,7 +120,7 @@ const useStyles = makeStyles(({ colors }) => ({
   bar: { borderBottomWidth: 1, borderBottomColor: colors.divider, backgroundColor: colors.surface },
   phoneTitle: { minHeight: touchTarget.large, paddingStart: spacing.lg, paddingEnd: spacing.sm },
   wideTitle: { minHeight: 76, paddingHorizontal: spacing.xxl, paddingVertical: spacing.sm },
-  besideBack: { paddingStart: spacing.sm },
+  withBackButton: { paddingStart: spacing.sm },
   content: { gap: spacing.md, padding: spacing.lg },
   wideContent: { paddingHorizontal: spacing.xxl, paddingTop: spacing.xs },
   footer: { borderTopWidth: 1, borderTopColor: colors.divider, backgroundColor: colors.surface },

@@ -15,18 +15,18 @@ interface SheetProps extends PropsWithChildren {
   visible: boolean;
   title: string;
   onClose: () => void;
-  /** Buttons that stay in view under the content. */
+  /** Buttons fixed below the scrolling content. */
   footer?: ReactNode;
-  /** It holds typed text that is not saved yet, so closing asks first. */
+  /** When true, closing asks the user to confirm discarding their input. */
   dirty?: boolean;
-  /** False when the content brings its own list. */
+  /** When false, `children` handle their own scrolling. */
   scroll?: boolean;
-  /** On a wide screen, a small box in the middle and not a side panel. */
+  /** In the wide layout, renders a centered dialog instead of a side panel. */
   dialog?: boolean;
   testID?: string;
 }
 
-/** Rises from below on a phone, and is a side panel on a wide screen. */
+/** A bottom sheet on phones, and a side panel in the wide layout. */
 export function Sheet({ visible, ...sheet }: SheetProps): ReactNode {
   return visible ? <OpenSheet {...sheet} /> : null;
 }
@@ -48,7 +48,7 @@ function OpenSheet({
   const wide = useIsWideLayout();
   const [confirmingDiscard, setConfirmingDiscard] = useState(false);
   const requestClose = (): void => (dirty ? setConfirmingDiscard(true) : onClose());
-  const layoutStyle = !wide ? styles.fromBelow : dialog ? styles.dialog : styles.panel;
+  const layoutStyle = !wide ? styles.bottomSheet : dialog ? styles.dialog : styles.panel;
 
   return (
     <Modal
@@ -67,10 +67,10 @@ function OpenSheet({
           onPress={requestClose}
           style={[StyleSheet.absoluteFill, styles.backdrop]}
         />
-        <KeyboardAvoidingView behavior="padding" style={[styles.place, { paddingTop: insets.top }]}>
+        <KeyboardAvoidingView behavior="padding" style={[styles.overlay, { paddingTop: insets.top }]}>
           <View testID={testID} style={[styles.sheet, layoutStyle, { paddingBottom: insets.bottom }]}>
             {!wide && <View style={styles.handle} />}
-            <Row style={styles.head}>
+            <Row style={styles.header}>
               <AppText variant="section" style={styles.title}>
                 {title}
               </AppText>
@@ -85,7 +85,7 @@ function OpenSheet({
                 {children}
               </ScrollView>
             ) : (
-              <View style={[styles.content, styles.fitted]}>{children}</View>
+              <View style={[styles.content, styles.flexContent]}>{children}</View>
             )}
             {confirmingDiscard && dirty ? (
               <Row wrap style={styles.footer}>
@@ -117,9 +117,9 @@ function OpenSheet({
 
 const useStyles = makeStyles(({ colors }) => ({
   backdrop: { backgroundColor: colors.backdrop },
-  place: { flex: 1, pointerEvents: 'box-none' },
+  overlay: { flex: 1, pointerEvents: 'box-none' },
   sheet: { backgroundColor: colors.surface },
-  fromBelow: {
+  bottomSheet: {
     marginTop: 'auto',
     maxHeight: '94%',
     borderTopLeftRadius: radius.sheet,
@@ -135,10 +135,10 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: 2,
     backgroundColor: colors.border,
   },
-  head: { paddingStart: spacing.lg, paddingEnd: spacing.xs, paddingVertical: spacing.xs },
+  header: { paddingStart: spacing.lg, paddingEnd: spacing.xs, paddingVertical: spacing.xs },
   title: { flex: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  fitted: { flexGrow: 1, flexShrink: 1 },
+  flexContent: { flexGrow: 1, flexShrink: 1 },
   question: { width: '100%' },
   footer: { padding: spacing.lg, borderTopWidth: 1, borderTopColor: colors.divider },
 }));

@@ -15,7 +15,7 @@ interface SwitchRowProps {
   testID?: string;
 }
 
-/** The whole row takes the tap; keyboards and screen readers reach the switch itself. */
+/** Pressing the label toggles the switch. Keyboard and screen-reader focus go to the switch only. */
 export function SwitchRow({ label, hint, icon, value, onChange, testID }: SwitchRowProps): ReactNode {
   const labelRow = (
     <Touchable
@@ -23,7 +23,7 @@ export function SwitchRow({ label, hint, icon, value, onChange, testID }: Switch
       accessible={false}
       tabIndex={-1}
       onPress={() => onChange(!value)}
-      style={styles.words}
+      style={styles.textColumn}
     >
       <ListRow icon={icon} title={label} detail={hint} />
     </Touchable>
@@ -36,4 +36,4 @@ export function SwitchRow({ label, hint, icon, value, onChange, testID }: Switch
   );
 }
 
-const styles = StyleSheet.create({ words: { flex: 1 } });
+const styles = StyleSheet.create({ textColumn: { flex: 1 } });

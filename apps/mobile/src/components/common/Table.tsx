@@ -7,16 +7,16 @@ import { Touchable } from './Touchable';
 
 export interface Column<Item> {
   title: string;
-  /** Its share of the width; 1 unless given. */
+  /** Flex weight of the column. Defaults to 1. */
   flex?: number;
-  /** A string is set as text, bold in the first column. */
+  /** A string result is rendered as text, bold in the first column. */
   renderCell: (item: Item) => ReactNode;
 }
 
 export function TableHeader<Item>({ columns }: { columns: Column<Item>[] }): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.row, styles.head]}>
+    <View style={[styles.row, styles.header]}>
       {columns.map(({ title, flex = 1 }) => (
         <AppText key={title} variant="label" tone="secondary" style={{ flex }}>
           {title}
@@ -69,6 +69,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderBottomColor: colors.divider,
     backgroundColor: colors.surface,
   },
-  head: { minHeight: 44, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  header: { minHeight: 44, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   last: { borderBottomWidth: 0, borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
 }));

@@ -6,9 +6,9 @@ import { Icon, type IconName } from './Icon';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   icon?: IconName;
-  /** A unit or a button at the end of the box. */
+  /** Trailing content inside the border, such as a unit or a button. */
   trailing?: ReactNode;
-  /** Lower than a touch target, to fit the wide header. */
+  /** Reduces the height to fit the wide header. */
   compact?: boolean;
   ref?: Ref<TextInput>;
 }
@@ -73,7 +73,7 @@ const useStyles = makeStyles(({ colors, textScale, direction }) => ({
     // Below 16, Safari on a phone zooms the page when the field takes focus.
     fontSize: 16 * textScale,
     textAlign: direction === 'rtl' ? 'right' : 'left',
-    // The box around it shows the focus.
+    // The container's border indicates focus.
     outlineWidth: 0,
     outlineStyle: 'solid',
   },

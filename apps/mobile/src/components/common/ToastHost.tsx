@@ -17,7 +17,7 @@ function ToastCard({ text1, text2, onPress, isVisible, tone, icon }: ToastCardPr
     <View role="alert" testID="toast" style={styles.frame}>
       <Touchable onPress={onPress} style={[styles.toast, { borderStartColor: colors[tone].text }]}>
         <Icon name={icon} tone={tone} />
-        <View style={styles.words}>
+        <View style={styles.textColumn}>
           <AppText bold>{text1}</AppText>
           {text2 ? (
             <AppText variant="detail" tone="secondary" numberOfLines={3}>
@@ -36,7 +36,7 @@ const KINDS: ToastConfig = {
   info: (toast) => <ToastCard {...toast} tone="primary" icon="information-outline" />,
 };
 
-/** Below the header, so that it covers neither Back nor the main action at the foot. */
+/** Toasts appear below the header, so they cover neither the back button nor the footer. */
 export function ToastHost(): ReactNode {
   return <Toast config={KINDS} topOffset={useSafeAreaInsets().top + 60} />;
 }
@@ -53,5 +53,5 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     boxShadow: `0 4px 16px ${colors.backdrop}`,
   },
-  words: { flex: 1 },
+  textColumn: { flex: 1 },
 }));

@@ -6,7 +6,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
   style?: StyleProp<ViewStyle>;
 }
 
-/** Anything that can be tapped: a button to a screen reader, and dimmed while pressed or disabled. */
+/** The base pressable: button role, with reduced opacity while pressed or disabled. */
 export function Touchable({ style, onPress, ...pressable }: TouchableProps): ReactNode {
   return (
     <Pressable

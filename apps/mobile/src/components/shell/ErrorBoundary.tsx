@@ -4,7 +4,7 @@ interface ErrorBoundaryProps extends PropsWithChildren {
   renderFallback: (recover: () => void) => ReactNode;
 }
 
-/** Keeps one screen's failure from blanking the app, or ending a call that runs behind it. */
+/** Contains a render error to one screen, so the app and any active call keep running. */
 export class ErrorBoundary extends Component<ErrorBoundaryProps, { failed: boolean }> {
   override state = { failed: false };
 

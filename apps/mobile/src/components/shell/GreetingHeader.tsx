@@ -13,7 +13,7 @@ import { LightStatusBar } from '../common/LightStatusBar';
 import { SyncButton } from '../offline/SyncButton';
 import { AlertsButton } from '../reach/AlertsButton';
 
-/** The blue head of the first tab on a phone. */
+/** The header of the Assets tab in the phone layout. */
 export function GreetingHeader(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -23,7 +23,7 @@ export function GreetingHeader(): ReactNode {
   return (
     <View style={[styles.header, { paddingTop: useSafeAreaInsets().top + spacing.xl }]}>
       <LightStatusBar />
-      <View style={styles.words}>
+      <View style={styles.textColumn}>
         <AppText tone="onFill">
           {t(`common.greeting.${hour < 12 ? 'morning' : hour < 18 ? 'afternoon' : 'evening'}`)}
         </AppText>
@@ -55,5 +55,5 @@ const useStyles = makeStyles(({ colors }) => ({
     borderBottomRightRadius: radius.sheet,
     backgroundColor: colors.primary.fill,
   },
-  words: { flex: 1 },
+  textColumn: { flex: 1 },
 }));

@@ -13,7 +13,7 @@ import { Touchable } from '../common/Touchable';
 
 const WIDTH_FOR_ALL_LABELS = 900;
 
-/** The five tabs: stacked icon and word at a phone's foot, side by side in the wide header. */
+/** The tab buttons of the phone's bottom bar and of the wide header. */
 export function TabButtons({ current }: { current: TabName | undefined }): ReactNode {
   const { t } = useTranslation();
   const { textScale } = useTheme();
@@ -44,7 +44,7 @@ export function TabButtons({ current }: { current: TabName | undefined }): React
               <CountBadge count={count} style={styles.count} />
             </View>
             {(!wide || selected || width >= WIDTH_FOR_ALL_LABELS * textScale) && (
-              // Five words share a phone's width, so there they do not grow with the text size.
+              // Five labels must fit a phone's width, so they ignore `textScale` in that layout.
               <AppText
                 tone={tone}
                 bold={selected}

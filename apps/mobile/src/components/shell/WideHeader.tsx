@@ -30,7 +30,7 @@ export function WideHeader({ tab }: { tab: TabName | undefined }): ReactNode {
         {t('common.appName')}
       </AppText>
       <TabButtons current={tab} />
-      <View style={styles.gap}>
+      <View style={styles.searchSlot}>
         <SearchField
           compact
           testID="search-everything"
@@ -68,7 +68,7 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   name: { marginHorizontal: spacing.xs, paddingHorizontal: spacing.xs },
-  gap: { flex: 1, alignItems: 'flex-end', paddingHorizontal: spacing.sm },
+  searchSlot: { flex: 1, alignItems: 'flex-end', paddingHorizontal: spacing.sm },
   search: { width: '100%', maxWidth: 260 },
   avatar: {
     width: touchTarget.normal,

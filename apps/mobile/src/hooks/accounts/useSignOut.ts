@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 import { signOut } from '../../services/accounts/session.api';
 
-/** Offline, a farewell to the server never settles. It must not keep the person signed in. */
+/** Offline, a Firestore write never settles. A cleanup callback must not block sign-out. */
 const CLEANUP_TIMEOUT_MS = 4000;
 
 const cleanupCallbacks = new Set<() => Promise<unknown>>();
 
-/** Runs `farewell` when the person signs out, while they can still write. */
+/** Runs `cleanup` before sign-out, while the user is still authenticated. */
 export function useBeforeSignOut(cleanup: () => Promise<unknown>): void {
   useEffect(() => {
     cleanupCallbacks.add(cleanup);

@@ -64,7 +64,7 @@ export function SettingsScreen(): ReactNode {
           onChange={(shareLocation) => updatePreferences({ shareLocation })}
         />
         <ListRow
-          testID="open-outbox"
+          testID="settings-outbox"
           icon="cloud-sync-outline"
           title={t('accounts.settings.offline')}
           detail={t('accounts.settings.offlineHint')}

@@ -7,7 +7,7 @@ import { spacing } from '../../theme';
 
 const SLOW_START_TIMEOUT_MS = 10_000;
 
-/** Seen for a moment at launch, and after a first sign-in until the server has said who this is. */
+/** Shown at launch, and after sign-in until the user document has loaded. */
 export function StartingScreen(): ReactNode {
   const { t } = useTranslation();
   const [slow, setSlow] = useState(false);

@@ -1,0 +1,9 @@
+// `npm run build:web`
+import { join } from 'node:path';
+import { exportWebApp } from './export-web-app';
+
+const projectDirectory = join(__dirname, '..');
+const outputDirectory = join(projectDirectory, 'dist/web');
+
+console.log('Building the web app…');
+void exportWebApp(projectDirectory, outputDirectory).then(() => console.log(`Built ${outputDirectory}`));
