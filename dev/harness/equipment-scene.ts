@@ -1,17 +1,19 @@
 // A drawn pump skid with a row of identical breakers, as a camera source for tracking tests and benchmarks.
 import { mkdir, rename } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import type { Point } from '@nearhand/shared/marks';
 import execa from 'execa';
 import sharp from 'sharp';
 import { ROOT_DIRECTORY } from '../stack/environment';
 
 /** The only yellow object in the scene, which lets a test locate it from video pixels. */
-export const TARGET_BOLT = { x: 480, y: 400 };
+const TARGET_BOLT = { x: 480, y: 400 };
 const SCENE_SIZE = { width: 1000, height: 760 };
 
 const CROP_FILTERS = {
   still: 'crop=640:480',
-  moving: "crop=640:480:'180+110*sin(2*PI*t/6)':'140+60*sin(4*PI*t/6)'",
+  // Pans diagonally and holds at each end.
+  moving: "crop=640:480:'180+110*clip(2*sin(2*PI*t/6),-1,1)':'140+50*clip(2*sin(2*PI*t/6),-1,1)'",
 };
 
 function repeatMarkup(count: number, buildMarkup: (index: number) => string): string {
@@ -75,4 +77,18 @@ export async function getEquipmentCameraFlag(motion: keyof typeof CROP_FILTERS =
   });
   await rename(temporaryPath, path);
   return `--use-file-for-fake-video-capture=${path}`;
+}
+
+/** The normalised center of the yellow bolt in an encoded `image`, found independently of the tracker. */
+export async function findTargetBolt(image: Buffer): Promise<Point> {
+  const { data, info } = await sharp(image).removeAlpha().raw().toBuffer({ resolveWithObject: true });
+  const sum = { x: 0, y: 0, count: 0 };
+  for (let index = 0; index < info.width * info.height; index++) {
+    const isYellow = (data[3 * index] ?? 0) > 200 && (data[3 * index + 2] ?? 0) < 100;
+    if (!isYellow) continue;
+    sum.x += (index % info.width) + 0.5;
+    sum.y += Math.floor(index / info.width) + 0.5;
+    sum.count += 1;
+  }
+  return { x: sum.x / sum.count / info.width, y: sum.y / sum.count / info.height };
 }

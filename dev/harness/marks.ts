@@ -40,39 +40,3 @@ export function getArrowTip(canvas: Locator): Promise<Point | null> {
     return { x: (tip.x - image.x) / image.width, y: (tip.y - image.y) / image.height };
   });
 }
-
-export interface BoltSample {
-  /** The center of the equipment scene's yellow bolt, in page pixels. */
-  bolt: Point;
-  /** Video pixels from the confirmed arrow's tip to the bolt. Null when no such arrow is displayed. */
-  arrowErrorPixels: number | null;
-}
-
-/** Locates the bolt in the pixels of `userId`'s video, independently of the tracker and the canvas layout. */
-export function sampleBolt(page: Page, userId: string): Promise<BoltSample> {
-  return page.locator(`video[data-feed="${userId}"]`).evaluate((video: HTMLVideoElement) => {
-    const [width, height] = [640, 480];
-    const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
-    if (!context) throw new Error('OffscreenCanvas has no 2D context');
-    context.drawImage(video, 0, 0, width, height);
-    const { data } = context.getImageData(0, 0, width, height);
-    const sum = { x: 0, y: 0, count: 0 };
-    for (let index = 0; index < width * height; index++) {
-      const isYellow = (data[4 * index] ?? 0) > 200 && (data[4 * index + 2] ?? 0) < 100;
-      if (!isYellow) continue;
-      sum.x += (index % width) + 0.5;
-      sum.y += Math.floor(index / width) + 0.5;
-      sum.count += 1;
-    }
-    const box = video.getBoundingClientRect();
-    const scale = box.width / width;
-    const bolt = { x: box.x + (scale * sum.x) / sum.count, y: box.y + (scale * sum.y) / sum.count };
-    const arrow = document.querySelector<SVGPathElement>(
-      '[data-testid="confirmed-marks"] [data-testid="mark-arrow"]',
-    );
-    const tip = arrow
-      ?.getPointAtLength(arrow.getTotalLength())
-      .matrixTransform(arrow.getScreenCTM() ?? undefined);
-    return { bolt, arrowErrorPixels: tip ? Math.hypot(tip.x - bolt.x, tip.y - bolt.y) / scale : null };
-  });
-}

@@ -8,6 +8,7 @@ export type * from './pdf-messages.types';
 export type * from './photo-messages.types';
 export * from './shape';
 export * from './shape-geometry';
+export * from './shape-points';
 export * from './shapes-svg';
 export * from './stroke-recorder';
 export type * from './tracker-messages.types';

@@ -1,5 +1,6 @@
 import { MARK_PALETTE } from './mark-theme';
-import { getAnchorPoint, type Shape } from './shape';
+import type { Shape } from './shape';
+import { getAnchorPoint } from './shape-points';
 import { buildShapePath } from './shape-path';
 import { computeTextLayout } from './text-layout';
 import type { Size } from './viewport';

@@ -1,5 +1,6 @@
 import { getDistance, type Point } from './homography';
-import { getShapePoints, type Shape } from './shape';
+import type { Shape } from './shape';
+import { getShapePoints } from './shape-points';
 import type { Size } from './viewport';
 
 const ARROWHEAD_ANGLE_RADIANS = 0.5;

@@ -1,13 +1,13 @@
 import { getDistance, type Point } from './homography';
 import { ObservableValue } from './observable-value';
 import {
-  flattenPoints,
   MAX_MARK_TEXT_LENGTH,
   MAX_SHAPE_POINTS,
   type Mark,
   type MarkColor,
   type ShapeKind,
 } from './shape';
+import { flattenPoints } from './shape-points';
 
 export interface StrokeRecorderOptions {
   generateId(): string;
