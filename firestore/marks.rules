@@ -9,6 +9,13 @@ function isOwnCallRecord(recordId, fields) {
 function isStoredByMe() {
   return isMe(resource.data.authorId) && isCallParticipant(resource.data.callId);
 }
+// The SDK repeats a write whose acknowledgement was lost, so a repeated create or delete must succeed.
+function isRepeatedCreate() {
+  return isStoredByMe() && request.resource.data == resource.data;
+}
+function isOwnOrRepeatedDelete() {
+  return resource == null ? request.auth != null : isStoredByMe();
+}
 function isValidShape(shape) {
   return shape.kind in ['arrow', 'circle', 'freehand', 'text']
     && shape.color in ['red', 'amber', 'green', 'blue', 'purple', 'teal']
@@ -25,7 +32,8 @@ match /annotations/{annotationId} {
     && isText(request.resource.data.subjectId, 128)
     && isText(request.resource.data.frameCaptureId, 128)
     && (request.resource.data.anchor == null || request.resource.data.anchor.keys().hasOnly(['x', 'y', 'z']));
-  allow delete: if isStoredByMe();
+  allow update: if isRepeatedCreate();
+  allow delete: if isOwnOrRepeatedDelete();
 }
 
 match /frameCaptures/{frameId} {
@@ -34,6 +42,7 @@ match /frameCaptures/{frameId} {
     && request.resource.data.width is int && request.resource.data.height is int
     && isText(request.resource.data.jpegBase64, 900000)
     && isText(request.resource.data.subjectId, 128);
+  allow update: if isRepeatedCreate();
 }
 
 match /whiteboardItems/{itemId} {
@@ -49,7 +58,8 @@ match /whiteboardItems/{itemId} {
   allow read: if isCallParticipant(resource.data.callId);
   allow create: if isOwnCallRecord(itemId, ['kind', 'data'])
     && (isValidDrawing(request.resource.data) || isValidFile(request.resource.data));
-  allow delete: if isStoredByMe();
+  allow update: if isRepeatedCreate();
+  allow delete: if isOwnOrRepeatedDelete();
 }
 
 // Freezing, page turns and "clear" are recorded here, so they never touch another participant's document.

@@ -7,7 +7,7 @@ const DRAWING = { ...SHAPE, sheet: { fileId: null, page: 1 } };
 
 function createCallRow(
   path: string,
-  { data, allow, denied = [], ...row }: Pick<RuleRow, 'name' | 'data' | 'validUpdate' | 'allow' | 'denied' | 'allowed'>,
+  { data, allow, allowed = [], denied = [], ...row }: Pick<RuleRow, 'name' | 'data' | 'validUpdate' | 'allow' | 'denied' | 'allowed'>,
 ): RuleRow {
   const sharedDenials: WriteCase[] = [
     { name: 'a record in a call of other people', create: { callId: 'other' } },
@@ -28,6 +28,7 @@ function createCallRow(
     ],
     ownerField: 'authorId',
     allow: { get: PARTICIPANTS, list: PARTICIPANTS, create: ['owner'], ...allow },
+    allowed: [{ name: 'a repeated identical write', update: { createdAt: 1 } }, ...allowed],
     denied: [...sharedDenials, ...denied],
   };
 }

@@ -4,6 +4,9 @@ import { hasSameItems, ObservableValue, type CallRecord, type Unsubscribe } from
 import { getTimestampAfter, type CallContext, type RecordStore } from './call-context';
 import { createTopic, type Topic } from './topic';
 
+/** A record that the store still lacks after this time was deleted or rejected, and its removal message was lost. */
+const CONFIRMATION_TIMEOUT_MS = 60_000;
+
 type RecordRef = Pick<CallRecord, 'id' | 'authorId'>;
 type Change<Item> = { added: Item } | { removedIds: string[] };
 
@@ -42,8 +45,9 @@ export class ReplicatedRecords<Item extends CallRecord> {
     // Reusing the object that is already displayed avoids a re-render.
     const getExisting = (id: string): Item | undefined => this.stored.get(id) ?? this.unconfirmed.get(id);
     this.stored = new Map(items.map((item) => [item.id, getExisting(item.id) ?? item]));
-    for (const id of this.unconfirmed.keys()) {
-      if (this.stored.has(id)) this.unconfirmed.delete(id);
+    for (const { id, createdAt } of this.unconfirmed.values()) {
+      const isExpired = this.context.getTime() - createdAt > CONFIRMATION_TIMEOUT_MS;
+      if (this.stored.has(id) || isExpired) this.unconfirmed.delete(id);
     }
     this.updateItems();
   }
