@@ -106,6 +106,13 @@ service cloud.firestore {
     function isStoredByMe() {
       return isMe(resource.data.authorId) && isCallParticipant(resource.data.callId);
     }
+    // The SDK repeats a write whose acknowledgement was lost, so a repeated create or delete must succeed.
+    function isRepeatedCreate() {
+      return isStoredByMe() && request.resource.data == resource.data;
+    }
+    function isOwnOrRepeatedDelete() {
+      return resource == null ? request.auth != null : isStoredByMe();
+    }
     function isValidShape(shape) {
       return shape.kind in ['arrow', 'circle', 'freehand', 'text']
         && shape.color in ['red', 'amber', 'green', 'blue', 'purple', 'teal']
@@ -122,7 +129,8 @@ service cloud.firestore {
         && isText(request.resource.data.subjectId, 128)
         && isText(request.resource.data.frameCaptureId, 128)
         && (request.resource.data.anchor == null || request.resource.data.anchor.keys().hasOnly(['x', 'y', 'z']));
-      allow delete: if isStoredByMe();
+      allow update: if isRepeatedCreate();
+      allow delete: if isOwnOrRepeatedDelete();
     }
 
     match /frameCaptures/{frameId} {
@@ -131,6 +139,7 @@ service cloud.firestore {
         && request.resource.data.width is int && request.resource.data.height is int
         && isText(request.resource.data.jpegBase64, 900000)
         && isText(request.resource.data.subjectId, 128);
+      allow update: if isRepeatedCreate();
     }
 
     match /whiteboardItems/{itemId} {
@@ -146,7 +155,8 @@ service cloud.firestore {
       allow read: if isCallParticipant(resource.data.callId);
       allow create: if isOwnCallRecord(itemId, ['kind', 'data'])
         && (isValidDrawing(request.resource.data) || isValidFile(request.resource.data));
-      allow delete: if isStoredByMe();
+      allow update: if isRepeatedCreate();
+      allow delete: if isOwnOrRepeatedDelete();
     }
 
     // Freezing, page turns and "clear" are recorded here, so they never touch another participant's document.
