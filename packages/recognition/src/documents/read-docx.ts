@@ -1,0 +1,93 @@
+import { UnreadableFileError, type Passage } from '@nearhand/shared/knowledge';
+import { unzipSync, zipSync } from 'fflate';
+import mammoth from 'mammoth';
+import { paginateBlocks, type Block } from './paginate';
+
+/** The part of mammoth's document tree that is used here. */
+interface WordNode {
+  type: string;
+  children?: WordNode[];
+  value?: string;
+  breakType?: string;
+  isBold?: boolean;
+  styleName?: string | null;
+  numbering?: { isOrdered: boolean; level: string } | null;
+}
+
+const MAX_XML_BYTES = 40 * 1024 * 1024;
+
+/** Repacks only the XML parts. fflate inflates no more than the declared sizes, which bounds a zip bomb. */
+function repackXmlParts(bytes: Uint8Array): Buffer {
+  let declaredBytes = 0;
+  const parts = unzipSync(bytes, {
+    filter: ({ name, originalSize }) => {
+      if (!/\.(?:xml|rels)$/.test(name)) return false;
+      declaredBytes += originalSize;
+      if (declaredBytes > MAX_XML_BYTES) throw new UnreadableFileError('tooMuchText');
+      return true;
+    },
+  });
+  if (!Object.keys(parts).some((name) => name.startsWith('word/')))
+    throw new UnreadableFileError('mislabelled');
+  return Buffer.from(zipSync(parts, { level: 0 }));
+}
+
+async function parseDocumentTree(bytes: Uint8Array): Promise<WordNode[]> {
+  let nodes: WordNode[] = [];
+  const transformDocument = (document: WordNode): WordNode => {
+    nodes = document.children ?? [];
+    return { ...document, children: [] };
+  };
+  try {
+    await mammoth.convertToHtml({ buffer: repackXmlParts(bytes) }, { transformDocument });
+  } catch (cause) {
+    throw cause instanceof UnreadableFileError ? cause : new UnreadableFileError('damaged', { cause });
+  }
+  return nodes;
+}
+
+function getNodeText(node: WordNode): string {
+  if (node.type === 'break') return node.breakType === 'page' ? '\f' : '\n';
+  if (node.type === 'tab') return ' ';
+  return node.value ?? (node.children ?? []).map(getNodeText).join('');
+}
+
+function isHeadingParagraph(paragraph: WordNode, text: string): boolean {
+  if (/^(?:heading|title)/i.test(paragraph.styleName ?? '')) return true;
+  const isBold = (paragraph.children ?? []).every((run) => run.isBold || !getNodeText(run).trim());
+  return isBold && !paragraph.numbering && /^[^.]{3,80}$/.test(text.trim());
+}
+
+/** DOCX does not store list numbers. They are computed here because "go to step 6" refers to them. */
+function createListNumberer(): (paragraph: WordNode, isHeading: boolean, text: string) => string {
+  let counts: number[] = [];
+  let list: WordNode['numbering'];
+  return ({ numbering }, isHeading, text) => {
+    if (isHeading || (!numbering && text.trim().endsWith(':'))) counts = [];
+    if (isHeading || !numbering) return '';
+    if (!numbering.isOrdered) return '• ';
+    const level = Number(numbering.level);
+    if (level === 0 && numbering !== list) [list, counts] = [numbering, []];
+    const count = (counts[level] ?? 0) + 1;
+    counts = counts.slice(0, level);
+    counts[level] = count;
+    const isSubStep = counts.slice(0, level).some(Boolean);
+    return isSubStep ? `${String.fromCharCode(97 + ((count - 1) % 26))}) ` : `${count}. `;
+  };
+}
+
+export async function readDocx(bytes: Uint8Array): Promise<Passage[]> {
+  const getListPrefix = createListNumberer();
+  const toBlocks = (node: WordNode): Block[] => {
+    if (node.type === 'paragraph') {
+      const text = getNodeText(node);
+      const isHeading = isHeadingParagraph(node, text);
+      const lines = (getListPrefix(node, isHeading, text) + text).split(/\n|(?=\f)/);
+      return lines.map((line) => ({ text: line, isHeading, isPageStart: line.startsWith('\f') }));
+    }
+    const blocks = (node.children ?? []).flatMap(toBlocks);
+    if (node.type !== 'tableRow' || node.children?.length === 1) return blocks;
+    return [{ text: blocks.map(({ text }) => text).join(' '), isHeading: false, isPageStart: false }];
+  };
+  return paginateBlocks((await parseDocumentTree(bytes)).flatMap(toBlocks));
+}

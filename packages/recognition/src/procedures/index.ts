@@ -1,0 +1,3 @@
+export { extractFields, findTagCandidates } from './fields';
+export { extractWrittenProcedures } from './written-procedures';
+export { extractSpokenProcedure } from './spoken-procedure';

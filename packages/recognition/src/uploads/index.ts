@@ -1,0 +1,2 @@
+export { withTemporaryDirectory } from './temporary-directory';
+export { validateUpload } from './validate-upload';

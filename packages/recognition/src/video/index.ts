@@ -1,0 +1,3 @@
+export { indexVideo } from './index-video';
+export { extractStill, transcodeForPlayback } from './transcode';
+export { openVideo } from './video-file';
