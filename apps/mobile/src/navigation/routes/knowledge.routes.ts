@@ -1,8 +1,10 @@
+import { EDITOR_ROLES } from '@nearhand/shared/core';
 import type { Routes } from '../route.types';
 
 export type KnowledgeParams = {
   Knowledge: undefined;
   KnowledgeItem: { itemId: string; page?: number; startSec?: number };
+  KnowledgeSuggestions: { itemId: string };
   Search: { q: string };
 };
 
@@ -11,13 +13,29 @@ export const knowledgeRoutes: Routes<KnowledgeParams> = {
     path: 'knowledge',
     title: 'common.tabs.knowledge',
     tab: 'Knowledge',
-    load: async () => () => null,
+    load: async () => (await import('../../screens/knowledge/KnowledgeScreen')).KnowledgeScreen,
   },
   KnowledgeItem: {
     path: 'knowledge/:itemId',
+    parse: {
+      page: (text) => (/^[1-9]\d*$/.test(text) ? Number(text) : undefined),
+      startSec: (text) => (/^\d+(\.\d+)?$/.test(text) ? Number(text) : undefined),
+    },
     title: 'common.tabs.knowledge',
     tab: 'Knowledge',
-    load: async () => () => null,
+    load: async () => (await import('../../screens/knowledge/KnowledgeItemScreen')).KnowledgeItemScreen,
   },
-  Search: { path: 'search', title: 'common.tabs.knowledge', tab: 'Knowledge', load: async () => () => null },
+  KnowledgeSuggestions: {
+    path: 'knowledge/:itemId/suggestions',
+    title: 'knowledge.suggestions.title',
+    tab: 'Knowledge',
+    roles: EDITOR_ROLES,
+    load: async () =>
+      (await import('../../screens/knowledge/KnowledgeSuggestionsScreen')).KnowledgeSuggestionsScreen,
+  },
+  Search: {
+    path: 'search',
+    title: 'common.search',
+    load: async () => (await import('../../screens/knowledge/SearchScreen')).SearchScreen,
+  },
 };
