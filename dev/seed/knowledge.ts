@@ -1,3 +1,50 @@
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { extname, join } from 'node:path';
+import { createKnowledgeItem, editKnowledgeItem, setKnowledgeState, type KnowledgeItem } from '@nearhand/shared/knowledge';
+import { buildStorageKey } from '@nearhand/shared/offline';
+import { ROOT_DIRECTORY } from '../stack/environment';
+import { getDemoAssetId } from './assets';
+import { buildManualPdf } from './demo-manual';
+import { getFileStore } from './offline';
 import type { Plant } from './plant';
 
-export async function seedKnowledge(_plant: Plant): Promise<void> {}
+/** Three drawn scenes with synthetic narration, 22 seconds long. */
+export const DEMO_VIDEO_PATH = join(ROOT_DIRECTORY, 'dev/seed/media/shaft-seal.mp4');
+
+/** Stores `content` and registers it as the author. Returns the item id without waiting for processing. */
+export async function uploadKnowledge(plant: Plant, fileName: string, content: Uint8Array | string): Promise<string> {
+  const itemId = randomUUID();
+  const storageKey = buildStorageKey({ orgId: plant.orgId, directory: 'knowledge', recordId: itemId, fileName: `source${extname(fileName)}` });
+  await getFileStore(plant).write(storageKey, Buffer.from(content));
+  await plant.invokeAs('author', createKnowledgeItem, { itemId, storageKey, fileName });
+  return itemId;
+}
+
+/** Resolves with the item once it has left the `processing` state. */
+export function waitUntilProcessed({ db }: Plant, itemId: string): Promise<KnowledgeItem> {
+  return new Promise((resolve, reject) => {
+    const unsubscribe = db.doc(`knowledgeItems/${itemId}`).onSnapshot((snapshot) => {
+      const item = snapshot.data() as KnowledgeItem | undefined;
+      if (!item || item.state === 'processing') return;
+      unsubscribe();
+      resolve(item);
+    }, reject);
+  });
+}
+
+/** Waits for processing, links `assetIds` and publishes. */
+export async function publishKnowledge(plant: Plant, itemId: string, assetIds: string[] = []): Promise<void> {
+  const { revision } = await waitUntilProcessed(plant, itemId);
+  for (const assetId of assetIds) {
+    await plant.invokeAs('author', editKnowledgeItem, { itemId, edit: { kind: 'asset', assetId, isLinked: true } });
+  }
+  await plant.invokeAs('author', setKnowledgeState, { itemId, state: 'published', revision: revision + assetIds.length });
+}
+
+/** A published manual, and a video that reaches review in the background. */
+export async function seedKnowledge(plant: Plant): Promise<void> {
+  const manualId = await uploadKnowledge(plant, 'Pump service manual.pdf', await buildManualPdf());
+  await publishKnowledge(plant, manualId, [getDemoAssetId(plant)]);
+  await uploadKnowledge(plant, 'Replacing the shaft seal of PMP-014.mp4', await readFile(DEMO_VIDEO_PATH));
+}

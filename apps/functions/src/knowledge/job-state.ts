@@ -51,7 +51,7 @@ export async function failJob(db: Firestore, reference: JobReference, failure: F
 
 /** If the queue rejects the task, the item is marked as failed so that its author can retry. */
 export async function enqueueJob(
-  { db, enqueueTask }: CoreDependencies,
+  { db, enqueueTask }: Pick<CoreDependencies, 'db' | 'enqueueTask'>,
   reference: JobReference,
 ): Promise<void> {
   try {

@@ -1,0 +1,110 @@
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { strToU8, zipSync } from 'fflate';
+import { PDFDocument, PDFHexString } from 'pdf-lib';
+import { describe, expect, test } from 'vitest';
+import { withTemporaryDirectory } from '../uploads';
+import { readDocument, renderPages } from '.';
+
+type Format = Parameters<typeof readDocument>[1];
+type PositionedText = [text: string, x: number, y: number];
+
+function withFile<Result>(content: Uint8Array | string, action: (path: string) => Promise<Result>) {
+  return withTemporaryDirectory(async (directory) => {
+    await writeFile(join(directory, 'source'), content);
+    return action(join(directory, 'source'));
+  });
+}
+
+async function readTexts(content: Uint8Array | string, format: Format) {
+  const { passages } = await withFile(content, (path) => readDocument(path, format));
+  return passages.map(({ text }) => text);
+}
+
+async function buildPdf(...pages: PositionedText[][]) {
+  const pdf = await PDFDocument.create();
+  for (const texts of pages) {
+    const page = pdf.addPage([600, 800]);
+    for (const [text, x, y] of texts) page.drawText(text, { x, y, size: 12 });
+  }
+  return pdf.save();
+}
+
+/** The encryption dictionary's hashes match no password, including the empty one. */
+async function buildEncryptedPdf() {
+  const pdf = await PDFDocument.create();
+  const hash = PDFHexString.of('ab'.repeat(32));
+  pdf.context.trailerInfo.ID = pdf.context.obj([hash, hash]);
+  pdf.context.trailerInfo.Encrypt = pdf.context.obj({ Filter: 'Standard', V: 1, R: 2, P: -4, O: hash, U: hash });
+  return pdf.save({ useObjectStreams: false });
+}
+
+function buildDocx(listItems: string[]) {
+  const namespace = 'xmlns:w="http://schemas.openxmlformats.org/wordprocessingml/2006/main"';
+  const numbering = '<w:pPr><w:numPr><w:ilvl w:val="0"/><w:numId w:val="1"/></w:numPr></w:pPr>';
+  const paragraphs = listItems.map((text) => `<w:p>${numbering}<w:r><w:t>${text}</w:t></w:r></w:p>`);
+  return zipSync({
+    'word/document.xml': strToU8(`<w:document ${namespace}><w:body>${paragraphs.join('')}</w:body></w:document>`),
+    'word/numbering.xml': strToU8(`<w:numbering ${namespace}>
+      <w:abstractNum w:abstractNumId="0"><w:lvl w:ilvl="0"><w:numFmt w:val="decimal"/></w:lvl></w:abstractNum>
+      <w:num w:numId="1"><w:abstractNumId w:val="0"/></w:num></w:numbering>`),
+  });
+}
+
+describe('PDF', () => {
+  test('two columns are read one after the other', async () => {
+    const pdf = await buildPdf([
+      ['1. Close the suction valve and', 50, 700],
+      ['3. Remove the coupling guard.', 320, 700],
+      ['the discharge valve.', 50, 685],
+      ['4. Inspect the coupling insert.', 320, 685],
+      ['2. Drain the pump casing.', 50, 670],
+    ]);
+    expect(await readTexts(pdf, 'pdf')).toEqual([
+      '1. Close the suction valve and the discharge valve.',
+      '2. Drain the pump casing.',
+      '3. Remove the coupling guard.',
+      '4. Inspect the coupling insert.',
+    ]);
+  });
+
+  test('a page number does not interrupt a sentence that spans two pages', async () => {
+    const pdf = await buildPdf([['If it is worn, go to', 50, 90], ['1', 300, 30]], [['step 6.', 50, 700], ['2', 300, 30]]);
+    expect(await readTexts(pdf, 'pdf')).toEqual(['If it is worn, go to step 6.']);
+  });
+
+  test('a page without a text layer is read by OCR', async () => {
+    const images = await withFile(await buildPdf([['Remove the coupling guard.', 50, 700]]), (path) => renderPages(path, 'pdf', [1], 1600));
+    const scan = await PDFDocument.create();
+    scan.addPage([600, 800]).drawImage(await scan.embedJpg(new Uint8Array(images.get(1)!)), { width: 600, height: 800 });
+    expect(await readTexts(await scan.save(), 'pdf')).toEqual([expect.stringContaining('Remove the coupling guard')]);
+  });
+});
+
+test('a DOCX list gets the numbers that Word displays', async () => {
+  expect(await readTexts(buildDocx(['Stop the pump.', 'Close the valve.']), 'docx')).toEqual(['1. Stop the pump.', '2. Close the valve.']);
+});
+
+test.each([
+  ['UTF-8 with a byte-order mark', Buffer.from('\ufeff1. Heat to\n80 °C.\n2. Stop.')],
+  ['UTF-16', Buffer.from('\ufeff1. Heat to\r\n80 °C.\r\n2. Stop.', 'utf16le')],
+  ['Windows-1252', Buffer.from('1. Heat to\r\n80 °C.\r\n2. Stop.\r\n', 'latin1')],
+])('a text file in %s is decoded', async (_encoding, bytes) => {
+  expect(await readTexts(bytes, 'text')).toEqual(['1. Heat to 80 °C.', '2. Stop.']);
+});
+
+test.each<[string, string, Format, () => Promise<Uint8Array> | Uint8Array | string]>([
+  ['an encrypted PDF', 'encrypted', 'pdf', buildEncryptedPdf],
+  ['a truncated PDF', 'damaged', 'pdf', async () => (await buildPdf([['Text', 50, 700]])).slice(0, -100)],
+  ['a PDF of 1,001 pages', 'tooManyPages', 'pdf', () => buildPdf(...Array(1001).fill([]))],
+  ['a DOCX named .pdf', 'mislabelled', 'pdf', () => buildDocx(['Text'])],
+  ['another ZIP named .docx', 'mislabelled', 'docx', () => zipSync({ 'data.xml': strToU8('<data/>') })],
+  ['a truncated DOCX', 'damaged', 'docx', () => buildDocx(['Text']).slice(0, -60)],
+  ['a truncated JPEG', 'damaged', 'image', () => Buffer.from('ffd8ffe000104a464946000101', 'hex')],
+  ['binary data named .txt', 'mislabelled', 'text', () => Uint8Array.of(7, 1, 0, 2, 0, 9)],
+  ['Arabic text in a legacy code page', 'unknownEncoding', 'text', () => Buffer.from('c7e1e3d6cec9', 'hex')],
+  ['a text file over 2 MB', 'tooLarge', 'text', () => 'word '.repeat(500_000)],
+  ['a blank text file', 'empty', 'text', () => ' \n\n'],
+])('%s fails as %s', async (_name, reason, format, buildContent) => {
+  await expect(readTexts(await buildContent(), format)).rejects.toMatchObject({ reason });
+});
