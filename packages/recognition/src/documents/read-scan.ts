@@ -1,5 +1,5 @@
 import { UnreadableFileError, type ExtractedField, type FieldName } from '@nearhand/shared/knowledge';
-import { nameplateOf, recogniseText, UnreadableImageError, type TextLine } from '../ocr';
+import { parseNameplate, recogniseText, UnreadableImageError, type TextLine } from '../ocr';
 import type { PageLayout } from './layout.types';
 
 /** Corrects the model's systematic errors: CJK forms of symbols, l for I, O for 0, and lost spaces after punctuation. */
@@ -13,7 +13,7 @@ function correctOcrText(text: string): string {
 }
 
 function extractNameplateFields(lines: readonly TextLine[], page: number): ExtractedField[] {
-  const { tag, fields } = nameplateOf(lines);
+  const { tag, fields } = parseNameplate(lines);
   const { manufacturer: maker, ...ratings } = fields;
   const entries = Object.entries({ tag, maker, ...ratings }) as [FieldName, string | null | undefined][];
   return entries.flatMap(([name, value]) =>

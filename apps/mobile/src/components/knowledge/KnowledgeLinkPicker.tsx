@@ -82,7 +82,7 @@ function LocationOptions({
           ))}
           {item.kind === 'doc' && (
             <>
-              <PageStepper page={page} pageCount={item.pageCount ?? 1} onChange={setPage} />
+              <PageStepper page={page} pageCount={item.pageCount ?? 1} onPageChange={setPage} />
               <Button
                 label={t('knowledge.picker.linkPage', { page })}
                 onPress={() => pickLocation({ page })}

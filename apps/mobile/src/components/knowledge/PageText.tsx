@@ -38,7 +38,7 @@ export function PageText({ item, page, onPageChange }: PageTextProps): ReactNode
 
   return (
     <Pane>
-      {pageCount > 1 && <PageStepper page={page} pageCount={pageCount} onChange={onPageChange} />}
+      {pageCount > 1 && <PageStepper page={page} pageCount={pageCount} onPageChange={onPageChange} />}
       <AsyncContent live={passages}>
         {(loadedPassages) => (
           <Card testID="page-text">
