@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { extname, join } from 'node:path';
-import { createKnowledgeItem, editKnowledgeItem, setKnowledgeState, type KnowledgeItem } from '@nearhand/shared/knowledge';
+import {
+  createKnowledgeItem,
+  editKnowledgeItem,
+  setKnowledgeState,
+  type KnowledgeItem,
+} from '@nearhand/shared/knowledge';
 import { buildStorageKey } from '@nearhand/shared/offline';
 import { ROOT_DIRECTORY } from '../stack/environment';
 import { getDemoAssetId } from './assets';
@@ -13,9 +18,18 @@ import type { Plant } from './plant';
 export const DEMO_VIDEO_PATH = join(ROOT_DIRECTORY, 'dev/seed/media/shaft-seal.mp4');
 
 /** Stores `content` and registers it as the author. Returns the item id without waiting for processing. */
-export async function uploadKnowledge(plant: Plant, fileName: string, content: Uint8Array | string): Promise<string> {
+export async function uploadKnowledge(
+  plant: Plant,
+  fileName: string,
+  content: Uint8Array | string,
+): Promise<string> {
   const itemId = randomUUID();
-  const storageKey = buildStorageKey({ orgId: plant.orgId, directory: 'knowledge', recordId: itemId, fileName: `source${extname(fileName)}` });
+  const storageKey = buildStorageKey({
+    orgId: plant.orgId,
+    directory: 'knowledge',
+    recordId: itemId,
+    fileName: `source${extname(fileName)}`,
+  });
   await getFileStore(plant).write(storageKey, Buffer.from(content));
   await plant.invokeAs('author', createKnowledgeItem, { itemId, storageKey, fileName });
   return itemId;
@@ -37,9 +51,16 @@ export function waitUntilProcessed({ db }: Plant, itemId: string): Promise<Knowl
 export async function publishKnowledge(plant: Plant, itemId: string, assetIds: string[] = []): Promise<void> {
   const { revision } = await waitUntilProcessed(plant, itemId);
   for (const assetId of assetIds) {
-    await plant.invokeAs('author', editKnowledgeItem, { itemId, edit: { kind: 'asset', assetId, isLinked: true } });
+    await plant.invokeAs('author', editKnowledgeItem, {
+      itemId,
+      edit: { kind: 'asset', assetId, isLinked: true },
+    });
   }
-  await plant.invokeAs('author', setKnowledgeState, { itemId, state: 'published', revision: revision + assetIds.length });
+  await plant.invokeAs('author', setKnowledgeState, {
+    itemId,
+    state: 'published',
+    revision: revision + assetIds.length,
+  });
 }
 
 /** A published manual, and a video that reaches review in the background. */

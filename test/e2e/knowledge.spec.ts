@@ -24,7 +24,10 @@ async function getSeekTarget(page: Page, action: () => Promise<void>): Promise<n
   return seek.evaluate(({ positionSec }) => positionSec);
 }
 
-test('an uploaded video is processed, reviewed with chapters, and shown under its asset once published @acceptance @knowledge @a11y', async ({ plant, openApp }) => {
+test('an uploaded video is processed, reviewed with chapters, and shown under its asset once published @acceptance @production @knowledge @a11y', async ({
+  plant,
+  openApp,
+}) => {
   const asset = await createAsset(plant);
   const { page: author } = await openApp('author', { path: '/knowledge' });
 
@@ -90,12 +93,16 @@ test('an uploaded video is processed, reviewed with chapters, and shown under it
   });
 });
 
-test('a manual is reviewed, found by part number and turned into a draft @knowledge @a11y', async ({ plant, openApp }) => {
+test('a manual is reviewed, found by part number and turned into a draft @knowledge @a11y', async ({
+  plant,
+  openApp,
+}) => {
   const asset = await createAsset(plant);
   await publishInstruction(plant, { title: 'Pump round', assetId: asset.id });
   const { page } = await openApp('author', { size: 'wide', path: '/knowledge' });
   const manual = Buffer.from(await buildManualPdf());
-  const uploadPdf = (name: string, buffer: Buffer) => chooseFile(page, 'upload-knowledge', { name, buffer, mimeType: 'application/pdf' });
+  const uploadPdf = (name: string, buffer: Buffer) =>
+    chooseFile(page, 'upload-knowledge', { name, buffer, mimeType: 'application/pdf' });
   const getRow = (title: string) => page.getByTestId('knowledge-item').filter({ hasText: title });
 
   async function searchEverything(query: string) {
@@ -134,7 +141,10 @@ test('a manual is reviewed, found by part number and turned into a draft @knowle
 
   await test.step('one suggestion is discarded and the other is accepted', async () => {
     await page.getByTestId('make-instruction').click();
-    await expect(page.getByTestId('suggested-step').nth(2)).toContainText('If answer < 0.3, go to step 5', PROCESSING_TIMEOUT);
+    await expect(page.getByTestId('suggested-step').nth(2)).toContainText(
+      'If answer < 0.3, go to step 5',
+      PROCESSING_TIMEOUT,
+    );
     await checkScreen(page, 'knowledge-suggestions');
     await openSection(page, 'Strainer cleaning');
     await page.getByTestId('discard-suggestion').click();

@@ -17,19 +17,42 @@ beforeAll(async () => {
 async function createAnnotatedCall(): Promise<string> {
   const { id: callId, orgId, hostId: subjectId } = await seedCall(plant);
   const size = { width: 320, height: 240 };
-  const jpeg = await sharp({ create: { ...size, channels: 3, background: 'black' } }).jpeg().toBuffer();
-  const common = { formatVersion: MARKS_FORMAT_VERSION, id: randomUUID(), orgId, callId, subjectId, authorId: plant.people.expert.id, createdAt: Date.now() } as const;
+  const jpeg = await sharp({ create: { ...size, channels: 3, background: 'black' } })
+    .jpeg()
+    .toBuffer();
+  const common = {
+    formatVersion: MARKS_FORMAT_VERSION,
+    id: randomUUID(),
+    orgId,
+    callId,
+    subjectId,
+    authorId: plant.people.expert.id,
+    createdAt: Date.now(),
+  } as const;
   const frame: FrameCapture = { ...common, ...size, jpegBase64: jpeg.toString('base64') };
-  const arrow: Annotation = { ...common, kind: 'arrow', color: 'red', points: [0.2, 0.2, 0.8, 0.8], text: null, authorName: 'Demo Expert', frameCaptureId: frame.id, anchor: null };
+  const arrow: Annotation = {
+    ...common,
+    kind: 'arrow',
+    color: 'red',
+    points: [0.2, 0.2, 0.8, 0.8],
+    text: null,
+    authorName: 'Demo Expert',
+    frameCaptureId: frame.id,
+    anchor: null,
+  };
   await plant.db.doc(`frameCaptures/${frame.id}`).set(frame);
   await plant.db.doc(`annotations/${arrow.id}`).set(arrow);
   return callId;
 }
 
 test('a saved frame has its annotations rendered onto it', async () => {
-  const { itemIds } = await plant.invokeAs('expert', saveCallAsKnowledge, { callId: await createAnnotatedCall() });
+  const { itemIds } = await plant.invokeAs('expert', saveCallAsKnowledge, {
+    callId: await createAnnotatedCall(),
+  });
   const { frames } = await waitUntilProcessed(plant, itemIds[0]!);
-  const { channels: [red] } = await sharp(await getFileStore(plant).read(frames[0]!.storageKey)).stats();
+  const {
+    channels: [red],
+  } = await sharp(await getFileStore(plant).read(frames[0]!.storageKey)).stats();
   expect(red!.max).toBeGreaterThan(200);
 });
 
@@ -46,7 +69,14 @@ test('a call without a recording or annotations is rejected', async () => {
 
 test('a call whose recording is still uploading is rejected', async () => {
   const { id: callId, orgId, hostId } = await seedCall(plant);
-  const recording = buildCapture({ id: randomUUID(), orgId, takerId: hostId, callId, type: 'video', uploadState: 'uploading' });
+  const recording = buildCapture({
+    id: randomUUID(),
+    orgId,
+    takerId: hostId,
+    callId,
+    type: 'video',
+    uploadState: 'uploading',
+  });
   await plant.db.doc(`captures/${recording.id}`).set(recording);
   const request = plant.invokeAs('expert', saveCallAsKnowledge, { callId });
   await expect(request).rejects.toMatchObject({ messageKey: 'knowledge.errors.recordingNotUploaded' });

@@ -4,7 +4,11 @@ import type { Plant } from '../../dev/seed/plant';
 
 export const PROCEDURE_TEXT = '1. Close the suction valve.\n2. Remove the coupling guard.';
 
-export async function createReviewItem(plant: Plant, content: Uint8Array | string = PROCEDURE_TEXT, fileName = 'Notes.txt'): Promise<KnowledgeItem> {
+export async function createReviewItem(
+  plant: Plant,
+  content: Uint8Array | string = PROCEDURE_TEXT,
+  fileName = 'Notes.txt',
+): Promise<KnowledgeItem> {
   return waitUntilProcessed(plant, await uploadKnowledge(plant, fileName, content));
 }
 

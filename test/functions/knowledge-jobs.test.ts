@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { buildNewItem } from '@nearhand/functions/knowledge/item-records';
-import { createJob, enqueueJob, failStalledJobs, type JobReference } from '@nearhand/functions/knowledge/job-state';
+import {
+  createJob,
+  enqueueJob,
+  failStalledJobs,
+  type JobReference,
+} from '@nearhand/functions/knowledge/job-state';
 import { MAX_ATTEMPT_COUNT, processItem } from '@nearhand/functions/knowledge/process-item';
 import { editKnowledgeItem, retryKnowledgeItem, type ProcessingJob } from '@nearhand/shared/knowledge';
 import type { FileStore } from '@nearhand/shared/offline';
@@ -24,17 +29,25 @@ async function createUnqueuedJob(jobFields: Partial<ProcessingJob> = {}): Promis
   const job = { ...createJob(Date.now()), ...jobFields };
   const storageKey = `${plant.orgId}/knowledge/${id}/source.txt`;
   await getFileStore(plant).write(storageKey, Buffer.from(PROCEDURE_TEXT));
-  const item = buildNewItem({ id, title: 'Notes', fileName: 'Notes.txt', storageKey, job }, plant.people.author, Date.now());
+  const item = buildNewItem(
+    { id, title: 'Notes', fileName: 'Notes.txt', storageKey, job },
+    plant.people.author,
+    Date.now(),
+  );
   await plant.db.doc(`knowledgeItems/${id}`).set(item);
   return { itemId: id, jobId: job.id };
 }
 
 const runWorker = (job: JobReference, fileOverrides: Partial<FileStore> = {}) =>
   processItem({ db: plant.db, now: Date.now, files: { ...getFileStore(plant), ...fileOverrides } }, job);
-const readItem = async ({ itemId }: JobReference) => (await plant.db.doc(`knowledgeItems/${itemId}`).get()).data();
+const readItem = async ({ itemId }: JobReference) =>
+  (await plant.db.doc(`knowledgeItems/${itemId}`).get()).data();
 
 test('a mislabelled upload fails with that reason', async () => {
-  expect(await createReviewItem(plant, 'Plain text', 'Manual.pdf')).toMatchObject({ state: 'failed', failure: 'mislabelled' });
+  expect(await createReviewItem(plant, 'Plain text', 'Manual.pdf')).toMatchObject({
+    state: 'failed',
+    failure: 'mislabelled',
+  });
 });
 
 test.each([
@@ -77,7 +90,10 @@ test("a slow duplicate worker does not overwrite an author's edit", async () => 
   await runWorker(job, {
     async download(key, path) {
       await runWorker(job);
-      await plant.invokeAs('author', editKnowledgeItem, { itemId: job.itemId, edit: { kind: 'field', previous: null, next: field } });
+      await plant.invokeAs('author', editKnowledgeItem, {
+        itemId: job.itemId,
+        edit: { kind: 'field', previous: null, next: field },
+      });
       await getFileStore(plant).download(key, path);
     },
   });

@@ -1,7 +1,15 @@
 import { checkSteps, type Instruction, type StepChunk } from '@nearhand/shared/instructions';
 import {
-  acceptSuggestion, createKnowledgeItem, deleteKnowledgeItem, discardSuggestion, editKnowledgeItem, retryKnowledgeItem, searchKnowledge, setKnowledgeState,
-  type KnowledgeEdit, type KnowledgeItem,
+  acceptSuggestion,
+  createKnowledgeItem,
+  deleteKnowledgeItem,
+  discardSuggestion,
+  editKnowledgeItem,
+  retryKnowledgeItem,
+  searchKnowledge,
+  setKnowledgeState,
+  type KnowledgeEdit,
+  type KnowledgeItem,
 } from '@nearhand/shared/knowledge';
 import { signDownloads, signUpload } from '@nearhand/shared/offline';
 import { beforeAll, describe, expect, test } from 'vitest';
@@ -15,11 +23,15 @@ import { createReviewItem, createSuggestion, listSuggestions } from './knowledge
 let plant: Plant;
 let manual: KnowledgeItem;
 
-const searchAs = async (person: Person, query: string) => (await plant.invokeAs(person, searchKnowledge, { query })).hits;
-const searchIdsAs = async (person: Person, query: string) => (await searchAs(person, query)).map(({ id }) => id);
-const editItem = ({ id }: KnowledgeItem, edit: KnowledgeEdit) => plant.invokeAs('author', editKnowledgeItem, { itemId: id, edit });
+const searchAs = async (person: Person, query: string) =>
+  (await plant.invokeAs(person, searchKnowledge, { query })).hits;
+const searchIdsAs = async (person: Person, query: string) =>
+  (await searchAs(person, query)).map(({ id }) => id);
+const editItem = ({ id }: KnowledgeItem, edit: KnowledgeEdit) =>
+  plant.invokeAs('author', editKnowledgeItem, { itemId: id, edit });
 const readItem = async ({ id }: KnowledgeItem) => (await plant.db.doc(`knowledgeItems/${id}`).get()).data();
-const canDownload = async (person: Person, key: string) => (await plant.invokeAs(person, signDownloads, { keys: [key] })).urls[0] !== null;
+const canDownload = async (person: Person, key: string) =>
+  (await plant.invokeAs(person, signDownloads, { keys: [key] })).urls[0] !== null;
 
 beforeAll(async () => {
   plant = await createPlant();
@@ -110,7 +122,13 @@ describe('search', () => {
 
   test('corrected text is searchable', async () => {
     const item = await createReviewItem(plant, 'Check the imp teller.');
-    await editItem(item, { kind: 'passage', chunkIndex: 0, passageIndex: 0, previous: 'Check the imp teller.', next: 'Check the impeller.' });
+    await editItem(item, {
+      kind: 'passage',
+      chunkIndex: 0,
+      passageIndex: 0,
+      previous: 'Check the imp teller.',
+      next: 'Check the impeller.',
+    });
     expect(await searchIdsAs('author', 'impeller')).toEqual([item.id]);
   });
 });
@@ -123,16 +141,26 @@ describe('an item that an author has renamed', () => {
   });
 
   test('rejects an edit based on the previous title', async () => {
-    await expect(editItem(item, { kind: 'title', previous: 'Notes', next: 'Other' })).rejects.toMatchObject({ kind: 'aborted' });
+    await expect(editItem(item, { kind: 'title', previous: 'Notes', next: 'Other' })).rejects.toMatchObject({
+      kind: 'aborted',
+    });
   });
 
   test('rejects publishing the previous revision', async () => {
-    const request = plant.invokeAs('admin', setKnowledgeState, { itemId: item.id, state: 'published', revision: item.revision });
+    const request = plant.invokeAs('admin', setKnowledgeState, {
+      itemId: item.id,
+      state: 'published',
+      revision: item.revision,
+    });
     await expect(request).rejects.toMatchObject({ kind: 'aborted' });
   });
 
   test('is unchanged by a repeated registration', async () => {
-    await plant.invokeAs('author', createKnowledgeItem, { itemId: item.id, storageKey: item.storageKey, fileName: item.fileName });
+    await plant.invokeAs('author', createKnowledgeItem, {
+      itemId: item.id,
+      storageKey: item.storageKey,
+      fileName: item.fileName,
+    });
     expect(await readItem(item)).toMatchObject({ state: 'review', title: 'Renamed' });
   });
 
@@ -166,7 +194,10 @@ describe('an accepted suggestion', () => {
     suggestionId = (await createSuggestion(plant, manual.id)).id;
     const { instructionId } = await plant.invokeAs('author', acceptSuggestion, { suggestionId });
     instruction = (await plant.db.doc(`instructions/${instructionId}`).get()).data() as Instruction;
-    const { docs } = await plant.db.collection('instructionSteps').where('instructionId', '==', instructionId).get();
+    const { docs } = await plant.db
+      .collection('instructionSteps')
+      .where('instructionId', '==', instructionId)
+      .get();
     steps = docs.flatMap((snapshot) => (snapshot.data() as StepChunk).steps);
   });
 
@@ -183,7 +214,9 @@ describe('an accepted suggestion', () => {
   });
 
   test('links each step to its page', () => {
-    expect(steps.map(({ source }) => source)).toEqual(Array(6).fill({ itemId: manual.id, title: 'Pump manual', page: 2, startSec: null }));
+    expect(steps.map(({ source }) => source)).toEqual(
+      Array(6).fill({ itemId: manual.id, title: 'Pump manual', page: 2, startSec: null }),
+    );
   });
 
   test('has its own copy of the still', async () => {
@@ -193,12 +226,16 @@ describe('an accepted suggestion', () => {
   });
 
   test('creates no second draft when accepted again', async () => {
-    expect(await plant.invokeAs('admin', acceptSuggestion, { suggestionId })).toEqual({ instructionId: instruction.id });
+    expect(await plant.invokeAs('admin', acceptSuggestion, { suggestionId })).toEqual({
+      instructionId: instruction.id,
+    });
   });
 });
 
 test('discarding deletes the suggestion', async () => {
   const item = await createReviewItem(plant);
-  await plant.invokeAs('author', discardSuggestion, { suggestionId: (await createSuggestion(plant, item.id)).id });
+  await plant.invokeAs('author', discardSuggestion, {
+    suggestionId: (await createSuggestion(plant, item.id)).id,
+  });
   expect(await listSuggestions(plant, item.id)).toEqual([]);
 });

@@ -19,7 +19,11 @@ const suggestionRow: AccessRow = {
 export const rows: AccessRows = {
   'knowledge.createItem': {
     access: ['author', 'admin'],
-    createInput: async ({ orgId }) => ({ itemId: orgId, storageKey: `${orgId}/knowledge/${orgId}/source.txt`, fileName: 'Notes.txt' }),
+    createInput: async ({ orgId }) => ({
+      itemId: orgId,
+      storageKey: `${orgId}/knowledge/${orgId}/source.txt`,
+      fileName: 'Notes.txt',
+    }),
   },
   'knowledge.saveCall': {
     access: ALL_ROLES,

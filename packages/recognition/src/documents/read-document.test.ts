@@ -35,7 +35,14 @@ async function buildEncryptedPdf() {
   const pdf = await PDFDocument.create();
   const hash = PDFHexString.of('ab'.repeat(32));
   pdf.context.trailerInfo.ID = pdf.context.obj([hash, hash]);
-  pdf.context.trailerInfo.Encrypt = pdf.context.obj({ Filter: 'Standard', V: 1, R: 2, P: -4, O: hash, U: hash });
+  pdf.context.trailerInfo.Encrypt = pdf.context.obj({
+    Filter: 'Standard',
+    V: 1,
+    R: 2,
+    P: -4,
+    O: hash,
+    U: hash,
+  });
   return pdf.save({ useObjectStreams: false });
 }
 
@@ -44,7 +51,9 @@ function buildDocx(listItems: string[]) {
   const numbering = '<w:pPr><w:numPr><w:ilvl w:val="0"/><w:numId w:val="1"/></w:numPr></w:pPr>';
   const paragraphs = listItems.map((text) => `<w:p>${numbering}<w:r><w:t>${text}</w:t></w:r></w:p>`);
   return zipSync({
-    'word/document.xml': strToU8(`<w:document ${namespace}><w:body>${paragraphs.join('')}</w:body></w:document>`),
+    'word/document.xml': strToU8(
+      `<w:document ${namespace}><w:body>${paragraphs.join('')}</w:body></w:document>`,
+    ),
     'word/numbering.xml': strToU8(`<w:numbering ${namespace}>
       <w:abstractNum w:abstractNumId="0"><w:lvl w:ilvl="0"><w:numFmt w:val="decimal"/></w:lvl></w:abstractNum>
       <w:num w:numId="1"><w:abstractNumId w:val="0"/></w:num></w:numbering>`),
@@ -69,20 +78,38 @@ describe('PDF', () => {
   });
 
   test('a page number does not interrupt a sentence that spans two pages', async () => {
-    const pdf = await buildPdf([['If it is worn, go to', 50, 90], ['1', 300, 30]], [['step 6.', 50, 700], ['2', 300, 30]]);
+    const pdf = await buildPdf(
+      [
+        ['If it is worn, go to', 50, 90],
+        ['1', 300, 30],
+      ],
+      [
+        ['step 6.', 50, 700],
+        ['2', 300, 30],
+      ],
+    );
     expect(await readTexts(pdf, 'pdf')).toEqual(['If it is worn, go to step 6.']);
   });
 
   test('a page without a text layer is read by OCR', async () => {
-    const images = await withFile(await buildPdf([['Remove the coupling guard.', 50, 700]]), (path) => renderPages(path, 'pdf', [1], 1600));
+    const images = await withFile(await buildPdf([['Remove the coupling guard.', 50, 700]]), (path) =>
+      renderPages(path, 'pdf', [1], 1600),
+    );
     const scan = await PDFDocument.create();
-    scan.addPage([600, 800]).drawImage(await scan.embedJpg(new Uint8Array(images.get(1)!)), { width: 600, height: 800 });
-    expect(await readTexts(await scan.save(), 'pdf')).toEqual([expect.stringContaining('Remove the coupling guard')]);
+    scan
+      .addPage([600, 800])
+      .drawImage(await scan.embedJpg(new Uint8Array(images.get(1)!)), { width: 600, height: 800 });
+    expect(await readTexts(await scan.save(), 'pdf')).toEqual([
+      expect.stringContaining('Remove the coupling guard'),
+    ]);
   });
 });
 
 test('a DOCX list gets the numbers that Word displays', async () => {
-  expect(await readTexts(buildDocx(['Stop the pump.', 'Close the valve.']), 'docx')).toEqual(['1. Stop the pump.', '2. Close the valve.']);
+  expect(await readTexts(buildDocx(['Stop the pump.', 'Close the valve.']), 'docx')).toEqual([
+    '1. Stop the pump.',
+    '2. Close the valve.',
+  ]);
 });
 
 test.each([

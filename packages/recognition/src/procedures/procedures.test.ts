@@ -4,9 +4,15 @@ import { describe, expect, test } from 'vitest';
 import { extractFields, extractSpokenProcedure, extractWrittenProcedures } from '.';
 
 const toPassages = (texts: string[]): Passage[] =>
-  texts.map((text) => ({ text: text.replace('# ', ''), isHeading: text.startsWith('# '), page: 1, startSec: null }));
+  texts.map((text) => ({
+    text: text.replace('# ', ''),
+    isHeading: text.startsWith('# '),
+    page: 1,
+    startSec: null,
+  }));
 const extractSteps = (...texts: string[]) => extractWrittenProcedures(toPassages(texts))[0]?.steps ?? [];
-const extractFirstStep = (text: string) => extractSteps(`1. ${text}`, '2. Remove the guard.', '3. Refit the guard.')[0]!;
+const extractFirstStep = (text: string) =>
+  extractSteps(`1. ${text}`, '2. Remove the guard.', '3. Refit the guard.')[0]!;
 
 describe('inputs', () => {
   test.each([
@@ -35,19 +41,45 @@ describe('inputs', () => {
   });
 
   test('an ambiguous number in a text with both decimal marks yields no limit', () => {
-    const [step] = extractSteps('1. Measure the load. It must be below 1.000 kg.', '2. Add 0,5 L of oil.', '3. Add 0.5 L of water.');
+    const [step] = extractSteps(
+      '1. Measure the load. It must be below 1.000 kg.',
+      '2. Add 0,5 L of oil.',
+      '3. Add 0.5 L of water.',
+    );
     expect(step!.input.max).toBeNull();
   });
 
   test('every limit and branch value occurs in the source', () => {
     const numberArbitrary = fc.integer({ min: 1, max: 9999 }).map((value) => String(value / 10));
-    const wordArbitrary = fc.constantFrom('between', 'and', 'to', 'below', 'at least', 'not', 'bar', 'mm', 'bar. If it is', 'mm, go to step 3.', 'part A-', 'max.');
+    const wordArbitrary = fc.constantFrom(
+      'between',
+      'and',
+      'to',
+      'below',
+      'at least',
+      'not',
+      'bar',
+      'mm',
+      'bar. If it is',
+      'mm, go to step 3.',
+      'part A-',
+      'max.',
+    );
     fc.assert(
-      fc.property(fc.array(fc.tuple(wordArbitrary, numberArbitrary, wordArbitrary), { minLength: 1, maxLength: 5 }), (phrases) => {
-        const { input, branches } = extractFirstStep(`Measure the gap ${phrases.flat().join(' ')}`);
-        const values = [input.min, input.max, ...branches.flatMap(({ condition }) => condition.match(/[\d.]+/g))];
-        expect(phrases.flat()).toEqual(expect.arrayContaining(values.filter((value) => value !== null).map(String)));
-      }),
+      fc.property(
+        fc.array(fc.tuple(wordArbitrary, numberArbitrary, wordArbitrary), { minLength: 1, maxLength: 5 }),
+        (phrases) => {
+          const { input, branches } = extractFirstStep(`Measure the gap ${phrases.flat().join(' ')}`);
+          const values = [
+            input.min,
+            input.max,
+            ...branches.flatMap(({ condition }) => condition.match(/[\d.]+/g)),
+          ];
+          expect(phrases.flat()).toEqual(
+            expect.arrayContaining(values.filter((value) => value !== null).map(String)),
+          );
+        },
+      ),
       { seed: 1, numRuns: 300 },
     );
   });
@@ -69,7 +101,9 @@ describe('branches', () => {
   });
 
   test('"otherwise" sets the default next step', () => {
-    expect(extractFirstStep('Measure the play. If it is above 1 mm, go to step 2, otherwise go to step 3.').next).toBe(3);
+    expect(
+      extractFirstStep('Measure the play. If it is above 1 mm, go to step 2, otherwise go to step 3.').next,
+    ).toBe(3);
   });
 });
 
@@ -81,8 +115,13 @@ describe('written procedures', () => {
 
   test('the warnings of a safety section start every procedure', () => {
     const list = ['1. Stop the pump.', '2. Open the casing.'];
-    const procedures = extractWrittenProcedures(toPassages(['# Safety', 'DANGER: High voltage.', '# Seal', ...list, '# Bearing', ...list]));
-    expect(procedures.map(({ steps }) => steps[0]!.body)).toEqual(['DANGER: High voltage.', 'DANGER: High voltage.']);
+    const procedures = extractWrittenProcedures(
+      toPassages(['# Safety', 'DANGER: High voltage.', '# Seal', ...list, '# Bearing', ...list]),
+    );
+    expect(procedures.map(({ steps }) => steps[0]!.body)).toEqual([
+      'DANGER: High voltage.',
+      'DANGER: High voltage.',
+    ]);
   });
 
   test('a parts list is not a procedure', () => {
@@ -90,31 +129,54 @@ describe('written procedures', () => {
   });
 
   test('lettered sub-steps stay in the body of their step', () => {
-    const steps = extractSteps('1. Remove the cover.', 'a) Loosen the screws.', 'b) Lift the cover.', '2. Clean the filter.');
+    const steps = extractSteps(
+      '1. Remove the cover.',
+      'a) Loosen the screws.',
+      'b) Lift the cover.',
+      '2. Clean the filter.',
+    );
     expect(steps.map(({ body }) => body)).toEqual(['a) Loosen the screws.\nb) Lift the cover.', '']);
   });
 
   test('imperative sentences in prose become steps', () => {
     const steps = extractSteps('Stop the pump. It takes a while. Then close the valve. Remove the cover.');
-    expect(steps.map(({ title }) => title)).toEqual(['Stop the pump', 'Then close the valve', 'Remove the cover']);
+    expect(steps.map(({ title }) => title)).toEqual([
+      'Stop the pump',
+      'Then close the valve',
+      'Remove the cover',
+    ]);
   });
 });
 
 describe('spoken procedures', () => {
   const extractSpokenSteps = (...texts: string[]) =>
-    extractSpokenProcedure(texts.map((text, index) => ({ text, isHeading: false, page: null, startSec: 5 * index })), [{ startSec: 0, title: 'Guard' }]).steps;
+    extractSpokenProcedure(
+      texts.map((text, index) => ({ text, isHeading: false, page: null, startSec: 5 * index })),
+      [{ startSec: 0, title: 'Guard' }],
+    ).steps;
 
   test('each instruction becomes a step at its time', () => {
     const steps = extractSpokenSteps('Okay, now remove the guard.', 'It is heavy.', 'Clean the shaft.');
-    expect(steps.map(({ title, startSec }) => [title, startSec])).toEqual([['Remove the guard', 0], ['Clean the shaft', 10]]);
+    expect(steps.map(({ title, startSec }) => [title, startSec])).toEqual([
+      ['Remove the guard', 0],
+      ['Clean the shaft', 10],
+    ]);
   });
 
   test('a spoken warning stays with its step', () => {
-    expect(extractSpokenSteps('Fit the new seal.', 'Never touch the face.')).toMatchObject([{ body: 'Never touch the face.' }]);
+    expect(extractSpokenSteps('Fit the new seal.', 'Never touch the face.')).toMatchObject([
+      { body: 'Never touch the face.' },
+    ]);
   });
 
   test('a silent video yields one step per chapter', () => {
-    const { steps } = extractSpokenProcedure([], [{ startSec: 0, title: 'Part 1' }, { startSec: 9, title: 'Part 2' }]);
+    const { steps } = extractSpokenProcedure(
+      [],
+      [
+        { startSec: 0, title: 'Part 1' },
+        { startSec: 9, title: 'Part 2' },
+      ],
+    );
     expect(steps.map(({ title }) => title)).toEqual(['Part 1', 'Part 2']);
   });
 });

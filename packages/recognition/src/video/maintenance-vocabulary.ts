@@ -20,7 +20,8 @@ export const WORD_CLASSES = {
     lift_off pull_out push_in put_on put_back lock_out top_up wipe_off wipe_down blow_out line_up look_at look_at
     look_for listen_to listen_for check_for write_down pick_up back_off go_to move_on_to start_with begin_with
     wait_for work_on throw_away`),
-  gerund: splitWords(`checking cleaning closing disconnecting draining filling fitting isolating lifting loosening
+  gerund:
+    splitWords(`checking cleaning closing disconnecting draining filling fitting isolating lifting loosening
     measuring opening removing replacing starting stopping testing tightening turning using`),
   part: splitWords(`actuator adapter alarm arm assembly axle bar base battery bearing bearings belt belts blade
     blades block blower board body boiler bolt bolts bottle bottom bowl box bracket brake breaker burner bushing
@@ -36,9 +37,11 @@ export const WORD_CLASSES = {
     sprocket stem strainer strap stud supply surface switch system tag tank tap teeth terminal terminals thermostat
     thread threads tip tire top trap tray truck tube unit valve valves vent washer washers wheel wheels window
     wire wires`),
-  substance: splitWords(`air coolant corrosion cracks damage debris dirt dust fluid fuel gas grease leaks metal
+  substance:
+    splitWords(`air coolant corrosion cracks damage debris dirt dust fluid fuel gas grease leaks metal
     moisture noise oil oil power power rust smoke soap solvent steam water water wear`),
-  quantity: splitWords(`alignment clearance current date flow level load number play position pressure pressure
+  quantity:
+    splitWords(`alignment clearance current date flow level load number play position pressure pressure
     reading resistance result speed temperature tension thickness time torque value vibration voltage`),
   tool: splitWords(`bench book brush bucket caliper cleaner cloth container finger funnel glasses gloves goggles
     grease_gun hammer hand hands harness helmet jack knife ladder log mallet meter pliers rag ruler scraper
@@ -48,12 +51,15 @@ export const WORD_CLASSES = {
     outer first second next last other same small large big long short clean dry soft spare worn loose red green
     blue black white yellow orange rubber plastic steel hydraulic emergency relief sight mounting retaining two
     three four six eight`),
-  state: splitWords(`bent blocked broken clean clear closed cold cool correct cracked damaged dead dirty done dry
+  state:
+    splitWords(`bent blocked broken clean clear closed cold cool correct cracked damaged dead dirty done dry
     empty fine flat free full good high hot leaking level locked loose low missing normal off okay on open ready
     running safe secure smooth steady stopped straight stuck tight warm wet worn zero`),
-  determiner: splitWords(`the the the the the the the the the the the the a a a your each this that all_the both any
+  determiner:
+    splitWords(`the the the the the the the the the the the the a a a your each this that all_the both any
     some an`),
-  preposition: splitWords(`on on on in in from from of of with with to to at into into off onto out_of for under
+  preposition:
+    splitWords(`on on on in in from from of of with with to to at into into off onto out_of for under
     over above below behind across against along around between inside near through by`),
   adverb: splitWords(`again aside away back back_in back_on by_hand carefully clockwise completely down evenly
     firmly first freely fully gently here in in_place now off on once out slightly slowly straight together twice
@@ -63,9 +69,11 @@ export const WORD_CLASSES = {
     remember_to make_sure_you`),
   conjunction: splitWords(`if if until until when once before after because while so_that check_that make_sure
     make_sure_that wait_until`),
-  copula: splitWords(`is is is is is are are is_not is_very is_too is_still is_really is_almost looks feels shows
+  copula:
+    splitWords(`is is is is is are are is_not is_very is_too is_still is_really is_almost looks feels shows
     reads stays gets was should_be must_be will_be has_to_be needs_to_be`),
-  number: splitWords(`zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen
+  number:
+    splitWords(`zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen
     sixteen seventeen eighteen nineteen twenty thirty forty fifty sixty seventy eighty ninety twenty_five
     one_hundred two_thousand point_five a_few half_a`),
   unit: splitWords(`amps bar degrees degrees_celsius hours inches liters millimeters minute minutes newton_meters

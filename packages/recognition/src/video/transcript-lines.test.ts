@@ -4,7 +4,10 @@ import { buildTranscriptLines } from './transcript-lines';
 
 /** Each token lasts half a second, and "_" is a pause. */
 function toTimedWords(speech: string) {
-  return speech.split(' ').map((text, index) => ({ text, startSec: index / 2, endSec: (index + 1) / 2 })).filter(({ text }) => text !== '_');
+  return speech
+    .split(' ')
+    .map((text, index) => ({ text, startSec: index / 2, endSec: (index + 1) / 2 }))
+    .filter(({ text }) => text !== '_');
 }
 
 test.each([
@@ -12,7 +15,11 @@ test.each([
   ['a pause after an article does not', 'close the _ valve', ['Close the valve.']],
   ['a pause after an opening word is a comma', 'next _ remove it', ['Next, remove it.']],
   ['a pause after a condition is a comma', 'if it leaks _ go to step six', ['If it leaks, go to step 6.']],
-  ['"then" starts a sentence in continuous speech', 'take the old filter out then clean it', ['Take the old filter out.', 'Then clean it.']],
+  [
+    '"then" starts a sentence in continuous speech',
+    'take the old filter out then clean it',
+    ['Take the old filter out.', 'Then clean it.'],
+  ],
 ])('%s', (_name, speech, expected) => {
   expect(buildTranscriptLines(toTimedWords(speech)).map(({ text }) => text)).toEqual(expected);
 });

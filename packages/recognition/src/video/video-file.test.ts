@@ -6,7 +6,10 @@ import { indexVideo, openVideo, transcodeForPlayback } from '.';
 import { runFfmpeg } from './ffmpeg';
 
 /** Five seconds of red, then seven of blue, without audio. */
-const TWO_SCENES = ['-filter_complex', 'color=red:s=64x48:r=5:d=5[a];color=blue:s=64x48:r=5:d=7[b];[a][b]concat'];
+const TWO_SCENES = [
+  '-filter_complex',
+  'color=red:s=64x48:r=5:d=5[a];color=blue:s=64x48:r=5:d=7[b];[a][b]concat',
+];
 
 let directory: string;
 const getPath = (fileName: string) => join(directory, fileName);
@@ -41,14 +44,26 @@ test('a browser recording is transcoded into a portable MP4', async () => {
 
 test.each(['video.mp4', 'video.mov', 'video.webm'])('a truncated %s fails as damaged', async (fileName) => {
   const bytes = await readFile(getPath(fileName));
-  await expect(openContent(bytes.subarray(0, Math.floor(0.85 * bytes.length)))).rejects.toMatchObject({ reason: 'damaged' });
+  await expect(openContent(bytes.subarray(0, Math.floor(0.85 * bytes.length)))).rejects.toMatchObject({
+    reason: 'damaged',
+  });
 });
 
 test('a concat playlist that names another file fails as mislabelled', async () => {
-  await expect(openContent('ffconcat version 1.0\nfile video.mp4\n')).rejects.toMatchObject({ reason: 'mislabelled' });
+  await expect(openContent('ffconcat version 1.0\nfile video.mp4\n')).rejects.toMatchObject({
+    reason: 'mislabelled',
+  });
 });
 
 test('a video of 50 minutes fails as too long', async () => {
-  await runFfmpeg(['-f', 'lavfi', '-i', 'color=s=16x16:r=1:d=3000', '-preset', 'ultrafast', getPath('long.mp4')]);
+  await runFfmpeg([
+    '-f',
+    'lavfi',
+    '-i',
+    'color=s=16x16:r=1:d=3000',
+    '-preset',
+    'ultrafast',
+    getPath('long.mp4'),
+  ]);
   await expect(openVideo(getPath('long.mp4'))).rejects.toMatchObject({ reason: 'tooLong' });
 });

@@ -46,9 +46,10 @@ export async function openVideo(path: string): Promise<VideoFile> {
   if ((videoStream.width ?? 0) * (videoStream.height ?? 0) > MAX_PIXEL_COUNT)
     throw new UnreadableFileError('tooManyPixels');
 
-  const durationSec = await measureDurationSec(inputArgs);
+  const measuredSec = await measureDurationSec(inputArgs);
+  const durationSec = Math.max(measuredSec, Number(format.duration) || 0);
   if (durationSec > MAX_DURATION_SEC + 1) throw new UnreadableFileError('tooLong');
-  if (durationSec < 0.9 * Number(format.duration) - 2) throw new UnreadableFileError('damaged');
+  if (measuredSec < 0.9 * durationSec - 2) throw new UnreadableFileError('damaged');
 
   // An iPhone appends a spatial audio track (APAC) that ffmpeg cannot decode.
   const audioStreams = streams.filter(

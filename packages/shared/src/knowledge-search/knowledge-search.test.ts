@@ -6,9 +6,15 @@ import { buildIndexEntry, buildSnippets, computeCoverage, computeScore, parseQue
 const toPassage = (text: string, page = 1): Passage => ({ text, isHeading: false, page, startSec: null });
 const EMPTY_ITEM = { title: '', assets: [], chapters: [], frames: [], extracted: { fields: [], text: '' } };
 
-const indexTexts = (...chunkTexts: string[]) => buildIndexEntry(EMPTY_ITEM, chunkTexts.map((text) => [toPassage(text)]));
-const isMatch = (text: string, query: string) => computeCoverage(indexTexts(text).weights, parseQuery(query).terms) === 1;
-const scoreText = (text: string, query: string) => computeScore(indexTexts(text).weights, parseQuery(query), new Map());
+const indexTexts = (...chunkTexts: string[]) =>
+  buildIndexEntry(
+    EMPTY_ITEM,
+    chunkTexts.map((text) => [toPassage(text)]),
+  );
+const isMatch = (text: string, query: string) =>
+  computeCoverage(indexTexts(text).weights, parseQuery(query).terms) === 1;
+const scoreText = (text: string, query: string) =>
+  computeScore(indexTexts(text).weights, parseQuery(query), new Map());
 
 test.each([
   ['Replace the bearings', 'replacing bearing'],
@@ -24,7 +30,15 @@ test.each([
 });
 
 test('every prefix of a word, from two letters, matches it', () => {
-  const wordArbitrary = fc.constantFrom('lubrication', 'assemblies', 'running', 'tightened', 'operational', 'housings', 'adjustability');
+  const wordArbitrary = fc.constantFrom(
+    'lubrication',
+    'assemblies',
+    'running',
+    'tightened',
+    'operational',
+    'housings',
+    'adjustability',
+  );
   fc.assert(
     fc.property(wordArbitrary, fc.integer({ min: 2, max: 13 }), (word, length) => {
       const prefix = word.slice(0, length);
@@ -36,7 +50,9 @@ test('every prefix of a word, from two letters, matches it', () => {
 });
 
 test('an intact part number scores higher than its separated parts', () => {
-  expect(scoreText('Fit 6205-2RS bearing', '6205-2RS')).toBeGreaterThan(scoreText('Fit 2 bearing RS 6205', '6205-2RS'));
+  expect(scoreText('Fit 6205-2RS bearing', '6205-2RS')).toBeGreaterThan(
+    scoreText('Fit 2 bearing RS 6205', '6205-2RS'),
+  );
 });
 
 test('the chunk with the most query terms ranks first', () => {
@@ -60,7 +76,10 @@ test('a snippet is a verbatim excerpt that contains the match', () => {
     fc.property(fc.lorem({ maxCount: 80 }), fc.lorem({ maxCount: 80 }), (before, after) => {
       const text = `${before} <b>gasket</b> ${after}`;
       const [snippet] = buildSnippets([toPassage(text)], parseQuery('gasket'));
-      const excerpt = snippet!.parts.map((part) => part.text).join('').replace(/^… | …$/g, '');
+      const excerpt = snippet!.parts
+        .map((part) => part.text)
+        .join('')
+        .replace(/^… | …$/g, '');
       return text.includes(excerpt) && excerpt.includes('gasket');
     }),
     { seed: 1 },

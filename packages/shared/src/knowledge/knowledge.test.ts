@@ -1,14 +1,29 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import {
-  applyChapterEdit, applyFieldEdit, applyPassageEdit, buildTitleFromFileName, chapterFormSchema, chunkPassages, findPageChunks, MAX_CHUNK_COUNT,
-  type Chapter, type ExtractedField, type Passage,
+  applyChapterEdit,
+  applyFieldEdit,
+  applyPassageEdit,
+  buildTitleFromFileName,
+  chapterFormSchema,
+  chunkPassages,
+  findPageChunks,
+  MAX_CHUNK_COUNT,
+  type Chapter,
+  type ExtractedField,
+  type Passage,
 } from '.';
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 25 };
 
 const passagesArbitrary = fc
-  .array(fc.record({ length: fc.integer({ min: 1, max: 4000 }), pageIncrement: fc.constantFrom(0, 0, 0, 0, 0, 0, 1, 2) }), { maxLength: 400, size: 'max' })
+  .array(
+    fc.record({
+      length: fc.integer({ min: 1, max: 4000 }),
+      pageIncrement: fc.constantFrom(0, 0, 0, 0, 0, 0, 1, 2),
+    }),
+    { maxLength: 400, size: 'max' },
+  )
   .map((entries) => {
     let page = 1;
     return entries.map(({ length, pageIncrement }): Passage => {
@@ -48,7 +63,10 @@ describe('chunkPassages', () => {
 describe('applyChapterEdit', () => {
   const first = { startSec: 0, title: 'Isolate', keywords: ['breaker'] };
   const second = { startSec: 30.5, title: 'Drain', keywords: [] };
-  const chapters: Chapter[] = [{ ...first, thumbnailKey: 'first.jpg' }, { ...second, thumbnailKey: 'second.jpg' }];
+  const chapters: Chapter[] = [
+    { ...first, thumbnailKey: 'first.jpg' },
+    { ...second, thumbnailKey: 'second.jpg' },
+  ];
 
   test('a moved chapter is sorted by its new start, with its thumbnail', () => {
     const result = applyChapterEdit(chapters, { previous: first, next: { ...first, startSec: 40 } }, 60);
@@ -69,14 +87,25 @@ describe('applyChapterEdit', () => {
 });
 
 test('applyFieldEdit finds the field by value, not by index', () => {
-  const createField = (value: string): ExtractedField => ({ name: 'model', label: null, value, page: 1, startSec: null });
-  const result = applyFieldEdit(['A', 'B'].map(createField), { previous: createField('B'), next: createField('C') });
+  const createField = (value: string): ExtractedField => ({
+    name: 'model',
+    label: null,
+    value,
+    page: 1,
+    startSec: null,
+  });
+  const result = applyFieldEdit(['A', 'B'].map(createField), {
+    previous: createField('B'),
+    next: createField('C'),
+  });
   expect(result).toEqual(['A', 'C'].map(createField));
 });
 
 test('applyPassageEdit rejects an index that now holds another passage', () => {
   const passages = [{ text: 'Second', isHeading: false, page: 1, startSec: null }];
-  expect(() => applyPassageEdit(passages, { passageIndex: 0, previous: 'First', next: null })).toThrow('knowledge.errors.conflict');
+  expect(() => applyPassageEdit(passages, { passageIndex: 0, previous: 'First', next: null })).toThrow(
+    'knowledge.errors.conflict',
+  );
 });
 
 test.each([
@@ -88,7 +117,9 @@ test.each([
   ['1.05', undefined],
   ['', undefined],
 ])('the chapter form parses the start "%s" as %s', (startSec, expected) => {
-  expect(chapterFormSchema.safeParse({ startSec, title: 'Drain', keywords: '' }).data?.startSec).toBe(expected);
+  expect(chapterFormSchema.safeParse({ startSec, title: 'Drain', keywords: '' }).data?.startSec).toBe(
+    expected,
+  );
 });
 
 test.each([
