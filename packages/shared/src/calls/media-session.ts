@@ -1,6 +1,9 @@
 import type { MediaSession } from './media-session.types';
 import type { DeviceStatus, Feed, MediaState } from './media-state.types';
 
+export const KEEPALIVE_INTERVAL_MS = 30_000;
+export const MAX_RECORDING_DURATION_MS = 5 * 60_000;
+
 export const IDLE_DEVICE_STATUS: DeviceStatus = {
   joined: false,
   microphone: false,
@@ -18,7 +21,7 @@ export function createIdleMediaState(userId: string): MediaState {
   return {
     self: { ...IDLE_DEVICE_STATUS, userId, frameSize: null },
     peers: [],
-    deviceErrors: { camera: null, microphone: null },
+    deviceErrors: { camera: null, microphone: null, screen: null },
     canShareScreen: false,
     stillsRecommended: false,
     superseded: false,

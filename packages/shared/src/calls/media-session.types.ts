@@ -21,6 +21,12 @@ export interface Tile extends Rect {
   radius: number;
 }
 
+export interface JoinOptions {
+  facing: Facing;
+  camera: boolean;
+  microphone: boolean;
+}
+
 export interface PeerMessage {
   topic: string;
   /** Untrusted input from another device: validate it before use. */
@@ -34,15 +40,15 @@ export interface MediaCommands {
   /** The users allowed to connect: everyone who has joined or is being rung. */
   setRoster(userIds: string[]): Promise<void>;
   /** Opens the camera and microphone and starts sending. Until then the connections carry no media. */
-  join(devices: { facing: Facing; camera: boolean; microphone: boolean }): Promise<void>;
-  setMicrophone(on: boolean): Promise<void>;
-  setCamera(on: boolean): Promise<void>;
+  join(options: JoinOptions): Promise<void>;
+  setMicrophone(enabled: boolean): Promise<void>;
+  setCamera(enabled: boolean): Promise<void>;
   flipCamera(): Promise<void>;
-  setTorch(on: boolean): Promise<void>;
+  setTorch(enabled: boolean): Promise<void>;
   setZoom(value: number): Promise<void>;
-  setScreenShare(on: boolean): Promise<void>;
-  setLowBandwidth(on: boolean): Promise<void>;
-  setStillsOnly(on: boolean): Promise<void>;
+  setScreenShare(enabled: boolean): Promise<void>;
+  setLowBandwidth(enabled: boolean): Promise<void>;
+  setStillsOnly(enabled: boolean): Promise<void>;
   setTiles(tiles: Tile[]): Promise<void>;
   /**
    * To everyone connected now, or to one of them. Messages of up to 8 kB arrive in order. Larger ones, up to
@@ -68,6 +74,8 @@ export interface MediaEvents {
   message(message: PeerMessage): void;
   preview(picture: StillImage): void;
   worker(workerId: number, message: unknown): void;
+  /** Fires every `KEEPALIVE_INTERVAL_MS`, also while Android has suspended the backgrounded app's own timers. */
+  keepalive(): void;
 }
 
 /** The real-time media of one call on one device. */

@@ -1,6 +1,8 @@
 export type Facing = 'user' | 'environment';
 
-/** Why a camera or microphone did not open. The call continues without that track. */
+export type DeviceKind = 'camera' | 'microphone';
+
+/** Why a capture device did not open. The call continues without that track. */
 export type DeviceError = 'denied' | 'missing' | 'busy';
 
 export interface Size {
@@ -49,7 +51,7 @@ export interface PeerFeed extends Feed {
 export interface MediaState {
   self: Feed;
   peers: PeerFeed[];
-  deviceErrors: { camera: DeviceError | null; microphone: DeviceError | null };
+  deviceErrors: Record<DeviceKind | 'screen', DeviceError | null>;
   canShareScreen: boolean;
   /** Under 100 kbps, where audio with stills serves better than video. */
   stillsRecommended: boolean;

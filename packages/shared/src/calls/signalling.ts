@@ -1,11 +1,13 @@
 import { z } from 'zod';
 import { defineOperation, idSchema, ROLES } from '../core';
 
+export const MAX_CANDIDATE_COUNT = 100;
+
 const handshakeSchema = z.object({
   /** Counts the connection attempts between two endpoints. An answer repeats its offer's round. */
   round: z.int().positive(),
   sdp: z.string().max(40_000),
-  candidates: z.array(z.string().max(500)).max(100),
+  candidates: z.array(z.string().max(500)).max(MAX_CANDIDATE_COUNT),
 });
 export type Handshake = z.infer<typeof handshakeSchema>;
 
@@ -26,7 +28,7 @@ export type Signal = z.infer<typeof signalSchema>;
 export interface Signalling {
   publish(signal: Signal): void;
   /** Calls `listener` with every endpoint's latest signal, initially and on each change. */
-  watch(listener: (signals: Signal[]) => void): () => void;
+  subscribe(listener: (signals: Signal[]) => void): () => void;
 }
 
 export interface IceServer {

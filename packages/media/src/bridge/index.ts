@@ -1,0 +1,2 @@
+export * from './bridged-session';
+export * from './protocol';

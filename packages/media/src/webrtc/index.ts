@@ -1,0 +1,1 @@
+export { WebRtcSession } from './webrtc-session';
