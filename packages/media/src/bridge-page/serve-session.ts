@@ -1,5 +1,5 @@
-import type { MediaEvents, Signal, Signalling } from '@nearhand/shared/calls';
-import { createRpc, type AppApi, type PageApi, type TextChannel } from '../bridge';
+import type { MediaEvents, Signal, Signalling, TextChannel } from '@nearhand/shared/calls';
+import { createRpc, type AppApi, type PageApi } from '../bridge';
 import { toDataUrl } from '../device-session';
 import { WebRtcSession } from '../webrtc';
 import { RelayedScreen } from './relayed-screen';

@@ -6,22 +6,12 @@ import {
   type MediaSession,
   type MediaSessionOptions,
   type Recording,
+  type ScreenRelay,
+  type TextChannel,
 } from '@nearhand/shared/calls';
 import { createNanoEvents } from 'nanoevents';
 import pLimit from 'p-limit';
-import { createRpc, type AppApi, type PageApi, type TextChannel } from './protocol';
-
-export interface ScreenRelayListener {
-  onCandidate(candidate: string): void;
-  onEnded(): void;
-}
-
-/** Captures the screen natively and sends it to the web view over an on-device peer connection. */
-export interface ScreenRelay {
-  /** Resolves to the answer SDP, or to null if the user denies screen capture. */
-  start(offerSdp: string, listener: ScreenRelayListener): Promise<string | null>;
-  stop(): void;
-}
+import { createRpc, type AppApi, type PageApi } from './protocol';
 
 export interface BridgeHost {
   channel: TextChannel;

@@ -1,11 +1,5 @@
-import type { DeviceKind, MediaCommands, MediaEvents, MediaSessionOptions, Signal } from '@nearhand/shared/calls';
+import type { DeviceKind, MediaCommands, MediaEvents, MediaSessionOptions, Signal, TextChannel } from '@nearhand/shared/calls';
 import { createBirpc, type BirpcReturn } from 'birpc';
-
-/** An ordered, bidirectional text channel, such as a web view's `postMessage`. */
-export interface TextChannel {
-  post(text: string): void;
-  on(listener: (text: string) => void): void;
-}
 
 /** The procedures that the web view page exposes to the app. */
 export interface PageApi {

@@ -1,4 +1,5 @@
 export * from './bandwidth';
+export type * from './bridge.types';
 export * from './frame-worker';
 export * from './media-session';
 export type * from './media-session.types';

@@ -33,7 +33,7 @@ export interface ControlRecords {
 
 export type ControlState = 'none' | 'requested' | 'declined' | 'granted' | 'revoked';
 
-export const controlCommandSchema = z.union([
+const controlCommandSchema = z.union([
   z.strictObject({ scope: z.literal('camera'), action: z.enum(['on', 'off', 'flip']) }),
   z.strictObject({ scope: z.literal('flashlight'), on: z.boolean() }),
   z.strictObject({ scope: z.literal('zoom'), value: z.number().positive() }),
@@ -86,4 +86,18 @@ export function getSupportedScopes(device: DeviceStatus): ControlScope[] {
     zoom: device.zoom !== null,
   };
   return CONTROL_SCOPES.filter((scope) => isSupported[scope]);
+}
+
+/** Returns the command only if `payload` is well-formed and `activeGrants` gives `senderId` its scope. */
+export function authorizeControlCommand(
+  activeGrants: readonly RemoteControlGrant[],
+  { senderId, targetId }: { senderId: string; targetId: string },
+  payload: unknown,
+): ControlCommand | null {
+  const command = controlCommandSchema.safeParse(payload).data;
+  if (!command) return null;
+  const isGranted = activeGrants.some(
+    (grant) => grant.controllerId === senderId && grant.targetId === targetId && grant.scope === command.scope,
+  );
+  return isGranted ? command : null;
 }

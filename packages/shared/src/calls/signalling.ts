@@ -42,6 +42,10 @@ export interface IceSettings {
   relayOnly: boolean;
 }
 
+export const TURN_CREDENTIAL_TTL_MS = 4 * 60 * 60_000;
+/** Leaves a call at least three hours in which it can reconnect through TURN. */
+export const ICE_SETTINGS_MAX_AGE_MS = 60 * 60_000;
+
 /** Independent of any call, so the app can fetch it before the first ring. */
 export const readIceSettings = defineOperation<IceSettings>()({
   name: 'calls.readIceSettings',

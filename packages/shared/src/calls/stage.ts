@@ -3,7 +3,7 @@ import type { Feed, Rect, Size } from './media-state.types';
 
 /** Video is cropped to fill the stage only if this fraction stays visible, since a mark may be anywhere on it. */
 const MIN_VISIBLE_FRACTION = 0.85;
-const GAP = 12;
+export const THUMBNAIL_GAP = 12;
 
 export interface StageLayout {
   fit: 'cover' | 'contain';
@@ -62,6 +62,6 @@ export function computeStageLayout(
 function computeThumbnailRect(frame: StageFrame, top: number, index: number): Rect {
   const isLarge = frame.width >= 600 && frame.height >= 480;
   const { width, height } = isLarge ? { width: 160, height: 104 } : { width: 80, height: 100 };
-  const x = frame.direction === 'rtl' ? GAP : frame.width - GAP - width;
-  return { x, y: top + index * (height + GAP), width, height };
+  const x = frame.direction === 'rtl' ? THUMBNAIL_GAP : frame.width - THUMBNAIL_GAP - width;
+  return { x, y: top + index * (height + THUMBNAIL_GAP), width, height };
 }

@@ -6,11 +6,16 @@ export type CallsParams = {
 };
 
 export const callsRoutes: Routes<CallsParams> = {
-  Call: { path: 'calls/:callId', title: 'common.tabs.calls', tab: 'Calls', load: async () => () => null },
+  Call: {
+    path: 'calls/:callId',
+    title: 'calls.title',
+    tab: 'Calls',
+    load: async () => (await import('../../screens/calls')).CallScreen,
+  },
   CallSummary: {
     path: 'calls/:callId/summary',
-    title: 'common.tabs.calls',
+    title: 'calls.summary.title',
     tab: 'Calls',
-    load: async () => () => null,
+    load: async () => (await import('../../screens/calls')).CallSummaryScreen,
   },
 };

@@ -1,5 +1,54 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { MediaSurfaceProvider } from '../../components/calls/MediaSurface';
+import { MinimizedCall } from '../../components/calls/MinimizedCall';
+import { useBackgroundCall } from '../../hooks/calls/useBackgroundCall';
+import { useSaveRecording } from '../../hooks/calls/useCallCaptures';
+import { useCallEndedToast } from '../../hooks/calls/useCallEndedToast';
+import { CallMediaContext, useCallMedia } from '../../hooks/calls/useCallMedia';
+import { useCallMediaState } from '../../hooks/calls/useCallMediaState';
+import { useCallSession } from '../../hooks/calls/useCallSession';
+import { RemoteControlContext } from '../../hooks/calls/useRemoteControl';
+import { useRemoteControlState } from '../../hooks/calls/useRemoteControlState';
+import { useScreenAwake } from '../../hooks/calls/useScreenAwake';
+import { useCurrentCall } from '../../hooks/reach/useCurrentCall';
+import { callsRoutes } from '../../navigation/routes/calls.routes';
+import { useCurrentScreen } from '../../navigation/useCurrentScreen';
 
+/** Mounted from placing or accepting a call until it ends. */
+function OngoingCall(): ReactNode {
+  useScreenAwake();
+  useBackgroundCall(useCallMedia().state.self);
+  return useCurrentScreen() === 'Call' ? null : <MinimizedCall />;
+}
+
+/** Owns the media of the current call, above the navigator, so that the call continues on every screen. */
 export function CallProvider({ children }: PropsWithChildren): ReactNode {
-  return children;
+  const currentCall = useCurrentCall();
+  const callId = currentCall?.call.id ?? null;
+  const { callSession, restartSession } = useCallSession(currentCall?.call ?? null, useSaveRecording());
+  // A session outlives its call while it saves a recording.
+  const media = useCallMediaState(currentCall, callSession?.callId === callId ? callSession : null);
+  const remoteControl = useRemoteControlState(media);
+  useCallEndedToast(currentCall?.phase === 'active' ? callId : null);
+
+  useEffect(() => {
+    // Loads the call screen's code while the call rings.
+    if (callId) callsRoutes.Call.load().catch(console.warn);
+  }, [callId]);
+
+  function handleCrash(): void {
+    void callSession?.session.close();
+    restartSession();
+  }
+
+  return (
+    <CallMediaContext value={media}>
+      <RemoteControlContext value={remoteControl}>
+        <MediaSurfaceProvider surface={callSession && <callSession.Surface onCrash={handleCrash} />}>
+          {children}
+          {media && !media.state.superseded && <OngoingCall />}
+        </MediaSurfaceProvider>
+      </RemoteControlContext>
+    </CallMediaContext>
+  );
 }

@@ -1,5 +1,0 @@
-import type { CallDependencies } from '../src/services/calls/dependencies';
-
-export function createCallDependencies(): CallDependencies {
-  return {};
-}

@@ -1,0 +1,45 @@
+import type { MediaState } from '@nearhand/shared/calls';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { useCallMedia } from '../../hooks/calls/useCallMedia';
+import { useRemoteControl } from '../../hooks/calls/useRemoteControl';
+import { makeStyles, spacing } from '../../theme';
+import { Notice } from '../common/Notice';
+import { PermissionBanner } from '../offline/PermissionBanner';
+import { ActivityBanner } from './ActivityBanner';
+import { ControlIndicators } from './ControlPrompts';
+
+const DEVICE_KINDS: (keyof MediaState['deviceErrors'])[] = ['camera', 'microphone', 'screen'];
+
+/** Device errors and this device's ongoing activities, between the stage and the control bar. */
+export function CallBanners(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { state, controls } = useCallMedia();
+  const { issuedGrants } = useRemoteControl();
+  const { self, deviceErrors } = state;
+  const isSharing = self.video === 'screen';
+  const failedKinds = DEVICE_KINDS.filter((kind) => deviceErrors[kind] !== null);
+  if (failedKinds.length === 0 && issuedGrants.length === 0 && !isSharing && !self.recording) return null;
+
+  return (
+    <ScrollView style={styles.container} contentContainerStyle={styles.banners}>
+      {failedKinds.map((kind) =>
+        deviceErrors[kind] === 'denied' ? (
+          <PermissionBanner key={kind} kind={kind} denied />
+        ) : (
+          <Notice key={kind} testID={`device-error-${kind}`} tone="warning" icon="alert" text={t(`calls.deviceErrors.${kind}`)} />
+        ),
+      )}
+      <ControlIndicators />
+      {isSharing && <ActivityBanner testID="sharing-banner" icon="monitor-share" tone="primary" text={t('calls.status.sharing')} onStop={() => controls.setScreenShare(false)} />}
+      {self.recording && <ActivityBanner testID="recording-banner" icon="record-circle" tone="error" text={t('calls.status.ownRecording')} onStop={() => controls.setRecording(false)} />}
+    </ScrollView>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  container: { flexGrow: 0, maxHeight: '35%', backgroundColor: colors.stage.bar },
+  banners: { width: '100%', maxWidth: 640, alignSelf: 'center', gap: spacing.sm, padding: spacing.sm, paddingBottom: 0 },
+}));

@@ -1,0 +1,72 @@
+import { getActiveMembers, isCallLive } from '@nearhand/shared/reach';
+import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOptionalCallMedia } from '../../hooks/calls/useCallMedia';
+import { useCallActions } from '../../hooks/reach/useCallActions';
+import { useCallView } from '../../hooks/reach/useCallView';
+import { useCurrentCall } from '../../hooks/reach/useCurrentCall';
+import { useAction } from '../../hooks/useAction';
+import { useMember } from '../../hooks/useMember';
+import { useGoBack } from '../../navigation/useGoBack';
+import { CallMarksProvider } from '../../providers/marks/CallMarksProvider';
+import { AsyncContent } from '../common/AsyncContent';
+import { Button } from '../common/Button';
+import { EmptyState } from '../common/EmptyState';
+import { Screen } from '../common/Screen';
+import { StagePlaceholder } from './StagePlaceholder';
+
+/**
+ * Renders `children` while this device is in the call `callId`, and the reason otherwise. When the user's part
+ * in the call ends, it replaces the screen with the summary.
+ */
+export function CallGate({ callId, children }: PropsWithChildren<{ callId: string }>): ReactNode {
+  const { t } = useTranslation();
+  const member = useMember();
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const goBack = useGoBack();
+  const currentCall = useCurrentCall();
+  const media = useOptionalCallMedia();
+  const liveView = useCallView(callId);
+  const leave = useAction(useCallActions().leaveCall);
+
+  const view = liveView.data;
+  const isCurrent = currentCall?.call.id === callId;
+  const isParticipating = view && isCallLive(view.state) && getActiveMembers(view).some(({ id }) => id === member.id);
+  const hasEnded = Boolean(view) && !isCurrent && !isParticipating;
+
+  const leaveScreen = useEffectEvent(() => {
+    const isOwnCancellation = view?.endReason === 'cancelled' && view.call.hostId === member.id;
+    if (isOwnCancellation) goBack();
+    else navigation.dispatch(StackActions.replace('CallSummary', { callId }));
+  });
+  useEffect(() => {
+    if (hasEnded && isFocused) leaveScreen();
+  }, [hasEnded, isFocused]);
+
+  if (isCurrent && media && !media.state.superseded) {
+    return (
+      <CallMarksProvider callId={callId} session={media.session} subjectId={media.mainFeedId}>
+        {children}
+      </CallMarksProvider>
+    );
+  }
+  if (hasEnded) return <StagePlaceholder message={t('calls.ended')} />;
+  if (isCurrent && !media) {
+    return (
+      <StagePlaceholder name={currentCall.others[0]?.name} message={t('calls.status.connecting')}>
+        <Button large tone="error" icon="phone-hangup" testID="call-end" label={t('calls.actions.end')} onPress={leave.run} />
+      </StagePlaceholder>
+    );
+  }
+  return (
+    <Screen title={t('calls.title')}>
+      <AsyncContent live={liveView}>
+        {() => (
+          <EmptyState testID="call-elsewhere" icon="devices" title={t('calls.elsewhere.title')} message={t('calls.elsewhere.message')} />
+        )}
+      </AsyncContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { makeStyles, spacing } from '../../theme';
+import { AppText } from '../common/AppText';
+import { Avatar } from '../common/Avatar';
+
+interface StagePlaceholderProps extends PropsWithChildren {
+  name?: string;
+  message: string;
+}
+
+/** Fills the stage while there is no video to show. */
+export function StagePlaceholder({ name, message, children }: StagePlaceholderProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View testID="stage-placeholder" style={[StyleSheet.absoluteFill, styles.placeholder]}>
+      {name ? <Avatar name={name} size={96} /> : null}
+      <AppText variant="title" tone="onFill" center aria-live="polite">
+        {message}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  placeholder: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    padding: spacing.xxl,
+    backgroundColor: colors.stage.background,
+  },
+}));
