@@ -1,9 +1,10 @@
-import type { MediaState } from '@nearhand/shared/calls';
-import type { ReactNode } from 'react';
+import { MAX_RECORDING_DURATION_MS, type DeviceKind, type MediaState } from '@nearhand/shared/calls';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useCallMedia } from '../../hooks/calls/useCallMedia';
 import { useRemoteControl } from '../../hooks/calls/useRemoteControl';
+import { usePermission } from '../../hooks/offline/usePermission';
 import { makeStyles, spacing } from '../../theme';
 import { Notice } from '../common/Notice';
 import { PermissionBanner } from '../offline/PermissionBanner';
@@ -12,12 +13,33 @@ import { ControlIndicators } from './ControlPrompts';
 
 const DEVICE_KINDS: (keyof MediaState['deviceErrors'])[] = ['camera', 'microphone', 'screen'];
 
+/** Reopens the device `kind` when its denied permission is granted during the call. */
+function useReopenOnGrant(kind: DeviceKind): void {
+  const { state, controls } = useCallMedia();
+  const { status, reportPermission } = usePermission(kind);
+  const isDenied = state.deviceErrors[kind] === 'denied';
+
+  const reportDenial = useEffectEvent(() => reportPermission(false));
+  useEffect(() => {
+    if (isDenied) reportDenial();
+  }, [isDenied]);
+
+  const reopenIfDenied = useEffectEvent(() => {
+    if (isDenied) void (kind === 'camera' ? controls.setCamera(true) : controls.setMicrophone(true));
+  });
+  useEffect(() => {
+    if (status === 'granted') reopenIfDenied();
+  }, [status]);
+}
+
 /** Device errors and this device's ongoing activities, between the stage and the control bar. */
 export function CallBanners(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { state, controls } = useCallMedia();
   const { issuedGrants } = useRemoteControl();
+  useReopenOnGrant('camera');
+  useReopenOnGrant('microphone');
   const { self, deviceErrors } = state;
   const isSharing = self.video === 'screen';
   const failedKinds = DEVICE_KINDS.filter((kind) => deviceErrors[kind] !== null);
@@ -34,7 +56,7 @@ export function CallBanners(): ReactNode {
       )}
       <ControlIndicators />
       {isSharing && <ActivityBanner testID="sharing-banner" icon="monitor-share" tone="primary" text={t('calls.status.sharing')} onStop={() => controls.setScreenShare(false)} />}
-      {self.recording && <ActivityBanner testID="recording-banner" icon="record-circle" tone="error" text={t('calls.status.ownRecording')} onStop={() => controls.setRecording(false)} />}
+      {self.recording && <ActivityBanner testID="recording-banner" icon="record-circle" tone="error" text={t('calls.status.ownRecording', { minutes: MAX_RECORDING_DURATION_MS / 60_000 })} onStop={() => controls.setRecording(false)} />}
     </ScrollView>
   );
 }

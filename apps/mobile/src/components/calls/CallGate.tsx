@@ -1,5 +1,5 @@
 import { getActiveMembers, isCallLive } from '@nearhand/shared/reach';
-import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
+import { CommonActions, StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOptionalCallMedia } from '../../hooks/calls/useCallMedia';
@@ -15,6 +15,20 @@ import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { Screen } from '../common/Screen';
 import { StagePlaceholder } from './StagePlaceholder';
+
+/** Screens that only led to this call. Leaving the call returns to the work underneath them. */
+const DIALING_SCREENS = ['Contacts', 'CallSummary'];
+
+function useDialingScreensRemoval(isActive: boolean): void {
+  const navigation = useNavigation();
+  useEffect(() => {
+    if (!isActive) return;
+    navigation.dispatch((state) => {
+      const routes = state.routes.filter(({ name }) => !DIALING_SCREENS.includes(name));
+      return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
+    });
+  }, [isActive, navigation]);
+}
 
 /**
  * Renders `children` while this device is in the call `callId`, and the reason otherwise. When the user's part
@@ -35,6 +49,8 @@ export function CallGate({ callId, children }: PropsWithChildren<{ callId: strin
   const isCurrent = currentCall?.call.id === callId;
   const isParticipating = view && isCallLive(view.state) && getActiveMembers(view).some(({ id }) => id === member.id);
   const hasEnded = Boolean(view) && !isCurrent && !isParticipating;
+
+  useDialingScreensRemoval(isCurrent && currentCall.phase === 'active');
 
   const leaveScreen = useEffectEvent(() => {
     const isOwnCancellation = view?.endReason === 'cancelled' && view.call.hostId === member.id;

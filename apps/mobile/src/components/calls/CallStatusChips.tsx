@@ -36,7 +36,7 @@ export function CallStatusChips(): ReactNode {
   const { call, state, mainFeedId } = useCallMedia();
   const { online } = useConnection();
   const feeds = getJoinedFeeds(state);
-  const joinNames = (userIds: string[]): string => userIds.map((userId) => call.call.names[userId]).join(t('calls.nameSeparator'));
+  const joinNames = (userIds: string[]): string => userIds.map((userId) => call.call.names[userId]).join(t('reach.listSeparator'));
   const getOtherIds = (status: string): string[] => call.others.filter((other) => other.status === status).map(({ id }) => id);
 
   const ringingIds = getOtherIds('ringing');

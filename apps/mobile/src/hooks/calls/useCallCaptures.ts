@@ -4,7 +4,7 @@ import type { CaptureContext } from '@nearhand/shared/offline';
 import type { Call } from '@nearhand/shared/reach';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { i18n } from '../../services/i18n';
-import { discardFile } from '../../services/offline/local-files';
+import { deleteTemporaryFile } from '../../services/offline/local-files';
 import { showError, showToast } from '../../services/toast';
 import { useCapture } from '../offline/useCapture';
 import { useAction } from '../useAction';
@@ -27,7 +27,7 @@ export function useSaveRecording(): (session: MediaSession, call: Call) => Promi
     const recording = await session.stopRecording();
     if (!recording) throw new AppError('aborted', 'calls.capture.emptyRecording');
     await addCapture(recording, buildCaptureContext(call));
-    discardFile(recording);
+    deleteTemporaryFile(recording);
     showToast('success', i18n.t('calls.capture.recordingSaved'));
   };
 }

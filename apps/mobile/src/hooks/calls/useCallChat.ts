@@ -1,8 +1,8 @@
-import type { ChatMessage } from '@nearhand/shared/reach';
-import { useEffect, useEffectEvent, useState } from 'react';
-import { createMessagesSource, sendMessage } from '../../services/reach/messages.api';
-import { getServerTime } from '../../services/clock';
+
+import { useState } from 'react';
+import { createMessagesSource, sendMessage, type ListedMessage } from '../../services/reach/messages.api';
 import { showToast } from '../../services/toast';
+import { useOnNewItem } from '../reach/useOnNewItem';
 import { useMember } from '../useMember';
 import { usePaged, type Paged } from '../usePaged';
 
@@ -10,7 +10,7 @@ const MESSAGE_PAGE_SIZE = 50;
 
 interface CallChat {
   /** Newest first. */
-  messages: Paged<ChatMessage & { pending?: boolean }>;
+  messages: Paged<ListedMessage>;
   sendChatMessage(text: string, messageId: string): Promise<void>;
 }
 
@@ -25,16 +25,14 @@ export function useCallChat(callId: string): CallChat {
 /** Counts the messages from others that arrived while the chat was closed, and shows each as a toast. */
 export function useUnreadChatCount(callId: string, isChatOpen: boolean, openChat: () => void): number {
   const member = useMember();
-  const received = useCallChat(callId).messages.data?.filter(({ senderId }) => senderId !== member.id) ?? [];
-  const [latest] = received;
-  const [mountedAt] = useState(getServerTime);
+  const received = useCallChat(callId).messages.data?.filter(({ senderId }) => senderId !== member.id);
+  const latest = received?.[0];
   const [readUpTo, setReadUpTo] = useState(0);
   if (isChatOpen && latest && latest.sentAt > readUpTo) setReadUpTo(latest.sentAt);
 
-  const announceLatest = useEffectEvent(() => {
-    if (latest && latest.sentAt > mountedAt && !isChatOpen) showToast('info', latest.senderName, latest.text, openChat);
+  useOnNewItem(received, ({ id }) => id, ({ senderName, text }) => {
+    if (!isChatOpen) showToast('info', senderName, text, openChat);
   });
-  useEffect(() => announceLatest(), [latest?.id]);
 
-  return received.filter(({ sentAt }) => sentAt > readUpTo).length;
+  return received?.filter(({ sentAt }) => sentAt > readUpTo).length ?? 0;
 }

@@ -35,7 +35,7 @@ function CallDetails({ view }: { view: CallView }): ReactNode {
     <Card testID="call-details">
       <ListRow
         icon="video"
-        title={members.filter(({ hasJoined }) => hasJoined).map(({ name }) => name).join(t('calls.nameSeparator'))}
+        title={members.filter(({ hasJoined }) => hasJoined).map(({ name }) => name).join(t('reach.listSeparator'))}
         detail={`${formatDateTime(call.startedAt)} · ${duration ? t('calls.summary.duration', { duration }) : t('calls.summary.ongoing')}`}
       />
       {subject ? <ListRow icon="engine" title={subject} onPress={assetId ? () => navigation.navigate('AssetDetail', { assetId }) : undefined} /> : null}
@@ -59,7 +59,7 @@ function SummaryContent({ view, outcome }: { view: CallView; outcome: OutcomeDra
         <CallCaptures callId={callId} emptyText={t('calls.summary.noCaptures')} />
         <SaveAsKnowledgeButton callId={callId} />
       </Card>
-      <CallMarksSummary callId={callId} />
+      {hasJoined && <CallMarksSummary callId={callId} />}
       {hasJoined && (
         <Card title={t('calls.panels.chat')}>
           <ChatTranscript callId={callId} emptyText={t('calls.summary.noChat')} />
