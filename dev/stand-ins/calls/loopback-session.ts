@@ -1,4 +1,9 @@
-import { createBrowserHardware, DeviceSession, type CaptureHardware, type TransportState } from '@nearhand/media/device-session';
+import {
+  createBrowserHardware,
+  DeviceSession,
+  type CaptureHardware,
+  type TransportState,
+} from '@nearhand/media/device-session';
 import { IDLE_DEVICE_STATUS, type DeviceStatus, type StillImage } from '@nearhand/shared/calls';
 
 /** A `MediaSession` without a network: every other user in the roster echoes the local tracks and messages. */

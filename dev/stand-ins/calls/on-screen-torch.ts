@@ -11,7 +11,10 @@ function showIndicator(camera: MediaStreamTrack): () => void {
     'position:fixed;inset:0;z-index:9999;pointer-events:none;box-shadow:inset 0 0 36px 8px lightyellow';
   document.body.append(indicator);
   // A real torch goes off with its camera, and `track.stop()` fires no event.
-  const timer = setInterval(() => camera.readyState === 'ended' && removeIndicator?.(), CAMERA_POLL_INTERVAL_MS);
+  const timer = setInterval(
+    () => camera.readyState === 'ended' && removeIndicator?.(),
+    CAMERA_POLL_INTERVAL_MS,
+  );
   return () => {
     clearInterval(timer);
     indicator.remove();

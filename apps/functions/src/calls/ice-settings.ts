@@ -5,7 +5,10 @@ import { requireSetting, type Settings } from '../core/settings';
 
 /** Splits the comma-separated setting `name`. One malformed URL would make every `RTCPeerConnection` throw. */
 function parseServerUrls(settings: Settings, name: string, pattern: RegExp): string[] {
-  const urls = (settings[name] ?? '').split(',').map((url) => url.trim()).filter(Boolean);
+  const urls = (settings[name] ?? '')
+    .split(',')
+    .map((url) => url.trim())
+    .filter(Boolean);
   if (!urls.every((url) => pattern.test(url))) throw createNotConfiguredError(name);
   return urls;
 }
@@ -26,7 +29,10 @@ export function buildIceSettings(settings: Settings, userId: string, nowMs: numb
   const iceServers: IceServer[] = [];
   if (stunUrls.length > 0) iceServers.push({ urls: stunUrls });
   if (turnUrls.length > 0) {
-    iceServers.push({ urls: turnUrls, ...createTurnCredentials(requireSetting(settings, 'TURN_SECRET'), userId, nowMs) });
+    iceServers.push({
+      urls: turnUrls,
+      ...createTurnCredentials(requireSetting(settings, 'TURN_SECRET'), userId, nowMs),
+    });
   }
   return { iceServers, relayOnly };
 }

@@ -4,6 +4,8 @@ import { buildIceSettings } from './ice-settings';
 
 export const callsModule: FeatureModule = {
   handlers: [
-    defineHandler(readIceSettings, async (_input, { settings, member, now }) => buildIceSettings(settings, member.id, now())),
+    defineHandler(readIceSettings, async (_input, { settings, member, now }) =>
+      buildIceSettings(settings, member.id, now()),
+    ),
   ],
 };

@@ -6,7 +6,8 @@ declare const ReactNativeWebView: { postMessage(text: string): void };
 const channel: TextChannel = {
   post: (text) => ReactNativeWebView.postMessage(text),
   // Android dispatches the event on `document` and iOS on `window`. A capturing listener receives both.
-  on: (listener) => window.addEventListener('message', ({ data }) => listener(String(data)), { capture: true }),
+  on: (listener) =>
+    window.addEventListener('message', ({ data }) => listener(String(data)), { capture: true }),
 };
 
 void serveSession(channel, document.body);

@@ -21,7 +21,8 @@ async function readRecordingChunk(uri: string, chunkIndex: number): Promise<stri
 export async function serveSession(channel: TextChannel, parent: HTMLElement): Promise<void> {
   let signalListener: ((signals: Signal[]) => void) | null = null;
   const app = createRpc<AppApi, PageApi>(channel, {
-    runCommand: (command, args): Promise<unknown> => Reflect.apply(session[command], session, args) as Promise<unknown>,
+    runCommand: (command, args): Promise<unknown> =>
+      Reflect.apply(session[command], session, args) as Promise<unknown>,
     deliverSignals: (signals) => signalListener?.(signals),
     readRecordingChunk,
     addScreenCandidate: (candidate): void => void screen.addCandidate(candidate).catch(console.warn),

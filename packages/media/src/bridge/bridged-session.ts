@@ -25,7 +25,10 @@ export interface BridgeHost {
 const COMMANDS_WITH_RESULT: (keyof MediaCommands)[] = ['grabFrame', 'takeStill'];
 
 /** The app-side proxy of a media session that runs in a web view. */
-export function createBridgedSession({ signalling, ...options }: MediaSessionOptions, host: BridgeHost): MediaSession {
+export function createBridgedSession(
+  { signalling, ...options }: MediaSessionOptions,
+  host: BridgeHost,
+): MediaSession {
   const events = createNanoEvents<MediaEvents>();
   // Android shows one permission dialog at a time.
   const permissionQueue = pLimit(1);
@@ -40,7 +43,9 @@ export function createBridgedSession({ signalling, ...options }: MediaSessionOpt
     getOptions: () => ({ ...options, canShareScreen: host.screenRelay !== null }),
     notifyReady(): void {
       if (closed) return;
-      unsubscribeFromSignals ??= signalling.subscribe((signals) => notifyPage(() => page.deliverSignals(signals)));
+      unsubscribeFromSignals ??= signalling.subscribe((signals) =>
+        notifyPage(() => page.deliverSignals(signals)),
+      );
       resolveReady();
     },
     emitEvent: (event, args) => events.emit(event, ...(args as Parameters<MediaEvents[typeof event]>)),

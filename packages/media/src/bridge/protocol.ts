@@ -1,4 +1,11 @@
-import type { DeviceKind, MediaCommands, MediaEvents, MediaSessionOptions, Signal, TextChannel } from '@nearhand/shared/calls';
+import type {
+  DeviceKind,
+  MediaCommands,
+  MediaEvents,
+  MediaSessionOptions,
+  Signal,
+  TextChannel,
+} from '@nearhand/shared/calls';
 import { createBirpc, type BirpcReturn } from 'birpc';
 
 /** The procedures that the web view page exposes to the app. */

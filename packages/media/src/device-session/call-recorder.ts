@@ -22,7 +22,8 @@ export class CallRecorder {
 
   constructor(private readonly getPlayer: () => FeedPlayer | undefined) {
     const { width, height } = getPlayer()?.frameSize ?? { width: 16, height: 9 };
-    const scaleToEven = (side: number): number => 2 * Math.round((side * MAX_SIDE) / Math.max(width, height) / 2);
+    const scaleToEven = (side: number): number =>
+      2 * Math.round((side * MAX_SIDE) / Math.max(width, height) / 2);
     this.canvas.width = scaleToEven(width);
     this.canvas.height = scaleToEven(height);
     this.drawFrame();

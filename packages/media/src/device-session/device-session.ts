@@ -55,7 +55,10 @@ export abstract class DeviceSession implements MediaSession {
     this.element.style.cssText = 'position:absolute;inset:0;overflow:hidden;isolation:isolate';
     this.devices = new LocalDevices(hardware, () => this.syncState());
     this.state = createIdleMediaState(userId);
-    this.startTimer(() => this.players.forEach((player) => player.resumePlayback()), RESUME_PLAYBACK_INTERVAL_MS);
+    this.startTimer(
+      () => this.players.forEach((player) => player.resumePlayback()),
+      RESUME_PLAYBACK_INTERVAL_MS,
+    );
     this.startTimer(() => this.events.emit('keepalive'), KEEPALIVE_INTERVAL_MS);
   }
 

@@ -12,7 +12,12 @@ export class FeedPlayer {
   private stillSource: { canvas: HTMLCanvasElement; track: MediaStreamTrack | null } | null = null;
 
   constructor(userId: string, onResize: () => void) {
-    Object.assign(this.video, { muted: true, autoplay: true, playsInline: true, disablePictureInPicture: true });
+    Object.assign(this.video, {
+      muted: true,
+      autoplay: true,
+      playsInline: true,
+      disablePictureInPicture: true,
+    });
     this.video.dataset.feed = userId;
     this.video.ariaHidden = 'true';
     this.video.style.cssText = 'position:absolute;object-fit:cover;opacity:0;width:1px;height:1px';

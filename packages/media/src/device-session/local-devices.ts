@@ -2,7 +2,10 @@ import type { DeviceError, DeviceKind, DeviceStatus, Facing, MediaState, Zoom } 
 import pLimit from 'p-limit';
 import { applyCameraSettings, getCameraCapabilities, type CaptureHardware } from './capture-hardware';
 
-type HardwareStatus = Pick<DeviceStatus, 'microphone' | 'video' | 'facing' | 'cameraCount' | 'torch' | 'zoom'>;
+type HardwareStatus = Pick<
+  DeviceStatus,
+  'microphone' | 'video' | 'facing' | 'cameraCount' | 'torch' | 'zoom'
+>;
 
 function toDeviceError(error: unknown): DeviceError {
   const name = error instanceof Error ? error.name : '';
@@ -142,7 +145,10 @@ export class LocalDevices {
     this.cameraIds = devices.filter(({ kind }) => kind === 'videoinput').map(({ deviceId }) => deviceId);
   }
 
-  private async openTrack(kind: DeviceKind, constraints: MediaStreamConstraints): Promise<MediaStreamTrack | null> {
+  private async openTrack(
+    kind: DeviceKind,
+    constraints: MediaStreamConstraints,
+  ): Promise<MediaStreamTrack | null> {
     if (this.closed) return null;
     try {
       if ((await this.hardware.requestPermission?.(kind)) === false) {

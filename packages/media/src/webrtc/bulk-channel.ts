@@ -65,7 +65,9 @@ export class BulkChannel {
         const type = end < message.length ? PACKET_TYPE.chunk : PACKET_TYPE.lastChunk;
         this.inFlightSendTimes.push(performance.now());
         this.sendPacket(type, message.subarray(start, end));
-        await this.waitUntil(() => this.inFlightSendTimes.length < (paced ? this.pacedWindow : UNPACED_WINDOW));
+        await this.waitUntil(
+          () => this.inFlightSendTimes.length < (paced ? this.pacedWindow : UNPACED_WINDOW),
+        );
       }
       await this.waitUntil(() => this.inFlightSendTimes.length === 0);
     });

@@ -22,7 +22,11 @@ export function isSuperseded(signals: readonly Signal[], local: Signal): boolean
  * The endpoints that `local` connects to: for each user in `roster`, the latest joined endpoint, or the ringing
  * endpoints if none has joined. Two ringing endpoints do not connect to each other.
  */
-export function selectRemoteEndpoints(signals: readonly Signal[], roster: readonly string[], local: Signal): Signal[] {
+export function selectRemoteEndpoints(
+  signals: readonly Signal[],
+  roster: readonly string[],
+  local: Signal,
+): Signal[] {
   if (isSuperseded(signals, local)) return [];
   return roster
     .filter((userId) => userId !== local.userId)

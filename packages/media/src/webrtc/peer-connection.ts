@@ -99,7 +99,9 @@ export class PeerConnection {
       const encoding = buildVideoEncoding(profile, { width, height });
       return this.configureSender('video', video, encoding, profile.degradation);
     });
-    this.enqueueTask('audio', () => this.configureSender('audio', audio, { maxBitrate: profile.audioKbps * 1000 }));
+    this.enqueueTask('audio', () =>
+      this.configureSender('audio', audio, { maxBitrate: profile.audioKbps * 1000 }),
+    );
   }
 
   async getEstimatedKbps(): Promise<number | null> {
@@ -170,7 +172,8 @@ export class PeerConnection {
   private enqueueTask(queueName: keyof typeof this.queues, task: () => Promise<void>): void {
     const { signal } = this.abortController;
     this.queues[queueName](() => (signal.aborted ? undefined : task())).catch((error: unknown) => {
-      if (!signal.aborted) console.warn(`The ${queueName} task of connection round ${this.round} failed`, error);
+      if (!signal.aborted)
+        console.warn(`The ${queueName} task of connection round ${this.round} failed`, error);
     });
   }
 }

@@ -43,7 +43,8 @@ export class ReconnectingLink {
     if (attempt?.connection.round !== handshake.round) return;
     if (!attempt.isAnswered) {
       attempt.isAnswered = true;
-      attempt.deadlineMs = performance.now() + (CONNECT_TIMEOUTS_MS[this.attemptCount] ?? MAX_CONNECT_TIMEOUT_MS);
+      attempt.deadlineMs =
+        performance.now() + (CONNECT_TIMEOUTS_MS[this.attemptCount] ?? MAX_CONNECT_TIMEOUT_MS);
       this.attemptCount += 1;
     }
     attempt.connection.applyRemoteHandshake(handshake);

@@ -1,4 +1,9 @@
-import { BandwidthMonitor, IDLE_DEVICE_STATUS, type DeviceStatus, type PeerMessage } from '@nearhand/shared/calls';
+import {
+  BandwidthMonitor,
+  IDLE_DEVICE_STATUS,
+  type DeviceStatus,
+  type PeerMessage,
+} from '@nearhand/shared/calls';
 import type { RemoteFeed } from '../device-session';
 import type { PeerConnection } from './peer-connection';
 import { ReconnectingLink } from './reconnecting-link';
@@ -19,8 +24,10 @@ export interface LocalMedia {
   videoTrack: MediaStreamTrack | null;
 }
 
-export interface RemotePeerOptions
-  extends Pick<StillExchangeOptions, 'copyLocalFrame' | 'onPreview' | 'onPeriodicStill'> {
+export interface RemotePeerOptions extends Pick<
+  StillExchangeOptions,
+  'copyLocalFrame' | 'onPreview' | 'onPeriodicStill'
+> {
   isOfferer: boolean;
   configuration: RTCConfiguration;
   onHandshakeChange(): void;
@@ -114,7 +121,8 @@ export class RemotePeer {
     const audio = this.isMediaAllowed ? local.audioTrack : null;
     connection.setOutgoingMedia({ audio, video, profile: this.selectSendProfile() });
     const audioReceiver = connection.getReceiver('audio');
-    if (audioReceiver) audioReceiver.jitterBufferTarget = this.isBandwidthCritical ? CRITICAL_JITTER_BUFFER_MS : null;
+    if (audioReceiver)
+      audioReceiver.jitterBufferTarget = this.isBandwidthCritical ? CRITICAL_JITTER_BUFFER_MS : null;
   }
 
   async sendMessage(message: WireMessage, body?: Bytes): Promise<void> {
@@ -123,13 +131,16 @@ export class RemotePeer {
     if (!body && JSON.stringify(message).length <= MAX_CONTROL_MESSAGE_LENGTH) {
       return connection.sendControlMessage(message);
     }
-    await this.runTransfer(() => connection.bulkChannel.sendMessage(encodeBulkMessage(message, body), this.isLinkSlow));
+    await this.runTransfer(() =>
+      connection.bulkChannel.sendMessage(encodeBulkMessage(message, body), this.isLinkSlow),
+    );
   }
 
   pollAudioLevel(): void {
     const [source] = this.link.connection?.getReceiver('audio')?.getSynchronizationSources() ?? [];
     const isAudible = this.link.state === 'connected' && this.remote.status.microphone;
-    if (isAudible && (source?.audioLevel ?? 0) > SPEECH_LEVEL_THRESHOLD) this.lastSpeechTimeMs = performance.now();
+    if (isAudible && (source?.audioLevel ?? 0) > SPEECH_LEVEL_THRESHOLD)
+      this.lastSpeechTimeMs = performance.now();
     const speaking = performance.now() - this.lastSpeechTimeMs < SPEECH_HOLD_MS;
     if (speaking === this.speaking) return;
     this.speaking = speaking;
@@ -144,11 +155,13 @@ export class RemotePeer {
     if (this.activeTransferCount > 0) return;
 
     // Firefox reports no estimate. Zero leaves the decision to the probes.
-    const estimateKbps = connection && this.outgoingVideoTrack ? ((await connection.getEstimatedKbps()) ?? 0) : null;
+    const estimateKbps =
+      connection && this.outgoingVideoTrack ? ((await connection.getEstimatedKbps()) ?? 0) : null;
     const manuallyCapped = this.statuses.some(({ lowBandwidth }) => lowBandwidth === 'manual');
     const timeMs = performance.now();
     this.bandwidth.recordEstimate({ timeMs, estimateKbps, manuallyCapped });
-    if (connection && !this.isProbing && this.bandwidth.isProbeDue(timeMs)) void this.probeCapacity(connection);
+    if (connection && !this.isProbing && this.bandwidth.isProbeDue(timeMs))
+      void this.probeCapacity(connection);
   }
 
   close(): void {

@@ -31,7 +31,13 @@ export const SEND_PROFILES = {
   /** At the initial bandwidth estimate the encoder drops large frames, while a small one is sent at once. */
   startup: { ...FULL, maxLongSide: 320, maxShortSide: 240 },
   full: FULL,
-  screen: { ...FULL, maxLongSide: 1920, maxShortSide: 1200, frameRate: 10, degradation: 'maintain-resolution' },
+  screen: {
+    ...FULL,
+    maxLongSide: 1920,
+    maxShortSide: 1200,
+    frameRate: 10,
+    degradation: 'maintain-resolution',
+  },
   low: LOW,
   /** Under 100 kbps, audio has priority. */
   critical: { ...LOW, frameRate: 2, videoKbps: 16 },

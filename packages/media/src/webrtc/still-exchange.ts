@@ -1,5 +1,11 @@
 import type { StillImage } from '@nearhand/shared/calls';
-import { encodeImage, FULL_QUALITY_ENCODING, toStillImage, type EncodedImage, type ImageEncoding } from '../device-session';
+import {
+  encodeImage,
+  FULL_QUALITY_ENCODING,
+  toStillImage,
+  type EncodedImage,
+  type ImageEncoding,
+} from '../device-session';
 import type { Bytes, WireMessage } from './wire-format';
 
 type ImageMessage = Extract<WireMessage, { kind: 'image' }>;
@@ -101,7 +107,10 @@ export class StillExchange {
     return response;
   }
 
-  private async sendImage(purpose: ImageMessage['purpose'], { blob, width, height }: EncodedImage): Promise<void> {
+  private async sendImage(
+    purpose: ImageMessage['purpose'],
+    { blob, width, height }: EncodedImage,
+  ): Promise<void> {
     const type = blob.type === 'image/webp' ? blob.type : 'image/jpeg';
     const body = new Uint8Array(await blob.arrayBuffer());
     await this.options.sendMessage({ kind: 'image', purpose, type, width, height }, body);

@@ -1,5 +1,16 @@
-import type { DeviceStatus, JoinOptions, MediaSessionOptions, Signal, StillImage } from '@nearhand/shared/calls';
-import { createBrowserHardware, DeviceSession, type CaptureHardware, type TransportState } from '../device-session';
+import type {
+  DeviceStatus,
+  JoinOptions,
+  MediaSessionOptions,
+  Signal,
+  StillImage,
+} from '@nearhand/shared/calls';
+import {
+  createBrowserHardware,
+  DeviceSession,
+  type CaptureHardware,
+  type TransportState,
+} from '../device-session';
 import { getNextGeneration, isSuperseded, selectRemoteEndpoints } from './endpoints';
 import { RemotePeer } from './remote-peer';
 
@@ -68,7 +79,9 @@ export class WebRtcSession extends DeviceSession {
   protected getTransportState(): TransportState {
     const peers = [...this.peers.values()];
     // Joined endpoints sort first, so they represent a user who has several.
-    const feeds = peers.map((peer) => peer.remoteFeed).sort((a, b) => Number(b.feed.joined) - Number(a.feed.joined));
+    const feeds = peers
+      .map((peer) => peer.remoteFeed)
+      .sort((a, b) => Number(b.feed.joined) - Number(a.feed.joined));
     return {
       remoteFeeds: this.roster.flatMap((userId) => feeds.find(({ feed }) => feed.userId === userId) ?? []),
       isBandwidthLow: peers.some((peer) => peer.bandwidth.isLow),
@@ -99,7 +112,12 @@ export class WebRtcSession extends DeviceSession {
     for (const [endpointId, { link }] of this.peers) {
       if (link.handshake) handshakes[endpointId] = link.handshake;
     }
-    return { endpointId: this.options.endpointId, userId: this.userId, generation: this.generation, handshakes };
+    return {
+      endpointId: this.options.endpointId,
+      userId: this.userId,
+      generation: this.generation,
+      handshakes,
+    };
   }
 
   private syncPeers(): void {

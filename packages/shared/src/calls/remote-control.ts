@@ -46,7 +46,8 @@ export function buildControlId({ callId, controllerId, targetId, scope }: Contro
 }
 
 export function getControlState(records: ControlRecords, subject: ControlSubject): ControlState {
-  const matchesSubject = (record: ControlSubject): boolean => buildControlId(record) === buildControlId(subject);
+  const matchesSubject = (record: ControlSubject): boolean =>
+    buildControlId(record) === buildControlId(subject);
   const grant = records.grants.find(matchesSubject);
   if (grant?.state === 'granted') return 'granted';
   const request = records.requests.find(matchesSubject);
@@ -56,7 +57,10 @@ export function getControlState(records: ControlRecords, subject: ControlSubject
 }
 
 /** A grant is active only while its controller and its target are both in `presentIds`. */
-export function getActiveGrants(records: ControlRecords, presentIds: readonly string[]): RemoteControlGrant[] {
+export function getActiveGrants(
+  records: ControlRecords,
+  presentIds: readonly string[],
+): RemoteControlGrant[] {
   return records.grants.filter(
     ({ state, controllerId, targetId }) =>
       state === 'granted' && presentIds.includes(controllerId) && presentIds.includes(targetId),
@@ -97,7 +101,8 @@ export function authorizeControlCommand(
   const command = controlCommandSchema.safeParse(payload).data;
   if (!command) return null;
   const isGranted = activeGrants.some(
-    (grant) => grant.controllerId === senderId && grant.targetId === targetId && grant.scope === command.scope,
+    (grant) =>
+      grant.controllerId === senderId && grant.targetId === targetId && grant.scope === command.scope,
   );
   return isGranted ? command : null;
 }

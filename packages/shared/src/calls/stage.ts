@@ -22,7 +22,9 @@ export interface StageFrame extends Size {
  * Without `pinnedId` every device selects the same feed, so all participants draw on the same video.
  */
 export function selectMainFeedId(feeds: readonly Feed[], fieldId: string, pinnedId: string | null): string {
-  const videoFeeds = feeds.filter(({ video }) => video !== 'off').sort((a, b) => (a.userId < b.userId ? -1 : 1));
+  const videoFeeds = feeds
+    .filter(({ video }) => video !== 'off')
+    .sort((a, b) => (a.userId < b.userId ? -1 : 1));
   const fieldFeed = feeds.find(({ userId }) => userId === fieldId);
   const mainFeed =
     feeds.find(({ userId }) => userId === pinnedId) ??

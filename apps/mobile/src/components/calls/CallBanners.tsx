@@ -51,17 +51,46 @@ export function CallBanners(): ReactNode {
         deviceErrors[kind] === 'denied' ? (
           <PermissionBanner key={kind} kind={kind} denied />
         ) : (
-          <Notice key={kind} testID={`device-error-${kind}`} tone="warning" icon="alert" text={t(`calls.deviceErrors.${kind}`)} />
+          <Notice
+            key={kind}
+            testID={`device-error-${kind}`}
+            tone="warning"
+            icon="alert"
+            text={t(`calls.deviceErrors.${kind}`)}
+          />
         ),
       )}
       <ControlIndicators />
-      {isSharing && <ActivityBanner testID="sharing-banner" icon="monitor-share" tone="primary" text={t('calls.status.sharing')} onStop={() => controls.setScreenShare(false)} />}
-      {self.recording && <ActivityBanner testID="recording-banner" icon="record-circle" tone="error" text={t('calls.status.ownRecording', { minutes: MAX_RECORDING_DURATION_MS / 60_000 })} onStop={() => controls.setRecording(false)} />}
+      {isSharing && (
+        <ActivityBanner
+          testID="sharing-banner"
+          icon="monitor-share"
+          tone="primary"
+          text={t('calls.status.sharing')}
+          onStop={() => controls.setScreenShare(false)}
+        />
+      )}
+      {self.recording && (
+        <ActivityBanner
+          testID="recording-banner"
+          icon="record-circle"
+          tone="error"
+          text={t('calls.status.ownRecording', { minutes: MAX_RECORDING_DURATION_MS / 60_000 })}
+          onStop={() => controls.setRecording(false)}
+        />
+      )}
     </ScrollView>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
   container: { flexGrow: 0, maxHeight: '35%', backgroundColor: colors.stage.bar },
-  banners: { width: '100%', maxWidth: 640, alignSelf: 'center', gap: spacing.sm, padding: spacing.sm, paddingBottom: 0 },
+  banners: {
+    width: '100%',
+    maxWidth: 640,
+    alignSelf: 'center',
+    gap: spacing.sm,
+    padding: spacing.sm,
+    paddingBottom: 0,
+  },
 }));

@@ -7,7 +7,13 @@ import { CaptureStrip } from '../offline/CaptureStrip';
 export function CallCaptures({ callId, emptyText }: { callId: string; emptyText: string }): ReactNode {
   return (
     <AsyncContent live={useCaptures({ callId })} skeletonCards={1}>
-      {(captures) => (captures.length > 0 ? <CaptureStrip filter={{ callId }} /> : <AppText tone="secondary">{emptyText}</AppText>)}
+      {(captures) =>
+        captures.length > 0 ? (
+          <CaptureStrip filter={{ callId }} />
+        ) : (
+          <AppText tone="secondary">{emptyText}</AppText>
+        )
+      }
     </AsyncContent>
   );
 }

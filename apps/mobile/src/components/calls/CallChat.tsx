@@ -20,9 +20,17 @@ export function ChatTranscript({ callId, emptyText }: { callId: string; emptyTex
       {(newestFirst) => (
         <View testID="chat-transcript" style={styles.transcript}>
           {newestFirst.length === 0 && <AppText tone="secondary">{emptyText}</AppText>}
-          {messages.loadMore && <Button variant="text" label={t('calls.chat.showEarlier')} onPress={messages.loadMore} />}
+          {messages.loadMore && (
+            <Button variant="text" label={t('calls.chat.showEarlier')} onPress={messages.loadMore} />
+          )}
           {[...newestFirst].reverse().map((message) => (
-            <MessageBubble key={message.id} message={message} isOwn={message.senderId === member.id} showSender status={message.pending ? 'sending' : undefined} />
+            <MessageBubble
+              key={message.id}
+              message={message}
+              isOwn={message.senderId === member.id}
+              showSender
+              status={message.pending ? 'sending' : undefined}
+            />
           ))}
         </View>
       )}
@@ -45,7 +53,12 @@ export function CallChat({ callId }: { callId: string }): ReactNode {
 
   return (
     <View testID="call-chat-panel" style={styles.chat}>
-      <ScrollView ref={scrollView} tabIndex={0} keyboardShouldPersistTaps="handled" onContentSizeChange={scrollToLatest}>
+      <ScrollView
+        ref={scrollView}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        onContentSizeChange={scrollToLatest}
+      >
         <ChatTranscript callId={callId} emptyText={t('calls.chat.empty')} />
       </ScrollView>
       <MessageComposer draftKey={`call-${callId}`} onSend={sendChatMessage} />

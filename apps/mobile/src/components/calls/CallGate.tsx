@@ -47,7 +47,8 @@ export function CallGate({ callId, children }: PropsWithChildren<{ callId: strin
 
   const view = liveView.data;
   const isCurrent = currentCall?.call.id === callId;
-  const isParticipating = view && isCallLive(view.state) && getActiveMembers(view).some(({ id }) => id === member.id);
+  const isParticipating =
+    view && isCallLive(view.state) && getActiveMembers(view).some(({ id }) => id === member.id);
   const hasEnded = Boolean(view) && !isCurrent && !isParticipating;
 
   useDialingScreensRemoval(isCurrent && currentCall.phase === 'active');
@@ -72,7 +73,14 @@ export function CallGate({ callId, children }: PropsWithChildren<{ callId: strin
   if (isCurrent && !media) {
     return (
       <StagePlaceholder name={currentCall.others[0]?.name} message={t('calls.status.connecting')}>
-        <Button large tone="error" icon="phone-hangup" testID="call-end" label={t('calls.actions.end')} onPress={leave.run} />
+        <Button
+          large
+          tone="error"
+          icon="phone-hangup"
+          testID="call-end"
+          label={t('calls.actions.end')}
+          onPress={leave.run}
+        />
       </StagePlaceholder>
     );
   }
@@ -80,7 +88,12 @@ export function CallGate({ callId, children }: PropsWithChildren<{ callId: strin
     <Screen title={t('calls.title')}>
       <AsyncContent live={liveView}>
         {() => (
-          <EmptyState testID="call-elsewhere" icon="devices" title={t('calls.elsewhere.title')} message={t('calls.elsewhere.message')} />
+          <EmptyState
+            testID="call-elsewhere"
+            icon="devices"
+            title={t('calls.elsewhere.title')}
+            message={t('calls.elsewhere.message')}
+          />
         )}
       </AsyncContent>
     </Screen>

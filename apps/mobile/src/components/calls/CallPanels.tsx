@@ -17,7 +17,13 @@ import { RemoteControlPanel } from './RemoteControlPanel';
 const WIDE_HEADER_HEIGHT = 52;
 
 /** Memoised, because the call screen renders on every media state change. */
-const PanelContent = memo(function PanelContent({ call, panel }: { call: Call; panel: CallPanel }): ReactNode {
+const PanelContent = memo(function PanelContent({
+  call,
+  panel,
+}: {
+  call: Call;
+  panel: CallPanel;
+}): ReactNode {
   const { t } = useTranslation();
   switch (panel) {
     case 'job':
@@ -55,9 +61,24 @@ export function CallSidePanel({ call, panel, unreadCount, onChange }: CallSidePa
   const content = <PanelContent call={call} panel={panel} />;
 
   return (
-    <KeyboardAvoidingView testID="call-side-panel" behavior="padding" keyboardVerticalOffset={insets.top + WIDE_HEADER_HEIGHT} style={styles.sidePanel}>
+    <KeyboardAvoidingView
+      testID="call-side-panel"
+      behavior="padding"
+      keyboardVerticalOffset={insets.top + WIDE_HEADER_HEIGHT}
+      style={styles.sidePanel}
+    >
       <View style={styles.tabs}>
-        <ChipGroup label={t('calls.panels.label')} options={[buildTab('job'), buildTab('chat', unreadCount), buildTab('captures', captureCount), buildTab('control')]} value={panel} onChange={onChange} />
+        <ChipGroup
+          label={t('calls.panels.label')}
+          options={[
+            buildTab('job'),
+            buildTab('chat', unreadCount),
+            buildTab('captures', captureCount),
+            buildTab('control'),
+          ]}
+          value={panel}
+          onChange={onChange}
+        />
       </View>
       {panel === 'chat' ? (
         <View style={[styles.content, styles.fill, { marginBottom: insets.bottom }]}>{content}</View>
@@ -71,10 +92,24 @@ export function CallSidePanel({ call, panel, unreadCount, onChange }: CallSidePa
 }
 
 /** One panel as a drawer over the video, on a phone. */
-export function CallPanelSheet({ call, panel, onClose }: { call: Call; panel: CallPanel; onClose: () => void }): ReactNode {
+export function CallPanelSheet({
+  call,
+  panel,
+  onClose,
+}: {
+  call: Call;
+  panel: CallPanel;
+  onClose: () => void;
+}): ReactNode {
   const { t } = useTranslation();
   return (
-    <Sheet visible testID="call-panel-sheet" title={t(`calls.panels.${panel}`)} scroll={panel !== 'chat'} onClose={onClose}>
+    <Sheet
+      visible
+      testID="call-panel-sheet"
+      title={t(`calls.panels.${panel}`)}
+      scroll={panel !== 'chat'}
+      onClose={onClose}
+    >
       <PanelContent call={call} panel={panel} />
     </Sheet>
   );

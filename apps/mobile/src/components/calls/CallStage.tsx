@@ -25,7 +25,12 @@ interface CallStageProps extends PropsWithChildren {
 }
 
 /** The call's video with its annotations, whiteboard and status. `children` are drawn over all of them. */
-export function CallStage({ mainFeedOnly, canDraw = false, headerAction, children }: CallStageProps): ReactNode {
+export function CallStage({
+  mainFeedOnly,
+  canDraw = false,
+  headerAction,
+  children,
+}: CallStageProps): ReactNode {
   const { t } = useTranslation();
   const { direction } = useTheme();
   const styles = useStyles();
@@ -45,13 +50,18 @@ export function CallStage({ mainFeedOnly, canDraw = false, headerAction, childre
     // Showing a shared screen on that same screen would repeat it endlessly.
     if (isOwnFeed && mainFeed.video === 'screen') return t('calls.stage.ownScreen');
     if (mainFeed?.frameSize) return null;
-    if (mainFeed?.video === 'off') return isOwnFeed ? t('calls.stage.ownCameraOff') : t('calls.stage.cameraOff', { name });
+    if (mainFeed?.video === 'off')
+      return isOwnFeed ? t('calls.stage.ownCameraOff') : t('calls.stage.cameraOff', { name });
     return call.phase === 'outgoing' ? t('calls.status.ringing') : t('calls.status.connecting');
   }
   const placeholderMessage = getPlaceholderMessage();
 
   return (
-    <View testID="call-stage" style={styles.stage} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
+    <View
+      testID="call-stage"
+      style={styles.stage}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+    >
       {isFocused && <MediaSurfaceOutlet tiles={tiles} />}
       {placeholderMessage !== null && <StagePlaceholder name={name} message={placeholderMessage} />}
       <AnnotationLayer videoSize={mainFeed?.frameSize ?? null} fit={fit} canDraw={canDraw} />

@@ -21,7 +21,11 @@ interface StatusChipProps extends PropsWithChildren {
 function StatusChip({ label, icon, tone, testID, children }: StatusChipProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <Row testID={testID} gap="xs" style={[styles.chip, { backgroundColor: tone ? colors[tone].fill : colors.stage.scrim }]}>
+    <Row
+      testID={testID}
+      gap="xs"
+      style={[styles.chip, { backgroundColor: tone ? colors[tone].fill : colors.stage.scrim }]}
+    >
       {icon && <Icon name={icon} size={16} tone="onFill" />}
       <AppText variant="label" tone="onFill" numberOfLines={1} aria-live="polite" style={styles.label}>
         {label}
@@ -36,13 +40,19 @@ export function CallStatusChips(): ReactNode {
   const { call, state, mainFeedId } = useCallMedia();
   const { online } = useConnection();
   const feeds = getJoinedFeeds(state);
-  const joinNames = (userIds: string[]): string => userIds.map((userId) => call.call.names[userId]).join(t('reach.listSeparator'));
-  const getOtherIds = (status: string): string[] => call.others.filter((other) => other.status === status).map(({ id }) => id);
+  const joinNames = (userIds: string[]): string =>
+    userIds.map((userId) => call.call.names[userId]).join(t('reach.listSeparator'));
+  const getOtherIds = (status: string): string[] =>
+    call.others.filter((other) => other.status === status).map(({ id }) => id);
 
   const ringingIds = getOtherIds('ringing');
   const recordingIds = state.peers.filter(({ recording }) => recording).map(({ userId }) => userId);
-  const isReconnecting = state.peers.some(({ joined, connectionState }) => joined && connectionState === 'reconnecting');
-  const isMainPeerMuted = state.peers.some(({ userId, frameSize, microphone }) => userId === mainFeedId && frameSize && !microphone);
+  const isReconnecting = state.peers.some(
+    ({ joined, connectionState }) => joined && connectionState === 'reconnecting',
+  );
+  const isMainPeerMuted = state.peers.some(
+    ({ userId, frameSize, microphone }) => userId === mainFeedId && frameSize && !microphone,
+  );
 
   return (
     <>
@@ -54,31 +64,72 @@ export function CallStatusChips(): ReactNode {
         </StatusChip>
       )}
       {ringingIds.length > 0 && (
-        <StatusChip testID="call-ringing" icon="phone-ring" tone="primary" label={t('calls.status.ringingNames', { names: joinNames(ringingIds) })} />
+        <StatusChip
+          testID="call-ringing"
+          icon="phone-ring"
+          tone="primary"
+          label={t('calls.status.ringingNames', { names: joinNames(ringingIds) })}
+        />
       )}
-      {!online && <StatusChip testID="call-offline" icon="cloud-off-outline" tone="error" label={t('common.errors.noConnection')} />}
-      {isReconnecting && <StatusChip testID="call-reconnecting" icon="sync" tone="warning" label={t('calls.status.reconnecting')} />}
+      {!online && (
+        <StatusChip
+          testID="call-offline"
+          icon="cloud-off-outline"
+          tone="error"
+          label={t('common.errors.noConnection')}
+        />
+      )}
+      {isReconnecting && (
+        <StatusChip
+          testID="call-reconnecting"
+          icon="sync"
+          tone="warning"
+          label={t('calls.status.reconnecting')}
+        />
+      )}
       {feeds.some(({ lowBandwidth }) => lowBandwidth !== 'off') && (
-        <StatusChip testID="low-bandwidth-indicator" icon="signal-cellular-1" tone="warning" label={t('calls.actions.lowBandwidth')} />
+        <StatusChip
+          testID="low-bandwidth-indicator"
+          icon="signal-cellular-1"
+          tone="warning"
+          label={t('calls.actions.lowBandwidth')}
+        />
       )}
       {feeds.some(({ stillsOnly }) => stillsOnly) && (
-        <StatusChip testID="stills-indicator" icon="image-multiple" tone="warning" label={t('calls.actions.stills')} />
+        <StatusChip
+          testID="stills-indicator"
+          icon="image-multiple"
+          tone="warning"
+          label={t('calls.actions.stills')}
+        />
       )}
       {feeds.some(({ recording }) => recording) && (
         <StatusChip
           testID="recording-indicator"
           icon="record-circle"
           tone="error"
-          label={recordingIds.length > 0 ? t('calls.status.recordingBy', { names: joinNames(recordingIds) }) : t('calls.status.recording')}
+          label={
+            recordingIds.length > 0
+              ? t('calls.status.recordingBy', { names: joinNames(recordingIds) })
+              : t('calls.status.recording')
+          }
         />
       )}
-      {isMainPeerMuted && <StatusChip testID="main-feed-muted" icon="microphone-off" label={t('calls.status.muted')} />}
+      {isMainPeerMuted && (
+        <StatusChip testID="main-feed-muted" icon="microphone-off" label={t('calls.status.muted')} />
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  chip: { maxWidth: '100%', paddingHorizontal: spacing.md, paddingVertical: 6, borderRadius: radius.chip, pointerEvents: 'none' },
+  chip: {
+    maxWidth: '100%',
+    paddingHorizontal: spacing.md,
+    paddingVertical: 6,
+    borderRadius: radius.chip,
+    pointerEvents: 'none',
+  },
   label: { flexShrink: 1 },
   duration: { flexShrink: 0, fontVariant: ['tabular-nums'] },
 });

@@ -24,11 +24,26 @@ export function ControlConsentCard(): ReactNode {
     <PromptCard
       testID="control-consent"
       icon={SCOPE_ICONS[pendingRequest.scope]}
-      title={t(`calls.control.consent.${pendingRequest.scope}`, { name: names[pendingRequest.controllerId] ?? '' })}
+      title={t(`calls.control.consent.${pendingRequest.scope}`, {
+        name: names[pendingRequest.controllerId] ?? '',
+      })}
       message={t('calls.control.consentHint')}
     >
-      <Button grow large variant="tonal" testID="control-deny" label={t('calls.control.deny')} onPress={() => denyRequest(pendingRequest)} />
-      <Button grow large testID="control-allow" label={t('calls.control.allow')} onPress={() => grantRequest(pendingRequest)} />
+      <Button
+        grow
+        large
+        variant="tonal"
+        testID="control-deny"
+        label={t('calls.control.deny')}
+        onPress={() => denyRequest(pendingRequest)}
+      />
+      <Button
+        grow
+        large
+        testID="control-allow"
+        label={t('calls.control.allow')}
+        onPress={() => grantRequest(pendingRequest)}
+      />
     </PromptCard>
   );
 }

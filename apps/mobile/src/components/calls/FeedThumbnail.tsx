@@ -55,6 +55,14 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   withoutVideo: { backgroundColor: colors.stage.bar },
   speaking: { borderColor: colors.stage.success },
-  caption: { position: 'absolute', start: 0, end: 0, bottom: 0, paddingHorizontal: 6, paddingVertical: 2, backgroundColor: colors.stage.scrim },
+  caption: {
+    position: 'absolute',
+    start: 0,
+    end: 0,
+    bottom: 0,
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    backgroundColor: colors.stage.scrim,
+  },
   name: { flexShrink: 1 },
 }));

@@ -19,7 +19,13 @@ function AssetOverview({ assetId }: { assetId: string }): ReactNode {
       {(asset) => (
         <>
           <Card>
-            <ListRow testID="job-asset" icon="engine" title={asset.name} detail={[asset.tag, asset.site].filter(Boolean).join(' · ')} onPress={() => navigation.navigate('AssetDetail', { assetId })} />
+            <ListRow
+              testID="job-asset"
+              icon="engine"
+              title={asset.name}
+              detail={[asset.tag, asset.site].filter(Boolean).join(' · ')}
+              onPress={() => navigation.navigate('AssetDetail', { assetId })}
+            />
           </Card>
           <ReadingsPanel asset={asset} />
         </>
@@ -33,7 +39,15 @@ export function JobPanel({ call }: { call: Call }): ReactNode {
   const { t } = useTranslation();
   const { note, assetId, runId } = call;
   if (!note && !assetId && !runId) {
-    return <EmptyState testID="job-empty" icon="clipboard-text-outline" tone="neutral" title={t('calls.job.emptyTitle')} message={t('calls.job.emptyMessage')} />;
+    return (
+      <EmptyState
+        testID="job-empty"
+        icon="clipboard-text-outline"
+        tone="neutral"
+        title={t('calls.job.emptyTitle')}
+        message={t('calls.job.emptyMessage')}
+      />
+    );
   }
   return (
     <>

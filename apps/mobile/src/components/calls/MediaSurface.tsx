@@ -1,5 +1,16 @@
 import type { Tile } from '@nearhand/shared/calls';
-import { createContext, useContext, useEffect, useId, useLayoutEffect, useState, type Dispatch, type PropsWithChildren, type ReactNode, type SetStateAction } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useId,
+  useLayoutEffect,
+  useState,
+  type Dispatch,
+  type PropsWithChildren,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal, PortalHost, PortalProvider } from 'react-native-teleport';
 import { useCallMedia } from '../../hooks/calls/useCallMedia';
@@ -13,7 +24,10 @@ const SetHostNameContext = createContext<Dispatch<SetStateAction<string | undefi
  * Mounts `surface` once and reparents it into the most recently mounted `MediaSurfaceOutlet`. Remounting it
  * instead would reload the phone's web view and drop the call.
  */
-export function MediaSurfaceProvider({ surface, children }: PropsWithChildren<{ surface: ReactNode }>): ReactNode {
+export function MediaSurfaceProvider({
+  surface,
+  children,
+}: PropsWithChildren<{ surface: ReactNode }>): ReactNode {
   const [hostName, setHostName] = useState<string>();
   return (
     <PortalProvider>
@@ -40,7 +54,10 @@ export function MediaSurfaceOutlet({ tiles }: { tiles: Tile[] }): ReactNode {
     setHostName?.(hostName);
     return () => setHostName?.((current) => (current === hostName ? undefined : current));
   }, [hostName, setHostName]);
-  useEffect(() => void session.setTiles(JSON.parse(tilesJson) as Tile[]).catch(console.warn), [session, tilesJson]);
+  useEffect(
+    () => void session.setTiles(JSON.parse(tilesJson) as Tile[]).catch(console.warn),
+    [session, tilesJson],
+  );
 
   return (
     <View aria-hidden style={styles.outlet}>

@@ -27,7 +27,12 @@ function CallWindow(): ReactNode {
   const styles = useStyles();
   const { call, state, mainFeedId } = useCallMedia();
   const feeds = getJoinedFeeds(state);
-  const { tiles } = computeStageLayout({ ...VIDEO_SIZE, thumbnailsTop: null, direction }, feeds, mainFeedId, call.me.id);
+  const { tiles } = computeStageLayout(
+    { ...VIDEO_SIZE, thumbnailsTop: null, direction },
+    feeds,
+    mainFeedId,
+    call.me.id,
+  );
   const hasVideo = feeds.some(({ userId, frameSize }) => userId === mainFeedId && frameSize);
 
   return (
@@ -104,7 +109,13 @@ export function MinimizedCall(): ReactNode {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  overlay: { position: 'absolute', start: spacing.md, end: spacing.md, gap: spacing.sm, pointerEvents: 'box-none' },
+  overlay: {
+    position: 'absolute',
+    start: spacing.md,
+    end: spacing.md,
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
   window: {
     width: VIDEO_SIZE.width,
     borderRadius: radius.card,

@@ -25,7 +25,13 @@ export function MoreCommandsSheet({ visible, commands, onClose }: MoreCommandsSh
   const { zoom } = state.self;
 
   return (
-    <Sheet dialog testID="call-more-sheet" visible={visible} title={t('calls.actions.more')} onClose={onClose}>
+    <Sheet
+      dialog
+      testID="call-more-sheet"
+      visible={visible}
+      title={t('calls.actions.more')}
+      onClose={onClose}
+    >
       <View style={styles.grid}>
         {commands.map(({ id, icon, label, isActive, disabled, count = 0, onPress }) => (
           <Touchable
@@ -46,7 +52,13 @@ export function MoreCommandsSheet({ visible, commands, onClose }: MoreCommandsSh
           </Touchable>
         ))}
       </View>
-      {zoom && <ListRow icon="magnify-plus" title={t('calls.control.scopes.zoom')} trailing={<ZoomStepper zoom={zoom} onChange={controls.setZoom} />} />}
+      {zoom && (
+        <ListRow
+          icon="magnify-plus"
+          title={t('calls.control.scopes.zoom')}
+          trailing={<ZoomStepper zoom={zoom} onChange={controls.setZoom} />}
+        />
+      )}
     </Sheet>
   );
 }

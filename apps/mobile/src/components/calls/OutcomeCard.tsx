@@ -22,11 +22,21 @@ export function OutcomeCard({ outcome, canEdit }: { outcome: OutcomeDraft; canEd
             label={t('calls.summary.outcome')}
             placeholder={t('calls.summary.outcomePlaceholder')}
             hint={t('calls.summary.outcomeHint')}
-            error={outcome.isTooLong ? t('calls.summary.outcomeTooLong', { max: MAX_OUTCOME_LENGTH }) : undefined}
+            error={
+              outcome.isTooLong ? t('calls.summary.outcomeTooLong', { max: MAX_OUTCOME_LENGTH }) : undefined
+            }
             value={outcome.text}
             onChangeText={outcome.setText}
           />
-          {outcome.isDirty && <Button variant="tonal" testID="outcome-save" label={t('calls.summary.saveOutcome')} busy={save.busy} onPress={save.run} />}
+          {outcome.isDirty && (
+            <Button
+              variant="tonal"
+              testID="outcome-save"
+              label={t('calls.summary.saveOutcome')}
+              busy={save.busy}
+              onPress={save.run}
+            />
+          )}
         </>
       ) : (
         <AppText selectable tone={outcome.text ? 'default' : 'secondary'}>

@@ -1,4 +1,9 @@
-import { getSupportedScopes, type ControlScope, type ControlState, type PeerFeed } from '@nearhand/shared/calls';
+import {
+  getSupportedScopes,
+  type ControlScope,
+  type ControlState,
+  type PeerFeed,
+} from '@nearhand/shared/calls';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -30,20 +35,38 @@ function GrantedControls({ peer, scope }: ScopeProps): ReactNode {
   const { t } = useTranslation();
   const { sendCommand } = useRemoteControl();
   if (scope === 'zoom') {
-    return peer.zoom && <ZoomStepper zoom={peer.zoom} onChange={(value) => sendCommand(peer.userId, { scope, value })} />;
+    return (
+      peer.zoom && (
+        <ZoomStepper zoom={peer.zoom} onChange={(value) => sendCommand(peer.userId, { scope, value })} />
+      )
+    );
   }
   if (scope === 'flashlight') {
     return (
-      <Button testID="control-torch" label={t(peer.torch ? 'calls.actions.torchOff' : 'calls.actions.torchOn')} onPress={() => sendCommand(peer.userId, { scope, on: !peer.torch })} />
+      <Button
+        testID="control-torch"
+        label={t(peer.torch ? 'calls.actions.torchOff' : 'calls.actions.torchOn')}
+        onPress={() => sendCommand(peer.userId, { scope, on: !peer.torch })}
+      />
     );
   }
   if (peer.video === 'screen') return <AppText tone="secondary">{t('calls.control.sharingScreen')}</AppText>;
   const isCameraOn = peer.video === 'camera';
   return (
     <Row wrap>
-      <Button grow testID="control-camera-toggle" label={t(isCameraOn ? 'calls.actions.cameraOff' : 'calls.actions.cameraOn')} onPress={() => sendCommand(peer.userId, { scope, action: isCameraOn ? 'off' : 'on' })} />
+      <Button
+        grow
+        testID="control-camera-toggle"
+        label={t(isCameraOn ? 'calls.actions.cameraOff' : 'calls.actions.cameraOn')}
+        onPress={() => sendCommand(peer.userId, { scope, action: isCameraOn ? 'off' : 'on' })}
+      />
       {isCameraOn && peer.cameraCount > 1 && (
-        <Button grow variant="tonal" label={t('calls.actions.flip')} onPress={() => sendCommand(peer.userId, { scope, action: 'flip' })} />
+        <Button
+          grow
+          variant="tonal"
+          label={t('calls.actions.flip')}
+          onPress={() => sendCommand(peer.userId, { scope, action: 'flip' })}
+        />
       )}
     </Row>
   );
@@ -55,14 +78,25 @@ function ScopeSection({ peer, scope }: ScopeProps): ReactNode {
   const { getState, requestControl } = useRemoteControl();
   const state = getState(peer.userId, scope);
   const requestButton = (
-    <Button variant="tonal" testID={`control-request-${scope}`} label={t(state === 'none' ? 'calls.control.ask' : 'calls.control.askAgain')} onPress={() => requestControl(peer.userId, scope)} />
+    <Button
+      variant="tonal"
+      testID={`control-request-${scope}`}
+      label={t(state === 'none' ? 'calls.control.ask' : 'calls.control.askAgain')}
+      onPress={() => requestControl(peer.userId, scope)}
+    />
   );
   return (
     <View testID={`control-${scope}`} style={styles.scope} aria-live="polite">
       <ListRow
         icon={SCOPE_ICONS[scope]}
         title={t(`calls.control.scopes.${scope}`)}
-        trailing={state === 'none' ? requestButton : <Badge tone={STATE_TONES[state]} label={t(`calls.control.states.${state}`)} />}
+        trailing={
+          state === 'none' ? (
+            requestButton
+          ) : (
+            <Badge tone={STATE_TONES[state]} label={t(`calls.control.states.${state}`)} />
+          )
+        }
       />
       {state === 'granted' && <GrantedControls peer={peer} scope={scope} />}
       {(state === 'declined' || state === 'revoked') && requestButton}
@@ -82,7 +116,11 @@ export function RemoteControlPanel(): ReactNode {
         .map((peer) => {
           const scopes = getSupportedScopes(peer);
           return (
-            <Card key={peer.userId} testID={`control-target-${peer.userId}`} title={call.call.names[peer.userId]}>
+            <Card
+              key={peer.userId}
+              testID={`control-target-${peer.userId}`}
+              title={call.call.names[peer.userId]}
+            >
               {scopes.length === 0 && <AppText tone="secondary">{t('calls.control.unsupported')}</AppText>}
               {scopes.map((scope) => (
                 <ScopeSection key={scope} peer={peer} scope={scope} />

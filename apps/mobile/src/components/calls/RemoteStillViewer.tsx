@@ -20,13 +20,29 @@ export function RemoteStillViewer(): ReactNode {
   return (
     <View testID={`remote-still-${remoteStill.status}`} style={[StyleSheet.absoluteFill, styles.viewer]}>
       <Row style={styles.header}>
-        {remoteStill.status === 'saved' ? <Icon name="check-circle" color={colors.stage.success} /> : <ActivityIndicator aria-hidden color={colors.stage.text} />}
+        {remoteStill.status === 'saved' ? (
+          <Icon name="check-circle" color={colors.stage.success} />
+        ) : (
+          <ActivityIndicator aria-hidden color={colors.stage.text} />
+        )}
         <AppText tone="onFill" aria-live="polite" style={styles.status}>
           {statusText}
         </AppText>
-        <Button variant="tonal" testID="remote-still-close" label={t('calls.still.close')} onPress={dismissRemoteStill} />
+        <Button
+          variant="tonal"
+          testID="remote-still-close"
+          label={t('calls.still.close')}
+          onPress={dismissRemoteStill}
+        />
       </Row>
-      {remoteStill.status !== 'requested' && <Image aria-label={statusText} source={{ uri: remoteStill.image.uri }} resizeMode="contain" style={styles.image} />}
+      {remoteStill.status !== 'requested' && (
+        <Image
+          aria-label={statusText}
+          source={{ uri: remoteStill.image.uri }}
+          resizeMode="contain"
+          style={styles.image}
+        />
+      )}
     </View>
   );
 }

@@ -10,15 +10,27 @@ export function StillsOffer(): ReactNode {
   const { t } = useTranslation();
   const { state, controls } = useCallMedia();
   const [isAnswered, setIsAnswered] = useState(false);
-  if (isAnswered || !state.stillsRecommended || getJoinedFeeds(state).some(({ stillsOnly }) => stillsOnly)) return null;
+  if (isAnswered || !state.stillsRecommended || getJoinedFeeds(state).some(({ stillsOnly }) => stillsOnly))
+    return null;
 
   function acceptOffer(): Promise<void> {
     setIsAnswered(true);
     return controls.setStillsOnly(true);
   }
   return (
-    <PromptCard testID="stills-offer" icon="signal-cellular-outline" title={t('calls.stillsOffer.title')} message={t('calls.stillsOffer.message')}>
-      <Button grow large variant="tonal" label={t('calls.stillsOffer.decline')} onPress={() => setIsAnswered(true)} />
+    <PromptCard
+      testID="stills-offer"
+      icon="signal-cellular-outline"
+      title={t('calls.stillsOffer.title')}
+      message={t('calls.stillsOffer.message')}
+    >
+      <Button
+        grow
+        large
+        variant="tonal"
+        label={t('calls.stillsOffer.decline')}
+        onPress={() => setIsAnswered(true)}
+      />
       <Button grow large testID="stills-accept" label={t('calls.actions.stills')} onPress={acceptOffer} />
     </PromptCard>
   );

@@ -1,4 +1,9 @@
-import { getCounterpartIds, getCounterpartNames, pickCallSubject, type CallView } from '@nearhand/shared/reach';
+import {
+  getCounterpartIds,
+  getCounterpartNames,
+  pickCallSubject,
+  type CallView,
+} from '@nearhand/shared/reach';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -55,13 +60,31 @@ export function UnansweredCall({ view }: { view: CallView }): ReactNode {
     >
       <View style={styles.actions}>
         {contactId !== undefined && (
-          <Button testID="call-again" icon="video" label={t(isHost ? 'calls.unanswered.callAgain' : 'calls.unanswered.callBack')} busy={dialer.dialById.busy} onPress={() => dialer.dialById.run(contactId, subject)} />
+          <Button
+            testID="call-again"
+            icon="video"
+            label={t(isHost ? 'calls.unanswered.callAgain' : 'calls.unanswered.callBack')}
+            busy={dialer.dialById.busy}
+            onPress={() => dialer.dialById.run(contactId, subject)}
+          />
         )}
         {contactId !== undefined && isHost && !isRequestSent && (
-          <Button variant="tonal" testID="call-send-request" icon="email-outline" label={t('calls.unanswered.sendRequest')} busy={sendRequest.busy} onPress={() => sendRequest.run(contactId)} />
+          <Button
+            variant="tonal"
+            testID="call-send-request"
+            icon="email-outline"
+            label={t('calls.unanswered.sendRequest')}
+            busy={sendRequest.busy}
+            onPress={() => sendRequest.run(contactId)}
+          />
         )}
         {isHost && (
-          <Button variant="tonal" icon="account-search" label={t('calls.unanswered.callSomeoneElse')} onPress={() => navigation.dispatch(StackActions.popTo('Contacts', contactsParams))} />
+          <Button
+            variant="tonal"
+            icon="account-search"
+            label={t('calls.unanswered.callSomeoneElse')}
+            onPress={() => navigation.dispatch(StackActions.popTo('Contacts', contactsParams))}
+          />
         )}
       </View>
       <CallRequestSheet dialer={dialer} />

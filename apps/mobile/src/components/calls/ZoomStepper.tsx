@@ -7,7 +7,13 @@ import { Row } from '../common/Row';
 
 const STEP_COUNT = 8;
 
-export function ZoomStepper({ zoom, onChange }: { zoom: Zoom; onChange: (value: number) => unknown }): ReactNode {
+export function ZoomStepper({
+  zoom,
+  onChange,
+}: {
+  zoom: Zoom;
+  onChange: (value: number) => unknown;
+}): ReactNode {
   const { t } = useTranslation();
   const { min, max, value } = zoom;
   const step = (max - min) / STEP_COUNT;
@@ -15,9 +21,23 @@ export function ZoomStepper({ zoom, onChange }: { zoom: Zoom; onChange: (value: 
   const ratio = value / Math.max(1, min);
   return (
     <Row>
-      <IconButton tonal testID="zoom-out" icon="minus" label={t('calls.control.zoomOut')} disabled={value <= min} onPress={() => onChange(Math.max(min, value - step))} />
+      <IconButton
+        tonal
+        testID="zoom-out"
+        icon="minus"
+        label={t('calls.control.zoomOut')}
+        disabled={value <= min}
+        onPress={() => onChange(Math.max(min, value - step))}
+      />
       <AppText bold testID="zoom-value">{`${ratio.toFixed(1)}×`}</AppText>
-      <IconButton tonal testID="zoom-in" icon="plus" label={t('calls.control.zoomIn')} disabled={value >= max} onPress={() => onChange(Math.min(max, value + step))} />
+      <IconButton
+        tonal
+        testID="zoom-in"
+        icon="plus"
+        label={t('calls.control.zoomIn')}
+        disabled={value >= max}
+        onPress={() => onChange(Math.min(max, value + step))}
+      />
     </Row>
   );
 }

@@ -13,7 +13,8 @@ import type { CallControls, CallMedia, RemoteStill } from './useCallMedia';
 const CAPTURE_TOPIC = 'capture';
 
 export type CaptureSource = Pick<CallMedia, 'call' | 'session' | 'state' | 'mainFeedId'>;
-type CallCaptures = Pick<CallControls, 'takePhoto' | 'setRecording'> & Pick<CallMedia, 'remoteStill' | 'dismissRemoteStill'>;
+type CallCaptures = Pick<CallControls, 'takePhoto' | 'setRecording'> &
+  Pick<CallMedia, 'remoteStill' | 'dismissRemoteStill'>;
 
 function buildCaptureContext({ id, assetId, assetTag, runId }: Call): CaptureContext {
   return { callId: id, assetId, runId, label: [i18n.t('calls.title'), assetTag].filter(Boolean).join(' · ') };
@@ -68,12 +69,19 @@ export function useCallCaptures(source: CaptureSource | null): CallCaptures {
 
   const handleCaptureNotice = useEffectEvent((type: unknown, senderId: string) => {
     if (type !== 'photo' && type !== 'recording') return;
-    showToast('info', i18n.t(`calls.capture.notice.${type}`, { name: source?.call.call.names[senderId] ?? '' }));
+    showToast(
+      'info',
+      i18n.t(`calls.capture.notice.${type}`, { name: source?.call.call.names[senderId] ?? '' }),
+    );
   });
   useEffect(() => {
     if (!session) return;
-    const unsubscribeFromNotices = subscribeToTopic(session, CAPTURE_TOPIC, (type, senderId) => handleCaptureNotice(type, senderId));
-    const unsubscribeFromPreviews = session.on('preview', (image) => updateRemoteStill({ status: 'preview', image }));
+    const unsubscribeFromNotices = subscribeToTopic(session, CAPTURE_TOPIC, (type, senderId) =>
+      handleCaptureNotice(type, senderId),
+    );
+    const unsubscribeFromPreviews = session.on('preview', (image) =>
+      updateRemoteStill({ status: 'preview', image }),
+    );
     return () => {
       unsubscribeFromNotices();
       unsubscribeFromPreviews();

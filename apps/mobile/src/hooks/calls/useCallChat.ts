@@ -1,4 +1,3 @@
-
 import { useState } from 'react';
 import { createMessagesSource, sendMessage, type ListedMessage } from '../../services/reach/messages.api';
 import { showToast } from '../../services/toast';
@@ -30,9 +29,13 @@ export function useUnreadChatCount(callId: string, isChatOpen: boolean, openChat
   const [readUpTo, setReadUpTo] = useState(0);
   if (isChatOpen && latest && latest.sentAt > readUpTo) setReadUpTo(latest.sentAt);
 
-  useOnNewItem(received, ({ id }) => id, ({ senderName, text }) => {
-    if (!isChatOpen) showToast('info', senderName, text, openChat);
-  });
+  useOnNewItem(
+    received,
+    ({ id }) => id,
+    ({ senderName, text }) => {
+      if (!isChatOpen) showToast('info', senderName, text, openChat);
+    },
+  );
 
   return received?.filter(({ sentAt }) => sentAt > readUpTo).length ?? 0;
 }

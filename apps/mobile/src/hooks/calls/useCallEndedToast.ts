@@ -12,6 +12,8 @@ export function useCallEndedToast(activeCallId: string | null): void {
     if (!callId || activeCallId) return;
     const screen = navigationRef.getCurrentRoute()?.name;
     if (screen === 'Call' || screen === 'CallSummary') return;
-    showToast('info', i18n.t('calls.ended'), i18n.t('calls.openSummary'), () => navigationRef.navigate('CallSummary', { callId }));
+    showToast('info', i18n.t('calls.ended'), i18n.t('calls.openSummary'), () =>
+      navigationRef.navigate('CallSummary', { callId }),
+    );
   }, [activeCallId]);
 }

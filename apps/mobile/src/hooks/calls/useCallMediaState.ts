@@ -16,11 +16,17 @@ interface FeedPin {
 }
 
 function useSessionState(session: MediaSession | undefined): MediaState | null {
-  const subscribe = useCallback((onChange: () => void) => session?.on('state', onChange) ?? (() => undefined), [session]);
+  const subscribe = useCallback(
+    (onChange: () => void) => session?.on('state', onChange) ?? (() => undefined),
+    [session],
+  );
   return useSyncExternalStore(subscribe, () => session?.getState() ?? null);
 }
 
-function createDeviceControls({ session, callId }: CallSession): Omit<CallControls, 'takePhoto' | 'setRecording'> {
+function createDeviceControls({
+  session,
+  callId,
+}: CallSession): Omit<CallControls, 'takePhoto' | 'setRecording'> {
   return {
     setMicrophone(enabled) {
       saveDeviceChoice(callId, 'microphone', enabled);
@@ -39,15 +45,25 @@ function createDeviceControls({ session, callId }: CallSession): Omit<CallContro
   };
 }
 
-function resolveMainFeed({ call }: CurrentCall, state: MediaState, pin: FeedPin | null): { automaticFeedId: string; mainFeedId: string } {
+function resolveMainFeed(
+  { call }: CurrentCall,
+  state: MediaState,
+  pin: FeedPin | null,
+): { automaticFeedId: string; mainFeedId: string } {
   const feeds = getJoinedFeeds(state);
   const automaticFeedId = selectMainFeedId(feeds, call.fieldId, null);
   const isPinValid = pin?.callId === call.id && pin.automaticFeedId === automaticFeedId;
-  return { automaticFeedId, mainFeedId: selectMainFeedId(feeds, call.fieldId, isPinValid ? pin.userId : null) };
+  return {
+    automaticFeedId,
+    mainFeedId: selectMainFeedId(feeds, call.fieldId, isPinValid ? pin.userId : null),
+  };
 }
 
 /** Builds the value of `CallMediaContext`. Null while there is no call, or while it only rings on this device. */
-export function useCallMediaState(call: CurrentCall | null, callSession: CallSession | null): CallMedia | null {
+export function useCallMediaState(
+  call: CurrentCall | null,
+  callSession: CallSession | null,
+): CallMedia | null {
   const state = useSessionState(callSession?.session);
   const [pin, setPin] = useState<FeedPin | null>(null);
   useCallParticipation(call, callSession, state);

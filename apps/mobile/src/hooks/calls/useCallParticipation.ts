@@ -8,12 +8,20 @@ import { useCallActions } from '../reach/useCallActions';
 import { usePreferences } from '../usePreferences';
 
 /** Connects the call's state to its media session: the roster, joining, and the low-bandwidth flag. */
-export function useCallParticipation(call: CurrentCall | null, callSession: CallSession | null, state: MediaState | null): void {
+export function useCallParticipation(
+  call: CurrentCall | null,
+  callSession: CallSession | null,
+  state: MediaState | null,
+): void {
   const [preferences] = usePreferences();
   const { reportLowBandwidth } = useCallActions();
   const session = callSession?.session;
 
-  const rosterKey = call ? getActiveMembers(call).map(({ id }) => id).join() : '';
+  const rosterKey = call
+    ? getActiveMembers(call)
+        .map(({ id }) => id)
+        .join()
+    : '';
   useEffect(() => void session?.setRoster(rosterKey.split(',')).catch(showError), [session, rosterKey]);
 
   const joinSession = useEffectEvent(({ session: joiningSession, initialDevices }: CallSession) => {

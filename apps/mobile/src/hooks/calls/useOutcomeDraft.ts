@@ -35,7 +35,8 @@ export function useOutcomeDraft(callId: string, savedOutcome: string): OutcomeDr
     },
     async saveDraft(): Promise<void> {
       if (!isDirty) return;
-      if (isTooLong) throw new AppError('invalid-argument', 'calls.summary.outcomeTooLong', { max: MAX_OUTCOME_LENGTH });
+      if (isTooLong)
+        throw new AppError('invalid-argument', 'calls.summary.outcomeTooLong', { max: MAX_OUTCOME_LENGTH });
       await saveOutcome(callId, text);
       setTypedText((current) => current ?? text);
       updateStoredDraft((current) => (current === text ? '' : current));

@@ -1,4 +1,10 @@
-import type { ControlCommand, ControlRequest, ControlScope, ControlState, RemoteControlGrant } from '@nearhand/shared/calls';
+import type {
+  ControlCommand,
+  ControlRequest,
+  ControlScope,
+  ControlState,
+  RemoteControlGrant,
+} from '@nearhand/shared/calls';
 import { createContext, useContext } from 'react';
 
 export interface RemoteControl {

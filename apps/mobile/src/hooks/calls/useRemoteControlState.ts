@@ -10,7 +10,12 @@ import {
 } from '@nearhand/shared/calls';
 import type { Call } from '@nearhand/shared/reach';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { createControlSource, writeControlDenial, writeControlGrant, writeControlRequest } from '../../services/calls/remote-control.api';
+import {
+  createControlSource,
+  writeControlDenial,
+  writeControlGrant,
+  writeControlRequest,
+} from '../../services/calls/remote-control.api';
 import { showError } from '../../services/toast';
 import { useLive } from '../useLive';
 import { useMember } from '../useMember';
@@ -34,7 +39,11 @@ function executeCommand(controls: CallControls, command: ControlCommand): Promis
 }
 
 /** Stores the revocation of each grant whose controller or target has left, so that rejoining needs new consent. */
-function useRevocationOnLeave(issuedGrants: RemoteControlGrant[], callId: string | undefined, presentIds: string[]): void {
+function useRevocationOnLeave(
+  issuedGrants: RemoteControlGrant[],
+  callId: string | undefined,
+  presentIds: string[],
+): void {
   const previousGrants = useRef(issuedGrants);
   useEffect(() => {
     for (const grant of previousGrants.current) {
@@ -51,7 +60,8 @@ export function useRemoteControlState(media: CallMedia | null): RemoteControl {
   const call = media?.call.phase === 'active' ? media.call.call : null;
   const session = media?.session;
   const records = useControlRecords(call);
-  const presentIds = media?.call.members.filter(({ status }) => status === 'joined').map(({ id }) => id) ?? [];
+  const presentIds =
+    media?.call.members.filter(({ status }) => status === 'joined').map(({ id }) => id) ?? [];
   const issuedGrants = getActiveGrants(records, presentIds).filter(({ targetId }) => targetId === userId);
   useRevocationOnLeave(issuedGrants, call?.id, presentIds);
 
@@ -60,7 +70,9 @@ export function useRemoteControlState(media: CallMedia | null): RemoteControl {
     if (command && media) void executeCommand(media.controls, command);
   });
   useEffect(
-    () => session && subscribeToTopic(session, CONTROL_TOPIC, (payload, senderId) => handleCommand(payload, senderId)),
+    () =>
+      session &&
+      subscribeToTopic(session, CONTROL_TOPIC, (payload, senderId) => handleCommand(payload, senderId)),
     [session],
   );
 
@@ -76,7 +88,10 @@ export function useRemoteControlState(media: CallMedia | null): RemoteControl {
     getState: (targetId, scope) =>
       call ? getControlState(records, { callId: call.id, controllerId: userId, targetId, scope }) : 'none',
     requestControl(targetId, scope): void {
-      if (call) writeControlRequest(orgId, { callId: call.id, controllerId: userId, targetId, scope }).catch(showError);
+      if (call)
+        writeControlRequest(orgId, { callId: call.id, controllerId: userId, targetId, scope }).catch(
+          showError,
+        );
     },
     sendCommand: (targetId, command) => void session?.send(CONTROL_TOPIC, command, targetId).catch(showError),
   };

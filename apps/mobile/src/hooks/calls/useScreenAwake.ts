@@ -9,7 +9,10 @@ export function useScreenAwake(): void {
   useEffect(() => {
     const acquireLock = (): void => void activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(() => undefined);
     acquireLock();
-    const subscription = AppState.addEventListener('change', (status) => status === 'active' && acquireLock());
+    const subscription = AppState.addEventListener(
+      'change',
+      (status) => status === 'active' && acquireLock(),
+    );
     return () => {
       subscription.remove();
       deactivateKeepAwake(KEEP_AWAKE_TAG).catch(() => undefined);

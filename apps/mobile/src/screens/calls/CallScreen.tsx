@@ -39,11 +39,24 @@ function CallLayout(): ReactNode {
   const canDraw = phase === 'active' && !whiteboard.isOpen && (isWide || isAnnotating);
 
   const minimizeButton = (
-    <IconButton testID="call-minimize" icon="chevron-down" label={t('calls.actions.minimize')} color={colors.stage.text} style={styles.minimize} onPress={goBack} />
+    <IconButton
+      testID="call-minimize"
+      icon="chevron-down"
+      label={t('calls.actions.minimize')}
+      color={colors.stage.text}
+      style={styles.minimize}
+      onPress={goBack}
+    />
   );
 
   return (
-    <View testID="call-screen" style={[styles.screen, { paddingTop: isWide ? 0 : insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}>
+    <View
+      testID="call-screen"
+      style={[
+        styles.screen,
+        { paddingTop: isWide ? 0 : insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
       {!isWide && <LightStatusBar />}
       <View style={styles.main}>
         <CallStage canDraw={canDraw} headerAction={minimizeButton}>
@@ -64,7 +77,9 @@ function CallLayout(): ReactNode {
           onAddParticipant={() => setIsAddingParticipant(true)}
         />
       </View>
-      {isWide && <CallSidePanel call={call} panel={panel ?? 'job'} unreadCount={unreadCount} onChange={setPanel} />}
+      {isWide && (
+        <CallSidePanel call={call} panel={panel ?? 'job'} unreadCount={unreadCount} onChange={setPanel} />
+      )}
       {!isWide && panel && <CallPanelSheet call={call} panel={panel} onClose={() => setPanel(null)} />}
       <AddParticipantSheet visible={isAddingParticipant} onClose={() => setIsAddingParticipant(false)} />
     </View>
@@ -84,5 +99,13 @@ const useStyles = makeStyles(({ colors }) => ({
   screen: { flex: 1, flexDirection: 'row', backgroundColor: colors.stage.background },
   main: { flex: 1 },
   minimize: { backgroundColor: colors.stage.scrim },
-  stageFooter: { position: 'absolute', start: spacing.md, end: spacing.md, bottom: spacing.md, alignItems: 'center', gap: spacing.sm, pointerEvents: 'box-none' },
+  stageFooter: {
+    position: 'absolute',
+    start: spacing.md,
+    end: spacing.md,
+    bottom: spacing.md,
+    alignItems: 'center',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
 }));

@@ -29,16 +29,26 @@ function CallDetails({ view }: { view: CallView }): ReactNode {
   const { call, answeredAt, endedAt, members } = view;
   const { assetId } = call;
   const subject = describeSubject(call, t);
-  const duration = answeredAt !== null && endedAt !== null ? formatDuration((endedAt - answeredAt) / 1000) : null;
+  const duration =
+    answeredAt !== null && endedAt !== null ? formatDuration((endedAt - answeredAt) / 1000) : null;
 
   return (
     <Card testID="call-details">
       <ListRow
         icon="video"
-        title={members.filter(({ hasJoined }) => hasJoined).map(({ name }) => name).join(t('reach.listSeparator'))}
+        title={members
+          .filter(({ hasJoined }) => hasJoined)
+          .map(({ name }) => name)
+          .join(t('reach.listSeparator'))}
         detail={`${formatDateTime(call.startedAt)} · ${duration ? t('calls.summary.duration', { duration }) : t('calls.summary.ongoing')}`}
       />
-      {subject ? <ListRow icon="engine" title={subject} onPress={assetId ? () => navigation.navigate('AssetDetail', { assetId }) : undefined} /> : null}
+      {subject ? (
+        <ListRow
+          icon="engine"
+          title={subject}
+          onPress={assetId ? () => navigation.navigate('AssetDetail', { assetId }) : undefined}
+        />
+      ) : null}
       {call.note ? <Notice title={t('calls.job.note')} text={call.note} /> : null}
     </Card>
   );
@@ -85,9 +95,19 @@ export function CallSummaryScreen(): ReactNode {
       testID="call-summary"
       title={t('calls.summary.title')}
       maxWidth={760}
-      footer={<Button grow testID="call-summary-done" label={t('common.done')} busy={finish.busy} onPress={finish.run} />}
+      footer={
+        <Button
+          grow
+          testID="call-summary-done"
+          label={t('common.done')}
+          busy={finish.busy}
+          onPress={finish.run}
+        />
+      }
     >
-      <AsyncContent live={liveView}>{(view) => <SummaryContent view={view} outcome={outcome} />}</AsyncContent>
+      <AsyncContent live={liveView}>
+        {(view) => <SummaryContent view={view} outcome={outcome} />}
+      </AsyncContent>
     </Screen>
   );
 }

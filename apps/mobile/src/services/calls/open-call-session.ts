@@ -14,7 +14,10 @@ export interface CallSession extends MediaSessionHandle {
 }
 
 /** Opens the media session of `callId`. It uses no camera or microphone until `session.join`. */
-export async function openCallSession(member: Pick<User, 'id' | 'orgId'>, callId: string): Promise<CallSession> {
+export async function openCallSession(
+  member: Pick<User, 'id' | 'orgId'>,
+  callId: string,
+): Promise<CallSession> {
   const { firebase, openMediaSession } = getAppDependencies();
   const [iceSettings, initialDevices] = await Promise.all([
     getIceSettings(member.id),

@@ -1,4 +1,9 @@
-import { buildControlId, type ControlRequest, type ControlSubject, type RemoteControlGrant } from '@nearhand/shared/calls';
+import {
+  buildControlId,
+  type ControlRequest,
+  type ControlSubject,
+  type RemoteControlGrant,
+} from '@nearhand/shared/calls';
 import { doc, serverTimestamp, setDoc } from 'firebase/firestore';
 import { getAppDependencies } from '../../config/dependencies';
 import { generateId } from '../ids';
@@ -32,11 +37,19 @@ function writeRecord<Name extends keyof ControlCollections>(
   collectionName: Name,
   record: Omit<ControlCollections[Name], 'at'> & { id: string },
 ): Promise<void> {
-  return setDoc(doc(getAppDependencies().firebase.db, collectionName, record.id), { ...record, at: serverTimestamp() });
+  return setDoc(doc(getAppDependencies().firebase.db, collectionName, record.id), {
+    ...record,
+    at: serverTimestamp(),
+  });
 }
 
 export function writeControlRequest(orgId: string, subject: ControlSubject): Promise<void> {
-  return writeRecord('remoteControlRequests', { ...subject, id: buildControlId(subject), orgId, requestId: generateId() });
+  return writeRecord('remoteControlRequests', {
+    ...subject,
+    id: buildControlId(subject),
+    orgId,
+    requestId: generateId(),
+  });
 }
 
 export function writeControlDenial(request: ControlRequest): Promise<void> {
@@ -44,6 +57,9 @@ export function writeControlDenial(request: ControlRequest): Promise<void> {
 }
 
 /** Local listeners see the write at once, so a revocation takes effect on this device even while offline. */
-export function writeControlGrant(request: ControlRequest, state: RemoteControlGrant['state']): Promise<void> {
+export function writeControlGrant(
+  request: ControlRequest,
+  state: RemoteControlGrant['state'],
+): Promise<void> {
   return writeRecord('remoteControlGrants', { ...request, state });
 }

@@ -1,4 +1,4 @@
-import { mediaDevices, RTCPeerConnection, type MediaStream } from '@fishjam-cloud/react-native-webrtc';
+import { mediaDevices, RTCPeerConnection, type MediaStream, type RTCIceCandidate } from '@fishjam-cloud/react-native-webrtc';
 import type { ScreenRelay } from '@nearhand/shared/calls';
 import { Platform } from 'react-native';
 
@@ -33,10 +33,10 @@ export function createScreenRelay(): ScreenRelay | null {
       }
       const connection = new RTCPeerConnection();
       activeCapture = { stream, connection };
-      track.addEventListener('ended', listener.onEnded);
-      connection.addEventListener('icecandidate', ({ candidate }) => {
+      track.onended = listener.onEnded;
+      connection.onicecandidate = ({ candidate }: { candidate: RTCIceCandidate | null }): void => {
         if (candidate) listener.onCandidate(candidate.candidate);
-      });
+      };
       await connection.setRemoteDescription({ type: 'offer', sdp: offerSdp });
       connection.addTrack(track, stream);
       await connection.setLocalDescription();

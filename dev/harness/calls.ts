@@ -1,0 +1,75 @@
+import { join } from 'node:path';
+import type { Locator, Page } from '@playwright/test';
+import { build } from 'esbuild';
+import { ROOT_DIRECTORY } from '../stack/environment';
+import type { Device } from './device';
+import type { InboundStats, ResourceCounts } from './media-inspector';
+
+export const UNTHROTTLED_KBPS = 50_000;
+
+export interface LinkConditions {
+  kbps?: number;
+  latencyMs?: number;
+  packetLossPercent?: number;
+}
+
+/** Bundles the browser script at `path`, relative to the project root. */
+export async function bundleBrowserScript(path: string): Promise<string> {
+  const { outputFiles } = await build({ entryPoints: [join(ROOT_DIRECTORY, path)], bundle: true, write: false });
+  return outputFiles.map(({ text }) => text).join('');
+}
+
+/** Limits both directions of the device's link, for HTTP and WebRTC alike. */
+export async function setLinkConditions(
+  { cdp }: Pick<Device, 'cdp'>,
+  { kbps = UNTHROTTLED_KBPS, latencyMs = 0, packetLossPercent = 0 }: LinkConditions = {},
+): Promise<void> {
+  const bytesPerSecond = (kbps * 1000) / 8;
+  await cdp.send('Network.emulateNetworkConditions', {
+    offline: false,
+    latency: latencyMs,
+    downloadThroughput: bytesPerSecond,
+    uploadThroughput: bytesPerSecond,
+    packetLoss: packetLossPercent,
+  });
+}
+
+/** A `beforeLoad` hook that enables `getInboundStats` and `getResourceCounts`. */
+export async function installMediaInspector({ context }: Pick<Device, 'context'>): Promise<void> {
+  await context.addInitScript(await bundleBrowserScript('dev/harness/media-inspector.ts'));
+}
+
+/** Also enables `setLinkConditions`: Chromium throttles only the WebRTC sockets opened while emulation is on. */
+export async function installLinkEmulation(device: Device): Promise<void> {
+  await installMediaInspector(device);
+  await setLinkConditions(device);
+}
+
+export function getInboundStats(page: Page): Promise<InboundStats> {
+  return page.evaluate(() => mediaInspector.getInboundStats());
+}
+
+export function getResourceCounts(page: Page): Promise<ResourceCounts> {
+  return page.evaluate(() => mediaInspector.getResourceCounts());
+}
+
+export function getFeedVideo(page: Page, userId: string): Locator {
+  return page.locator(`video[data-feed="${userId}"]`);
+}
+
+/** Resolves once `page` displays a decoded frame of `userId`'s video. */
+export async function waitForVideo(page: Page, userId: string): Promise<void> {
+  await page.waitForFunction((feedId) => {
+    const video = document.querySelector<HTMLVideoElement>(`video[data-feed="${feedId}"]`);
+    return video !== null && video.videoWidth > 0 && video.style.opacity === '1';
+  }, userId);
+}
+
+/** Presses a call command, opening the More sheet if the control bar does not show it. */
+export async function pressCallCommand(page: Page, commandId: string): Promise<void> {
+  const moreButton = page.getByTestId('call-more');
+  const command = page.getByTestId(`call-${commandId}`);
+  await moreButton.waitFor();
+  if (!(await command.isVisible())) await moreButton.click();
+  await command.click();
+}
