@@ -15,7 +15,11 @@ export interface LinkConditions {
 
 /** Bundles the browser script at `path`, relative to the project root. */
 export async function bundleBrowserScript(path: string): Promise<string> {
-  const { outputFiles } = await build({ entryPoints: [join(ROOT_DIRECTORY, path)], bundle: true, write: false });
+  const { outputFiles } = await build({
+    entryPoints: [join(ROOT_DIRECTORY, path)],
+    bundle: true,
+    write: false,
+  });
   return outputFiles.map(({ text }) => text).join('');
 }
 

@@ -17,12 +17,17 @@ import { checkScreen, expect, test } from './fixtures';
 
 async function expectAudibleSpeech(page: Page) {
   const { audioEnergy } = await getInboundStats(page);
-  await expect.poll(async () => (await getInboundStats(page)).audioEnergy).toBeGreaterThan(audioEnergy + 0.0001);
+  await expect
+    .poll(async () => (await getInboundStats(page)).audioEnergy)
+    .toBeGreaterThan(audioEnergy + 0.0001);
 }
 
 const closeSheet = (page: Page) => page.getByRole('button', { name: 'Close', exact: true }).click();
 
-test('a call carries video, chat, captures and a shared screen, and ends in a summary @a11y', async ({ plant, openApp }) => {
+test('a call carries video, chat, captures and a shared screen, and ends in a summary @a11y', async ({
+  plant,
+  openApp,
+}) => {
   const asset = await createAsset(plant);
   const { technician: technicianUser, expert: expertUser } = plant.people;
   const [{ page: technician }, { page: expert }] = await Promise.all([
@@ -33,7 +38,9 @@ test('a call carries video, chat, captures and a shared screen, and ends in a su
   await test.step("no media flows and the callee's devices stay closed while it rings", async () => {
     await ringContact(technician);
     await waitForVideo(technician, technicianUser.id);
-    await expect.poll(() => getResourceCounts(expert)).toMatchObject({ connectedCount: 1, captureRequestCount: 0 });
+    await expect
+      .poll(() => getResourceCounts(expert))
+      .toMatchObject({ connectedCount: 1, captureRequestCount: 0 });
     await checkScreen(technician, 'call-ringing');
     expect(await getInboundStats(expert)).toMatchObject({ videoBytes: 0, audioBytes: 0 });
   });
@@ -96,7 +103,9 @@ test('a call carries video, chat, captures and a shared screen, and ends in a su
     await pressCallCommand(technician, 'end');
     for (const page of [technician, expert]) {
       await expect(page.getByTestId('call-summary')).toBeVisible();
-      await expect.poll(() => getResourceCounts(page)).toMatchObject({ openConnectionCount: 0, liveTrackCount: 0 });
+      await expect
+        .poll(() => getResourceCounts(page))
+        .toMatchObject({ openConnectionCount: 0, liveTrackCount: 0 });
     }
   });
 
@@ -117,7 +126,10 @@ test('a call carries video, chat, captures and a shared screen, and ends in a su
   });
 });
 
-test('throttling a call to 200 kbps switches low-bandwidth mode on and shows its indicator @acceptance', async ({ plant, openApp }) => {
+test('throttling a call to 200 kbps switches low-bandwidth mode on and shows its indicator @acceptance', async ({
+  plant,
+  openApp,
+}) => {
   const [technician, expert] = await Promise.all([
     openApp('technician', { path: '/contacts', beforeLoad: installLinkEmulation }),
     openApp('expert', { size: 'wide', beforeLoad: installMediaInspector }),
@@ -131,8 +143,12 @@ test('throttling a call to 200 kbps switches low-bandwidth mode on and shows its
     await setLinkConditions(technician, { kbps: 200 });
     await expect(indicator).toBeVisible({ timeout: 90_000 });
     await expect(expert.page.getByTestId('low-bandwidth-indicator')).toBeVisible();
-    await expect.poll(() => getInboundStats(expert.page)).toMatchObject({ frameWidth: 320, frameHeight: 180 });
-    await expect.poll(async () => (await plant.db.doc(`calls/${callId}`).get()).get('lowBandwidth')).toBe(true);
+    await expect
+      .poll(() => getInboundStats(expert.page))
+      .toMatchObject({ frameWidth: 320, frameHeight: 180 });
+    await expect
+      .poll(async () => (await plant.db.doc(`calls/${callId}`).get()).get('lowBandwidth'))
+      .toBe(true);
   });
 
   await test.step('the mode switches off when the link recovers', async () => {
@@ -141,7 +157,10 @@ test('throttling a call to 200 kbps switches low-bandwidth mode on and shows its
   });
 });
 
-test('denying flashlight control creates no grant and shows the expert "Declined" @acceptance @a11y', async ({ plant, openApp }) => {
+test('denying flashlight control creates no grant and shows the expert "Declined" @acceptance @a11y', async ({
+  plant,
+  openApp,
+}) => {
   const [{ page: technician }, { page: expert }] = await Promise.all([
     openApp('technician', { path: '/contacts', preferences: { lowBandwidth: true } }),
     openApp('expert', { size: 'wide', preferences: { theme: 'dark' } }),
@@ -189,12 +208,22 @@ test('denying flashlight control creates no grant and shows the expert "Declined
   });
 });
 
-test('a call takes an added person without a camera, and survives a reload and an outage @a11y', async ({ plant, openApp }) => {
+test('a call takes an added person without a camera, and survives a reload and an outage @a11y', async ({
+  plant,
+  openApp,
+}) => {
   const { technician: technicianUser, expert: expertUser, expert2: addedUser } = plant.people;
   const [technician, { page: expert }, { page: addedExpert }] = await Promise.all([
-    openApp('technician', { path: '/contacts', preferences: { lowBandwidth: true }, beforeLoad: installLinkEmulation }),
+    openApp('technician', {
+      path: '/contacts',
+      preferences: { lowBandwidth: true },
+      beforeLoad: installLinkEmulation,
+    }),
     openApp('expert', { size: 'wide', beforeLoad: installMediaInspector }),
-    openApp('expert2', { context: { permissions: ['microphone'] }, preferences: { language: 'ar', textScale: 1.5 } }),
+    openApp('expert2', {
+      context: { permissions: ['microphone'] },
+      preferences: { language: 'ar', textScale: 1.5 },
+    }),
   ]);
   await startCall(technician.page, expert);
 
@@ -206,7 +235,10 @@ test('a call takes an added person without a camera, and survives a reload and a
     await pressCallCommand(expert, 'add');
     await expert.getByRole('dialog').getByText(addedUser.name).click();
     await addedExpert.getByTestId('accept-call').click();
-    await Promise.all([waitForVideo(addedExpert, technicianUser.id), waitForVideo(addedExpert, expertUser.id)]);
+    await Promise.all([
+      waitForVideo(addedExpert, technicianUser.id),
+      waitForVideo(addedExpert, expertUser.id),
+    ]);
     await expect(addedExpert.getByTestId('permission-banner')).toBeVisible();
     await expect(technician.page.getByTestId(`thumbnail-${addedUser.id}`)).toBeVisible();
     await checkScreen(addedExpert, 'call-arabic');
@@ -235,7 +267,9 @@ test('a call takes an added person without a camera, and survives a reload and a
     await technician.goOnline();
     await expect(expert.getByTestId('call-reconnecting')).toBeHidden();
     const getFrameCount = () =>
-      getFeedVideo(expert, technicianUser.id).evaluate((video: HTMLVideoElement) => video.getVideoPlaybackQuality().totalVideoFrames);
+      getFeedVideo(expert, technicianUser.id).evaluate(
+        (video: HTMLVideoElement) => video.getVideoPlaybackQuality().totalVideoFrames,
+      );
     const frameCount = await getFrameCount();
     await expect.poll(getFrameCount).toBeGreaterThan(frameCount);
   });

@@ -15,7 +15,17 @@ function createControlRow(
   const id = `one_${controllerId}_${targetId}_flashlight`;
   return {
     path: `${collection}/${id}`,
-    data: { id, orgId: ORG, callId: 'one', controllerId, targetId, scope: 'flashlight', requestId: 'first', at: serverTimestamp(), ...extra.data },
+    data: {
+      id,
+      orgId: ORG,
+      callId: 'one',
+      controllerId,
+      targetId,
+      scope: 'flashlight',
+      requestId: 'first',
+      at: serverTimestamp(),
+      ...extra.data,
+    },
     validUpdate: { requestId: 'second', at: serverTimestamp() },
     existingDocuments: liveCall,
     where: [
@@ -26,8 +36,16 @@ function createControlRow(
     ownerField,
     denied: [
       { name: 'a scope that differs from the document ID', create: { scope: 'camera' } },
-      { name: 'swapping the controller and the target', actor: 'peer', update: { controllerId: targetId, targetId: controllerId, at: serverTimestamp() } },
-      { name: 'a counterpart outside the call', create: {}, existingDocuments: { 'calls/one': { ...call, participantIds: ['owner', 'expert'] } } },
+      {
+        name: 'swapping the controller and the target',
+        actor: 'peer',
+        update: { controllerId: targetId, targetId: controllerId, at: serverTimestamp() },
+      },
+      {
+        name: 'a counterpart outside the call',
+        create: {},
+        existingDocuments: { 'calls/one': { ...call, participantIds: ['owner', 'expert'] } },
+      },
       { name: 'creating it after the call has ended', create: {}, existingDocuments: endedCall },
       ...(extra.denied ?? []),
     ],
@@ -38,7 +56,14 @@ function createControlRow(
 export const rows: RuleRow[] = [
   {
     path: 'calls/one/signals/endpoint',
-    data: { orgId: ORG, endpointId: 'endpoint', userId: 'owner', generation: 0, handshakes: {}, expiresAt: Timestamp.fromMillis(1) },
+    data: {
+      orgId: ORG,
+      endpointId: 'endpoint',
+      userId: 'owner',
+      generation: 0,
+      handshakes: {},
+      expiresAt: Timestamp.fromMillis(1),
+    },
     validUpdate: { generation: 1 },
     existingDocuments: liveCall,
     where: [],
@@ -51,7 +76,16 @@ export const rows: RuleRow[] = [
   },
   {
     path: 'calls/one/messages/message',
-    data: { id: 'message', orgId: ORG, threadId: null, callId: 'one', senderId: 'owner', senderName: 'owner', text: 'Hello', sentAt: serverTimestamp() },
+    data: {
+      id: 'message',
+      orgId: ORG,
+      threadId: null,
+      callId: 'one',
+      senderId: 'owner',
+      senderName: 'owner',
+      text: 'Hello',
+      sentAt: serverTimestamp(),
+    },
     validUpdate: { text: 'Edited' },
     existingDocuments: liveCall,
     where: [],
@@ -60,9 +94,19 @@ export const rows: RuleRow[] = [
     denied: [
       { name: 'text over 2000 characters', create: { text: 'x'.repeat(2001) } },
       { name: 'a callId that differs from the path', create: { callId: 'other' } },
-      { name: 'a late message from a user who never joined', create: {}, existingDocuments: { 'calls/one': { ...call, state: 'ended', joinedIds: ['peer'] } } },
+      {
+        name: 'a late message from a user who never joined',
+        create: {},
+        existingDocuments: { 'calls/one': { ...call, state: 'ended', joinedIds: ['peer'] } },
+      },
     ],
-    allowed: [{ name: 'a queued message that arrives after the call has ended', create: {}, existingDocuments: endedCall }],
+    allowed: [
+      {
+        name: 'a queued message that arrives after the call has ended',
+        create: {},
+        existingDocuments: endedCall,
+      },
+    ],
   },
   createControlRow('remoteControlRequests', 'controllerId'),
   createControlRow('remoteControlDenials', 'targetId'),
@@ -70,8 +114,19 @@ export const rows: RuleRow[] = [
     data: { state: 'granted' },
     denied: [
       { name: 'an unknown state', create: { state: 'requested' } },
-      { name: 'the controller restoring a revoked grant', actor: 'peer', stored: { state: 'revoked' }, update: { state: 'granted', at: serverTimestamp() } },
+      {
+        name: 'the controller restoring a revoked grant',
+        actor: 'peer',
+        stored: { state: 'revoked' },
+        update: { state: 'granted', at: serverTimestamp() },
+      },
     ],
-    allowed: [{ name: 'revoking after the call has ended', update: { state: 'revoked', at: serverTimestamp() }, existingDocuments: endedCall }],
+    allowed: [
+      {
+        name: 'revoking after the call has ended',
+        update: { state: 'revoked', at: serverTimestamp() },
+        existingDocuments: endedCall,
+      },
+    ],
   }),
 ];

@@ -1,4 +1,9 @@
-import { mediaDevices, RTCPeerConnection, type MediaStream, type RTCIceCandidate } from '@fishjam-cloud/react-native-webrtc';
+import {
+  mediaDevices,
+  RTCPeerConnection,
+  type MediaStream,
+  type RTCIceCandidate,
+} from '@fishjam-cloud/react-native-webrtc';
 import type { ScreenRelay } from '@nearhand/shared/calls';
 import { Platform } from 'react-native';
 
