@@ -11,6 +11,7 @@ export interface InboundStats {
   sampleCount: number;
   concealedSampleCount: number;
   localCandidateType: string;
+  roundTripMs: number;
 }
 
 export interface ResourceCounts {
@@ -72,6 +73,7 @@ async function getInboundStats(): Promise<InboundStats> {
     sampleCount: audio?.totalSamplesReceived ?? 0,
     concealedSampleCount: audio?.concealedSamples ?? 0,
     localCandidateType: candidate?.candidateType ?? '',
+    roundTripMs: (pair?.currentRoundTripTime ?? 0) * 1000,
   };
 }
 
