@@ -30,6 +30,13 @@ export function getCameraCapabilities(camera: MediaStreamTrack): CameraCapabilit
   return camera.getCapabilities();
 }
 
+/** Chromium has a separate zoom permission, and rejects the whole camera request if it asks for a denied one. */
+export async function canRequestZoom(): Promise<boolean> {
+  const descriptor = { name: 'camera', panTiltZoom: true } as const;
+  const permission = await navigator.permissions?.query(descriptor).catch(() => undefined);
+  return permission?.state !== 'denied';
+}
+
 /** Merges `change` into the current constraints, because `applyConstraints` replaces the whole set. */
 export function applyCameraSettings(
   camera: MediaStreamTrack,

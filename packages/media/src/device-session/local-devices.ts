@@ -1,6 +1,6 @@
 import type { DeviceError, DeviceKind, DeviceStatus, Facing, MediaState, Zoom } from '@nearhand/shared/calls';
 import pLimit from 'p-limit';
-import { applyCameraSettings, getCameraCapabilities, type CaptureHardware } from './capture-hardware';
+import { applyCameraSettings, canRequestZoom, getCameraCapabilities, type CaptureHardware } from './capture-hardware';
 
 type HardwareStatus = Pick<
   DeviceStatus,
@@ -129,7 +129,7 @@ export class LocalDevices {
     const selector = this.selectedCameraId
       ? { deviceId: { exact: this.selectedCameraId } }
       : { facingMode: this.facing };
-    const video = { ...this.hardware.cameraSize, ...selector, zoom: true };
+    const video = { ...this.hardware.cameraSize, ...selector, zoom: await canRequestZoom() };
     const camera = await this.openTrack('camera', { video });
     if (!camera) {
       this.selectedCameraId = undefined;
