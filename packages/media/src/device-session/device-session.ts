@@ -118,7 +118,7 @@ export abstract class DeviceSession implements MediaSession {
 
   async setTiles(tiles: Tile[]): Promise<void> {
     this.tiles = tiles;
-    this.applyTiles();
+    this.syncState();
   }
 
   async grabFrame(userId: string): Promise<StillImage> {
@@ -133,7 +133,7 @@ export abstract class DeviceSession implements MediaSession {
 
   async startRecording(): Promise<void> {
     if (this.closed) return;
-    this.recorder ??= new CallRecorder(() => this.players.get(this.tiles[0]?.userId ?? this.userId));
+    this.recorder ??= new CallRecorder(() => this.players.get(this.mainFeedId ?? this.userId));
     this.syncState();
   }
 
@@ -173,6 +173,10 @@ export abstract class DeviceSession implements MediaSession {
     this.element.remove();
     const discardedRecording = await this.stopRecording();
     if (discardedRecording) URL.revokeObjectURL(discardedRecording.uri);
+  }
+
+  protected get mainFeedId(): string | null {
+    return this.tiles[0]?.userId ?? null;
   }
 
   /** Runs `callback` every `intervalMs` until the session closes. */

@@ -22,6 +22,7 @@ export interface LocalMedia {
   status: DeviceStatus;
   audioTrack: MediaStreamTrack | null;
   videoTrack: MediaStreamTrack | null;
+  mainFeedId: string | null;
 }
 
 export interface RemotePeerOptions extends Pick<
@@ -40,8 +41,8 @@ export class RemotePeer {
   readonly link: ReconnectingLink;
   readonly stills: StillExchange;
   readonly bandwidth = new BandwidthMonitor();
-  private local: LocalMedia = { status: IDLE_DEVICE_STATUS, audioTrack: null, videoTrack: null };
-  private remote = { status: IDLE_DEVICE_STATUS, isBandwidthCritical: false };
+  private local: LocalMedia = { status: IDLE_DEVICE_STATUS, audioTrack: null, videoTrack: null, mainFeedId: null };
+  private remote = { status: IDLE_DEVICE_STATUS, isBandwidthCritical: false, showsThumbnail: false };
   private lastSentStatus: { connection: PeerConnection; json: string } | null = null;
   private videoStartTimeMs: number | null = null;
   private activeTransferCount = 0;
@@ -170,8 +171,8 @@ export class RemotePeer {
   }
 
   private sendStatusIfChanged(connection: PeerConnection): void {
-    const { status } = this.local;
-    const message: WireMessage = { kind: 'status', status, isBandwidthCritical: this.bandwidth.isCritical };
+    const { status, mainFeedId } = this.local;
+    const message: WireMessage = { kind: 'status', status, isBandwidthCritical: this.bandwidth.isCritical, showsThumbnail: mainFeedId !== null && mainFeedId !== this.userId };
     const json = JSON.stringify(message);
     if (json !== this.lastSentStatus?.json) connection.sendControlMessage(message);
     this.lastSentStatus = { connection, json };
@@ -181,6 +182,7 @@ export class RemotePeer {
     if (this.bandwidth.isCritical) return SEND_PROFILES.critical;
     if (this.isCapped) return SEND_PROFILES.low;
     if (this.local.status.video === 'screen') return SEND_PROFILES.screen;
+    if (this.remote.showsThumbnail) return SEND_PROFILES.thumbnail;
     const elapsedMs = this.videoStartTimeMs === null ? 0 : performance.now() - this.videoStartTimeMs;
     return elapsedMs < STARTUP_PROFILE_DURATION_MS ? SEND_PROFILES.startup : SEND_PROFILES.full;
   }

@@ -31,6 +31,8 @@ export const SEND_PROFILES = {
   /** At the initial bandwidth estimate the encoder drops large frames, while a small one is sent at once. */
   startup: { ...FULL, maxLongSide: 320, maxShortSide: 240 },
   full: FULL,
+  /** For a peer that does not show this video as its main feed. */
+  thumbnail: { ...FULL, maxLongSide: 320, maxShortSide: 240, frameRate: 15, videoKbps: 400 },
   screen: {
     ...FULL,
     maxLongSide: 1920,

@@ -17,8 +17,14 @@ const statusSchema: z.ZodType<DeviceStatus> = z.object({
 const imageSideSchema = z.int().positive().max(4096);
 
 const wireMessageSchema = z.discriminatedUnion('kind', [
-  /** `isBandwidthCritical`: the link from the sender to the receiver is under 100 kbps. */
-  z.object({ kind: z.literal('status'), status: statusSchema, isBandwidthCritical: z.boolean() }),
+  z.object({
+    kind: z.literal('status'),
+    status: statusSchema,
+    /** The link from the sender to the receiver is under 100 kbps. */
+    isBandwidthCritical: z.boolean(),
+    /** The sender shows the receiver's video only as a thumbnail. */
+    showsThumbnail: z.boolean(),
+  }),
   z.object({ kind: z.literal('app'), topic: z.string().max(64), payload: z.unknown().optional() }),
   z.object({ kind: z.literal('still-request') }),
   z.object({ kind: z.literal('still-unavailable') }),

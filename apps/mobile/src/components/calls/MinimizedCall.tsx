@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Animated, PanResponder, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCallMedia } from '../../hooks/calls/useCallMedia';
-import { usePreferences } from '../../hooks/usePreferences';
 import { navigationRef } from '../../navigation/navigation-ref';
 import { makeStyles, radius, spacing, useTheme } from '../../theme';
 import { AppText } from '../common/AppText';
@@ -63,8 +62,7 @@ export function MinimizedCall(): ReactNode {
   const insets = useSafeAreaInsets();
   const { direction } = useTheme();
   const { width, height } = useWindowDimensions();
-  const [{ handsFree }] = usePreferences();
-  const [corner, setCorner] = useState({ isTop: handsFree, isStart: false });
+  const [corner, setCorner] = useState({ isTop: false, isStart: false });
   const [dragOffset] = useState(() => new Animated.ValueXY());
 
   const { panHandlers } = useMemo(
@@ -98,12 +96,10 @@ export function MinimizedCall(): ReactNode {
       <Animated.View {...panHandlers} style={{ transform: dragOffset.getTranslateTransform() }}>
         <CallWindow />
       </Animated.View>
-      {!handsFree && (
-        <View style={styles.prompts}>
+      <View style={styles.prompts}>
           <ControlIndicators />
           <ControlConsentCard />
         </View>
-      )}
     </View>
   );
 }

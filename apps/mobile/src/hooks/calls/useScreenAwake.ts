@@ -1,13 +1,13 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { useEffect } from 'react';
+import { useEffect, useId } from 'react';
 import { AppState } from 'react-native';
 
-const KEEP_AWAKE_TAG = 'call';
+
 
 /** Keeps the screen on while mounted. Browsers release the lock when the tab is hidden, and may refuse it. */
-export function useScreenAwake(): void {
+export function useScreenAwake(): void { const tag = useId();
   useEffect(() => {
-    const acquireLock = (): void => void activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(() => undefined);
+    const acquireLock = (): void => void activateKeepAwakeAsync(tag).catch(() => undefined);
     acquireLock();
     const subscription = AppState.addEventListener(
       'change',
@@ -15,7 +15,7 @@ export function useScreenAwake(): void {
     );
     return () => {
       subscription.remove();
-      deactivateKeepAwake(KEEP_AWAKE_TAG).catch(() => undefined);
+      deactivateKeepAwake(tag).catch(() => undefined);
     };
-  }, []);
+  }, [tag]);
 }

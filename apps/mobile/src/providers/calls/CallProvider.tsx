@@ -11,6 +11,7 @@ import { RemoteControlContext } from '../../hooks/calls/useRemoteControl';
 import { useRemoteControlState } from '../../hooks/calls/useRemoteControlState';
 import { useScreenAwake } from '../../hooks/calls/useScreenAwake';
 import { useCurrentCall } from '../../hooks/reach/useCurrentCall';
+import { usePreferences } from '../../hooks/usePreferences';
 import { callsRoutes } from '../../navigation/routes/calls.routes';
 import { useCurrentScreen } from '../../navigation/useCurrentScreen';
 
@@ -18,7 +19,7 @@ import { useCurrentScreen } from '../../navigation/useCurrentScreen';
 function OngoingCall(): ReactNode {
   useScreenAwake();
   useBackgroundCall(useCallMedia().state.self);
-  return useCurrentScreen() === 'Call' ? null : <MinimizedCall />;
+  const [{ handsFree }] = usePreferences(); return useCurrentScreen() === 'Call' || handsFree ? null : <MinimizedCall />;
 }
 
 /** Owns the media of the current call, above the navigator, so that the call continues on every screen. */
