@@ -5,7 +5,9 @@ import { ROOT_DIRECTORY } from '../stack/environment';
 import type { Device } from './device';
 import type { InboundStats, ResourceCounts } from './media-inspector';
 
-export const UNTHROTTLED_KBPS = 50_000;
+/** A 5 fps camera and no emulated GPU, so that several call screens fit on two cores. */
+export const LOW_CPU_FLAGS = ['--use-fake-device-for-media-stream=fps=5', '--disable-gpu'];
+const UNTHROTTLED_KBPS = 50_000;
 
 export interface LinkConditions {
   kbps?: number;

@@ -1,10 +1,18 @@
 import { expect, test } from '@playwright/test';
-import { bundleBrowserScript, getResourceCounts, installMediaInspector } from '../../dev/harness/calls';
+import { getLaunchOptions } from '../../dev/harness/browser';
+import {
+  bundleBrowserScript,
+  getResourceCounts,
+  installMediaInspector,
+  LOW_CPU_FLAGS,
+} from '../../dev/harness/calls';
 import { APP_URL } from '../../dev/harness/device';
 import type { Implementation } from '../../dev/stand-ins/calls/contract-page';
 
 const IMPLEMENTATIONS: Implementation[] = ['loopback', 'webrtc', 'bridge'];
 const FRAME_WIDTH_WORKER = `onmessage = ({ data }) => postMessage({ width: data.bitmap.width }); postMessage({ type: 'request-frame' });`;
+
+test.use({ launchOptions: getLaunchOptions(LOW_CPU_FLAGS) });
 
 for (const implementation of IMPLEMENTATIONS) {
   test(`the ${implementation} media session meets the MediaSession contract`, async ({ page, context }) => {
@@ -18,7 +26,9 @@ for (const implementation of IMPLEMENTATIONS) {
     const remoteTrackCount = implementation === 'loopback' ? 0 : 2;
 
     await test.step('opens no device before join', async () => {
-      await page.evaluate(() => Promise.all([sessionUnderTest.setCamera(true), sessionUnderTest.setMicrophone(true)]));
+      await page.evaluate(() =>
+        Promise.all([sessionUnderTest.setCamera(true), sessionUnderTest.setMicrophone(true)]),
+      );
       expect((await getResourceCounts(page)).captureRequestCount).toBe(remoteTrackCount);
     });
 
@@ -70,17 +80,25 @@ for (const implementation of IMPLEMENTATIONS) {
 
     await test.step("records the remote user's voice", async () => {
       // The loopback's remote voice is the local microphone.
-      await page.evaluate((enabled) => sessionUnderTest.setMicrophone(enabled), implementation === 'loopback');
-      const getPlaybackTime = () => page.locator('video[data-feed=local]').evaluate((video: HTMLVideoElement) => video.currentTime);
+      await page.evaluate(
+        (enabled) => sessionUnderTest.setMicrophone(enabled),
+        implementation === 'loopback',
+      );
+      const getPlaybackTime = () =>
+        page.locator('video[data-feed=local]').evaluate((video: HTMLVideoElement) => video.currentTime);
       await page.evaluate(() => sessionUnderTest.startRecording());
       await expect.poll(getPlaybackTime).toBeGreaterThan((await getPlaybackTime()) + 2.5);
-      const peakLevel = await page.evaluate(async () => contractPage.getPeakAudioLevel((await sessionUnderTest.stopRecording())!));
+      const peakLevel = await page.evaluate(async () =>
+        contractPage.getPeakAudioLevel((await sessionUnderTest.stopRecording())!),
+      );
       expect(peakLevel).toBeGreaterThan(0.001);
     });
 
     await test.step('replaces the camera with the screen', async () => {
       await page.evaluate(() => sessionUnderTest.setScreenShare(true));
-      await expect.poll(getState).toMatchObject({ self: { video: 'screen', frameSize: { width: expect.any(Number) } } });
+      await expect
+        .poll(getState)
+        .toMatchObject({ self: { video: 'screen', frameSize: { width: expect.any(Number) } } });
     });
 
     await test.step('stops every local track on close', async () => {

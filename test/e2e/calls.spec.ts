@@ -1,19 +1,21 @@
 import type { Page } from '@playwright/test';
-import { buildIceSettings } from '../../apps/functions/src/calls/ice-settings';
+import { getLaunchOptions } from '../../dev/harness/browser';
 import {
   getFeedVideo,
   getInboundStats,
   getResourceCounts,
   installLinkEmulation,
   installMediaInspector,
+  LOW_CPU_FLAGS,
   pressCallCommand,
   setLinkConditions,
   waitForVideo,
 } from '../../dev/harness/calls';
-import type { Device } from '../../dev/harness/device';
 import { ringContact, startCall } from '../../dev/harness/reach';
 import { createAsset } from '../../dev/seed/assets';
 import { checkScreen, expect, test } from './fixtures';
+
+test.use({ launchOptions: getLaunchOptions(LOW_CPU_FLAGS) });
 
 async function expectAudibleSpeech(page: Page) {
   const { audioEnergy } = await getInboundStats(page);
@@ -275,19 +277,9 @@ test('a call takes an added person without a camera, and survives a reload and a
   });
 });
 
-test('a relay-only call connects through a TURN server', async ({ plant, openApp }) => {
-  const { COTURN_URL, COTURN_SECRET } = process.env;
-  test.skip(!COTURN_URL, 'COTURN_URL and COTURN_SECRET are not set');
-  const settings = { TURN_URLS: COTURN_URL, TURN_SECRET: COTURN_SECRET, TURN_RELAY_ONLY: 'true' };
-  // The emulators are shared with tests that use no TURN server, so only these pages get the settings.
-  const beforeLoad = async (device: Device) => {
-    await installMediaInspector(device);
-    await device.context.route('**/api', (route) =>
-      route.request().postData()?.includes('calls.readIceSettings')
-        ? route.fulfill({ json: { result: buildIceSettings(settings, plant.orgId, Date.now()) } })
-        : route.continue(),
-    );
-  };
+test('a relay-only call connects through a TURN server @production', async ({ plant, openApp }) => {
+  test.skip(process.env.TURN_RELAY_ONLY !== 'true', 'TURN_RELAY_ONLY, TURN_URLS and TURN_SECRET are not set');
+  const beforeLoad = installMediaInspector;
   const [{ page: technician }, { page: expert }] = await Promise.all([
     openApp('technician', { path: '/contacts', beforeLoad }),
     openApp('expert', { beforeLoad }),

@@ -2,7 +2,15 @@
 import { createBridgedSession } from '@nearhand/media/bridge';
 import { serveSession } from '@nearhand/media/bridge-page';
 import { WebRtcSession } from '@nearhand/media/webrtc';
-import type { MediaSession, MediaSessionOptions, Recording, ScreenRelay, Signal, Signalling, TextChannel } from '@nearhand/shared/calls';
+import type {
+  MediaSession,
+  MediaSessionOptions,
+  Recording,
+  ScreenRelay,
+  Signal,
+  Signalling,
+  TextChannel,
+} from '@nearhand/shared/calls';
 import { LoopbackSession } from './loopback-session';
 
 export type Implementation = keyof typeof SESSION_FACTORIES;
@@ -81,7 +89,8 @@ const SESSION_FACTORIES = {
       requestPermission: async () => true,
       createFile: () => ({
         uri: BRIDGE_FILE_URI,
-        appendBase64: (chunk) => bridgeFileChunks.push(Uint8Array.from(atob(chunk), (character) => character.charCodeAt(0))),
+        appendBase64: (chunk) =>
+          bridgeFileChunks.push(Uint8Array.from(atob(chunk), (character) => character.charCodeAt(0))),
       }),
     });
   },

@@ -1,7 +1,10 @@
 import { expect, test } from 'vitest';
 import { buildIceSettings } from './ice-settings';
 
-const TURN = { TURN_URLS: 'turn:turn.plant.test:3478, turns:turn.plant.test:443?transport=tcp', TURN_SECRET: 'secret' };
+const TURN = {
+  TURN_URLS: 'turn:turn.plant.test:3478, turns:turn.plant.test:443?transport=tcp',
+  TURN_SECRET: 'secret',
+};
 
 test('there is no default ICE server', () => {
   expect(buildIceSettings({}, 'user', 0)).toEqual({ iceServers: [], relayOnly: false });
@@ -9,7 +12,11 @@ test('there is no default ICE server', () => {
 
 test('TURN credentials name the user and expire after four hours', () => {
   expect(buildIceSettings(TURN, 'user', 1_000_000).iceServers).toEqual([
-    { urls: ['turn:turn.plant.test:3478', 'turns:turn.plant.test:443?transport=tcp'], username: '15400:user', credential: 'oU0wrkUHlh2oMhjOLveNsAVnaKM=' },
+    {
+      urls: ['turn:turn.plant.test:3478', 'turns:turn.plant.test:443?transport=tcp'],
+      username: '15400:user',
+      credential: 'oU0wrkUHlh2oMhjOLveNsAVnaKM=',
+    },
   ]);
 });
 
@@ -19,5 +26,7 @@ test.each([
   ['TURN_URLS', { ...TURN, TURN_URLS: 'https://turn.plant.test' }],
   ['STUN_URLS', { STUN_URLS: 'stun.plant.test' }],
 ])('the error names %s for the settings %j', (setting, settings) => {
-  expect(() => buildIceSettings(settings, 'user', 0)).toThrow(expect.objectContaining({ values: { setting } }));
+  expect(() => buildIceSettings(settings, 'user', 0)).toThrow(
+    expect.objectContaining({ values: { setting } }),
+  );
 });

@@ -1,6 +1,11 @@
 import type { DeviceError, DeviceKind, DeviceStatus, Facing, MediaState, Zoom } from '@nearhand/shared/calls';
 import pLimit from 'p-limit';
-import { applyCameraSettings, canRequestZoom, getCameraCapabilities, type CaptureHardware } from './capture-hardware';
+import {
+  applyCameraSettings,
+  canRequestZoom,
+  getCameraCapabilities,
+  type CaptureHardware,
+} from './capture-hardware';
 
 type HardwareStatus = Pick<
   DeviceStatus,

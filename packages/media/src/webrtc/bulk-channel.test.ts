@@ -18,7 +18,10 @@ function createLink(kbps: number) {
     const startMs = Math.max(idleAtMs, performance.now());
     queueingDelaysMs.push(startMs - performance.now());
     idleAtMs = startMs + ((packet.length + HEADER_BYTES) * 8) / kbps;
-    setTimeout(() => receiver.handlePacket(packet), Math.ceil(idleAtMs) - performance.now() + ONE_WAY_DELAY_MS);
+    setTimeout(
+      () => receiver.handlePacket(packet),
+      Math.ceil(idleAtMs) - performance.now() + ONE_WAY_DELAY_MS,
+    );
   }, vi.fn());
   const receiver = new BulkChannel(
     (packet) => setTimeout(() => sender.handlePacket(packet), ONE_WAY_DELAY_MS),
@@ -37,8 +40,12 @@ test('delivers messages intact and in order', async () => {
   await fc.assert(
     fc.asyncProperty(fc.array(transfer, { maxLength: 3 }), async (transfers) => {
       const { sender, received } = createLink(1000);
-      const messages = transfers.map(({ length }) => Uint8Array.from({ length }, (_, index) => (index + length) % 251));
-      await runToCompletion(Promise.all(messages.map((message, index) => sender.sendMessage(message, transfers[index]!.paced))));
+      const messages = transfers.map(({ length }) =>
+        Uint8Array.from({ length }, (_, index) => (index + length) % 251),
+      );
+      await runToCompletion(
+        Promise.all(messages.map((message, index) => sender.sendMessage(message, transfers[index]!.paced))),
+      );
       expect(received.map(String)).toEqual(messages.map(String));
     }),
     { seed: 1, numRuns: 20 },
@@ -57,7 +64,9 @@ test.each([64, 200, 1000])('a probe measures a %i kbps link within 10%', async (
 });
 
 test('rejects a message over the size limit', async () => {
-  await expect(createLink(1000).sender.sendMessage(new Uint8Array(MAX_MESSAGE_BYTES + 1), false)).rejects.toThrow(RangeError);
+  await expect(
+    createLink(1000).sender.sendMessage(new Uint8Array(MAX_MESSAGE_BYTES + 1), false),
+  ).rejects.toThrow(RangeError);
 });
 
 test('drops an incoming message over the size limit', () => {

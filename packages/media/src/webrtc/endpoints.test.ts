@@ -4,7 +4,12 @@ import { expect, test } from 'vitest';
 import { getNextGeneration, isSuperseded, selectRemoteEndpoints } from './endpoints';
 
 /** The user ID is the part of `endpointId` before the hyphen. */
-const buildSignal = (endpointId: string, generation: number): Signal => ({ endpointId, userId: endpointId.split('-')[0]!, generation, handshakes: {} });
+const buildSignal = (endpointId: string, generation: number): Signal => ({
+  endpointId,
+  userId: endpointId.split('-')[0]!,
+  generation,
+  handshakes: {},
+});
 
 test.each([
   ['every ringing endpoint of a callee', 1, { 'expert-a': 0, 'expert-b': 0 }, ['expert-a', 'expert-b']],
@@ -14,7 +19,9 @@ test.each([
   ['no ringing endpoint while ringing itself', 0, { 'expert-a': 0 }, []],
   ['nobody once superseded', 1, { 'expert-a': 1, 'tech-b': 2 }, []],
 ])('an endpoint connects to %s', (_name, localGeneration, generations, expected) => {
-  const signals = Object.entries(generations).map(([endpointId, generation]) => buildSignal(endpointId, generation));
+  const signals = Object.entries(generations).map(([endpointId, generation]) =>
+    buildSignal(endpointId, generation),
+  );
   const selected = selectRemoteEndpoints(signals, ['tech', 'expert'], buildSignal('tech-a', localGeneration));
   expect(selected.map(({ endpointId }) => endpointId)).toEqual(expected);
 });
@@ -35,7 +42,10 @@ test("peers connect to the only one of a user's endpoints that is not superseded
 
 test('a newly joined endpoint is never superseded by earlier ones', () => {
   fc.assert(
-    fc.property(joinedSignals, (signals) => !isSuperseded(signals, buildSignal('tech-new', getNextGeneration(signals, 'tech')))),
+    fc.property(
+      joinedSignals,
+      (signals) => !isSuperseded(signals, buildSignal('tech-new', getNextGeneration(signals, 'tech'))),
+    ),
     { seed: 1 },
   );
 });

@@ -41,7 +41,12 @@ export class RemotePeer {
   readonly link: ReconnectingLink;
   readonly stills: StillExchange;
   readonly bandwidth = new BandwidthMonitor();
-  private local: LocalMedia = { status: IDLE_DEVICE_STATUS, audioTrack: null, videoTrack: null, mainFeedId: null };
+  private local: LocalMedia = {
+    status: IDLE_DEVICE_STATUS,
+    audioTrack: null,
+    videoTrack: null,
+    mainFeedId: null,
+  };
   private remote = { status: IDLE_DEVICE_STATUS, isBandwidthCritical: false, showsThumbnail: false };
   private lastSentStatus: { connection: PeerConnection; json: string } | null = null;
   private videoStartTimeMs: number | null = null;
@@ -172,7 +177,12 @@ export class RemotePeer {
 
   private sendStatusIfChanged(connection: PeerConnection): void {
     const { status, mainFeedId } = this.local;
-    const message: WireMessage = { kind: 'status', status, isBandwidthCritical: this.bandwidth.isCritical, showsThumbnail: mainFeedId !== null && mainFeedId !== this.userId };
+    const message: WireMessage = {
+      kind: 'status',
+      status,
+      isBandwidthCritical: this.bandwidth.isCritical,
+      showsThumbnail: mainFeedId !== null && mainFeedId !== this.userId,
+    };
     const json = JSON.stringify(message);
     if (json !== this.lastSentStatus?.json) connection.sendControlMessage(message);
     this.lastSentStatus = { connection, json };

@@ -92,7 +92,9 @@ export class WebRtcSession extends DeviceSession {
 
   protected syncOutgoingMedia(status: DeviceStatus): void {
     const { audioTrack, videoTrack } = this.devices;
-    this.peers.forEach((peer) => peer.syncOutgoingMedia({ status, audioTrack, videoTrack, mainFeedId: this.mainFeedId }));
+    this.peers.forEach((peer) =>
+      peer.syncOutgoingMedia({ status, audioTrack, videoTrack, mainFeedId: this.mainFeedId }),
+    );
   }
 
   protected closeTransport(): void {

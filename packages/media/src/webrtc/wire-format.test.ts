@@ -13,12 +13,18 @@ test('a bulk message survives encoding and decoding', () => {
 });
 
 test('arbitrary bytes decode to null', () => {
-  fc.assert(fc.property(fc.uint8Array(), (bytes) => decodeBulkMessage(bytes) === null), { seed: 1 });
+  fc.assert(
+    fc.property(fc.uint8Array(), (bytes) => decodeBulkMessage(bytes) === null),
+    { seed: 1 },
+  );
 });
 
 test.each([
   ['an unknown kind', { kind: 'future' }],
-  ['an image type that can contain script', { kind: 'image', purpose: 'full', type: 'image/svg+xml', width: 1, height: 1 }],
+  [
+    'an image type that can contain script',
+    { kind: 'image', purpose: 'full', type: 'image/svg+xml', width: 1, height: 1 },
+  ],
   ['an incomplete status', { kind: 'status', status: { joined: true }, isBandwidthCritical: false }],
 ])('rejects %s', (_name, message) => {
   expect(parseWireMessage(JSON.stringify(message))).toBeNull();

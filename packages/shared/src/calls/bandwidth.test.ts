@@ -36,7 +36,9 @@ test('switches on after exactly 10 s under 300 kbps', () => {
 
 test('restarts the 10 s delay when the estimate recovers', () => {
   const dip = { ...THROTTLED, seconds: 9 };
-  expect(simulateLink(dip, { seconds: 1, estimateKbps: 900, capacityKbps: 900 }, dip).lowStates).not.toContain(true);
+  expect(
+    simulateLink(dip, { seconds: 1, estimateKbps: 900, capacityKbps: 900 }, dip).lowStates,
+  ).not.toContain(true);
 });
 
 test('never switches on while the link is fast, whatever the estimates', () => {
@@ -47,17 +49,24 @@ test('never switches on while the link is fast, whatever the estimates', () => {
     manuallyCapped: fc.boolean(),
   });
   fc.assert(
-    fc.property(fc.array(phase), (phases) => void expect(simulateLink(...phases).lowStates).not.toContain(true)),
+    fc.property(
+      fc.array(phase),
+      (phases) => void expect(simulateLink(...phases).lowStates).not.toContain(true),
+    ),
     { seed: 1 },
   );
 });
 
 test('switches off when the link recovers, although the cap keeps the estimate low', () => {
-  expect(simulateLink(THROTTLED, { seconds: 12, estimateKbps: 170, capacityKbps: 5000 }).monitor.isLow).toBe(false);
+  expect(simulateLink(THROTTLED, { seconds: 12, estimateKbps: 170, capacityKbps: 5000 }).monitor.isLow).toBe(
+    false,
+  );
 });
 
 test('stays on while the capacity is only slightly above 300 kbps', () => {
-  expect(simulateLink(THROTTLED, { seconds: 60, estimateKbps: 170, capacityKbps: 350 }).monitor.isLow).toBe(true);
+  expect(simulateLink(THROTTLED, { seconds: 60, estimateKbps: 170, capacityKbps: 350 }).monitor.isLow).toBe(
+    true,
+  );
 });
 
 test.each([
@@ -69,5 +78,7 @@ test.each([
 });
 
 test('does not probe when only the manual cap lowers the estimate', () => {
-  expect(simulateLink({ seconds: 60, estimateKbps: 200, capacityKbps: 5000, manuallyCapped: true }).probeCount).toBe(0);
+  expect(
+    simulateLink({ seconds: 60, estimateKbps: 200, capacityKbps: 5000, manuallyCapped: true }).probeCount,
+  ).toBe(0);
 });

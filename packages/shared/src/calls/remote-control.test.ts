@@ -12,13 +12,27 @@ import {
   type RemoteControlGrant,
 } from './remote-control';
 
-const request: ControlRequest = { id: 'call_expert_tech_flashlight', orgId: 'plant', callId: 'call', controllerId: 'expert', targetId: 'tech', scope: 'flashlight', requestId: 'first', at: 1 };
+const request: ControlRequest = {
+  id: 'call_expert_tech_flashlight',
+  orgId: 'plant',
+  callId: 'call',
+  controllerId: 'expert',
+  targetId: 'tech',
+  scope: 'flashlight',
+  requestId: 'first',
+  at: 1,
+};
 const secondRequest = { ...request, requestId: 'second' };
 const grant: RemoteControlGrant = { ...request, state: 'granted' };
 const revokedGrant: RemoteControlGrant = { ...request, state: 'revoked' };
 const PRESENT_IDS = ['expert', 'tech', 'trainee'];
 
-const buildRecords = (records: Partial<ControlRecords>): ControlRecords => ({ requests: [request], denials: [], grants: [], ...records });
+const buildRecords = (records: Partial<ControlRecords>): ControlRecords => ({
+  requests: [request],
+  denials: [],
+  grants: [],
+  ...records,
+});
 
 test.each([
   ['no request', 'none', { requests: [] }],
@@ -34,7 +48,9 @@ test.each([
 
 test('the oldest unanswered request is pending first', () => {
   const laterRequest: ControlRequest = { ...request, scope: 'zoom', at: 2 };
-  expect(getPendingRequest(buildRecords({ requests: [laterRequest, request] }), 'tech', PRESENT_IDS)).toBe(request);
+  expect(getPendingRequest(buildRecords({ requests: [laterRequest, request] }), 'tech', PRESENT_IDS)).toBe(
+    request,
+  );
 });
 
 test('a request from a user who has left is not pending', () => {
@@ -43,7 +59,13 @@ test('a request from a user who has left is not pending', () => {
 
 describe('authorizeControlCommand', () => {
   const command = { scope: 'flashlight', on: true };
-  const permitted = { grants: [grant], presentIds: PRESENT_IDS, senderId: 'expert', targetId: 'tech', payload: command as unknown };
+  const permitted = {
+    grants: [grant],
+    presentIds: PRESENT_IDS,
+    senderId: 'expert',
+    targetId: 'tech',
+    payload: command as unknown,
+  };
   const authorizeCommand = ({ grants, presentIds, payload, ...users }: typeof permitted) =>
     authorizeControlCommand(getActiveGrants(buildRecords({ grants }), presentIds), users, payload);
 
@@ -63,7 +85,10 @@ describe('authorizeControlCommand', () => {
   });
 
   test('rejects arbitrary payloads', () => {
-    fc.assert(fc.property(fc.jsonValue(), (payload) => authorizeCommand({ ...permitted, payload }) === null), { seed: 1 });
+    fc.assert(
+      fc.property(fc.jsonValue(), (payload) => authorizeCommand({ ...permitted, payload }) === null),
+      { seed: 1 },
+    );
   });
 });
 

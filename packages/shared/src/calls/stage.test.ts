@@ -4,8 +4,16 @@ import { IDLE_DEVICE_STATUS } from './media-session';
 import type { Feed, Size } from './media-state.types';
 import { computeStageLayout, selectMainFeedId } from './stage';
 
-const buildFeed = (userId: string, video: Feed['video'], frameSize: Size | null = null): Feed => ({ ...IDLE_DEVICE_STATUS, userId, video, frameSize });
-const sizeArbitrary = fc.record({ width: fc.integer({ min: 200, max: 2000 }), height: fc.integer({ min: 200, max: 2000 }) });
+const buildFeed = (userId: string, video: Feed['video'], frameSize: Size | null = null): Feed => ({
+  ...IDLE_DEVICE_STATUS,
+  userId,
+  video,
+  frameSize,
+});
+const sizeArbitrary = fc.record({
+  width: fc.integer({ min: 200, max: 2000 }),
+  height: fc.integer({ min: 200, max: 2000 }),
+});
 const computeTiles = (stage: Size, feeds: Feed[], mainFeedId = 'tech') =>
   computeStageLayout({ ...stage, thumbnailsTop: 64, direction: 'ltr' }, feeds, mainFeedId, 'tech').tiles;
 
@@ -16,9 +24,14 @@ test.each([
   ['off', 'off', null, 'tech'],
   ['camera', 'screen', 'tech', 'tech'],
   ['camera', 'camera', 'absent', 'tech'],
-] as const)('technician video %s, expert video %s and pin %s select %s', (techVideo, expertVideo, pinnedId, expected) => {
-  expect(selectMainFeedId([buildFeed('expert', expertVideo), buildFeed('tech', techVideo)], 'tech', pinnedId)).toBe(expected);
-});
+] as const)(
+  'technician video %s, expert video %s and pin %s select %s',
+  (techVideo, expertVideo, pinnedId, expected) => {
+    expect(
+      selectMainFeedId([buildFeed('expert', expertVideo), buildFeed('tech', techVideo)], 'tech', pinnedId),
+    ).toBe(expected);
+  },
+);
 
 test('the main tile keeps the aspect ratio of the video', () => {
   fc.assert(
@@ -37,7 +50,9 @@ test.each([
   fc.assert(
     fc.property(sizeArbitrary, sizeArbitrary, (stage, video) => {
       const tile = computeTiles(stage, [buildFeed('tech', source, video)])[0]!;
-      expect(Math.min(stage.width / tile.width, stage.height / tile.height)).toBeGreaterThanOrEqual(minFraction);
+      expect(Math.min(stage.width / tile.width, stage.height / tile.height)).toBeGreaterThanOrEqual(
+        minFraction,
+      );
     }),
     { seed: 1 },
   );
@@ -47,6 +62,10 @@ test.each([
   ['tech', false],
   ['expert', true],
 ])('with main feed %s, mirroring of the own front camera is %s', (mainFeedId, expected) => {
-  const tiles = computeTiles({ width: 390, height: 700 }, [buildFeed('tech', 'camera'), buildFeed('expert', 'camera')], mainFeedId);
+  const tiles = computeTiles(
+    { width: 390, height: 700 },
+    [buildFeed('tech', 'camera'), buildFeed('expert', 'camera')],
+    mainFeedId,
+  );
   expect(tiles.find(({ userId }) => userId === 'tech')?.mirrored).toBe(expected);
 });

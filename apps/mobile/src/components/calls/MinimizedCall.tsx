@@ -97,9 +97,9 @@ export function MinimizedCall(): ReactNode {
         <CallWindow />
       </Animated.View>
       <View style={styles.prompts}>
-          <ControlIndicators />
-          <ControlConsentCard />
-        </View>
+        <ControlIndicators />
+        <ControlConsentCard />
+      </View>
     </View>
   );
 }

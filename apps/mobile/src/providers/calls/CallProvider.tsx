@@ -19,7 +19,8 @@ import { useCurrentScreen } from '../../navigation/useCurrentScreen';
 function OngoingCall(): ReactNode {
   useScreenAwake();
   useBackgroundCall(useCallMedia().state.self);
-  const [{ handsFree }] = usePreferences(); return useCurrentScreen() === 'Call' || handsFree ? null : <MinimizedCall />;
+  const [{ handsFree }] = usePreferences();
+  return useCurrentScreen() === 'Call' || handsFree ? null : <MinimizedCall />;
 }
 
 /** Owns the media of the current call, above the navigator, so that the call continues on every screen. */
