@@ -29,10 +29,8 @@ export async function reencodePhoto(uri: string, format: ImageFormat): Promise<E
   const bitmap = await createImageBitmap(await (await fetch(uri)).blob(), { imageOrientation: 'from-image' });
   const canvas = drawToCanvas(bitmap, getPhotoSize(bitmap));
   bitmap.close();
-  const blob = await new Promise<Blob | null>((resolve) =>
-    canvas.toBlob(resolve, `image/${format}`, PHOTO_QUALITY),
-  );
-  if (!blob) throw new Error(`Could not encode the canvas as image/${format}.`);
+  // Chromium runs `toBlob` only when the page is idle, which takes seconds during a call.
+  const blob = await (await fetch(canvas.toDataURL(`image/${format}`, PHOTO_QUALITY))).blob();
   return {
     file: { uri: URL.createObjectURL(blob), name: `photo.${format}`, mimeType: blob.type, size: blob.size },
     thumbnail: createThumbnail(canvas, canvas),
