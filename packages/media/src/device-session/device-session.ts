@@ -17,7 +17,7 @@ import { CallRecorder } from './call-recorder';
 import type { CaptureHardware } from './capture-hardware';
 import { FeedPlayer } from './feed-player';
 import { FrameFeeder } from './frame-feeder';
-import { copyVideoFrame, encodeImage, FULL_QUALITY_ENCODING, toStillImage } from './images';
+import { copyVideoFrame, encodeImage, FULL_QUALITY_ENCODING } from './images';
 import { LocalDevices } from './local-devices';
 
 export interface RemoteFeed {
@@ -124,7 +124,7 @@ export abstract class DeviceSession implements MediaSession {
   async grabFrame(userId: string): Promise<StillImage> {
     const frame = this.copyFrame(userId);
     if (!frame) throw new Error(`No video frame is available for userId ${userId}`);
-    return toStillImage(await encodeImage(frame, FULL_QUALITY_ENCODING));
+    return encodeImage(frame, FULL_QUALITY_ENCODING);
   }
 
   takeStill(userId: string): Promise<StillImage> {

@@ -2,8 +2,7 @@ import type { StillImage } from '@nearhand/shared/calls';
 import {
   encodeImage,
   FULL_QUALITY_ENCODING,
-  toStillImage,
-  type EncodedImage,
+  toDataUrl,
   type ImageEncoding,
 } from '../device-session';
 import type { Bytes, WireMessage } from './wire-format';
@@ -57,12 +56,9 @@ export class StillExchange {
     this.isResponding = true;
     try {
       await this.options.runTransfer(async () => {
-        const preview = await encodeImage(frame, ENCODINGS.preview);
-        const [fullImage] = await Promise.all([
-          encodeImage(frame, this.options.isLinkSlow() ? ENCODINGS.full : FULL_QUALITY_ENCODING),
-          this.sendImage('preview', preview),
-        ]);
-        await this.sendImage('full', fullImage);
+        const fullEncoding = this.options.isLinkSlow() ? ENCODINGS.full : FULL_QUALITY_ENCODING;
+        await this.sendImage('preview', encodeImage(frame, ENCODINGS.preview));
+        await this.sendImage('full', encodeImage(frame, fullEncoding));
       });
     } catch {
       await this.options.sendMessage({ kind: 'still-unavailable' });
@@ -91,7 +87,7 @@ export class StillExchange {
       this.options.onPeriodicStill(bitmap);
       return bitmap.close();
     }
-    const image = await toStillImage({ blob, width, height });
+    const image = { uri: await toDataUrl(blob), mimeType: type, width, height };
     if (purpose === 'full') this.resolveRequest?.(image);
     else if (this.pendingRequest) this.options.onPreview(image);
   }
@@ -109,10 +105,10 @@ export class StillExchange {
 
   private async sendImage(
     purpose: ImageMessage['purpose'],
-    { blob, width, height }: EncodedImage,
+    { uri, mimeType, width, height }: StillImage,
   ): Promise<void> {
-    const type = blob.type === 'image/webp' ? blob.type : 'image/jpeg';
-    const body = new Uint8Array(await blob.arrayBuffer());
+    const type = mimeType === 'image/webp' ? mimeType : 'image/jpeg';
+    const body = Uint8Array.from(atob(uri.slice(uri.indexOf(',') + 1)), (character) => character.charCodeAt(0));
     await this.options.sendMessage({ kind: 'image', purpose, type, width, height }, body);
   }
 }

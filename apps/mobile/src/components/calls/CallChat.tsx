@@ -56,7 +56,7 @@ export function CallChat({ callId }: { callId: string }): ReactNode {
       <ScrollView
         ref={scrollView}
         tabIndex={0}
-        keyboardShouldPersistTaps="handled"
+        keyboardShouldPersistTaps="handled" contentContainerStyle={styles.messages}
         onContentSizeChange={scrollToLatest}
       >
         <ChatTranscript callId={callId} emptyText={t('calls.chat.empty')} />
@@ -67,6 +67,7 @@ export function CallChat({ callId }: { callId: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  chat: { flexGrow: 1, flexShrink: 1, height: 340, gap: spacing.sm },
+  // The negative margins let the composer span the padding of the panel or sheet.
+  chat: { flexGrow: 1, flexShrink: 1, height: 356, marginHorizontal: -spacing.lg, marginBottom: -spacing.lg }, messages: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   transcript: { gap: spacing.sm },
 });

@@ -50,8 +50,10 @@ export function useCallCaptures(source: CaptureSource | null): CallCaptures {
       const image = await source.session.takeStill(source.mainFeedId).catch((cause: unknown) => {
         throw new AppError('unavailable', 'calls.capture.photoFailed', {}, { cause });
       });
-      await addCapture(image, buildCaptureContext(source.call.call));
-      await source.session.send(CAPTURE_TOPIC, 'photo');
+      await Promise.all([
+        source.session.send(CAPTURE_TOPIC, 'photo'),
+        addCapture(image, buildCaptureContext(source.call.call)),
+      ]);
       if (isRemote) updateRemoteStill({ status: 'saved', image });
       else showToast('success', i18n.t('calls.capture.photoSaved'));
     } catch (error) {

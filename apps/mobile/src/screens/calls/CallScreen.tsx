@@ -30,13 +30,13 @@ function CallLayout(): ReactNode {
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
   const goBack = useGoBack();
-  const { call, phase } = useCallMedia().call;
+  const { call: currentCall, remoteStill } = useCallMedia(); const { call, phase } = currentCall;
   const whiteboard = useCallWhiteboard();
   const [panel, setPanel] = useState<CallPanel | null>(null);
   const [isAnnotating, setIsAnnotating] = useState(false);
   const [isAddingParticipant, setIsAddingParticipant] = useState(false);
   const unreadCount = useUnreadChatCount(call.id, panel === 'chat', () => setPanel('chat'));
-  const canDraw = phase === 'active' && !whiteboard.isOpen && (isWide || isAnnotating);
+  const canDraw = phase === 'active' && !whiteboard.isOpen && !remoteStill && (isWide || isAnnotating);
 
   const minimizeButton = (
     <IconButton
