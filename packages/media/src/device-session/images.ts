@@ -53,7 +53,8 @@ export function toDataUrl(blob: Blob): Promise<string> {
   return new Promise((resolve, reject) => {
     const reader = new FileReader();
     reader.onload = () => resolve(reader.result as string);
-    reader.onerror = () => reject(new Error(`Cannot read a blob of ${blob.size} bytes`, { cause: reader.error }));
+    reader.onerror = () =>
+      reject(new Error(`Cannot read a blob of ${blob.size} bytes`, { cause: reader.error }));
     reader.readAsDataURL(blob);
   });
 }

@@ -1,10 +1,5 @@
 import type { StillImage } from '@nearhand/shared/calls';
-import {
-  encodeImage,
-  FULL_QUALITY_ENCODING,
-  toDataUrl,
-  type ImageEncoding,
-} from '../device-session';
+import { encodeImage, FULL_QUALITY_ENCODING, toDataUrl, type ImageEncoding } from '../device-session';
 import type { Bytes, WireMessage } from './wire-format';
 
 type ImageMessage = Extract<WireMessage, { kind: 'image' }>;
@@ -108,7 +103,9 @@ export class StillExchange {
     { uri, mimeType, width, height }: StillImage,
   ): Promise<void> {
     const type = mimeType === 'image/webp' ? mimeType : 'image/jpeg';
-    const body = Uint8Array.from(atob(uri.slice(uri.indexOf(',') + 1)), (character) => character.charCodeAt(0));
+    const body = Uint8Array.from(atob(uri.slice(uri.indexOf(',') + 1)), (character) =>
+      character.charCodeAt(0),
+    );
     await this.options.sendMessage({ kind: 'image', purpose, type, width, height }, body);
   }
 }

@@ -56,7 +56,8 @@ export function CallChat({ callId }: { callId: string }): ReactNode {
       <ScrollView
         ref={scrollView}
         tabIndex={0}
-        keyboardShouldPersistTaps="handled" contentContainerStyle={styles.messages}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.messages}
         onContentSizeChange={scrollToLatest}
       >
         <ChatTranscript callId={callId} emptyText={t('calls.chat.empty')} />
@@ -68,6 +69,7 @@ export function CallChat({ callId }: { callId: string }): ReactNode {
 
 const styles = StyleSheet.create({
   // The negative margins let the composer span the padding of the panel or sheet.
-  chat: { flexGrow: 1, flexShrink: 1, height: 356, marginHorizontal: -spacing.lg, marginBottom: -spacing.lg }, messages: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  chat: { flexGrow: 1, flexShrink: 1, height: 356, marginHorizontal: -spacing.lg, marginBottom: -spacing.lg },
+  messages: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   transcript: { gap: spacing.sm },
 });

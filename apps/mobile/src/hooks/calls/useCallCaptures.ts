@@ -50,7 +50,8 @@ export function useCallCaptures(source: CaptureSource | null): CallCaptures {
       const image = await source.session.takeStill(source.mainFeedId).catch((cause: unknown) => {
         throw new AppError('unavailable', 'calls.capture.photoFailed', {}, { cause });
       });
-      if (isRemote) updateRemoteStill({ status: 'saving', image }); await Promise.all([
+      if (isRemote) updateRemoteStill({ status: 'saving', image });
+      await Promise.all([
         source.session.send(CAPTURE_TOPIC, 'photo'),
         addCapture(image, buildCaptureContext(source.call.call)),
       ]);

@@ -18,7 +18,8 @@ export interface CallControls {
 }
 
 /** The progress of a photo from another participant's camera. */
-export type RemoteStill = { status: 'requested' } | { status: 'preview' | 'saving' | 'saved'; image: StillImage };
+export type RemoteStill =
+  { status: 'requested' } | { status: 'preview' | 'saving' | 'saved'; image: StillImage };
 
 export interface CallMedia {
   call: CurrentCall;

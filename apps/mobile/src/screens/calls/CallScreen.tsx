@@ -30,7 +30,8 @@ function CallLayout(): ReactNode {
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
   const goBack = useGoBack();
-  const { call: currentCall, remoteStill } = useCallMedia(); const { call, phase } = currentCall;
+  const { call: currentCall, remoteStill } = useCallMedia();
+  const { call, phase } = currentCall;
   const whiteboard = useCallWhiteboard();
   const [panel, setPanel] = useState<CallPanel | null>(null);
   const [isAnnotating, setIsAnnotating] = useState(false);
