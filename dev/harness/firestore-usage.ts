@@ -1,0 +1,59 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Page } from '@playwright/test';
+import type { Device } from './device';
+
+const IDLE_INTERVAL_MS = 1500;
+
+// The web SDK receives every read and write acknowledgement through streamed `fetch` responses.
+const RECORDER_SCRIPT = `{
+  globalThis.firestoreResponses = '';
+  const originalFetch = fetch;
+  globalThis.fetch = async (...request) => {
+    const response = await originalFetch(...request);
+    if (/google.firestore|databases/.test(response.url) && response.body) {
+      const recorder = new WritableStream({ write: (text) => void (firestoreResponses += text) });
+      response.clone().body.pipeThrough(new TextDecoderStream()).pipeTo(recorder).catch(() => {});
+    }
+    return response;
+  };
+}`;
+
+export interface FirestoreUsage {
+  readCount: number;
+  writeCount: number;
+}
+
+/** A `beforeLoad` hook that enables `getFirestoreUsage`. */
+export async function installFirestoreRecorder({ context }: Pick<Device, 'context'>): Promise<void> {
+  await context.addInitScript(RECORDER_SCRIPT);
+}
+
+/** Counts the documents that `page` has read and written since it loaded. Rule look-ups are not included. */
+export async function getFirestoreUsage(page: Page): Promise<FirestoreUsage> {
+  const responses = await page.evaluate<string>('firestoreResponses');
+  const countField = (name: string): number => responses.split(`"${name}"`).length - 1;
+  // A document has both timestamps, and a write result has only `updateTime`.
+  const readCount = countField('createTime');
+  if (readCount === 0) throw new Error('The recorder saw no Firestore document, not even the user’s own.');
+  return { readCount, writeCount: countField('updateTime') - readCount };
+}
+
+/** Waits until the counts stop changing, and returns them. */
+export async function waitForFirestoreIdle(page: Page): Promise<FirestoreUsage> {
+  const previous = await getFirestoreUsage(page);
+  await sleep(IDLE_INTERVAL_MS);
+  const current = await getFirestoreUsage(page);
+  const isIdle = current.readCount === previous.readCount && current.writeCount === previous.writeCount;
+  return isIdle ? current : waitForFirestoreIdle(page);
+}
+
+/** Returns the reads and writes that `action` causes. `page` must be idle beforehand. */
+export async function measureFirestoreUsage(
+  page: Page,
+  action: () => Promise<unknown>,
+): Promise<FirestoreUsage> {
+  const before = await getFirestoreUsage(page);
+  await action();
+  const after = await waitForFirestoreIdle(page);
+  return { readCount: after.readCount - before.readCount, writeCount: after.writeCount - before.writeCount };
+}
