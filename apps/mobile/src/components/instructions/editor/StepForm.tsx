@@ -1,0 +1,56 @@
+import { INSTRUCTION_LIMITS, isBlockingFinding, type Finding, type Step } from '@nearhand/shared/instructions';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { StepActions } from '../../../hooks/instructions/useStepActions';
+import { Notice } from '../../common/Notice';
+import { TextField } from '../../common/TextField';
+import { RulesEditor } from './RulesEditor';
+import { StepAttachmentsEditor } from './StepAttachmentsEditor';
+import { StepInputEditor } from './StepInputEditor';
+import { StepToolbar } from './StepToolbar';
+
+interface StepFormProps {
+  instructionId: string;
+  step: Step;
+  allSteps: readonly Step[];
+  findings: readonly Finding[];
+  actions: StepActions;
+}
+
+/** The sections are memoised and take single fields, so a keystroke re-renders only the two text fields. */
+export function StepForm({ instructionId, step, allSteps, findings, actions }: StepFormProps): ReactNode {
+  const { t } = useTranslation();
+  const { id: stepId, input } = step;
+  const findingsByCode = new Map(findings.map((finding) => [finding.code, finding]));
+  findingsByCode.delete('titleMissing');
+
+  return (
+    <>
+      <StepToolbar stepId={stepId} index={step.order - 1} stepCount={allSteps.length} actions={actions} />
+      <TextField
+        testID="step-title-field"
+        autoFocus={step.title === ''}
+        label={t('instructions.field.title')}
+        placeholder={t('instructions.editor.titlePlaceholder')}
+        maxLength={INSTRUCTION_LIMITS.titleLength}
+        value={step.title}
+        onChangeText={(title) => actions.updateStep(stepId, () => ({ title }), 'title')}
+      />
+      <TextField
+        multiline
+        testID="step-body-field"
+        label={t('instructions.field.body')}
+        maxLength={INSTRUCTION_LIMITS.bodyLength}
+        hint={step.body.length >= INSTRUCTION_LIMITS.bodyLength ? t('instructions.editor.bodyFull', { max: INSTRUCTION_LIMITS.bodyLength }) : undefined}
+        value={step.body}
+        onChangeText={(body) => actions.updateStep(stepId, () => ({ body }), 'body')}
+      />
+      <StepAttachmentsEditor instructionId={instructionId} stepId={stepId} media={step.media} source={step.source} board={step.board} actions={actions} />
+      <StepInputEditor stepId={stepId} input={input} actions={actions} />
+      <RulesEditor stepId={stepId} input={input} branches={step.branches} defaultNext={step.defaultNext} targetSteps={allSteps} actions={actions} />
+      {[...findingsByCode.values()].map((finding) => (
+        <Notice key={finding.code} testID="step-finding" icon="alert" tone={isBlockingFinding(finding) ? 'error' : 'warning'} text={t(`instructions.finding.${finding.code}`)} />
+      ))}
+    </>
+  );
+}
