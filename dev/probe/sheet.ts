@@ -1,11 +1,11 @@
-import { readFile } from 'node:fs/promises';
+import { readFile, stat } from 'node:fs/promises';
 import { createTranslator } from '@nearhand/shared/i18n';
 import { importSteps } from '@nearhand/shared/instruction-import';
 
 const t = createTranslator('en');
 
 export async function probeFile(file: string): Promise<unknown> {
-  const { steps, errors } = importSteps(await readFile(file));
+  const { steps, errors } = await importSteps({ size: (await stat(file)).size, readBytes: () => readFile(file) });
   const getStepOrder = (id: string | null): number | null =>
     steps.find((step) => step.id === id)?.order ?? null;
   return {

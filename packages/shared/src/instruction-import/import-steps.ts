@@ -15,7 +15,7 @@ import {
   type StepInput,
   type StepMedia,
 } from '../instructions';
-import { readTable, type Table } from '../tables';
+import type { Table } from '../tables';
 import { detectDecimalMark, parseInputKind, splitUnit, normalizeStepKey } from './cells';
 import { getColumnHeader, STEP_TABLE, type StepColumn, type StepRow } from './columns';
 
@@ -224,9 +224,12 @@ function convertTable(table: Table<StepColumn>): ImportResult {
 }
 
 /** Parses an XLSX, CSV or TSV file into steps and collects every error. */
-export function importSteps(bytes: Uint8Array): ImportResult {
+export async function importSteps(file: { size: number; readBytes: () => Promise<Uint8Array> }): Promise<ImportResult> {
+  // Loaded on demand to keep the spreadsheet libraries out of the app's start-up bundle.
+  const { checkTableSize, readTable } = await import('../tables');
   try {
-    return convertTable(readTable(bytes, STEP_TABLE));
+    checkTableSize(file.size, STEP_TABLE.maxBytes);
+    return convertTable(readTable(await file.readBytes(), STEP_TABLE));
   } catch (error) {
     if (!(error instanceof AppError)) throw error;
     return {

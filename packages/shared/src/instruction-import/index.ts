@@ -1,3 +1,3 @@
 export { STEP_TABLE } from './columns';
 export { importSteps, type ImportError, type ImportResult } from './import-steps';
-export { buildTemplateCsv } from './template';
+export { buildTemplateRows } from './template';

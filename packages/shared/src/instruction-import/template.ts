@@ -1,9 +1,8 @@
 import type { Translate } from '../i18n/message.types';
-import { toCsv } from '../tables';
 import { getColumnHeader, STEP_TABLE, type StepColumn } from './columns';
 
 /** A small instruction that shows each way of filling in the columns. It imports as it is. */
-export function buildTemplateCsv(t: Translate): string {
+export function buildTemplateRows(t: Translate): (string | number | null)[][] {
   const getExampleText = (
     step: 'isolate' | 'pressure' | 'adjust' | 'photo',
   ): { title: string; description: string } => ({
@@ -18,8 +17,8 @@ export function buildTemplateCsv(t: Translate): string {
     { step: 4, ...getExampleText('photo'), inputType: 'photo' },
   ];
   const columns = Object.keys(STEP_TABLE.columns) as StepColumn[];
-  return toCsv([
+  return [
     columns.map(getColumnHeader),
     ...rows.map((row) => columns.map((column) => row[column] ?? null)),
-  ]);
+  ];
 }

@@ -1,6 +1,8 @@
+import { formatMetricLabel } from '../assets/readings';
 import type { Translate } from '../i18n/message.types';
 import type { RangeSide } from './entry';
 import type { InstructionDetails } from './instruction.types';
+import type { Visit } from './run-engine';
 import type { Answer, Run } from './run.types';
 import type { Step, StepInput } from './step.schema';
 
@@ -104,5 +106,16 @@ export function getRunFacts(
   ] as const;
   return facts.flatMap(([field, value]) =>
     value ? [{ label: t(`instructions.record.${field}`), value }] : [],
+  );
+}
+
+/** The expected range, sensor, time and duration of an answer. */
+export function describeAnswerContext(t: Translate, { step, answer }: Visit, formatTime: (timestamp: number) => string): string {
+  const range = formatRange(t, step.input);
+  return joinLabels(
+    range && t('instructions.runner.expected', { range }),
+    answer.sensor && `${t('instructions.record.sensor')}: ${formatMetricLabel(answer.sensor.metric)}`,
+    formatTime(answer.at),
+    formatElapsedTime(t, answer.at - answer.shownAt),
   );
 }

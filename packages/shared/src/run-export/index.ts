@@ -1,1 +1,1 @@
-export { buildRunsCsv } from './runs-csv';
+export { buildRunRows } from './run-rows';

@@ -1,10 +1,6 @@
-import { formatMetricLabel } from '@nearhand/shared/assets';
 import {
   formatAnswer,
-  formatElapsedTime,
-  formatRange,
-  formatStepLabel,
-  joinLabels,
+  describeAnswerContext, formatStepLabel,
   type Visit,
 } from '@nearhand/shared/instructions';
 import type { ReactNode } from 'react';
@@ -19,7 +15,6 @@ import { Row } from '../common/Row';
 export function AnswerDetails({ visit: { step, answer } }: { visit: Visit }): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
-  const range = formatRange(t, step.input);
   return (
     <View testID="run-answer" style={styles.details}>
       <AppText variant="label" tone="secondary">
@@ -39,12 +34,7 @@ export function AnswerDetails({ visit: { step, answer } }: { visit: Visit }): Re
       </Row>
       {answer.note ? <AppText>{answer.note}</AppText> : null}
       <AppText variant="detail" tone="secondary">
-        {joinLabels(
-          range && t('instructions.runner.expected', { range }),
-          answer.sensor && `${t('instructions.record.sensor')}: ${formatMetricLabel(answer.sensor.metric)}`,
-          formatTime(answer.at),
-          formatElapsedTime(t, answer.at - answer.shownAt),
-        )}
+        {describeAnswerContext(t, { step, answer }, formatTime)}
       </AppText>
     </View>
   );

@@ -2,10 +2,12 @@ import { getRunFacts, type Run } from '@nearhand/shared/instructions';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useRunWriteOff } from '../../hooks/assets/useRunWriteOff';
 import { useFormatters } from '../../hooks/useFormatters';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
+import { Notice } from '../common/Notice';
 import { Row } from '../common/Row';
 import { RunSyncBadge } from '../offline/RunSyncBadge';
 import { RUN_STATE_APPEARANCE, RunBadges } from './RunBadges';
@@ -13,6 +15,7 @@ import { RUN_STATE_APPEARANCE, RunBadges } from './RunBadges';
 export function RunOverview({ run }: { run: Run }): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
+  const writeOff = useRunWriteOff(run.id);
   return (
     <Card testID="run-overview">
       <ListRow
@@ -32,7 +35,8 @@ export function RunOverview({ run }: { run: Run }): ReactNode {
           <AppText style={styles.value}>{value}</AppText>
         </Row>
       ))}
-    </Card>
+    {writeOff && <Notice tone="neutral" text={t('instructions.summary.writtenOff', { name: writeOff.adminName, time: formatDateTime(writeOff.at) })} />}
+</Card>
   );
 }
 

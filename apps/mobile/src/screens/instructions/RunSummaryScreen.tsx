@@ -19,9 +19,12 @@ import { BoardPreview } from '../../components/marks/BoardPreview';
 import { CaptureStrip } from '../../components/offline/CaptureStrip';
 import { useRunRecord } from '../../hooks/instructions/useRunRecord';
 import { useCaptures } from '../../hooks/offline/useCaptures';
+import { useAction } from '../../hooks/useAction';
 import { useMember } from '../../hooks/useMember';
+import { usePreferences } from '../../hooks/usePreferences';
 import { useGoBack } from '../../navigation/useGoBack';
 import { useParams } from '../../navigation/useParams';
+import { saveRunReport } from '../../services/instructions/save-run-report';
 import { spacing } from '../../theme';
 
 /** Whiteboard drawings, and captures that belong to no confirmed answer. */
@@ -85,8 +88,12 @@ export function RunSummaryScreen(): ReactNode {
   const run = record.data?.run;
   const canResume = run?.state === 'in_progress' && run.technicianId === member.id;
 
-  const footer = record.data && (
+  const [{ language }] = usePreferences();
+  const saveReport = useAction(saveRunReport);
+
+  const footer = run && (
     <>
+      <Button testID="download-report" variant="tonal" icon="file-pdf-box" label={t('instructions.report.download')} busy={saveReport.busy} onPress={() => saveReport.run(run, language)} />
       {canResume ? (
         <Button
           grow

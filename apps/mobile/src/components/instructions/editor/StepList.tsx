@@ -2,6 +2,7 @@ import { isBlockingFinding, type Finding, type Step } from '@nearhand/shared/ins
 import { memo, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useFixedRowList } from '../../../hooks/instructions/useFixedRowList';
 import type { StepActions } from '../../../hooks/instructions/useStepActions';
 import { spacing, useTheme } from '../../../theme';
@@ -51,7 +52,7 @@ export const StepList = memo(function StepList({ steps, findings, selectedIndex,
   }
 
   return (
-    <>
+<GestureHandlerRootView>
       <FlatList
         {...listProps}
         testID="step-list"
@@ -75,7 +76,7 @@ export const StepList = memo(function StepList({ steps, findings, selectedIndex,
         )}
       />
       <Button testID="add-step" variant="tonal" icon="plus" label={t('instructions.editor.addStep')} onPress={actions.addStep} style={styles.addButton} />
-    </>
+    </GestureHandlerRootView>
   );
 });
 

@@ -1,6 +1,5 @@
 import type { Translate } from '../i18n/message.types';
-import { formatAnswer, getVisits, type Answer, type Run, type Step } from '../instructions';
-import { toCsv } from '../tables/write-csv';
+import { formatAnswer, getVisits, type Answer, type Run, type RunRecord, type Step } from '../instructions';
 
 const COLUMNS = [
   'run',
@@ -71,7 +70,7 @@ function buildAnswerColumns(t: Translate, { order, title, input }: Step, answer:
 }
 
 /** One row per answer, or a single row for a run with no answers. */
-export function buildRunsCsv(t: Translate, records: readonly { run: Run; steps: readonly Step[] }[]): string {
+export function buildRunRows(t: Translate, records: readonly RunRecord[]): (string | number | null)[][] {
   const rows = records.flatMap(({ run, steps }) => {
     const answers = getVisits(run, steps).map(({ step, answer }) => buildAnswerColumns(t, step, answer));
     return (answers.length > 0 ? answers : [{}]).map((answer): CsvRow => ({
@@ -79,8 +78,8 @@ export function buildRunsCsv(t: Translate, records: readonly { run: Run; steps: 
       ...answer,
     }));
   });
-  return toCsv([
+  return [
     COLUMNS.map((column) => t(`instructions.record.${column}`)),
     ...rows.map((row) => COLUMNS.map((column) => row[column] ?? null)),
-  ]);
+  ];
 }
