@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { FileChooser, Page } from '@playwright/test';
 
 interface StepAnswer {
   choice?: boolean;
@@ -21,4 +21,10 @@ export async function answerStep(
   if (text !== undefined) await page.getByTestId('answer-number').fill(text);
   if (note !== undefined) await page.getByTestId('answer-note').fill(note);
   await page.getByTestId('confirm-step').click();
+}
+
+/** Clicks the button with `testId` and answers the file chooser that it opens. */
+export async function chooseFile(page: Page, testId: string, file: Parameters<FileChooser['setFiles']>[0]): Promise<void> {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), page.getByTestId(testId).click()]);
+  await chooser.setFiles(file);
 }

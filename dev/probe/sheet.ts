@@ -5,7 +5,10 @@ import { importSteps } from '@nearhand/shared/instruction-import';
 const t = createTranslator('en');
 
 export async function probeFile(file: string): Promise<unknown> {
-  const { steps, errors } = await importSteps({ size: (await stat(file)).size, readBytes: () => readFile(file) });
+  const { steps, errors } = await importSteps({
+    size: (await stat(file)).size,
+    readBytes: () => readFile(file),
+  });
   const getStepOrder = (id: string | null): number | null =>
     steps.find((step) => step.id === id)?.order ?? null;
   return {

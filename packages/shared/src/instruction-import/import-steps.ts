@@ -224,7 +224,10 @@ function convertTable(table: Table<StepColumn>): ImportResult {
 }
 
 /** Parses an XLSX, CSV or TSV file into steps and collects every error. */
-export async function importSteps(file: { size: number; readBytes: () => Promise<Uint8Array> }): Promise<ImportResult> {
+export async function importSteps(file: {
+  size: number;
+  readBytes: () => Promise<Uint8Array>;
+}): Promise<ImportResult> {
   // Loaded on demand to keep the spreadsheet libraries out of the app's start-up bundle.
   const { checkTableSize, readTable } = await import('../tables');
   try {

@@ -17,8 +17,5 @@ export function buildTemplateRows(t: Translate): (string | number | null)[][] {
     { step: 4, ...getExampleText('photo'), inputType: 'photo' },
   ];
   const columns = Object.keys(STEP_TABLE.columns) as StepColumn[];
-  return [
-    columns.map(getColumnHeader),
-    ...rows.map((row) => columns.map((column) => row[column] ?? null)),
-  ];
+  return [columns.map(getColumnHeader), ...rows.map((row) => columns.map((column) => row[column] ?? null))];
 }

@@ -110,7 +110,11 @@ export function getRunFacts(
 }
 
 /** The expected range, sensor, time and duration of an answer. */
-export function describeAnswerContext(t: Translate, { step, answer }: Visit, formatTime: (timestamp: number) => string): string {
+export function describeAnswerContext(
+  t: Translate,
+  { step, answer }: Visit,
+  formatTime: (timestamp: number) => string,
+): string {
   const range = formatRange(t, step.input);
   return joinLabels(
     range && t('instructions.runner.expected', { range }),

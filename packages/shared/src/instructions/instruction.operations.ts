@@ -72,7 +72,7 @@ export const setArchived = defineOperation()({
 
 /** Rendered on the server from the stored run, not from a device's local copy. */
 export const createRunReport = defineOperation<{ pdfBase64: string }>()({
-  name: 'instructions.makeRunReport',
+  name: 'instructions.createRunReport',
   access: ROLES,
   heavy: true,
   input: z.strictObject({

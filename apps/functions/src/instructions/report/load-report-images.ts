@@ -32,11 +32,15 @@ async function loadThumbnail(capture: Capture): Promise<Buffer | null> {
 }
 
 /** Loads each uploaded photo. Videos and photos that are not available fall back to their thumbnails. */
-export async function loadReportImages(files: Pick<FileStore, 'read'>, captures: readonly Capture[]): Promise<CaptureImage[]> {
+export async function loadReportImages(
+  files: Pick<FileStore, 'read'>,
+  captures: readonly Capture[],
+): Promise<CaptureImage[]> {
   const images: CaptureImage[] = [];
   let totalBytes = 0;
   for (const capture of captures) {
-    const canLoadPhoto = capture.type === 'photo' && capture.uploadState === 'done' && totalBytes < FULL_IMAGE_BUDGET_BYTES;
+    const canLoadPhoto =
+      capture.type === 'photo' && capture.uploadState === 'done' && totalBytes < FULL_IMAGE_BUDGET_BYTES;
     const photo = canLoadPhoto ? await convertToJpeg(capture, () => files.read(capture.storageKey)) : null;
     totalBytes += photo?.length ?? 0;
     images.push({ capture, jpeg: photo ?? (await loadThumbnail(capture)), isThumbnail: photo === null });

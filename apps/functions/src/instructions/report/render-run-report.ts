@@ -25,7 +25,13 @@ function formatUtcOffset(offsetMinutes: number): string {
   return `UTC${offsetMinutes < 0 ? '-' : '+'}${hoursAndMinutes}`;
 }
 
-export function renderRunReport({ run, steps, images, language, utcOffsetMinutes }: ReportOptions): Promise<Buffer> {
+export function renderRunReport({
+  run,
+  steps,
+  images,
+  language,
+  utcOffsetMinutes,
+}: ReportOptions): Promise<Buffer> {
   const t = createTranslator(language);
   const writer = new ReportWriter(describeRun(run), getTextDirection(language));
 
@@ -42,15 +48,29 @@ export function renderRunReport({ run, steps, images, language, utcOffsetMinutes
         caption: joinLabels(
           t(`instructions.media.${capture.type}`),
           formatDateTime(capture.takenAt),
-          isThumbnail && t(capture.uploadState === 'done' ? 'instructions.report.seeApp' : 'instructions.report.notUploaded'),
+          isThumbnail &&
+            t(
+              capture.uploadState === 'done'
+                ? 'instructions.report.seeApp'
+                : 'instructions.report.notUploaded',
+            ),
         ),
       }));
   }
 
-  writer.writeText(joinLabels(t('common.appName'), t('instructions.report.title')), { bold: true, color: 'primary' });
+  writer.writeText(joinLabels(t('common.appName'), t('instructions.report.title')), {
+    bold: true,
+    color: 'primary',
+  });
   writer.writeText(run.instructionTitle, { size: 20, bold: true });
   writer.writeField(t('instructions.record.version'), String(run.version));
-  writer.writeField(t('instructions.record.state'), joinLabels(t(`instructions.runState.${run.state}`), run.outOfRange && t('instructions.record.outOfRange')));
+  writer.writeField(
+    t('instructions.record.state'),
+    joinLabels(
+      t(`instructions.runState.${run.state}`),
+      run.outOfRange && t('instructions.record.outOfRange'),
+    ),
+  );
   for (const { label, value } of getRunFacts(t, run, formatDateTime)) writer.writeField(label, value);
   writer.writeField(t('instructions.report.timeZone'), formatUtcOffset(utcOffsetMinutes));
 
@@ -60,7 +80,11 @@ export function renderRunReport({ run, steps, images, language, utcOffsetMinutes
     writer.writeText(formatStepLabel(t, step), { bold: true });
     if (step.body) writer.writeText(step.body, { size: 9, color: 'secondary' });
     writer.writeText(
-      joinLabels(formatAnswer(t, step.input, answer), answer.outOfRange && t('instructions.record.outOfRange'), answer.superseded && t('instructions.record.superseded')),
+      joinLabels(
+        formatAnswer(t, step.input, answer),
+        answer.outOfRange && t('instructions.record.outOfRange'),
+        answer.superseded && t('instructions.record.superseded'),
+      ),
       { size: 12, bold: !answer.superseded, color: answer.outOfRange ? 'warning' : 'text' },
     );
     if (answer.note) writer.writeText(`${t('instructions.record.note')}: ${answer.note}`);
@@ -68,7 +92,10 @@ export function renderRunReport({ run, steps, images, language, utcOffsetMinutes
     writer.writeImages(selectImages(answer.captureIds));
   }
 
-  const otherCaptures = getUnrecordedCaptures(run, images.map(({ capture }) => capture));
+  const otherCaptures = getUnrecordedCaptures(
+    run,
+    images.map(({ capture }) => capture),
+  );
   if (otherCaptures.length > 0) {
     writer.writeDivider();
     writer.writeText(t('instructions.summary.otherCaptures'), { bold: true });
@@ -76,6 +103,9 @@ export function renderRunReport({ run, steps, images, language, utcOffsetMinutes
   }
 
   return writer.finishDocument((page, total) =>
-    joinLabels(t('instructions.report.page', { page, total }), `${t('instructions.record.run')} ${isolateLeftToRight(t, run.id)}`),
+    joinLabels(
+      t('instructions.report.page', { page, total }),
+      `${t('instructions.record.run')} ${isolateLeftToRight(t, run.id)}`,
+    ),
   );
 }

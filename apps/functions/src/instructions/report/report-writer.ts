@@ -31,8 +31,16 @@ export class ReportWriter {
   private readonly contentWidth: number;
   private y = MARGIN;
 
-  constructor(title: string, private readonly direction: 'ltr' | 'rtl') {
-    this.document = new PDFDocument({ size: 'A4', margin: 0, bufferPages: true, info: { Title: title, Creator: 'Nearhand' } });
+  constructor(
+    title: string,
+    private readonly direction: 'ltr' | 'rtl',
+  ) {
+    this.document = new PDFDocument({
+      size: 'A4',
+      margin: 0,
+      bufferPages: true,
+      info: { Title: title, Creator: 'Nearhand' },
+    });
     this.document.registerFont('regular', resolveModule('dejavu-fonts-ttf/ttf/DejaVuSans.ttf'));
     this.document.registerFont('bold', resolveModule('dejavu-fonts-ttf/ttf/DejaVuSans-Bold.ttf'));
     this.contentWidth = this.document.page.width - 2 * MARGIN;
@@ -70,7 +78,12 @@ export class ReportWriter {
       row.forEach(({ jpeg, caption }, column) => {
         const indent = column * (width + IMAGE_GAP);
         const align = this.direction === 'rtl' ? 'right' : undefined;
-        if (jpeg) this.document.image(jpeg, this.getLeftEdge(indent, width), this.y + 4, { fit: [width, imageHeight], align, valign: 'bottom' });
+        if (jpeg)
+          this.document.image(jpeg, this.getLeftEdge(indent, width), this.y + 4, {
+            fit: [width, imageHeight],
+            align,
+            valign: 'bottom',
+          });
         this.drawLine(caption, indent, this.y + imageHeight + 8, { size: 7, color: 'secondary' });
       });
       this.y += imageHeight + CAPTION_HEIGHT;
@@ -82,7 +95,10 @@ export class ReportWriter {
     const pageCount = this.document.bufferedPageRange().count;
     for (let index = 0; index < pageCount; index += 1) {
       this.document.switchToPage(index);
-      this.drawLine(formatFooter(index + 1, pageCount), 0, this.document.page.height - 34, { size: 7, color: 'secondary' });
+      this.drawLine(formatFooter(index + 1, pageCount), 0, this.document.page.height - 34, {
+        size: 7,
+        color: 'secondary',
+      });
     }
     this.document.end();
     return buffer(this.document);
@@ -94,7 +110,10 @@ export class ReportWriter {
 
   /** Returns the font size. */
   private applyStyle({ size = 10, bold = false, color = 'text' }: TextStyle): number {
-    this.document.font(bold ? 'bold' : 'regular').fontSize(size).fillColor(REPORT_COLORS[color]);
+    this.document
+      .font(bold ? 'bold' : 'regular')
+      .fontSize(size)
+      .fillColor(REPORT_COLORS[color]);
     return size;
   }
 

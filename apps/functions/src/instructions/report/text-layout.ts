@@ -9,7 +9,9 @@ const RIGHT_TO_LEFT_LETTER = /(?!\p{N})[\p{Script_Extensions=Arabic}\p{Script_Ex
 export function wrapText(text: string, maxWidth: number, measureWidth: (text: string) => number): string[] {
   const lines: string[] = [];
   for (const paragraph of text.replaceAll('\t', ' ').split(/\r\n?|\n/)) {
-    const tokens = paragraph.split(/(?<= )/).flatMap((word) => (measureWidth(word) > maxWidth ? [...word] : [word]));
+    const tokens = paragraph
+      .split(/(?<= )/)
+      .flatMap((word) => (measureWidth(word) > maxWidth ? [...word] : [word]));
     let line = '';
     for (const token of tokens) {
       if (line && measureWidth((line + token).trimEnd()) > maxWidth) {
@@ -39,7 +41,8 @@ export function getVisualSegments(text: string, direction: 'ltr' | 'rtl' | undef
     const character = isReversed ? (bidi.getMirroredCharacter(original) ?? original) : original;
     const isRightToLeftWord = isReversed && RIGHT_TO_LEFT_LETTER.test(character);
     const previous = segments.at(-1);
-    if (previous?.isRightToLeftWord !== isRightToLeftWord) segments.push({ text: character, isRightToLeftWord });
+    if (previous?.isRightToLeftWord !== isRightToLeftWord)
+      segments.push({ text: character, isRightToLeftWord });
     else previous.text = isRightToLeftWord ? character + previous.text : previous.text + character;
   }
   return segments.map((segment) => segment.text.replace(BIDI_CONTROLS, ''));

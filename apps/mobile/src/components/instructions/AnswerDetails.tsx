@@ -1,6 +1,7 @@
 import {
   formatAnswer,
-  describeAnswerContext, formatStepLabel,
+  describeAnswerContext,
+  formatStepLabel,
   type Visit,
 } from '@nearhand/shared/instructions';
 import type { ReactNode } from 'react';

@@ -17,7 +17,12 @@ const SCOPE_KINDS = ['any', 'type', 'asset'] as const;
 type ScopeKind = (typeof SCOPE_KINDS)[number];
 const MAX_TYPE_SUGGESTIONS = 20;
 
-export const EMPTY_DETAILS: InstructionDetails = { title: '', assetId: null, assetTag: null, assetType: null };
+export const EMPTY_DETAILS: InstructionDetails = {
+  title: '',
+  assetId: null,
+  assetTag: null,
+  assetType: null,
+};
 
 interface DetailsSheetProps {
   title: string;
@@ -34,7 +39,13 @@ function getScopeKind({ assetId, assetType }: InstructionDetails): ScopeKind {
 }
 
 /** The form for an instruction's name and the assets that it applies to. */
-export function DetailsSheet({ title, submitLabel, details, onSubmit, onClose }: DetailsSheetProps): ReactNode {
+export function DetailsSheet({
+  title,
+  submitLabel,
+  details,
+  onSubmit,
+  onClose,
+}: DetailsSheetProps): ReactNode {
   const { t } = useTranslation();
   const { types } = useAssetCatalog();
   const [isPickingAsset, setIsPickingAsset] = useState(false);
@@ -60,14 +71,39 @@ export function DetailsSheet({ title, submitLabel, details, onSubmit, onClose }:
   }
 
   return (
-    <Sheet visible dialog title={title} dirty={form.formState.isDirty} onClose={onClose} footer={<Button grow testID="save-details" label={submitLabel} busy={submit.busy} onPress={submit.run} />}>
-      <FormField testID="instruction-title" control={form.control} name="title" label={t('instructions.details.name')} enterKeyHint="done" />
+    <Sheet
+      visible
+      dialog
+      title={title}
+      dirty={form.formState.isDirty}
+      onClose={onClose}
+      footer={
+        <Button grow testID="save-details" label={submitLabel} busy={submit.busy} onPress={submit.run} />
+      }
+    >
+      <FormField
+        testID="instruction-title"
+        control={form.control}
+        name="title"
+        label={t('instructions.details.name')}
+        enterKeyHint="done"
+      />
       <Field label={t('instructions.details.scope')}>
-        <ChipGroup label={t('instructions.details.scope')} options={SCOPE_KINDS.map((kind) => ({ value: kind, label: t(`instructions.scope.${kind}`) }))} value={scopeKind} onChange={handleScopeKindChange} />
+        <ChipGroup
+          label={t('instructions.details.scope')}
+          options={SCOPE_KINDS.map((kind) => ({ value: kind, label: t(`instructions.scope.${kind}`) }))}
+          value={scopeKind}
+          onChange={handleScopeKindChange}
+        />
       </Field>
       {scopeKind === 'type' && (
         <>
-          <FormField testID="instruction-asset-type" control={form.control} name="assetType" label={t('instructions.details.assetType')} />
+          <FormField
+            testID="instruction-asset-type"
+            control={form.control}
+            name="assetType"
+            label={t('instructions.details.assetType')}
+          />
           <ChipGroup
             label={t('instructions.details.assetType')}
             options={types.slice(0, MAX_TYPE_SUGGESTIONS).map(({ name }) => ({ value: name, label: name }))}
@@ -76,8 +112,18 @@ export function DetailsSheet({ title, submitLabel, details, onSubmit, onClose }:
           />
         </>
       )}
-      {scopeKind === 'asset' && <ListRow icon="engine-outline" title={values.assetTag ?? t('instructions.scope.asset')} onPress={() => setIsPickingAsset(true)} />}
-      <AssetPicker visible={isPickingAsset} onSelect={(asset) => setScope({ assetId: asset.id, assetTag: asset.tag })} onClose={() => setIsPickingAsset(false)} />
+      {scopeKind === 'asset' && (
+        <ListRow
+          icon="engine-outline"
+          title={values.assetTag ?? t('instructions.scope.asset')}
+          onPress={() => setIsPickingAsset(true)}
+        />
+      )}
+      <AssetPicker
+        visible={isPickingAsset}
+        onSelect={(asset) => setScope({ assetId: asset.id, assetTag: asset.tag })}
+        onClose={() => setIsPickingAsset(false)}
+      />
     </Sheet>
   );
 }

@@ -13,7 +13,13 @@ import type { Column } from '../common/Table';
 import { StepSummary } from './StepSummary';
 
 /** Lists every error by row number, followed by the steps as they were read. */
-export function ImportPreview({ result: { steps, rows, errors }, onRetry }: { result: ImportResult; onRetry: () => void }): ReactNode {
+export function ImportPreview({
+  result: { steps, rows, errors },
+  onRetry,
+}: {
+  result: ImportResult;
+  onRetry: () => void;
+}): ReactNode {
   const { t } = useTranslation();
   const errorRows = new Set(errors.map(({ row }) => row));
 
@@ -25,22 +31,55 @@ export function ImportPreview({ result: { steps, rows, errors }, onRetry }: { re
   function renderRowBadge(step: Step): ReactNode {
     const rowNumbers = rows[step.order - 1] ?? [];
     const hasError = rowNumbers.some((row) => errorRows.has(row));
-    return <Badge tone={hasError ? 'error' : 'neutral'} icon={hasError ? 'alert-circle' : undefined} label={`${t('instructions.import.row')} ${rowNumbers.join(', ')}`} />;
+    return (
+      <Badge
+        tone={hasError ? 'error' : 'neutral'}
+        icon={hasError ? 'alert-circle' : undefined}
+        label={`${t('instructions.import.row')} ${rowNumbers.join(', ')}`}
+      />
+    );
   }
 
   const columns: Column<Step>[] = [
     { title: t('instructions.import.row'), renderCell: renderRowBadge },
     { title: t('instructions.record.step'), flex: 2.5, renderCell: (step) => formatStepLabel(t, step) },
     { title: t('instructions.field.body'), flex: 3, renderCell: (step) => step.body },
-    { title: t('instructions.media.link'), flex: 1.5, renderCell: (step) => describeStepField(t, step, 'media', steps) },
-    { title: t('instructions.field.input'), flex: 2, renderCell: (step) => describeStepField(t, step, 'input', steps) },
-    { title: t('instructions.rule.title'), flex: 2.5, renderCell: (step) => <AppText variant="label" tone="primary">{describeTransitions(t, step, steps)}</AppText> },
+    {
+      title: t('instructions.media.link'),
+      flex: 1.5,
+      renderCell: (step) => describeStepField(t, step, 'media', steps),
+    },
+    {
+      title: t('instructions.field.input'),
+      flex: 2,
+      renderCell: (step) => describeStepField(t, step, 'input', steps),
+    },
+    {
+      title: t('instructions.rule.title'),
+      flex: 2.5,
+      renderCell: (step) => (
+        <AppText variant="label" tone="primary">
+          {describeTransitions(t, step, steps)}
+        </AppText>
+      ),
+    },
   ];
   const header =
     errors.length > 0 ? (
-      <Notice testID="import-errors" tone="error" title={t('instructions.import.blocked')} text={errors.map(formatError).join('\n')} />
+      <Notice
+        testID="import-errors"
+        tone="error"
+        title={t('instructions.import.blocked')}
+        text={errors.map(formatError).join('\n')}
+      />
     ) : (
-      <Notice testID="import-ready" tone="success" icon="check-circle" title={t('instructions.stepCount', { count: steps.length })} text={t('instructions.import.ready')} />
+      <Notice
+        testID="import-ready"
+        tone="success"
+        icon="check-circle"
+        title={t('instructions.stepCount', { count: steps.length })}
+        text={t('instructions.import.ready')}
+      />
     );
 
   return (

@@ -45,14 +45,19 @@ function PersonPicker(picker: PickerProps): ReactNode {
   const token = selectQueryToken(useDebounced(query));
   const where: Filter[] = [['orgId', '==', useMember().orgId]];
   if (token) where.push(['searchTokens', 'array-contains', token]);
-  const users = usePaged((limit) => createListSource<User>({ path: 'users', where, orderBy: [['name', 'asc']], limit }));
+  const users = usePaged((limit) =>
+    createListSource<User>({ path: 'users', where, orderBy: [['name', 'asc']], limit }),
+  );
   return (
     <SearchPickerSheet
       {...picker}
       title={t('instructions.record.technician')}
       icon="account-outline"
       query={query}
-      results={{ ...users, data: users.data?.filter(({ searchTokens }) => matchesSearch(searchTokens, query)) }}
+      results={{
+        ...users,
+        data: users.data?.filter(({ searchTokens }) => matchesSearch(searchTokens, query)),
+      }}
       describeItem={({ name, role }) => ({ title: name, detail: t(`common.roles.${role}`) })}
       onQueryChange={setQuery}
     />
@@ -61,12 +66,22 @@ function PersonPicker(picker: PickerProps): ReactNode {
 
 type ReferenceField = 'assetId' | 'instructionId' | 'technicianId';
 
-export function RunFilterChips({ filter, onChange }: { filter: RunFilter; onChange: (filter: RunFilter) => void }): ReactNode {
+export function RunFilterChips({
+  filter,
+  onChange,
+}: {
+  filter: RunFilter;
+  onChange: (filter: RunFilter) => void;
+}): ReactNode {
   const { t } = useTranslation();
   const [pickerField, setPickerField] = useState<ReferenceField | null>(null);
   const asset = useAsset(filter.assetId).data;
-  const instruction = useLive(filter.instructionId ? createInstructionSource(filter.instructionId) : null).data;
-  const technician = useLive(filter.technicianId ? createDocumentSource<User>(`users/${filter.technicianId}`) : null).data;
+  const instruction = useLive(
+    filter.instructionId ? createInstructionSource(filter.instructionId) : null,
+  ).data;
+  const technician = useLive(
+    filter.technicianId ? createDocumentSource<User>(`users/${filter.technicianId}`) : null,
+  ).data;
 
   const picker: PickerProps = {
     onSelect({ id }) {
@@ -78,7 +93,15 @@ export function RunFilterChips({ filter, onChange }: { filter: RunFilter; onChan
 
   function renderReferenceChip(field: ReferenceField, label: string): ReactNode {
     const isSet = filter[field] !== undefined;
-    return <Chip testID={`filter-${field}`} selected={isSet} icon={isSet ? 'close' : 'menu-down'} label={label} onPress={() => (isSet ? onChange({ ...filter, [field]: undefined }) : setPickerField(field))} />;
+    return (
+      <Chip
+        testID={`filter-${field}`}
+        selected={isSet}
+        icon={isSet ? 'close' : 'menu-down'}
+        label={label}
+        onPress={() => (isSet ? onChange({ ...filter, [field]: undefined }) : setPickerField(field))}
+      />
+    );
   }
 
   return (
@@ -86,14 +109,23 @@ export function RunFilterChips({ filter, onChange }: { filter: RunFilter; onChan
       <ChipGroup
         scroll
         label={t('instructions.record.state')}
-        options={[{ value: undefined, label: t('common.all') }, ...RUN_STATES.map((state) => ({ value: state, label: t(`instructions.runState.${state}`) }))]}
+        options={[
+          { value: undefined, label: t('common.all') },
+          ...RUN_STATES.map((state) => ({ value: state, label: t(`instructions.runState.${state}`) })),
+        ]}
         value={filter.state}
         onChange={(state) => onChange({ ...filter, state })}
       />
       {renderReferenceChip('assetId', asset?.tag ?? t('instructions.record.asset'))}
       {renderReferenceChip('instructionId', instruction?.title ?? t('instructions.record.instruction'))}
       {renderReferenceChip('technicianId', technician?.name ?? t('instructions.record.technician'))}
-      <Chip testID="filter-outOfRange" icon="alert" selected={filter.outOfRange === true} label={t('instructions.record.outOfRange')} onPress={() => onChange({ ...filter, outOfRange: filter.outOfRange ? undefined : true })} />
+      <Chip
+        testID="filter-outOfRange"
+        icon="alert"
+        selected={filter.outOfRange === true}
+        label={t('instructions.record.outOfRange')}
+        onPress={() => onChange({ ...filter, outOfRange: filter.outOfRange ? undefined : true })}
+      />
       <AssetPicker {...picker} visible={pickerField === 'assetId'} />
       {pickerField === 'instructionId' && <InstructionPicker {...picker} />}
       {pickerField === 'technicianId' && <PersonPicker {...picker} />}

@@ -35,8 +35,16 @@ export function RunOverview({ run }: { run: Run }): ReactNode {
           <AppText style={styles.value}>{value}</AppText>
         </Row>
       ))}
-    {writeOff && <Notice tone="neutral" text={t('instructions.summary.writtenOff', { name: writeOff.adminName, time: formatDateTime(writeOff.at) })} />}
-</Card>
+      {writeOff && (
+        <Notice
+          tone="neutral"
+          text={t('instructions.summary.writtenOff', {
+            name: writeOff.adminName,
+            time: formatDateTime(writeOff.at),
+          })}
+        />
+      )}
+    </Card>
   );
 }
 

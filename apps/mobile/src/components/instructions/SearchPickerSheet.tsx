@@ -22,7 +22,17 @@ interface SearchPickerSheetProps<Item> extends PropsWithChildren {
 }
 
 /** Selects one item from a paged search. `children` render above the results. */
-export function SearchPickerSheet<Item extends { id: string }>({ title, icon, query, results, describeItem, onQueryChange, onSelect, onClose, children }: SearchPickerSheetProps<Item>): ReactNode {
+export function SearchPickerSheet<Item extends { id: string }>({
+  title,
+  icon,
+  query,
+  results,
+  describeItem,
+  onQueryChange,
+  onSelect,
+  onClose,
+  children,
+}: SearchPickerSheetProps<Item>): ReactNode {
   const { t } = useTranslation();
   return (
     <Sheet visible testID="picker" scroll={false} title={title} onClose={onClose}>
@@ -33,8 +43,14 @@ export function SearchPickerSheet<Item extends { id: string }>({ title, icon, qu
         keyboardShouldPersistTaps="handled"
         onEndReached={results.loadMore}
         contentContainerStyle={styles.results}
-        ListEmptyComponent={<AsyncContent live={results}>{() => <AppText tone="secondary">{t('common.noMatches')}</AppText>}</AsyncContent>}
-        renderItem={({ item }) => <ListRow icon={icon} {...describeItem(item)} trailing={false} onPress={() => onSelect(item)} />}
+        ListEmptyComponent={
+          <AsyncContent live={results}>
+            {() => <AppText tone="secondary">{t('common.noMatches')}</AppText>}
+          </AsyncContent>
+        }
+        renderItem={({ item }) => (
+          <ListRow icon={icon} {...describeItem(item)} trailing={false} onPress={() => onSelect(item)} />
+        )}
       />
     </Sheet>
   );

@@ -20,7 +20,9 @@ function RunAssetPicker({ instruction, onSelect, onClose }: RunAssetPickerProps)
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   // The asset filter is case-sensitive and a scope is not, so the catalog's spelling of the type is used.
-  const catalogType = useAssetCatalog().types.find(({ name }) => getInstructionScope({ assetId: null, assetType: name }) === instruction.scope);
+  const catalogType = useAssetCatalog().types.find(
+    ({ name }) => getInstructionScope({ assetId: null, assetType: name }) === instruction.scope,
+  );
   const results = useAssetSearch(query, { site: null, type: catalogType?.name ?? instruction.assetType });
   return (
     <SearchPickerSheet
@@ -33,7 +35,16 @@ function RunAssetPicker({ instruction, onSelect, onClose }: RunAssetPickerProps)
       onSelect={onSelect}
       onClose={onClose}
     >
-      {instruction.assetType === null && <ListRow testID="start-without-asset" icon="minus" tone="neutral" title={t('instructions.detail.noAsset')} trailing={false} onPress={() => onSelect(null)} />}
+      {instruction.assetType === null && (
+        <ListRow
+          testID="start-without-asset"
+          icon="minus"
+          tone="neutral"
+          title={t('instructions.detail.noAsset')}
+          trailing={false}
+          onPress={() => onSelect(null)}
+        />
+      )}
     </SearchPickerSheet>
   );
 }
@@ -60,7 +71,13 @@ export function StartOnAssetButton({ instruction }: { instruction: Instruction }
         busy={startRun.busy || (instruction.assetId !== null && linkedAsset.status === 'loading')}
         onPress={() => (linkedAsset.data ? startOnAsset(linkedAsset.data) : setIsPicking(true))}
       />
-      {isPicking && <RunAssetPicker instruction={instruction} onSelect={startOnAsset} onClose={() => setIsPicking(false)} />}
+      {isPicking && (
+        <RunAssetPicker
+          instruction={instruction}
+          onSelect={startOnAsset}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
     </>
   );
 }

@@ -17,7 +17,10 @@ export function VersionHistory({ instructionId }: { instructionId: string }): Re
   const navigation = useNavigation();
   const { orgId } = useMember();
   const { formatDateTime } = useFormatters();
-  const versions = usePaged((limit) => createVersionsSource(orgId, { instructionId, published: true, limit }), VERSION_PAGE_SIZE);
+  const versions = usePaged(
+    (limit) => createVersionsSource(orgId, { instructionId, published: true, limit }),
+    VERSION_PAGE_SIZE,
+  );
   const oldestLoaded = versions.data?.at(-1);
   if (!oldestLoaded) return null;
 
@@ -29,11 +32,18 @@ export function VersionHistory({ instructionId }: { instructionId: string }): Re
           testID={`version-${version.version}`}
           icon="compare"
           title={describeVersion(t, version)}
-          detail={joinLabels(version.publishedByName, version.publishedAt !== null && formatDateTime(version.publishedAt))}
-          onPress={() => navigation.navigate('InstructionChanges', { instructionId, version: version.version })}
+          detail={joinLabels(
+            version.publishedByName,
+            version.publishedAt !== null && formatDateTime(version.publishedAt),
+          )}
+          onPress={() =>
+            navigation.navigate('InstructionChanges', { instructionId, version: version.version })
+          }
         />
       ))}
-      {oldestLoaded.version > 1 && <Button variant="text" label={t('instructions.detail.olderVersions')} onPress={versions.loadMore} />}
+      {oldestLoaded.version > 1 && (
+        <Button variant="text" label={t('instructions.detail.olderVersions')} onPress={versions.loadMore} />
+      )}
     </Card>
   );
 }

@@ -8,7 +8,10 @@ import { openTab } from '../../navigation/navigation-ref';
 import { invokeOperation } from '../../services/invoke-operation';
 import { showToast } from '../../services/toast';
 
-export type DraftCommands = Record<'openPreview' | 'openChanges' | 'publishDraft' | 'discardDraft', () => Promise<void>>;
+export type DraftCommands = Record<
+  'openPreview' | 'openChanges' | 'publishDraft' | 'discardDraft',
+  () => Promise<void>
+>;
 
 /** The commands that act on the stored draft. Each saves pending edits first and rejects if that fails. */
 export function useDraftCommands(instructionId: string, session: DraftSession): DraftCommands {

@@ -8,10 +8,16 @@ import { useLive } from '../useLive';
 import { useMember } from '../useMember';
 
 /** Opens `draft` for editing, follows other authors' saves, and flushes when the editor closes or the app is backgrounded. */
-export function useDraftSession(instructionId: string, draft: Draft, unsavedEdits: UnsavedEdits | null): [DraftState, DraftSession] {
+export function useDraftSession(
+  instructionId: string,
+  draft: Draft,
+  unsavedEdits: UnsavedEdits | null,
+): [DraftState, DraftSession] {
   const member = useMember();
   const [session] = useState(() => createDraftSession(member, instructionId, draft, unsavedEdits));
-  const remoteDrafts = useLive(createVersionsSource(member.orgId, { instructionId, published: false, limit: 1 })).data;
+  const remoteDrafts = useLive(
+    createVersionsSource(member.orgId, { instructionId, published: false, limit: 1 }),
+  ).data;
 
   useEffect(() => {
     if (remoteDrafts) session.handleRemoteRevision(remoteDrafts[0]?.revision ?? null);

@@ -1,6 +1,14 @@
 import { AppError } from '@nearhand/shared/core';
 import type { DraftSession } from '@nearhand/shared/instruction-editing';
-import { createStep, duplicateStep, insertStep, INSTRUCTION_LIMITS, moveStep, removeStep, type Step } from '@nearhand/shared/instructions';
+import {
+  createStep,
+  duplicateStep,
+  insertStep,
+  INSTRUCTION_LIMITS,
+  moveStep,
+  removeStep,
+  type Step,
+} from '@nearhand/shared/instructions';
 import { useMemo } from 'react';
 import { generateId } from '../../services/ids';
 import { showError } from '../../services/toast';

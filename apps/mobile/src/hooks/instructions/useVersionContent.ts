@@ -1,5 +1,11 @@
 import { createNotFoundError, type User } from '@nearhand/shared/core';
-import { buildVersionId, pickDetails, readDraft, type InstructionContent, type InstructionVersion } from '@nearhand/shared/instructions';
+import {
+  buildVersionId,
+  pickDetails,
+  readDraft,
+  type InstructionContent,
+  type InstructionVersion,
+} from '@nearhand/shared/instructions';
 import { useState } from 'react';
 import { generateId } from '../../services/ids';
 import { loadPublishedSteps, type VersionReference } from '../../services/instructions/steps.api';
@@ -10,8 +16,11 @@ import { useMember } from '../useMember';
 
 async function loadVersionContent(member: User, reference: VersionReference): Promise<InstructionContent> {
   const { instructionId } = reference;
-  const version = await fetchDocument<InstructionVersion>(`instructionVersions/${buildVersionId(instructionId, reference.version)}`);
-  if (version?.published) return { details: pickDetails(version), steps: await loadPublishedSteps(member, reference) };
+  const version = await fetchDocument<InstructionVersion>(
+    `instructionVersions/${buildVersionId(instructionId, reference.version)}`,
+  );
+  if (version?.published)
+    return { details: pickDetails(version), steps: await loadPublishedSteps(member, reference) };
   const { draft } = await invokeOperation(readDraft, { instructionId });
   if (!draft) throw createNotFoundError();
   return draft.content;

@@ -11,31 +11,90 @@ export type InstructionsParams = {
   InstructionChanges: VersionParams;
   InstructionPreview: VersionParams;
   InstructionStatistics: VersionParams;
-  Runs: { assetId?: string; instructionId?: string; technicianId?: string; runState?: string; outOfRange?: boolean } | undefined;
+  Runs:
+    | {
+        assetId?: string;
+        instructionId?: string;
+        technicianId?: string;
+        runState?: string;
+        outOfRange?: boolean;
+      }
+    | undefined;
   Runner: { runId: string };
   RunSummary: { runId: string };
 };
 
 export const instructionsRoutes: Routes<InstructionsParams> = {
-Instructions: {
- path: 'instructions',  title: 'common.tabs.instructions', tab: 'Instructions', load: async () => (await import('../../screens/instructions/InstructionsScreen')).InstructionsScreen },
-InstructionImport: {
- path: 'instructions/import', roles: EDITOR_ROLES, title: 'instructions.import.title', tab: 'Instructions', load: async () => (await import('../../screens/instructions/InstructionImportScreen')).InstructionImportScreen },
-InstructionDetail: {
- path: 'instructions/:instructionId',  title: 'instructions.record.instruction', tab: 'Instructions', load: async () => (await import('../../screens/instructions/InstructionDetailScreen')).InstructionDetailScreen },
-InstructionEditor: {
- path: 'instructions/:instructionId/edit', roles: EDITOR_ROLES, title: 'instructions.editor.title', tab: 'Instructions', load: async () => (await import('../../screens/instructions/InstructionEditorScreen')).InstructionEditorScreen },
-InstructionChanges: {
- path: 'instructions/:instructionId/versions/:version', parse: { version: Number }, title: 'instructions.changes.title', tab: 'Instructions', load: async () => (await import('../../screens/instructions/InstructionChangesScreen')).InstructionChangesScreen },
-InstructionPreview: {
- path: 'instructions/:instructionId/versions/:version/try', parse: { version: Number }, title: 'instructions.preview.title', tab: 'Instructions', load: async () => (await import('../../screens/instructions/InstructionPreviewScreen')).InstructionPreviewScreen },
-InstructionStatistics: {
- path: 'instructions/:instructionId/versions/:version/statistics', parse: { version: Number }, title: 'instructions.statistics.title', tab: 'Instructions', load: async () => (await import('../../screens/instructions/InstructionStatisticsScreen')).InstructionStatisticsScreen },
-Runs: {
- path: 'runs', parse: { outOfRange: (text) => text === 'true' || undefined }, title: 'instructions.runs.title', tab: 'Instructions', load: async () => (await import('../../screens/instructions/RunsScreen')).RunsScreen },
-Runner: {
- path: 'runs/:runId',  title: 'instructions.runner.title', tab: 'Instructions', load: async () => (await import('../../screens/instructions/RunnerScreen')).RunnerScreen },
-RunSummary: {
- path: 'runs/:runId/summary',  title: 'instructions.summary.title', tab: 'Instructions', load: async () => (await import('../../screens/instructions/RunSummaryScreen')).RunSummaryScreen },
-
+  Instructions: {
+    path: 'instructions',
+    title: 'common.tabs.instructions',
+    tab: 'Instructions',
+    load: async () => (await import('../../screens/instructions/InstructionsScreen')).InstructionsScreen,
+  },
+  InstructionImport: {
+    path: 'instructions/import',
+    roles: EDITOR_ROLES,
+    title: 'instructions.import.title',
+    tab: 'Instructions',
+    load: async () =>
+      (await import('../../screens/instructions/InstructionImportScreen')).InstructionImportScreen,
+  },
+  InstructionDetail: {
+    path: 'instructions/:instructionId',
+    title: 'instructions.record.instruction',
+    tab: 'Instructions',
+    load: async () =>
+      (await import('../../screens/instructions/InstructionDetailScreen')).InstructionDetailScreen,
+  },
+  InstructionEditor: {
+    path: 'instructions/:instructionId/edit',
+    roles: EDITOR_ROLES,
+    title: 'instructions.editor.title',
+    tab: 'Instructions',
+    load: async () =>
+      (await import('../../screens/instructions/InstructionEditorScreen')).InstructionEditorScreen,
+  },
+  InstructionChanges: {
+    path: 'instructions/:instructionId/versions/:version',
+    parse: { version: Number },
+    title: 'instructions.changes.title',
+    tab: 'Instructions',
+    load: async () =>
+      (await import('../../screens/instructions/InstructionChangesScreen')).InstructionChangesScreen,
+  },
+  InstructionPreview: {
+    path: 'instructions/:instructionId/versions/:version/try',
+    parse: { version: Number },
+    title: 'instructions.preview.title',
+    tab: 'Instructions',
+    load: async () =>
+      (await import('../../screens/instructions/InstructionPreviewScreen')).InstructionPreviewScreen,
+  },
+  InstructionStatistics: {
+    path: 'instructions/:instructionId/versions/:version/statistics',
+    parse: { version: Number },
+    title: 'instructions.statistics.title',
+    tab: 'Instructions',
+    load: async () =>
+      (await import('../../screens/instructions/InstructionStatisticsScreen')).InstructionStatisticsScreen,
+  },
+  Runs: {
+    path: 'runs',
+    parse: { outOfRange: (text) => text === 'true' || undefined },
+    title: 'instructions.runs.title',
+    tab: 'Instructions',
+    load: async () => (await import('../../screens/instructions/RunsScreen')).RunsScreen,
+  },
+  Runner: {
+    path: 'runs/:runId',
+    title: 'instructions.runner.title',
+    tab: 'Instructions',
+    load: async () => (await import('../../screens/instructions/RunnerScreen')).RunnerScreen,
+  },
+  RunSummary: {
+    path: 'runs/:runId/summary',
+    title: 'instructions.summary.title',
+    tab: 'Instructions',
+    load: async () => (await import('../../screens/instructions/RunSummaryScreen')).RunSummaryScreen,
+  },
 };

@@ -31,7 +31,11 @@ function FieldChange({ label, before, after }: { label: string; before: string; 
   return (
     <Field label={label}>
       <Notice tone="neutral" title={t('instructions.changes.before')} text={before || emptyLabel} />
-      <Notice tone="success" title={t(before === after ? 'instructions.changes.replaced' : 'instructions.changes.after')} text={after || emptyLabel} />
+      <Notice
+        tone="success"
+        title={t(before === after ? 'instructions.changes.replaced' : 'instructions.changes.after')}
+        text={after || emptyLabel}
+      />
     </Field>
   );
 }
@@ -42,13 +46,20 @@ function StepChangeCard({ change, previous, current }: Comparison & { change: St
     <Card testID="step-change">
       <Row wrap>
         <Badge tone={CHANGE_TONES[change.kind]} label={t(`instructions.changes.${change.kind}`)} />
-        {change.kind === 'changed' && change.moved && <Badge label={t('instructions.changes.moved', { step: change.before.order })} />}
+        {change.kind === 'changed' && change.moved && (
+          <Badge label={t('instructions.changes.moved', { step: change.before.order })} />
+        )}
       </Row>
       {change.kind === 'changed' ? (
         <>
           <AppText variant="title">{formatStepLabel(t, change.step)}</AppText>
           {change.fields.map((field) => (
-            <FieldChange key={field} label={t(`instructions.field.${field}`)} before={describeStepField(t, change.before, field, previous.steps)} after={describeStepField(t, change.step, field, current.steps)} />
+            <FieldChange
+              key={field}
+              label={t(`instructions.field.${field}`)}
+              before={describeStepField(t, change.before, field, previous.steps)}
+              after={describeStepField(t, change.step, field, current.steps)}
+            />
           ))}
         </>
       ) : (
@@ -62,7 +73,11 @@ function ChangeList({ previous, current }: Comparison): ReactNode {
   const { t } = useTranslation();
   const detailChanges = [
     { label: t('instructions.details.name'), before: previous.details.title, after: current.details.title },
-    { label: t('instructions.details.scope'), before: describeScope(t, previous.details), after: describeScope(t, current.details) },
+    {
+      label: t('instructions.details.scope'),
+      before: describeScope(t, previous.details),
+      after: describeScope(t, current.details),
+    },
   ].filter(({ before, after }) => before !== after);
 
   return (
@@ -71,8 +86,20 @@ function ChangeList({ previous, current }: Comparison): ReactNode {
       data={diffSteps(previous.steps, current.steps)}
       keyExtractor={({ step }) => step.id}
       contentContainerStyle={styles.list}
-      ListHeaderComponent={detailChanges.length > 0 ? <Card>{detailChanges.map((change) => <FieldChange key={change.label} {...change} />)}</Card> : null}
-      ListEmptyComponent={<AppText center tone="secondary">{t('instructions.changes.none')}</AppText>}
+      ListHeaderComponent={
+        detailChanges.length > 0 ? (
+          <Card>
+            {detailChanges.map((change) => (
+              <FieldChange key={change.label} {...change} />
+            ))}
+          </Card>
+        ) : null
+      }
+      ListEmptyComponent={
+        <AppText center tone="secondary">
+          {t('instructions.changes.none')}
+        </AppText>
+      }
       renderItem={({ item }) => <StepChangeCard change={item} previous={previous} current={current} />}
     />
   );
@@ -92,15 +119,28 @@ export function InstructionChangesScreen(): ReactNode {
       scroll={false}
       maxWidth={820}
       title={currentContent.data?.details.title ?? t('instructions.changes.title')}
-      subtitle={isFirstVersion ? t('instructions.version', { version }) : t('instructions.changes.subtitle', { from: version - 1, to: version })}
-      actions={<Button variant="text" icon="play" label={t('instructions.preview.title')} onPress={() => navigation.navigate('InstructionPreview', { instructionId, version })} />}
+      subtitle={
+        isFirstVersion
+          ? t('instructions.version', { version })
+          : t('instructions.changes.subtitle', { from: version - 1, to: version })
+      }
+      actions={
+        <Button
+          variant="text"
+          icon="play"
+          label={t('instructions.preview.title')}
+          onPress={() => navigation.navigate('InstructionPreview', { instructionId, version })}
+        />
+      }
     >
       <AsyncContent live={currentContent}>
         {(current) =>
           isFirstVersion ? (
             <ChangeList previous={{ ...current, steps: [] }} current={current} />
           ) : (
-            <AsyncContent live={previousContent}>{(previous) => <ChangeList previous={previous} current={current} />}</AsyncContent>
+            <AsyncContent live={previousContent}>
+              {(previous) => <ChangeList previous={previous} current={current} />}
+            </AsyncContent>
           )
         }
       </AsyncContent>

@@ -1,5 +1,12 @@
 import { isEditor } from '@nearhand/shared/core';
-import { describeScope, describeVersion, joinLabels, setArchived, startDraft, type Instruction } from '@nearhand/shared/instructions';
+import {
+  describeScope,
+  describeVersion,
+  joinLabels,
+  setArchived,
+  startDraft,
+  type Instruction,
+} from '@nearhand/shared/instructions';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -41,8 +48,16 @@ function PublishedContent({ instruction }: { instruction: Instruction }): ReactN
   const overview = (
     <>
       <Card>
-        <Row wrap><InstructionBadges instruction={instruction} /></Row>
-        <ListRow testID="open-statistics" icon="chart-bar" title={t('instructions.statistics.title')} detail={t('instructions.statistics.description')} onPress={() => navigation.navigate('InstructionStatistics', reference)} />
+        <Row wrap>
+          <InstructionBadges instruction={instruction} />
+        </Row>
+        <ListRow
+          testID="open-statistics"
+          icon="chart-bar"
+          title={t('instructions.statistics.title')}
+          detail={t('instructions.statistics.description')}
+          onPress={() => navigation.navigate('InstructionStatistics', reference)}
+        />
       </Card>
       <RecentRuns filter={{ instructionId: instruction.id }} />
       <VersionHistory instructionId={instruction.id} />
@@ -58,9 +73,18 @@ function PublishedContent({ instruction }: { instruction: Instruction }): ReactN
   return (
     <View style={styles.panes}>
       <View style={styles.steps}>
-        <RecordList list={steps} empty={null} header={isWide ? undefined : phoneHeader} renderCard={(step) => <StepSummary step={step} steps={steps.data ?? []} />} />
+        <RecordList
+          list={steps}
+          empty={null}
+          header={isWide ? undefined : phoneHeader}
+          renderCard={(step) => <StepSummary step={step} steps={steps.data ?? []} />}
+        />
       </View>
-      {isWide && <ScrollView style={styles.sidePane} contentContainerStyle={[styles.cards, styles.sideContent]}>{overview}</ScrollView>}
+      {isWide && (
+        <ScrollView style={styles.sidePane} contentContainerStyle={[styles.cards, styles.sideContent]}>
+          {overview}
+        </ScrollView>
+      )}
     </View>
   );
 }
@@ -82,21 +106,50 @@ function InstructionDetail({ instruction }: { instruction: Instruction }): React
     <OverflowMenu
       testID="instruction-menu"
       items={[
-        state === 'published' && { icon: 'archive-outline', label: t('instructions.detail.archive'), onPress: () => setIsConfirmingArchive(true) },
-        state === 'archived' && { icon: 'archive-arrow-up-outline', label: t('instructions.detail.restore'), onPress: restore.run },
+        state === 'published' && {
+          icon: 'archive-outline',
+          label: t('instructions.detail.archive'),
+          onPress: () => setIsConfirmingArchive(true),
+        },
+        state === 'archived' && {
+          icon: 'archive-arrow-up-outline',
+          label: t('instructions.detail.restore'),
+          onPress: restore.run,
+        },
       ]}
     />
   );
   const footer = (canEdit || state === 'published') && (
     <>
-      {canEdit && <Button testID="edit-instruction" variant="tonal" icon="pencil-outline" label={t(hasDraft ? 'instructions.detail.openDraft' : 'common.edit')} busy={edit.busy} onPress={edit.run} />}
+      {canEdit && (
+        <Button
+          testID="edit-instruction"
+          variant="tonal"
+          icon="pencil-outline"
+          label={t(hasDraft ? 'instructions.detail.openDraft' : 'common.edit')}
+          busy={edit.busy}
+          onPress={edit.run}
+        />
+      )}
       {state === 'published' && <StartOnAssetButton instruction={instruction} />}
     </>
   );
 
   return (
-    <Screen testID="instruction-detail" scroll={state === 'draft'} maxWidth={1200} title={instruction.title} subtitle={joinLabels(describeVersion(t, instruction), describeScope(t, instruction))} actions={canEdit && menu} footer={footer}>
-      {state === 'draft' ? <Notice text={t('instructions.errors.notPublished')} /> : <PublishedContent instruction={instruction} />}
+    <Screen
+      testID="instruction-detail"
+      scroll={state === 'draft'}
+      maxWidth={1200}
+      title={instruction.title}
+      subtitle={joinLabels(describeVersion(t, instruction), describeScope(t, instruction))}
+      actions={canEdit && menu}
+      footer={footer}
+    >
+      {state === 'draft' ? (
+        <Notice text={t('instructions.errors.notPublished')} />
+      ) : (
+        <PublishedContent instruction={instruction} />
+      )}
       <ConfirmSheet
         visible={isConfirmingArchive}
         tone="warning"

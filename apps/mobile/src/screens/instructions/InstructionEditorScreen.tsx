@@ -30,14 +30,30 @@ export function InstructionEditorScreen(): ReactNode {
 
   if (loaded.data?.draft) {
     const { draft, unsavedEdits } = loaded.data;
-    return <DraftEditor key={loadKey} instructionId={instructionId} draft={draft} unsavedEdits={unsavedEdits} onStartNewDraft={startNewDraft.run} />;
+    return (
+      <DraftEditor
+        key={loadKey}
+        instructionId={instructionId}
+        draft={draft}
+        unsavedEdits={unsavedEdits}
+        onStartNewDraft={startNewDraft.run}
+      />
+    );
   }
   return (
     <Screen title={t('instructions.editor.title')}>
       <AsyncContent live={loaded}>
         {() => (
-          <EmptyState icon="lock-outline" title={t('instructions.editor.noDraft')} message={t('instructions.editor.noDraftMessage')}>
-            <Button label={t('instructions.editor.newDraft')} busy={startNewDraft.busy} onPress={startNewDraft.run} />
+          <EmptyState
+            icon="lock-outline"
+            title={t('instructions.editor.noDraft')}
+            message={t('instructions.editor.noDraftMessage')}
+          >
+            <Button
+              label={t('instructions.editor.newDraft')}
+              busy={startNewDraft.busy}
+              onPress={startNewDraft.run}
+            />
           </EmptyState>
         )}
       </AsyncContent>

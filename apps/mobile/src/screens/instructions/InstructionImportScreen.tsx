@@ -1,4 +1,9 @@
-import { buildTemplateRows, importSteps, STEP_TABLE, type ImportResult } from '@nearhand/shared/instruction-import';
+import {
+  buildTemplateRows,
+  importSteps,
+  STEP_TABLE,
+  type ImportResult,
+} from '@nearhand/shared/instruction-import';
 import { createInstruction, type InstructionDetails } from '@nearhand/shared/instructions';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
@@ -17,7 +22,17 @@ import { saveCsv } from '../../services/instructions/save-csv';
 import { invokeOperation } from '../../services/invoke-operation';
 import { pickFile, readFileBytes } from '../../services/offline/files';
 
-const DOCUMENTED_COLUMNS = ['step', 'title', 'description', 'mediaUrl', 'inputType', 'min', 'max', 'condition', 'goTo'] as const;
+const DOCUMENTED_COLUMNS = [
+  'step',
+  'title',
+  'description',
+  'mediaUrl',
+  'inputType',
+  'min',
+  'max',
+  'condition',
+  'goTo',
+] as const;
 
 interface ImportedFile extends ImportResult {
   fileName: string;
@@ -30,13 +45,26 @@ function ImportGuide(): ReactNode {
   const limits = { rows: STEP_TABLE.maxRows, megabytes: STEP_TABLE.maxBytes / 1024 / 1024 };
   return (
     <>
-      <EmptyState icon="file-table-outline" title={t('instructions.import.chooseTitle')} message={t('instructions.import.limits', limits)}>
-        <Button testID="download-template" variant="tonal" icon="download" label={t('instructions.import.template')} busy={downloadTemplate.busy} onPress={downloadTemplate.run} />
+      <EmptyState
+        icon="file-table-outline"
+        title={t('instructions.import.chooseTitle')}
+        message={t('instructions.import.limits', limits)}
+      >
+        <Button
+          testID="download-template"
+          variant="tonal"
+          icon="download"
+          label={t('instructions.import.template')}
+          busy={downloadTemplate.busy}
+          onPress={downloadTemplate.run}
+        />
       </EmptyState>
       <Card title={t('instructions.import.columnsTitle')}>
         {DOCUMENTED_COLUMNS.map((column) => (
           <AppText key={column} tone="secondary">
-            <AppText bold>{STEP_TABLE.columns[column][0]}</AppText>{'  '}{t(`instructions.import.columns.${column}`)}
+            <AppText bold>{STEP_TABLE.columns[column][0]}</AppText>
+            {'  '}
+            {t(`instructions.import.columns.${column}`)}
           </AppText>
         ))}
       </Card>
@@ -59,20 +87,50 @@ export function InstructionImportScreen(): ReactNode {
     setImported({ ...result, fileName: file.name, instructionId: generateId() });
   });
 
-  async function createDraft({ instructionId, steps }: ImportedFile, details: InstructionDetails): Promise<void> {
+  async function createDraft(
+    { instructionId, steps }: ImportedFile,
+    details: InstructionDetails,
+  ): Promise<void> {
     await invokeOperation(createInstruction, { instructionId, details, steps, source: 'import' });
     navigation.dispatch(StackActions.replace('InstructionEditor', { instructionId }));
   }
 
   const footer = (
     <>
-      <Button grow={!isWide} testID="choose-file" variant={imported ? 'tonal' : 'filled'} icon="folder-open-outline" label={t('instructions.import.chooseFile')} busy={chooseFile.busy} onPress={chooseFile.run} />
-      {imported && <Button grow={!isWide} testID="create-draft" label={t('instructions.details.createDraft')} disabled={imported.errors.length > 0} onPress={() => setIsNaming(true)} />}
+      <Button
+        grow={!isWide}
+        testID="choose-file"
+        variant={imported ? 'tonal' : 'filled'}
+        icon="folder-open-outline"
+        label={t('instructions.import.chooseFile')}
+        busy={chooseFile.busy}
+        onPress={chooseFile.run}
+      />
+      {imported && (
+        <Button
+          grow={!isWide}
+          testID="create-draft"
+          label={t('instructions.details.createDraft')}
+          disabled={imported.errors.length > 0}
+          onPress={() => setIsNaming(true)}
+        />
+      )}
     </>
   );
   return (
-    <Screen testID="instruction-import" title={t('instructions.import.title')} subtitle={imported?.fileName} scroll={!imported} maxWidth={imported ? undefined : 820} footer={footer}>
-      {imported ? <ImportPreview key={imported.instructionId} result={imported} onRetry={chooseFile.run} /> : <ImportGuide />}
+    <Screen
+      testID="instruction-import"
+      title={t('instructions.import.title')}
+      subtitle={imported?.fileName}
+      scroll={!imported}
+      maxWidth={imported ? undefined : 820}
+      footer={footer}
+    >
+      {imported ? (
+        <ImportPreview key={imported.instructionId} result={imported} onRetry={chooseFile.run} />
+      ) : (
+        <ImportGuide />
+      )}
       {imported && isNaming && (
         <DetailsSheet
           title={t('instructions.list.new')}

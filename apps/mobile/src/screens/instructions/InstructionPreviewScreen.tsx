@@ -1,4 +1,10 @@
-import { getActiveAnswers, getVisits, startRun, type InstructionContent, type Run } from '@nearhand/shared/instructions';
+import {
+  getActiveAnswers,
+  getVisits,
+  startRun,
+  type InstructionContent,
+  type Run,
+} from '@nearhand/shared/instructions';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AsyncContent } from '../../components/common/AsyncContent';
@@ -32,28 +38,61 @@ function RunPreview({ details, steps }: InstructionContent): ReactNode {
 
   function createPreviewRun(): Run {
     const instruction = { id: instructionId, orgId: member.orgId, title: details.title, version };
-    return startRun({ id: generateId(), instruction, steps, asset: null, technician: member, now: getServerTime() });
+    return startRun({
+      id: generateId(),
+      instruction,
+      steps,
+      asset: null,
+      technician: member,
+      now: getServerTime(),
+    });
   }
   const [run, setRun] = useState(createPreviewRun);
-  const controls = useRunControls({ run, steps }, PREVIEW_CAPTURE_IDS, async (changedRun) => setRun(changedRun));
+  const controls = useRunControls({ run, steps }, PREVIEW_CAPTURE_IDS, async (changedRun) =>
+    setRun(changedRun),
+  );
   const restartPreview = (): void => setRun(createPreviewRun());
 
   if (!controls || run.state !== 'in_progress') {
     const path = getVisits({ ...run, answers: getActiveAnswers(run) }, steps).map(({ step }) => step.order);
     return (
       <Screen title={t('instructions.preview.title')}>
-        <EmptyState testID="preview-finished" icon="flag-checkered" tone="success" title={t('instructions.preview.finished')} message={t('instructions.preview.path', { path: path.join(', ') })}>
+        <EmptyState
+          testID="preview-finished"
+          icon="flag-checkered"
+          tone="success"
+          title={t('instructions.preview.finished')}
+          message={t('instructions.preview.path', { path: path.join(', ') })}
+        >
           <Button label={t('common.done')} onPress={goBack} />
-          <Button variant="text" icon="restart" label={t('instructions.preview.restart')} onPress={restartPreview} />
+          <Button
+            variant="text"
+            icon="restart"
+            label={t('instructions.preview.restart')}
+            onPress={restartPreview}
+          />
         </EmptyState>
       </Screen>
     );
   }
   return (
-    <RunnerLayout controls={controls} subtitle={t('instructions.preview.subtitle')} headerAction={<IconButton icon="restart" color={colors.onFill} label={t('instructions.preview.restart')} onPress={restartPreview} />}>
+    <RunnerLayout
+      controls={controls}
+      subtitle={t('instructions.preview.subtitle')}
+      headerAction={
+        <IconButton
+          icon="restart"
+          color={colors.onFill}
+          label={t('instructions.preview.restart')}
+          onPress={restartPreview}
+        />
+      }
+    >
       <StepCard controls={controls}>
         <BoardPreview value={controls.step.board} />
-        {controls.step.input.kind === 'photo' && <Notice icon="camera-outline" text={t('instructions.preview.photo')} />}
+        {controls.step.input.kind === 'photo' && (
+          <Notice icon="camera-outline" text={t('instructions.preview.photo')} />
+        )}
       </StepCard>
     </RunnerLayout>
   );
@@ -65,7 +104,9 @@ export function InstructionPreviewScreen(): ReactNode {
   if (content.data?.steps.length) return <RunPreview {...content.data} />;
   return (
     <Screen title={t('instructions.preview.title')}>
-      <AsyncContent live={content}>{() => <Notice tone="warning" text={t('instructions.finding.noSteps')} />}</AsyncContent>
+      <AsyncContent live={content}>
+        {() => <Notice tone="warning" text={t('instructions.finding.noSteps')} />}
+      </AsyncContent>
     </Screen>
   );
 }

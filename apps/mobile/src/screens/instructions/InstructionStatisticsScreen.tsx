@@ -1,4 +1,9 @@
-import { computeStepStatistics, formatElapsedTime, formatStepLabel, type StepStatistics } from '@nearhand/shared/instructions';
+import {
+  computeStepStatistics,
+  formatElapsedTime,
+  formatStepLabel,
+  type StepStatistics,
+} from '@nearhand/shared/instructions';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
@@ -24,7 +29,9 @@ function ChartBar({ fraction, tone, label }: { fraction: number; tone: Tone; lab
       <View style={styles.track}>
         <View style={[styles.bar, { width: `${100 * fraction}%`, backgroundColor: colors[tone].text }]} />
       </View>
-      <AppText variant="label" tone={tone} style={styles.barLabel}>{label}</AppText>
+      <AppText variant="label" tone={tone} style={styles.barLabel}>
+        {label}
+      </AppText>
     </Row>
   );
 }
@@ -33,7 +40,14 @@ function StepChart({ statistics, runCount }: { statistics: StepStatistics[]; run
   const { t } = useTranslation();
   const styles = useStyles();
   const maxMedianMs = Math.max(1, ...statistics.map(({ medianMs }) => medianMs));
-  if (runCount === 0) return <EmptyState icon="chart-bar" title={t('instructions.runs.emptyTitle')} message={t('instructions.statistics.empty')} />;
+  if (runCount === 0)
+    return (
+      <EmptyState
+        icon="chart-bar"
+        title={t('instructions.runs.emptyTitle')}
+        message={t('instructions.statistics.empty')}
+      />
+    );
 
   return (
     <Card style={styles.card}>
@@ -48,10 +62,21 @@ function StepChart({ statistics, runCount }: { statistics: StepStatistics[]; run
             {item.runCount === 0 ? (
               <ChartBar fraction={0} tone="neutral" label={t('instructions.statistics.notReached')} />
             ) : (
-              <ChartBar fraction={item.medianMs / maxMedianMs} tone="primary" label={formatElapsedTime(t, item.medianMs)} />
+              <ChartBar
+                fraction={item.medianMs / maxMedianMs}
+                tone="primary"
+                label={formatElapsedTime(t, item.medianMs)}
+              />
             )}
             {item.outOfRangeCount > 0 && (
-              <ChartBar fraction={item.outOfRangeCount / item.runCount} tone="warning" label={t('instructions.statistics.outOfRange', { part: item.outOfRangeCount, total: item.runCount })} />
+              <ChartBar
+                fraction={item.outOfRangeCount / item.runCount}
+                tone="warning"
+                label={t('instructions.statistics.outOfRange', {
+                  part: item.outOfRangeCount,
+                  total: item.runCount,
+                })}
+              />
             )}
           </View>
         )}
@@ -70,11 +95,32 @@ export function InstructionStatisticsScreen(): ReactNode {
   const versions = Array.from({ length: latestVersion }, (_, index) => latestVersion - index);
 
   return (
-    <Screen testID="instruction-statistics" scroll={false} maxWidth={820} title={t('instructions.statistics.title')} subtitle={liveRuns.data?.[0]?.instructionTitle}>
+    <Screen
+      testID="instruction-statistics"
+      scroll={false}
+      maxWidth={820}
+      title={t('instructions.statistics.title')}
+      subtitle={liveRuns.data?.[0]?.instructionTitle}
+    >
       <View style={styles.content}>
-        {latestVersion > 1 && <Select hideLabel label={t('instructions.record.version')} options={versions.map((value) => ({ value, label: t('instructions.version', { version: value }) }))} value={version} onChange={setVersion} />}
+        {latestVersion > 1 && (
+          <Select
+            hideLabel
+            label={t('instructions.record.version')}
+            options={versions.map((value) => ({
+              value,
+              label: t('instructions.version', { version: value }),
+            }))}
+            value={version}
+            onChange={setVersion}
+          />
+        )}
         <AsyncContent live={liveSteps}>
-          {(steps) => <AsyncContent live={liveRuns}>{(runs) => <StepChart statistics={computeStepStatistics(steps, runs)} runCount={runs.length} />}</AsyncContent>}
+          {(steps) => (
+            <AsyncContent live={liveRuns}>
+              {(runs) => <StepChart statistics={computeStepStatistics(steps, runs)} runCount={runs.length} />}
+            </AsyncContent>
+          )}
         </AsyncContent>
       </View>
     </Screen>

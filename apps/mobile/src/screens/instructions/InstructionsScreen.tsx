@@ -1,5 +1,13 @@
 import { isEditor } from '@nearhand/shared/core';
-import { createInstruction, createStep, describeScope, describeVersion, joinLabels, type Instruction, type InstructionDetails } from '@nearhand/shared/instructions';
+import {
+  createInstruction,
+  createStep,
+  describeScope,
+  describeVersion,
+  joinLabels,
+  type Instruction,
+  type InstructionDetails,
+} from '@nearhand/shared/instructions';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -41,33 +49,92 @@ export function InstructionsScreen(): ReactNode {
   const openImport = (): void => navigation.navigate('InstructionImport');
 
   async function createDraft(instructionId: string, details: InstructionDetails): Promise<void> {
-    await invokeOperation(createInstruction, { instructionId, details, steps: [createStep({ id: generateId() })], source: 'manual' });
+    await invokeOperation(createInstruction, {
+      instructionId,
+      details,
+      steps: [createStep({ id: generateId() })],
+      source: 'manual',
+    });
     navigation.navigate('InstructionEditor', { instructionId });
   }
 
   function renderEmptyState(): ReactNode {
     if (query.trim() || view !== 'active') {
-      return <EmptyState icon="magnify" tone="neutral" title={t('common.noMatches')} message={t('instructions.list.noMatches')} />;
+      return (
+        <EmptyState
+          icon="magnify"
+          tone="neutral"
+          title={t('common.noMatches')}
+          message={t('instructions.list.noMatches')}
+        />
+      );
     }
-    if (!canEdit) return <EmptyState icon="clipboard-list-outline" title={t('instructions.list.emptyTitle')} message={t('instructions.list.askAuthor')} />;
+    if (!canEdit)
+      return (
+        <EmptyState
+          icon="clipboard-list-outline"
+          title={t('instructions.list.emptyTitle')}
+          message={t('instructions.list.askAuthor')}
+        />
+      );
     return (
-      <EmptyState icon="clipboard-list-outline" title={t('instructions.list.emptyTitle')} message={t('instructions.list.emptyMessage')}>
+      <EmptyState
+        icon="clipboard-list-outline"
+        title={t('instructions.list.emptyTitle')}
+        message={t('instructions.list.emptyMessage')}
+      >
         <Button icon="plus" label={t('instructions.list.createFirst')} onPress={openNewForm} />
-        <Button variant="text" icon="file-import-outline" label={t('instructions.import.title')} onPress={openImport} />
+        <Button
+          variant="text"
+          icon="file-import-outline"
+          label={t('instructions.import.title')}
+          onPress={openImport}
+        />
       </EmptyState>
     );
   }
 
   const columns: Column<Instruction>[] = [
     { title: t('instructions.details.name'), flex: 3, renderCell: ({ title }) => title },
-    { title: t('instructions.details.scope'), flex: 2, renderCell: (instruction) => describeScope(t, instruction) },
-    { title: t('instructions.record.version'), flex: 2, renderCell: (instruction) => describeVersion(t, instruction) },
-    { title: t('instructions.record.state'), flex: 2.5, renderCell: (instruction) => <InstructionBadges instruction={instruction} /> },
-    { title: t('instructions.list.updated'), flex: 1.5, renderCell: ({ updatedAt }) => formatRelativeTime(updatedAt) },
+    {
+      title: t('instructions.details.scope'),
+      flex: 2,
+      renderCell: (instruction) => describeScope(t, instruction),
+    },
+    {
+      title: t('instructions.record.version'),
+      flex: 2,
+      renderCell: (instruction) => describeVersion(t, instruction),
+    },
+    {
+      title: t('instructions.record.state'),
+      flex: 2.5,
+      renderCell: (instruction) => <InstructionBadges instruction={instruction} />,
+    },
+    {
+      title: t('instructions.list.updated'),
+      flex: 1.5,
+      renderCell: ({ updatedAt }) => formatRelativeTime(updatedAt),
+    },
   ];
-  const runsButton = { testID: 'open-runs', icon: 'history', label: t('instructions.runs.title'), onPress: () => navigation.navigate('Runs') } as const;
-  const importButton = { testID: 'import-instruction', icon: 'file-import-outline', label: t('instructions.import.title'), onPress: openImport } as const;
-  const newButton = { testID: 'new-instruction', icon: 'plus', label: t('instructions.list.new'), onPress: openNewForm } as const;
+  const runsButton = {
+    testID: 'open-runs',
+    icon: 'history',
+    label: t('instructions.runs.title'),
+    onPress: () => navigation.navigate('Runs'),
+  } as const;
+  const importButton = {
+    testID: 'import-instruction',
+    icon: 'file-import-outline',
+    label: t('instructions.import.title'),
+    onPress: openImport,
+  } as const;
+  const newButton = {
+    testID: 'new-instruction',
+    icon: 'plus',
+    label: t('instructions.list.new'),
+    onPress: openNewForm,
+  } as const;
   const actions = isWide ? (
     <>
       <Button variant="tonal" {...runsButton} />
@@ -82,31 +149,69 @@ export function InstructionsScreen(): ReactNode {
   );
 
   return (
-    <Screen tab testID="instructions-screen" scroll={false} title={t('common.tabs.instructions')} actions={actions}>
+    <Screen
+      tab
+      testID="instructions-screen"
+      scroll={false}
+      title={t('common.tabs.instructions')}
+      actions={actions}
+    >
       <RecordList
         list={list}
         columns={columns}
         getItemTestID={() => 'instruction-item'}
-        onPress={({ id, state }) => navigation.navigate(state === 'draft' ? 'InstructionEditor' : 'InstructionDetail', { instructionId: id })}
+        onPress={({ id, state }) =>
+          navigation.navigate(state === 'draft' ? 'InstructionEditor' : 'InstructionDetail', {
+            instructionId: id,
+          })
+        }
         empty={renderEmptyState()}
         header={
           <>
             <ContinueRunCard />
-            <SearchField testID="instruction-search" label={t('instructions.list.search')} value={query} onChangeText={setQuery} />
-            {canEdit && <ChipGroup scroll label={t('instructions.record.state')} options={INSTRUCTION_VIEWS.map((value) => ({ value, label: t(`instructions.list.view.${value}`) }))} value={view} onChange={setView} />}
+            <SearchField
+              testID="instruction-search"
+              label={t('instructions.list.search')}
+              value={query}
+              onChangeText={setQuery}
+            />
+            {canEdit && (
+              <ChipGroup
+                scroll
+                label={t('instructions.record.state')}
+                options={INSTRUCTION_VIEWS.map((value) => ({
+                  value,
+                  label: t(`instructions.list.view.${value}`),
+                }))}
+                value={view}
+                onChange={setView}
+              />
+            )}
           </>
         }
         renderCard={(instruction) => (
           <>
             <AppText variant="title">{instruction.title}</AppText>
-            <AppText variant="detail" tone="secondary">{joinLabels(describeVersion(t, instruction), describeScope(t, instruction))}</AppText>
-            {canEdit && <Row wrap><InstructionBadges instruction={instruction} /></Row>}
+            <AppText variant="detail" tone="secondary">
+              {joinLabels(describeVersion(t, instruction), describeScope(t, instruction))}
+            </AppText>
+            {canEdit && (
+              <Row wrap>
+                <InstructionBadges instruction={instruction} />
+              </Row>
+            )}
           </>
         )}
       />
       {canEdit && !isWide && <Fab {...newButton} />}
       {newInstructionId && (
-        <DetailsSheet title={t('instructions.list.new')} submitLabel={t('instructions.details.createDraft')} details={EMPTY_DETAILS} onSubmit={(details) => createDraft(newInstructionId, details)} onClose={() => setNewInstructionId(null)} />
+        <DetailsSheet
+          title={t('instructions.list.new')}
+          submitLabel={t('instructions.details.createDraft')}
+          details={EMPTY_DETAILS}
+          onSubmit={(details) => createDraft(newInstructionId, details)}
+          onClose={() => setNewInstructionId(null)}
+        />
       )}
     </Screen>
   );

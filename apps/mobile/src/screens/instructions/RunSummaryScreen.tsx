@@ -93,7 +93,14 @@ export function RunSummaryScreen(): ReactNode {
 
   const footer = run && (
     <>
-      <Button testID="download-report" variant="tonal" icon="file-pdf-box" label={t('instructions.report.download')} busy={saveReport.busy} onPress={() => saveReport.run(run, language)} />
+      <Button
+        testID="download-report"
+        variant="tonal"
+        icon="file-pdf-box"
+        label={t('instructions.report.download')}
+        busy={saveReport.busy}
+        onPress={() => saveReport.run(run, language)}
+      />
       {canResume ? (
         <Button
           grow

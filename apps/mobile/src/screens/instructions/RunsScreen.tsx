@@ -25,7 +25,13 @@ export function RunsScreen(): ReactNode {
   const { formatDateTime } = useFormatters();
   // React Navigation reserves the `state` parameter, so the URL calls it `runState`.
   const { assetId, instructionId, technicianId, outOfRange, runState } = useParams<'Runs'>();
-  const filter: RunFilter = { assetId, instructionId, technicianId, outOfRange, state: RUN_STATES.find((state) => state === runState) };
+  const filter: RunFilter = {
+    assetId,
+    instructionId,
+    technicianId,
+    outOfRange,
+    state: RUN_STATES.find((state) => state === runState),
+  };
   const list = useRunList(filter);
   const exportCsv = useAction(() => exportRuns(member, filter));
   const isFiltered = Object.values(filter).some((value) => value !== undefined);
@@ -37,7 +43,11 @@ export function RunsScreen(): ReactNode {
   const columns: Column<Run>[] = [
     { title: t('instructions.record.instruction'), flex: 3, renderCell: (run) => run.instructionTitle },
     { title: t('instructions.record.version'), renderCell: (run) => String(run.version) },
-    { title: t('instructions.record.asset'), flex: 3, renderCell: (run) => joinLabels(run.assetTag, run.assetName) },
+    {
+      title: t('instructions.record.asset'),
+      flex: 3,
+      renderCell: (run) => joinLabels(run.assetTag, run.assetName),
+    },
     { title: t('instructions.record.technician'), flex: 2, renderCell: (run) => run.technicianName },
     { title: t('instructions.record.started'), flex: 2, renderCell: (run) => formatDateTime(run.startedAt) },
     { title: t('instructions.record.state'), flex: 3, renderCell: (run) => <RunBadges run={run} /> },
@@ -48,7 +58,17 @@ export function RunsScreen(): ReactNode {
       testID="runs-screen"
       scroll={false}
       title={t('instructions.runs.title')}
-      actions={<Button testID="export-runs" variant="text" icon="download" label={t('instructions.runs.export')} disabled={!list.data?.length} busy={exportCsv.busy} onPress={exportCsv.run} />}
+      actions={
+        <Button
+          testID="export-runs"
+          variant="text"
+          icon="download"
+          label={t('instructions.runs.export')}
+          disabled={!list.data?.length}
+          busy={exportCsv.busy}
+          onPress={exportCsv.run}
+        />
+      }
     >
       <RecordList
         list={list}
@@ -56,12 +76,26 @@ export function RunsScreen(): ReactNode {
         getItemTestID={() => 'run-item'}
         onPress={({ id }) => navigation.navigate('RunSummary', { runId: id })}
         header={<RunFilterChips filter={filter} onChange={setFilter} />}
-        empty={<EmptyState icon="history" title={t(isFiltered ? 'common.noMatches' : 'instructions.runs.emptyTitle')} message={t(isFiltered ? 'instructions.runs.noMatches' : 'instructions.runs.emptyMessage')} />}
+        empty={
+          <EmptyState
+            icon="history"
+            title={t(isFiltered ? 'common.noMatches' : 'instructions.runs.emptyTitle')}
+            message={t(isFiltered ? 'instructions.runs.noMatches' : 'instructions.runs.emptyMessage')}
+          />
+        }
         renderCard={(run) => (
           <>
             <AppText variant="title">{describeRun(run)}</AppText>
-            <AppText variant="detail" tone="secondary">{joinLabels(run.technicianName, formatDateTime(run.startedAt), t('instructions.version', { version: run.version }))}</AppText>
-            <Row wrap><RunBadges run={run} /></Row>
+            <AppText variant="detail" tone="secondary">
+              {joinLabels(
+                run.technicianName,
+                formatDateTime(run.startedAt),
+                t('instructions.version', { version: run.version }),
+              )}
+            </AppText>
+            <Row wrap>
+              <RunBadges run={run} />
+            </Row>
           </>
         )}
       />

@@ -27,7 +27,12 @@ export async function loadDraft(member: User, instructionId: string): Promise<Lo
   }
 }
 
-export function createDraftSession(member: User, instructionId: string, draft: Draft, unsavedEdits: UnsavedEdits | null): DraftSession {
+export function createDraftSession(
+  member: User,
+  instructionId: string,
+  draft: Draft,
+  unsavedEdits: UnsavedEdits | null,
+): DraftSession {
   const store = getUnsavedEditsStore(member, instructionId);
   return new DraftSession(
     draft,

@@ -12,5 +12,10 @@ export async function pickStepMedia(): Promise<LocalFile | null> {
   const asset = assets?.[0];
   if (!asset) return null;
   const name = asset.fileName ?? asset.uri.slice(asset.uri.lastIndexOf('/') + 1);
-  return { uri: asset.uri, name, mimeType: asset.mimeType ?? getMimeType(name), size: await getFileSize(asset.uri) };
+  return {
+    uri: asset.uri,
+    name,
+    mimeType: asset.mimeType ?? getMimeType(name),
+    size: await getFileSize(asset.uri),
+  };
 }

@@ -12,7 +12,9 @@ export async function saveRunReport(run: Run, language: Language): Promise<void>
     language,
     utcOffsetMinutes: startDate.utcOffset(),
   });
-  const baseName = describeRun(run).replace(/[^\p{L}\p{N}]+/gu, '-').slice(0, 80);
+  const baseName = describeRun(run)
+    .replace(/[^\p{L}\p{N}]+/gu, '-')
+    .slice(0, 80);
   await saveFile({
     name: `${baseName}-${startDate.format('YYYY-MM-DD')}.pdf`,
     mimeType: 'application/pdf',

@@ -9,7 +9,14 @@ import { Row } from '../../common/Row';
 import { Select } from '../../common/Select';
 import { NumberField } from './NumberField';
 
-const OPERATOR_NAMES = { '>': 'above', '≥': 'atLeast', '<': 'below', '≤': 'atMost', '=': 'equal', '≠': 'notEqual' } as const;
+const OPERATOR_NAMES = {
+  '>': 'above',
+  '≥': 'atLeast',
+  '<': 'below',
+  '≤': 'atMost',
+  '=': 'equal',
+  '≠': 'notEqual',
+} as const;
 
 interface ClauseEditorProps {
   clause: Clause;
@@ -29,7 +36,10 @@ export function ClauseEditor({ clause, isFirst, onChange, onRemove }: ClauseEdit
         <Select
           hideLabel
           label={t('instructions.rule.joiner')}
-          options={(['and', 'or'] as const).map((option) => ({ value: option, label: t(`instructions.rule.${option}`) }))}
+          options={(['and', 'or'] as const).map((option) => ({
+            value: option,
+            label: t(`instructions.rule.${option}`),
+          }))}
           value={joiner}
           onChange={(selected) => onChange({ joiner: selected })}
           style={styles.joiner}
@@ -39,7 +49,10 @@ export function ClauseEditor({ clause, isFirst, onChange, onRemove }: ClauseEdit
         <Select
           hideLabel
           label={t('instructions.record.answer')}
-          options={[{ value: true, label: t('instructions.rule.isYes') }, { value: false, label: t('instructions.rule.isNo') }]}
+          options={[
+            { value: true, label: t('instructions.rule.isYes') },
+            { value: false, label: t('instructions.rule.isNo') },
+          ]}
           value={operator === '=' ? value : !value}
           onChange={(selected) => onChange({ operator: '=', value: selected })}
           style={styles.operator}
@@ -50,12 +63,22 @@ export function ClauseEditor({ clause, isFirst, onChange, onRemove }: ClauseEdit
             hideLabel
             testID="rule-operator"
             label={t('instructions.rule.comparison')}
-            options={OPERATORS.map((option) => ({ value: option, label: t(`instructions.rule.${OPERATOR_NAMES[option]}`) }))}
+            options={OPERATORS.map((option) => ({
+              value: option,
+              label: t(`instructions.rule.${OPERATOR_NAMES[option]}`),
+            }))}
             value={operator}
             onChange={(selected) => onChange({ operator: selected })}
             style={styles.operator}
           />
-          <NumberField hideLabel testID="rule-value" label={t('instructions.runner.value')} value={value} onChange={(typed) => onChange({ value: typed })} style={styles.value} />
+          <NumberField
+            hideLabel
+            testID="rule-value"
+            label={t('instructions.runner.value')}
+            value={value}
+            onChange={(typed) => onChange({ value: typed })}
+            style={styles.value}
+          />
         </>
       )}
       {!isFirst && <IconButton icon="close" label={t('instructions.rule.removeClause')} onPress={onRemove} />}

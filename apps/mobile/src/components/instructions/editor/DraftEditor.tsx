@@ -27,7 +27,12 @@ interface DraftEditorProps {
   onStartNewDraft: () => void;
 }
 
-export function DraftEditor({ instructionId, draft, unsavedEdits, onStartNewDraft }: DraftEditorProps): ReactNode {
+export function DraftEditor({
+  instructionId,
+  draft,
+  unsavedEdits,
+  onStartNewDraft,
+}: DraftEditorProps): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWideLayout();
   const [state, session] = useDraftSession(instructionId, draft, unsavedEdits);
@@ -65,11 +70,29 @@ export function DraftEditor({ instructionId, draft, unsavedEdits, onStartNewDraf
   );
   const form = step ? (
     <>
-      <StepForm instructionId={instructionId} step={step} allSteps={deferredSteps} findings={findings.filter(({ stepId }) => stepId === step.id)} actions={actions} />
-      {!isWide && step === steps.at(-1) && <Button testID="add-step" variant="tonal" icon="plus" label={t('instructions.editor.addStep')} onPress={actions.addStep} />}
+      <StepForm
+        instructionId={instructionId}
+        step={step}
+        allSteps={deferredSteps}
+        findings={findings.filter(({ stepId }) => stepId === step.id)}
+        actions={actions}
+      />
+      {!isWide && step === steps.at(-1) && (
+        <Button
+          testID="add-step"
+          variant="tonal"
+          icon="plus"
+          label={t('instructions.editor.addStep')}
+          onPress={actions.addStep}
+        />
+      )}
     </>
   ) : (
-    <EmptyState icon="playlist-plus" title={t('instructions.editor.noSteps')} message={t('instructions.finding.noSteps')}>
+    <EmptyState
+      icon="playlist-plus"
+      title={t('instructions.editor.noSteps')}
+      message={t('instructions.finding.noSteps')}
+    >
       <Button icon="plus" label={t('instructions.editor.addStep')} onPress={actions.addStep} />
     </EmptyState>
   );
@@ -80,12 +103,30 @@ export function DraftEditor({ instructionId, draft, unsavedEdits, onStartNewDraf
       scroll={false}
       title={details.title}
       subtitle={subtitle}
-      actions={<EditorHeaderButtons session={session} canUndo={state.canUndo} canRedo={state.canRedo} commands={commands} onOpenSheet={setSheet} />}
+      actions={
+        <EditorHeaderButtons
+          session={session}
+          canUndo={state.canUndo}
+          canRedo={state.canRedo}
+          commands={commands}
+          onOpenSheet={setSheet}
+        />
+      }
       footer={!isWide && <EditorMainButtons commands={commands} onOpenSheet={setSheet} />}
     >
       <EditorPanes
-        notice={sheet === null && <DraftNotices state={state} session={session} onStartNewDraft={onStartNewDraft} />}
-        steps={<StepList steps={deferredSteps} findings={findings} selectedIndex={deferredIndex} actions={actions} onSelect={selectStep} />}
+        notice={
+          sheet === null && <DraftNotices state={state} session={session} onStartNewDraft={onStartNewDraft} />
+        }
+        steps={
+          <StepList
+            steps={deferredSteps}
+            findings={findings}
+            selectedIndex={deferredIndex}
+            actions={actions}
+            onSelect={selectStep}
+          />
+        }
         form={form}
         flow={<FlowChart steps={deferredSteps} selectedIndex={deferredIndex} onSelect={selectStep} />}
         formKey={step?.id}
@@ -102,11 +143,24 @@ export function DraftEditor({ instructionId, draft, unsavedEdits, onStartNewDraf
           onClose={closeSheet}
         />
       )}
-      {sheet === 'publish' && <PublishSheet version={state.version} steps={deferredSteps} findings={findings} publish={publish} onSelectStep={selectStep} onClose={closeSheet} />}
+      {sheet === 'publish' && (
+        <PublishSheet
+          version={state.version}
+          steps={deferredSteps}
+          findings={findings}
+          publish={publish}
+          onSelectStep={selectStep}
+          onClose={closeSheet}
+        />
+      )}
       <ConfirmSheet
         visible={sheet === 'discard'}
         title={t('instructions.editor.discard')}
-        message={t(state.version > 1 ? 'instructions.editor.discardMessage' : 'instructions.editor.discardFirstMessage')}
+        message={t(
+          state.version > 1
+            ? 'instructions.editor.discardMessage'
+            : 'instructions.editor.discardFirstMessage',
+        )}
         confirmLabel={t('common.discard')}
         onConfirm={commands.discardDraft}
         onClose={closeSheet}

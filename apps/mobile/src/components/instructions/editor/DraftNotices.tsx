@@ -1,4 +1,9 @@
-import { DETAILS_CONFLICT, ORDER_CONFLICT, type DraftSession, type DraftState } from '@nearhand/shared/instruction-editing';
+import {
+  DETAILS_CONFLICT,
+  ORDER_CONFLICT,
+  type DraftSession,
+  type DraftState,
+} from '@nearhand/shared/instruction-editing';
 import { formatStepLabel, type Step } from '@nearhand/shared/instructions';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +19,11 @@ interface DraftNoticesProps {
 }
 
 /** Explains a failed save, a merge conflict or a closed draft, with the action that resolves it. */
-export function DraftNotices({ state: { status, content }, session, onStartNewDraft }: DraftNoticesProps): ReactNode {
+export function DraftNotices({
+  state: { status, content },
+  session,
+  onStartNewDraft,
+}: DraftNoticesProps): ReactNode {
   const { t } = useTranslation();
 
   function describeConflict(conflict: string, steps: readonly Step[]): string {
@@ -26,11 +35,26 @@ export function DraftNotices({ state: { status, content }, session, onStartNewDr
 
   if (status.kind === 'failed') {
     const retryButton = <Button variant="text" label={t('common.retry')} onPress={() => session.flush()} />;
-    return <Notice testID="save-failed" tone="warning" title={describeError(status.error)} text={t('instructions.editor.keptOnDevice')} action={retryButton} />;
+    return (
+      <Notice
+        testID="save-failed"
+        tone="warning"
+        title={describeError(status.error)}
+        text={t('instructions.editor.keptOnDevice')}
+        action={retryButton}
+      />
+    );
   }
   if (status.kind === 'closed') {
     const newDraftButton = <Button label={t('instructions.editor.newDraft')} onPress={onStartNewDraft} />;
-    return <Notice testID="draft-closed" tone="warning" text={t('instructions.editor.closed')} action={newDraftButton} />;
+    return (
+      <Notice
+        testID="draft-closed"
+        tone="warning"
+        text={t('instructions.editor.closed')}
+        action={newDraftButton}
+      />
+    );
   }
   if (status.kind !== 'conflict') return null;
 
@@ -40,11 +64,21 @@ export function DraftNotices({ state: { status, content }, session, onStartNewDr
       testID="draft-conflict"
       tone="error"
       title={t('instructions.conflict.title', { name: status.theirs.editedByName })}
-      text={t('instructions.conflict.message', { parts: status.conflicts.map((conflict) => describeConflict(conflict, allSteps)).join('; ') })}
+      text={t('instructions.conflict.message', {
+        parts: status.conflicts.map((conflict) => describeConflict(conflict, allSteps)).join('; '),
+      })}
       action={
         <Row wrap>
-          <Button testID="keep-theirs" label={t('instructions.conflict.keepTheirs')} onPress={() => session.resolveConflict('theirs')} />
-          <Button testID="keep-mine" label={t('instructions.conflict.keepMine')} onPress={() => session.resolveConflict('mine')} />
+          <Button
+            testID="keep-theirs"
+            label={t('instructions.conflict.keepTheirs')}
+            onPress={() => session.resolveConflict('theirs')}
+          />
+          <Button
+            testID="keep-mine"
+            label={t('instructions.conflict.keepMine')}
+            onPress={() => session.resolveConflict('mine')}
+          />
         </Row>
       }
     />

@@ -20,7 +20,16 @@ interface EditorPanesProps extends Record<EditorPane, ReactNode> {
 }
 
 /** Shows three panes side by side, or as many as fit with chips to switch between the rest. */
-export function EditorPanes({ steps, form, flow, notice, formKey, formLabel, activePane, onPaneChange }: EditorPanesProps): ReactNode {
+export function EditorPanes({
+  steps,
+  form,
+  flow,
+  notice,
+  formKey,
+  formLabel,
+  activePane,
+  onPaneChange,
+}: EditorPanesProps): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWideLayout();
   const showsAllPanes = useWindowDimensions().width >= THREE_PANE_MIN_WIDTH && isWide;
@@ -34,15 +43,26 @@ export function EditorPanes({ steps, form, flow, notice, formKey, formLabel, act
   return (
     <View style={[styles.editor, isWide && styles.wideEditor]}>
       {notice}
-      {!showsAllPanes && <ChipGroup label={t('instructions.editor.view')} options={paneOptions.slice(isWide ? 1 : 0)} value={pane} onChange={onPaneChange} />}
+      {!showsAllPanes && (
+        <ChipGroup
+          label={t('instructions.editor.view')}
+          options={paneOptions.slice(isWide ? 1 : 0)}
+          value={pane}
+          onChange={onPaneChange}
+        />
+      )}
       <View style={styles.panes}>
         {(isWide || pane === 'steps') && <View style={isWide ? styles.sidePane : styles.fill}>{steps}</View>}
         {(showsAllPanes || pane === 'form') && (
           <Card style={styles.formCard}>
-            <ScrollView key={formKey} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.form}>{form}</ScrollView>
+            <ScrollView key={formKey} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.form}>
+              {form}
+            </ScrollView>
           </Card>
         )}
-        {(showsAllPanes || pane === 'flow') && <View style={showsAllPanes ? styles.sidePane : styles.fill}>{flow}</View>}
+        {(showsAllPanes || pane === 'flow') && (
+          <View style={showsAllPanes ? styles.sidePane : styles.fill}>{flow}</View>
+        )}
       </View>
     </View>
   );

@@ -15,7 +15,11 @@ interface FlowChartProps {
 }
 
 /** A virtualised flow chart: each row draws its own slice of the jump lines, so 500 steps need no large canvas. */
-export const FlowChart = memo(function FlowChart({ steps, selectedIndex, onSelect }: FlowChartProps): ReactNode {
+export const FlowChart = memo(function FlowChart({
+  steps,
+  selectedIndex,
+  onSelect,
+}: FlowChartProps): ReactNode {
   const { t } = useTranslation();
   const nodeHeight = Math.round(14 + 36 * useTheme().textScale * useWindowDimensions().fontScale);
   const rowHeight = nodeHeight + FLOW_ARROW_HEIGHT;

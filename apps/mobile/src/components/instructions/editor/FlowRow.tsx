@@ -22,7 +22,17 @@ interface FlowRowProps {
   onSelect: (stepId: string) => void;
 }
 
-export const FlowRow = memo(function FlowRow({ stepId, label, jumpLabel, nodeHeight, fallsThrough, isSelected, branchPath, defaultPath, onSelect }: FlowRowProps): ReactNode {
+export const FlowRow = memo(function FlowRow({
+  stepId,
+  label,
+  jumpLabel,
+  nodeHeight,
+  fallsThrough,
+  isSelected,
+  branchPath,
+  defaultPath,
+  onSelect,
+}: FlowRowProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
   return (
@@ -30,12 +40,23 @@ export const FlowRow = memo(function FlowRow({ stepId, label, jumpLabel, nodeHei
       <View style={styles.column}>
         {stepId === null ? (
           <View style={[styles.node, styles.finish, { height: nodeHeight }]}>
-            <AppText center variant="label" tone="success">{label}</AppText>
+            <AppText center variant="label" tone="success">
+              {label}
+            </AppText>
           </View>
         ) : (
-          <Touchable onPress={() => onSelect(stepId)} style={[styles.node, isSelected && styles.selected, { height: nodeHeight }]}>
-            <AppText variant="detail" numberOfLines={1}>{label}</AppText>
-            {jumpLabel ? <AppText bold variant="detail" tone="primary" numberOfLines={1}>{jumpLabel}</AppText> : null}
+          <Touchable
+            onPress={() => onSelect(stepId)}
+            style={[styles.node, isSelected && styles.selected, { height: nodeHeight }]}
+          >
+            <AppText variant="detail" numberOfLines={1}>
+              {label}
+            </AppText>
+            {jumpLabel ? (
+              <AppText bold variant="detail" tone="primary" numberOfLines={1}>
+                {jumpLabel}
+              </AppText>
+            ) : null}
           </Touchable>
         )}
         {fallsThrough && (
@@ -47,7 +68,9 @@ export const FlowRow = memo(function FlowRow({ stepId, label, jumpLabel, nodeHei
       <View style={styles.gutter}>
         <Svg width={FLOW_GUTTER_WIDTH} height={nodeHeight + FLOW_ARROW_HEIGHT}>
           {defaultPath ? <Path d={defaultPath} fill="none" stroke={colors.textSecondary} /> : null}
-          {branchPath ? <Path d={branchPath} fill="none" stroke={colors.primary.text} strokeWidth={2} /> : null}
+          {branchPath ? (
+            <Path d={branchPath} fill="none" stroke={colors.primary.text} strokeWidth={2} />
+          ) : null}
         </Svg>
       </View>
     </View>
@@ -57,8 +80,20 @@ export const FlowRow = memo(function FlowRow({ stepId, label, jumpLabel, nodeHei
 const useStyles = makeStyles(({ colors, direction }) => ({
   row: { flexDirection: 'row' },
   column: { flex: 1, alignItems: 'center' },
-  node: { alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: spacing.md, borderRadius: radius.button, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.page },
+  node: {
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.button,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.page,
+  },
   selected: { borderColor: colors.primary.text, backgroundColor: colors.primary.tint },
-  finish: { borderRadius: radius.round, borderColor: colors.success.text, backgroundColor: colors.success.tint },
+  finish: {
+    borderRadius: radius.round,
+    borderColor: colors.success.text,
+    backgroundColor: colors.success.tint,
+  },
   gutter: { transform: [{ scaleX: direction === 'rtl' ? -1 : 1 }] },
 }));

@@ -28,7 +28,11 @@ export function NumberField({ value, onChange, ...field }: NumberFieldProps): Re
   function getError(): string | undefined {
     const result = parseTypedNumber(text, DEVICE_DECIMAL_MARK);
     if (result.ok || result.reason === 'empty') return undefined;
-    return t(result.reason === 'ambiguous' ? 'instructions.runner.missing.clearNumber' : 'instructions.editor.notANumber');
+    return t(
+      result.reason === 'ambiguous'
+        ? 'instructions.runner.missing.clearNumber'
+        : 'instructions.editor.notANumber',
+    );
   }
 
   function handleChangeText(nextText: string): void {
@@ -36,5 +40,13 @@ export function NumberField({ value, onChange, ...field }: NumberFieldProps): Re
     onChange(parseNumberOrNull(nextText));
   }
 
-  return <TextField {...NUMBER_KEYBOARD_PROPS} {...field} error={getError()} value={text} onChangeText={handleChangeText} />;
+  return (
+    <TextField
+      {...NUMBER_KEYBOARD_PROPS}
+      {...field}
+      error={getError()}
+      value={text}
+      onChangeText={handleChangeText}
+    />
+  );
 }

@@ -18,7 +18,14 @@ interface PublishSheetProps {
   onClose: () => void;
 }
 
-export function PublishSheet({ version, steps, findings, publish, onSelectStep, onClose }: PublishSheetProps): ReactNode {
+export function PublishSheet({
+  version,
+  steps,
+  findings,
+  publish,
+  onSelectStep,
+  onClose,
+}: PublishSheetProps): ReactNode {
   const { t } = useTranslation();
   const errors = findings.filter(isBlockingFinding);
   const isBlocked = errors.length > 0;
@@ -31,12 +38,32 @@ export function PublishSheet({ version, steps, findings, publish, onSelectStep, 
   const footer = (
     <>
       <Button grow variant="tonal" label={t('common.keepEditing')} onPress={onClose} />
-      {!isBlocked && <Button grow testID="confirm-publish" label={t('instructions.publish.action')} busy={publish.busy} onPress={publish.run} />}
+      {!isBlocked && (
+        <Button
+          grow
+          testID="confirm-publish"
+          label={t('instructions.publish.action')}
+          busy={publish.busy}
+          onPress={publish.run}
+        />
+      )}
     </>
   );
   return (
-    <Sheet visible dialog testID="publish-sheet" scroll={false} title={isBlocked ? t('instructions.publish.blockedTitle') : t('instructions.publish.title', { version })} footer={footer} onClose={onClose}>
-      <AppText>{t(isBlocked ? 'instructions.publish.blockedMessage' : 'instructions.publish.message')}</AppText>
+    <Sheet
+      visible
+      dialog
+      testID="publish-sheet"
+      scroll={false}
+      title={
+        isBlocked ? t('instructions.publish.blockedTitle') : t('instructions.publish.title', { version })
+      }
+      footer={footer}
+      onClose={onClose}
+    >
+      <AppText>
+        {t(isBlocked ? 'instructions.publish.blockedMessage' : 'instructions.publish.message')}
+      </AppText>
       <FlatList
         data={isBlocked ? errors : findings}
         contentContainerStyle={styles.findings}

@@ -1,5 +1,16 @@
-import { parseClauses, serializeClauses, suggestClause, type Clause } from '@nearhand/shared/instruction-editing';
-import { canBranch, formatStepLabel, INSTRUCTION_LIMITS, type Branch, type Step } from '@nearhand/shared/instructions';
+import {
+  parseClauses,
+  serializeClauses,
+  suggestClause,
+  type Clause,
+} from '@nearhand/shared/instruction-editing';
+import {
+  canBranch,
+  formatStepLabel,
+  INSTRUCTION_LIMITS,
+  type Branch,
+  type Step,
+} from '@nearhand/shared/instructions';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -23,7 +34,14 @@ function replaceItem<Item>(items: readonly Item[], index: number, ...replacement
   return [...items.slice(0, index), ...replacements, ...items.slice(index + 1)];
 }
 
-export const RulesEditor = memo(function RulesEditor({ stepId, input, branches, defaultNext, targetSteps, actions }: RulesEditorProps): ReactNode {
+export const RulesEditor = memo(function RulesEditor({
+  stepId,
+  input,
+  branches,
+  defaultNext,
+  targetSteps,
+  actions,
+}: RulesEditorProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const targetOptions = [
@@ -40,12 +58,26 @@ export const RulesEditor = memo(function RulesEditor({ stepId, input, branches, 
     setBranches([...branches, { condition, gotoStepId: defaultNext }]);
   }
 
-  function renderTarget(testID: string, label: string, targetId: string | null, onChange: (id: string | null) => void): ReactNode {
+  function renderTarget(
+    testID: string,
+    label: string,
+    targetId: string | null,
+    onChange: (id: string | null) => void,
+  ): ReactNode {
     const isMissing = !targetOptions.some(({ value }) => value === targetId);
     return (
       <>
         <AppText>{label}</AppText>
-        <Select hideLabel testID={testID} label={label} options={targetOptions} value={targetId} error={isMissing ? t('instructions.rule.chooseTarget') : undefined} onChange={onChange} style={styles.target} />
+        <Select
+          hideLabel
+          testID={testID}
+          label={label}
+          options={targetOptions}
+          value={targetId}
+          error={isMissing ? t('instructions.rule.chooseTarget') : undefined}
+          onChange={onChange}
+          style={styles.target}
+        />
       </>
     );
   }
@@ -54,7 +86,10 @@ export const RulesEditor = memo(function RulesEditor({ stepId, input, branches, 
     const clauses = parseClauses(branch.condition);
     const otherBranches = replaceItem(branches, branchIndex);
     const setClauses = (nextClauses: Clause[], field?: string): void =>
-      setBranches(replaceItem(branches, branchIndex, { ...branch, condition: serializeClauses(nextClauses) }), field);
+      setBranches(
+        replaceItem(branches, branchIndex, { ...branch, condition: serializeClauses(nextClauses) }),
+        field,
+      );
 
     return (
       <View key={branchIndex} testID="rule" style={styles.rule}>
@@ -63,7 +98,12 @@ export const RulesEditor = memo(function RulesEditor({ stepId, input, branches, 
             key={index}
             clause={clause}
             isFirst={index === 0}
-            onChange={(changes) => setClauses(replaceItem(clauses, index, { ...clause, ...changes }), `clause.${branchIndex}.${index}`)}
+            onChange={(changes) =>
+              setClauses(
+                replaceItem(clauses, index, { ...clause, ...changes }),
+                `clause.${branchIndex}.${index}`,
+              )
+            }
             onRemove={() => setClauses(replaceItem(clauses, index))}
           />
         ))}
@@ -75,13 +115,23 @@ export const RulesEditor = memo(function RulesEditor({ stepId, input, branches, 
             testID="rule-menu"
             title={t('instructions.rule.number', { rule: branchIndex + 1 })}
             items={[
-              input.kind !== 'yesno' && clauses.length < INSTRUCTION_LIMITS.comparisonsPerRule && {
-                icon: 'plus',
-                label: t('instructions.rule.addClause'),
-                onPress: () => setClauses([...clauses, suggestClause(input, clauses.length)]),
+              input.kind !== 'yesno' &&
+                clauses.length < INSTRUCTION_LIMITS.comparisonsPerRule && {
+                  icon: 'plus',
+                  label: t('instructions.rule.addClause'),
+                  onPress: () => setClauses([...clauses, suggestClause(input, clauses.length)]),
+                },
+              branchIndex > 0 && {
+                icon: 'arrow-collapse-up',
+                label: t('instructions.rule.checkFirst'),
+                onPress: () => setBranches([branch, ...otherBranches]),
               },
-              branchIndex > 0 && { icon: 'arrow-collapse-up', label: t('instructions.rule.checkFirst'), onPress: () => setBranches([branch, ...otherBranches]) },
-              { icon: 'delete-outline', tone: 'error', label: t('instructions.rule.remove'), onPress: () => setBranches(otherBranches) },
+              {
+                icon: 'delete-outline',
+                tone: 'error',
+                label: t('instructions.rule.remove'),
+                onPress: () => setBranches(otherBranches),
+              },
             ]}
           />
         </Row>
@@ -92,14 +142,27 @@ export const RulesEditor = memo(function RulesEditor({ stepId, input, branches, 
   return (
     <>
       <AppText variant="title">{t('instructions.rule.title')}</AppText>
-      {branches.length > 1 && <AppText variant="detail" tone="secondary">{t('instructions.rule.firstWins')}</AppText>}
+      {branches.length > 1 && (
+        <AppText variant="detail" tone="secondary">
+          {t('instructions.rule.firstWins')}
+        </AppText>
+      )}
       {branches.map(renderBranch)}
       <Row wrap>
-        {renderTarget('default-target', t(branches.length > 0 ? 'instructions.rule.otherwise' : 'instructions.rule.always'), defaultNext, (targetId) =>
-          actions.updateStep(stepId, () => ({ defaultNext: targetId })),
+        {renderTarget(
+          'default-target',
+          t(branches.length > 0 ? 'instructions.rule.otherwise' : 'instructions.rule.always'),
+          defaultNext,
+          (targetId) => actions.updateStep(stepId, () => ({ defaultNext: targetId })),
         )}
         {canBranch(input.kind) && branches.length < INSTRUCTION_LIMITS.rulesPerStep && (
-          <Button testID="add-rule" variant="tonal" icon="plus" label={t('instructions.rule.add')} onPress={addBranch} />
+          <Button
+            testID="add-rule"
+            variant="tonal"
+            icon="plus"
+            label={t('instructions.rule.add')}
+            onPress={addBranch}
+          />
         )}
       </Row>
     </>
@@ -107,6 +170,13 @@ export const RulesEditor = memo(function RulesEditor({ stepId, input, branches, 
 });
 
 const useStyles = makeStyles(({ colors }) => ({
-  rule: { gap: spacing.sm, padding: spacing.sm, borderRadius: radius.input, borderWidth: 1, borderColor: colors.divider, backgroundColor: colors.page },
+  rule: {
+    gap: spacing.sm,
+    padding: spacing.sm,
+    borderRadius: radius.input,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.page,
+  },
   target: { flexGrow: 1, flexShrink: 1, flexBasis: 170, minWidth: 0 },
 }));

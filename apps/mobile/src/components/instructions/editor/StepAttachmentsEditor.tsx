@@ -21,13 +21,24 @@ import { StepSourceRow } from '../StepSourceRow';
 
 const PREVIEW_HEIGHT = 150;
 
-function MarkUpButton({ storageKey, onSave }: { storageKey: string; onSave: (file: LocalFile) => Promise<void> }): ReactNode {
+function MarkUpButton({
+  storageKey,
+  onSave,
+}: {
+  storageKey: string;
+  onSave: (file: LocalFile) => Promise<void>;
+}): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const uri = useMediaUrl(storageKey).data;
   return (
     <>
-      <IconButton icon="draw" label={t('instructions.editor.markUp')} disabled={!uri} onPress={() => setIsOpen(true)} />
+      <IconButton
+        icon="draw"
+        label={t('instructions.editor.markUp')}
+        disabled={!uri}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && uri && <PhotoMarkup uri={uri} onSave={onSave} onClose={() => setIsOpen(false)} />}
     </>
   );
@@ -39,7 +50,14 @@ interface StepAttachmentsEditorProps extends Pick<Step, 'media' | 'source' | 'bo
   actions: StepActions;
 }
 
-export const StepAttachmentsEditor = memo(function StepAttachmentsEditor({ instructionId, stepId, media, source, board, actions }: StepAttachmentsEditorProps): ReactNode {
+export const StepAttachmentsEditor = memo(function StepAttachmentsEditor({
+  instructionId,
+  stepId,
+  media,
+  source,
+  board,
+  actions,
+}: StepAttachmentsEditorProps): ReactNode {
   const { t } = useTranslation();
   const { uploadMedia, progress } = useMediaUpload();
   const [isPickingSource, setIsPickingSource] = useState(false);
@@ -58,7 +76,10 @@ export const StepAttachmentsEditor = memo(function StepAttachmentsEditor({ instr
     const file = await pickStepMedia();
     if (!file) return;
     const storageKey = await uploadFile(file);
-    updateMedia((current) => [...current, { kind: file.mimeType.startsWith('video/') ? 'video' : 'photo', storageKey }]);
+    updateMedia((current) => [
+      ...current,
+      { kind: file.mimeType.startsWith('video/') ? 'video' : 'photo', storageKey },
+    ]);
   });
   const addModel = useAction(async () => {
     const file = await pickModelFile();
@@ -69,10 +90,20 @@ export const StepAttachmentsEditor = memo(function StepAttachmentsEditor({ instr
 
   async function replacePhoto(previousKey: string, file: LocalFile): Promise<void> {
     const storageKey = await uploadFile(file);
-    updateMedia((current) => current.map((item) => (item.kind === 'photo' && item.storageKey === previousKey ? { ...item, storageKey } : item)));
+    updateMedia((current) =>
+      current.map((item) =>
+        item.kind === 'photo' && item.storageKey === previousKey ? { ...item, storageKey } : item,
+      ),
+    );
   }
 
-  const boardEditor = <BoardEditor value={board} uploadFile={uploadFile} onChange={(items) => actions.updateStep(stepId, () => ({ board: items }), 'board')} />;
+  const boardEditor = (
+    <BoardEditor
+      value={board}
+      uploadFile={uploadFile}
+      onChange={(items) => actions.updateStep(stepId, () => ({ board: items }), 'board')}
+    />
+  );
   return (
     <>
       {media.map((item, index) => (
@@ -81,27 +112,72 @@ export const StepAttachmentsEditor = memo(function StepAttachmentsEditor({ instr
             <StepMediaItem media={item} stepTitle={String(index + 1)} height={PREVIEW_HEIGHT} />
           </View>
           <View>
-            {item.kind === 'photo' && <MarkUpButton storageKey={item.storageKey} onSave={(file) => replacePhoto(item.storageKey, file)} />}
-            <IconButton icon="close" label={t('instructions.editor.removeMedia')} onPress={() => updateMedia((current) => current.filter((other) => other !== item))} />
+            {item.kind === 'photo' && (
+              <MarkUpButton
+                storageKey={item.storageKey}
+                onSave={(file) => replacePhoto(item.storageKey, file)}
+              />
+            )}
+            <IconButton
+              icon="close"
+              label={t('instructions.editor.removeMedia')}
+              onPress={() => updateMedia((current) => current.filter((other) => other !== item))}
+            />
           </View>
         </Row>
       ))}
       {source && (
         <Row>
-          <View style={styles.preview}><StepSourceRow source={source} /></View>
-          <IconButton icon="close" label={t('instructions.editor.removeSource')} onPress={() => actions.updateStep(stepId, () => ({ source: null }))} />
+          <View style={styles.preview}>
+            <StepSourceRow source={source} />
+          </View>
+          <IconButton
+            icon="close"
+            label={t('instructions.editor.removeSource')}
+            onPress={() => actions.updateStep(stepId, () => ({ source: null }))}
+          />
         </Row>
       )}
       {progress !== null && <ProgressBar value={progress} label={t('instructions.editor.uploading')} />}
       <Row wrap>
-        <Button grow testID="add-step-media" variant="tonal" icon="image-plus" label={t('instructions.editor.addMedia')} disabled={!canAddMedia} onPress={addPhotoOrVideo.run} />
-        <Button grow testID="link-knowledge" variant="tonal" icon="book-open-variant" label={t('common.tabs.knowledge')} onPress={() => setIsPickingSource(true)} />
-        <Button grow variant="tonal" icon="cube-outline" label={t('instructions.media.model')} disabled={!canAddMedia} onPress={addModel.run} />
+        <Button
+          grow
+          testID="add-step-media"
+          variant="tonal"
+          icon="image-plus"
+          label={t('instructions.editor.addMedia')}
+          disabled={!canAddMedia}
+          onPress={addPhotoOrVideo.run}
+        />
+        <Button
+          grow
+          testID="link-knowledge"
+          variant="tonal"
+          icon="book-open-variant"
+          label={t('common.tabs.knowledge')}
+          onPress={() => setIsPickingSource(true)}
+        />
+        <Button
+          grow
+          variant="tonal"
+          icon="cube-outline"
+          label={t('instructions.media.model')}
+          disabled={!canAddMedia}
+          onPress={addModel.run}
+        />
         <View style={board.length > 0 ? styles.boardWithPreview : styles.boardButton}>{boardEditor}</View>
       </Row>
-      <KnowledgeLinkPicker visible={isPickingSource} onPick={(link) => actions.updateStep(stepId, () => ({ source: link }))} onClose={() => setIsPickingSource(false)} />
+      <KnowledgeLinkPicker
+        visible={isPickingSource}
+        onPick={(link) => actions.updateStep(stepId, () => ({ source: link }))}
+        onClose={() => setIsPickingSource(false)}
+      />
     </>
   );
 });
 
-const styles = StyleSheet.create({ preview: { flex: 1, maxWidth: 360 }, boardButton: { flexGrow: 1 }, boardWithPreview: { width: '100%' } });
+const styles = StyleSheet.create({
+  preview: { flex: 1, maxWidth: 360 },
+  boardButton: { flexGrow: 1 },
+  boardWithPreview: { width: '100%' },
+});

@@ -1,4 +1,9 @@
-import { INSTRUCTION_LIMITS, isBlockingFinding, type Finding, type Step } from '@nearhand/shared/instructions';
+import {
+  INSTRUCTION_LIMITS,
+  isBlockingFinding,
+  type Finding,
+  type Step,
+} from '@nearhand/shared/instructions';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StepActions } from '../../../hooks/instructions/useStepActions';
@@ -41,15 +46,39 @@ export function StepForm({ instructionId, step, allSteps, findings, actions }: S
         testID="step-body-field"
         label={t('instructions.field.body')}
         maxLength={INSTRUCTION_LIMITS.bodyLength}
-        hint={step.body.length >= INSTRUCTION_LIMITS.bodyLength ? t('instructions.editor.bodyFull', { max: INSTRUCTION_LIMITS.bodyLength }) : undefined}
+        hint={
+          step.body.length >= INSTRUCTION_LIMITS.bodyLength
+            ? t('instructions.editor.bodyFull', { max: INSTRUCTION_LIMITS.bodyLength })
+            : undefined
+        }
         value={step.body}
         onChangeText={(body) => actions.updateStep(stepId, () => ({ body }), 'body')}
       />
-      <StepAttachmentsEditor instructionId={instructionId} stepId={stepId} media={step.media} source={step.source} board={step.board} actions={actions} />
+      <StepAttachmentsEditor
+        instructionId={instructionId}
+        stepId={stepId}
+        media={step.media}
+        source={step.source}
+        board={step.board}
+        actions={actions}
+      />
       <StepInputEditor stepId={stepId} input={input} actions={actions} />
-      <RulesEditor stepId={stepId} input={input} branches={step.branches} defaultNext={step.defaultNext} targetSteps={allSteps} actions={actions} />
+      <RulesEditor
+        stepId={stepId}
+        input={input}
+        branches={step.branches}
+        defaultNext={step.defaultNext}
+        targetSteps={allSteps}
+        actions={actions}
+      />
       {[...findingsByCode.values()].map((finding) => (
-        <Notice key={finding.code} testID="step-finding" icon="alert" tone={isBlockingFinding(finding) ? 'error' : 'warning'} text={t(`instructions.finding.${finding.code}`)} />
+        <Notice
+          key={finding.code}
+          testID="step-finding"
+          icon="alert"
+          tone={isBlockingFinding(finding) ? 'error' : 'warning'}
+          text={t(`instructions.finding.${finding.code}`)}
+        />
       ))}
     </>
   );

@@ -1,4 +1,10 @@
-import { INPUT_KINDS, INSTRUCTION_LIMITS, isNumericInput, setInputKind, type StepInput } from '@nearhand/shared/instructions';
+import {
+  INPUT_KINDS,
+  INSTRUCTION_LIMITS,
+  isNumericInput,
+  setInputKind,
+  type StepInput,
+} from '@nearhand/shared/instructions';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -15,7 +21,11 @@ interface StepInputEditorProps {
   actions: StepActions;
 }
 
-export const StepInputEditor = memo(function StepInputEditor({ stepId, input, actions }: StepInputEditorProps): ReactNode {
+export const StepInputEditor = memo(function StepInputEditor({
+  stepId,
+  input,
+  actions,
+}: StepInputEditorProps): ReactNode {
   const { t } = useTranslation();
   const label = t('instructions.field.input');
 
@@ -46,7 +56,14 @@ export const StepInputEditor = memo(function StepInputEditor({ stepId, input, ac
             style={styles.field}
           />
           {(['min', 'max'] as const).map((limit) => (
-            <NumberField key={limit} testID={`step-${limit}`} label={t(`instructions.record.${limit}`)} value={input[limit]} onChange={(value) => setInputField(limit, value)} style={styles.field} />
+            <NumberField
+              key={limit}
+              testID={`step-${limit}`}
+              label={t(`instructions.record.${limit}`)}
+              value={input[limit]}
+              onChange={(value) => setInputField(limit, value)}
+              style={styles.field}
+            />
           ))}
         </Row>
       )}

@@ -17,7 +17,13 @@ interface StepListProps {
   onSelect: (stepId: string) => void;
 }
 
-export const StepList = memo(function StepList({ steps, findings, selectedIndex, actions, onSelect }: StepListProps): ReactNode {
+export const StepList = memo(function StepList({
+  steps,
+  findings,
+  selectedIndex,
+  actions,
+  onSelect,
+}: StepListProps): ReactNode {
   const { t } = useTranslation();
   const rowHeight = 44 + 20 * useTheme().textScale;
   const listProps = useFixedRowList<Step>(rowHeight, selectedIndex);
@@ -52,7 +58,7 @@ export const StepList = memo(function StepList({ steps, findings, selectedIndex,
   }
 
   return (
-<GestureHandlerRootView>
+    <GestureHandlerRootView>
       <FlatList
         {...listProps}
         testID="step-list"
@@ -75,7 +81,14 @@ export const StepList = memo(function StepList({ steps, findings, selectedIndex,
           />
         )}
       />
-      <Button testID="add-step" variant="tonal" icon="plus" label={t('instructions.editor.addStep')} onPress={actions.addStep} style={styles.addButton} />
+      <Button
+        testID="add-step"
+        variant="tonal"
+        icon="plus"
+        label={t('instructions.editor.addStep')}
+        onPress={actions.addStep}
+        style={styles.addButton}
+      />
     </GestureHandlerRootView>
   );
 });

@@ -28,7 +28,19 @@ interface StepListRowProps {
   onSelect: (stepId: string) => void;
 }
 
-export const StepListRow = memo(function StepListRow({ stepId, index, title, height, hasBranches, severity, isSelected, isDragged, dropEdge, dragHandlers, onSelect }: StepListRowProps): ReactNode {
+export const StepListRow = memo(function StepListRow({
+  stepId,
+  index,
+  title,
+  height,
+  hasBranches,
+  severity,
+  isSelected,
+  isDragged,
+  dropEdge,
+  dragHandlers,
+  onSelect,
+}: StepListRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const dragGesture = useMemo(
@@ -43,7 +55,13 @@ export const StepListRow = memo(function StepListRow({ stepId, index, title, hei
     [dragHandlers, index],
   );
   const displayTitle = title.trim() || t('instructions.untitledStep');
-  const accessibilityLabel = [index + 1, displayTitle, severity && t(`instructions.editor.severity.${severity}`)].filter(Boolean).join(', ');
+  const accessibilityLabel = [
+    index + 1,
+    displayTitle,
+    severity && t(`instructions.editor.severity.${severity}`),
+  ]
+    .filter(Boolean)
+    .join(', ');
 
   return (
     <View style={{ height }}>
@@ -53,11 +71,20 @@ export const StepListRow = memo(function StepListRow({ stepId, index, title, hei
             <Icon name="drag-vertical" tone="secondary" />
           </View>
         </GestureDetector>
-        <Touchable testID={`step-row-${index + 1}`} aria-label={accessibilityLabel} onPress={() => onSelect(stepId)} style={styles.content}>
+        <Touchable
+          testID={`step-row-${index + 1}`}
+          aria-label={accessibilityLabel}
+          onPress={() => onSelect(stepId)}
+          style={styles.content}
+        >
           <AppText bold>{index + 1}</AppText>
-          <AppText numberOfLines={1} tone={title.trim() ? 'default' : 'secondary'} style={styles.title}>{displayTitle}</AppText>
+          <AppText numberOfLines={1} tone={title.trim() ? 'default' : 'secondary'} style={styles.title}>
+            {displayTitle}
+          </AppText>
           {hasBranches && <Icon name="source-branch" size={20} tone="primary" />}
-          {severity && <Icon name={severity === 'error' ? 'alert-circle' : 'alert'} size={20} tone={severity} />}
+          {severity && (
+            <Icon name={severity === 'error' ? 'alert-circle' : 'alert'} size={20} tone={severity} />
+          )}
         </Touchable>
       </View>
       {dropEdge && <View style={[styles.dropIndicator, { [dropEdge]: 0 }]} />}
