@@ -24,7 +24,11 @@ export async function answerStep(
 }
 
 /** Clicks the button with `testId` and answers the file chooser that it opens. */
-export async function chooseFile(page: Page, testId: string, file: Parameters<FileChooser['setFiles']>[0]): Promise<void> {
+export async function chooseFile(
+  page: Page,
+  testId: string,
+  file: Parameters<FileChooser['setFiles']>[0],
+): Promise<void> {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), page.getByTestId(testId).click()]);
   await chooser.setFiles(file);
 }

@@ -22,7 +22,9 @@ async function selectOption(page: Page, testId: string, name: string) {
   await page.getByRole('radio', { name }).click();
 }
 
-test('a new asset and a published three-step instruction appear in their lists @acceptance @a11y', async ({ openApp }) => {
+test('a new asset and a published three-step instruction appear in their lists @acceptance @a11y', async ({
+  openApp,
+}) => {
   const { page } = await openApp('author');
   await createAssetInForm(page, { tag: 'PMP-014', name: 'Cooling water pump' });
   await page.getByTestId('asset-detail').getByTestId('go-back').click();
@@ -45,7 +47,9 @@ test('a new asset and a published three-step instruction appear in their lists @
 
   await publishOpenDraft(page);
   await page.getByTestId('instruction-detail').getByTestId('go-back').click();
-  await expect(page.getByTestId('instruction-item')).toHaveText(/Weekly pump check.*Version 1 · 3 steps · PMP-014.*Published$/);
+  await expect(page.getByTestId('instruction-item')).toHaveText(
+    /Weekly pump check.*Version 1 · 3 steps · PMP-014.*Published$/,
+  );
   await checkScreen(page, 'instructions-list');
 });
 
@@ -70,7 +74,10 @@ test('an unknown GoTo on row 7 blocks the import @acceptance @a11y', async ({ op
   });
 });
 
-test('editing a published version creates a version 2 draft and version 1 stays runnable @acceptance @a11y', async ({ plant, openApp }) => {
+test('editing a published version creates a version 2 draft and version 1 stays runnable @acceptance @a11y', async ({
+  plant,
+  openApp,
+}) => {
   const asset = await createAsset(plant);
   const instruction = await publishInstruction(plant, { assetId: asset.id });
   const { page } = await openApp('author', { size: 'wide', path: `/instructions/${instruction.id}` });
@@ -81,7 +88,9 @@ test('editing a published version creates a version 2 draft and version 1 stays 
 
   await test.step('the changes list shows the edit', async () => {
     await page.getByTestId('open-changes').click();
-    await expect(page.getByTestId('step-change')).toHaveText(/Is the coupling guard in place\?.*Is the new guard fitted\?/);
+    await expect(page.getByTestId('step-change')).toHaveText(
+      /Is the coupling guard in place\?.*Is the new guard fitted\?/,
+    );
     await checkScreen(page, 'instructions-changes');
   });
 
@@ -128,7 +137,11 @@ test('an author builds a rule, rearranges steps and tries the draft @a11y', asyn
   });
 
   await test.step('"Try it" shows the added photo and follows the rule', async () => {
-    await chooseFile(page, 'add-step-media', { name: 'bearing.jpg', mimeType: 'image/jpeg', buffer: await drawBearingPhoto() });
+    await chooseFile(page, 'add-step-media', {
+      name: 'bearing.jpg',
+      mimeType: 'image/jpeg',
+      buffer: await drawBearingPhoto(),
+    });
     await expect(page.getByTestId('stored-media')).toBeVisible();
     await page.getByTestId('try-instruction').click();
     await answerStep(page, 1, { choice: true });
@@ -141,7 +154,10 @@ test('an author builds a rule, rearranges steps and tries the draft @a11y', asyn
 
 test('two authors who change the same title must choose which one to keep', async ({ plant, openApp }) => {
   const path = `/instructions/${await createDraftInstruction(plant)}/edit`;
-  const [author, admin] = await Promise.all([openApp('author', { size: 'wide', path }), openApp('admin', { size: 'wide', path })]);
+  const [author, admin] = await Promise.all([
+    openApp('author', { size: 'wide', path }),
+    openApp('admin', { size: 'wide', path }),
+  ]);
   await expect(author.page.getByTestId('step-title-field')).toBeVisible();
 
   await author.goOffline();

@@ -31,9 +31,18 @@ test('entering 85 at step 2 jumps to step 4 @acceptance @a11y', async ({ plant, 
   await expect(page.getByTestId('step-number')).toHaveText('Step 4');
 });
 
-test('a technician goes back, resumes after a restart and aborts with a reason @a11y', async ({ plant, openApp }) => {
-  const [asset, instruction] = await Promise.all([createAsset(plant), publishInstruction(plant, { assetType: 'pump' })]);
-  const { page } = await openApp('technician', { path: `/instructions/${instruction.id}`, preferences: { theme: 'dark' } });
+test('a technician goes back, resumes after a restart and aborts with a reason @a11y', async ({
+  plant,
+  openApp,
+}) => {
+  const [asset, instruction] = await Promise.all([
+    createAsset(plant),
+    publishInstruction(plant, { assetType: 'pump' }),
+  ]);
+  const { page } = await openApp('technician', {
+    path: `/instructions/${instruction.id}`,
+    preferences: { theme: 'dark' },
+  });
   await page.getByTestId('start-instruction').click();
   await page.getByTestId('picker').getByText(asset.name).click();
   await answerStep(page, 1, { choice: true });
@@ -68,7 +77,11 @@ test('a technician goes back, resumes after a restart and aborts with a reason @
 
 test('a supervisor filters runs, exports them and reads the chart @a11y', async ({ plant, openApp }) => {
   const [asset, instruction] = await Promise.all([createAsset(plant), publishInstruction(plant)]);
-  await seedRun(plant, { instruction, asset, entries: [{ choice: true }, { text: '-3', note: '=1+1', durationMs: 90_000 }, {}, {}] });
+  await seedRun(plant, {
+    instruction,
+    asset,
+    entries: [{ choice: true }, { text: '-3', note: '=1+1', durationMs: 90_000 }, {}, {}],
+  });
   await seedRun(plant, { instruction, person: 'technician2', entries: [{ choice: true }, { text: '50' }] });
   const { page } = await openApp('admin', { size: 'wide', path: `/instructions/${instruction.id}` });
   await expect(page.getByTestId('recent-runs')).toBeVisible();

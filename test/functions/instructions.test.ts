@@ -1,5 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { createInstruction, createRunReport, discardDraft, joinChunks, publishDraft, readDraft, saveDraft, setArchived, startDraft, type Step, type StepChunk } from '@nearhand/shared/instructions';
+import {
+  createInstruction,
+  createRunReport,
+  discardDraft,
+  joinChunks,
+  publishDraft,
+  readDraft,
+  saveDraft,
+  setArchived,
+  startDraft,
+  type Step,
+  type StepChunk,
+} from '@nearhand/shared/instructions';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { BEARING_CHECK_STEPS, buildSteps } from '../../dev/seed/demo-instructions';
 import { createDraftInstruction, publishInstruction, seedRun } from '../../dev/seed/instructions';
@@ -12,7 +24,11 @@ beforeAll(async () => {
   plant = await createPlant();
 });
 
-function saveSteps(instructionId: string, steps: Step[], { version = 1, revision = 1, saveId = randomUUID() } = {}) {
+function saveSteps(
+  instructionId: string,
+  steps: Step[],
+  { version = 1, revision = 1, saveId = randomUUID() } = {},
+) {
   const patch = { details, stepIds: steps.map(({ id }) => id), changedSteps: steps };
   return plant.invokeAs('author', saveDraft, { instructionId, version, revision, saveId, patch });
 }
@@ -22,7 +38,11 @@ async function readInstruction(instructionId: string) {
 }
 
 async function readSteps(instructionId: string, version: number) {
-  const snapshot = await plant.db.collection('instructionSteps').where('instructionId', '==', instructionId).where('version', '==', version).get();
+  const snapshot = await plant.db
+    .collection('instructionSteps')
+    .where('instructionId', '==', instructionId)
+    .where('version', '==', version)
+    .get();
   return joinChunks(snapshot.docs.map((chunk) => chunk.data() as StepChunk));
 }
 
@@ -47,11 +67,15 @@ describe('saving a draft', () => {
     await plant.invokeAs('author', startDraft, { instructionId });
     await plant.invokeAs('admin', discardDraft, { instructionId, version: 2, revision: 1 });
     await plant.invokeAs('admin', startDraft, { instructionId });
-    await expect(saveSteps(instructionId, ONE_STEP, { version: 2 })).rejects.toMatchObject({ kind: 'aborted' });
+    await expect(saveSteps(instructionId, ONE_STEP, { version: 2 })).rejects.toMatchObject({
+      kind: 'aborted',
+    });
   });
 
   test("rejects another organisation's media key", async () => {
-    const steps = buildSteps([{ media: [{ kind: 'photo', storageKey: 'other/instructions/one/photo.jpg' }] }]);
+    const steps = buildSteps([
+      { media: [{ kind: 'photo', storageKey: 'other/instructions/one/photo.jpg' }] },
+    ]);
     await expect(saveSteps(await createDraftInstruction(plant), steps)).rejects.toThrow('foreignMedia');
   });
 });
@@ -91,7 +115,12 @@ describe('publishing', () => {
 
 test('an import is validated again on the server', async () => {
   const steps = buildSteps([{ title: 'A', defaultNext: 'unknown' }]);
-  const request = plant.invokeAs('author', createInstruction, { instructionId: randomUUID(), details, steps, source: 'import' });
+  const request = plant.invokeAs('author', createInstruction, {
+    instructionId: randomUUID(),
+    details,
+    steps,
+    source: 'import',
+  });
   await expect(request).rejects.toThrow('notPublishable');
 });
 
@@ -120,6 +149,11 @@ test('an archived instruction can be restored', async () => {
 
 test("a report is refused while the server's copy of the run is behind the caller's", async () => {
   const run = await seedRun(plant, { instruction: await publishInstruction(plant) });
-  const request = plant.invokeAs('technician', createRunReport, { runId: run.id, revision: run.revision + 1, language: 'en', utcOffsetMinutes: 0 });
+  const request = plant.invokeAs('technician', createRunReport, {
+    runId: run.id,
+    revision: run.revision + 1,
+    language: 'en',
+    utcOffsetMinutes: 0,
+  });
   await expect(request).rejects.toThrow('runNotSynced');
 });

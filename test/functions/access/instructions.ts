@@ -16,7 +16,11 @@ export const rows: AccessRows = {
   'instructions.create': createEditorRow({ details, steps: [], source: 'manual' }),
   'instructions.startDraft': createEditorRow(),
   'instructions.readDraft': createEditorRow(),
-  'instructions.saveDraft': createEditorRow({ ...firstRevision, saveId: 'save', patch: { details, stepIds: [], changedSteps: [] } }),
+  'instructions.saveDraft': createEditorRow({
+    ...firstRevision,
+    saveId: 'save',
+    patch: { details, stepIds: [], changedSteps: [] },
+  }),
   'instructions.publishDraft': createEditorRow(firstRevision),
   'instructions.discardDraft': createEditorRow(firstRevision),
   'instructions.setArchived': createEditorRow({ archived: true }),

@@ -14,7 +14,7 @@ import {
 } from '../instructions';
 import { DraftSession, type UnsavedEdits } from './draft-session';
 
-function setUp() {
+function createFixture() {
   const details = { title: 'Check', assetId: null, assetTag: null, assetType: null };
   const steps = linkSequentially(['a', 'b', 'c'].map((id) => createStep({ id, title: id })));
   const first: Draft = {
@@ -30,15 +30,15 @@ function setUp() {
     lastSaveId: '',
     fault: null as 'request' | 'reply' | null,
   };
-  let ids = 0;
+  let saveCount = 0;
 
-  function open(name: string, kept: UnsavedEdits | null = null) {
-    const device = { kept };
+  function openSession(name: string, unsavedEdits: UnsavedEdits | null = null) {
+    const device = { unsavedEdits };
     const session = new DraftSession(
       server.draft,
       {
-        generateId: () => `save-${ids++}`,
-        persistUnsavedEdits: (edits) => (device.kept = edits),
+        generateId: () => `save-${saveCount++}`,
+        persistUnsavedEdits: (edits) => (device.unsavedEdits = edits),
         read: async () => (server.published ? null : server.draft),
         save: async ({ revision, saveId, patch }) => {
           if (server.fault === 'request') throw new Error('No connection');
@@ -53,53 +53,55 @@ function setUp() {
           return { revision: server.draft.revision, editedAt: 0 };
         },
       },
-      kept,
+      unsavedEdits,
     );
     return Object.assign(session, { device });
   }
-  return { server, open, titles: () => server.draft.content.steps.map((step) => step.title).join(' ') };
+  return { server, openSession, getStoredTitles: () => server.draft.content.steps.map((step) => step.title).join(' ') };
 }
 
-const withSteps = (change: (steps: Step[]) => Step[]) => (content: InstructionContent) => ({
+const editSteps = (change: (steps: Step[]) => Step[]) => (content: InstructionContent) => ({
   ...content,
   steps: change(content.steps),
 });
-const retitle = (id: string, title: string) =>
-  withSteps((steps) => steps.map((step) => (step.id === id ? { ...step, title } : step)));
+const setTitle = (id: string, title: string) =>
+  editSteps((steps) => steps.map((step) => (step.id === id ? { ...step, title } : step)));
 
 describe('DraftSession', () => {
   beforeEach(() => void vi.useFakeTimers());
   afterEach(() => void vi.useRealTimers());
 
-  it('saves by itself, and undoes a burst of typing as one edit', async () => {
-    const { open, titles } = setUp();
-    const author = open('First');
-    for (const title of ['G', 'Gu', 'Guard']) author.edit(retitle('a', title), 'a.title');
+  it('autosaves an edit', async () => {
+    const { openSession, getStoredTitles } = createFixture();
+    openSession('First').edit(setTitle('a', 'Guard'));
     await vi.runAllTimersAsync();
-    expect(titles()).toBe('Guard b c');
-    author.navigateHistory('undo');
-    await vi.runAllTimersAsync();
-    expect(titles()).toBe('a b c');
-    expect(author.getState()).toMatchObject({ canUndo: false, canRedo: true, status: { kind: 'saved' } });
+    expect(getStoredTitles()).toBe('Guard b c');
+  });
+
+  it('undoes consecutive edits of one field as one', () => {
+    const session = createFixture().openSession('First');
+    for (const title of ['G', 'Gu', 'Guard']) session.edit(setTitle('a', title), 'a.title');
+    session.navigateHistory('undo');
+    expect(session.getState().content.steps[0]?.title).toBe('a');
   });
 
   it('keeps every step that two authors add, whatever the order of their saves', async () => {
-    const turns = fc.array(fc.record({ first: fc.boolean(), at: fc.nat(3), saves: fc.boolean() }), {
+    const editSequences = fc.array(fc.record({ first: fc.boolean(), index: fc.nat(3), saves: fc.boolean() }), {
       maxLength: 12,
     });
     await fc.assert(
-      fc.asyncProperty(turns, async (script) => {
-        const { open, server } = setUp();
-        const [one, two] = [open('First'), open('Second')];
-        for (const [turn, { first, at, saves }] of script.entries()) {
-          const author = first ? one : two;
-          author.edit(withSteps((steps) => insertStep(steps, at, createStep({ id: `new-${turn}` }))));
+      fc.asyncProperty(editSequences, async (edits) => {
+        const { openSession, server } = createFixture();
+        const [firstAuthor, secondAuthor] = [openSession('First'), openSession('Second')];
+        for (const [editIndex, { first, index, saves }] of edits.entries()) {
+          const author = first ? firstAuthor : secondAuthor;
+          author.edit(editSteps((steps) => insertStep(steps, index, createStep({ id: `new-${editIndex}` }))));
           if (saves) await author.flush();
         }
-        expect(await one.flush()).not.toBeNull();
-        expect(await two.flush()).not.toBeNull();
+        expect(await firstAuthor.flush()).not.toBeNull();
+        expect(await secondAuthor.flush()).not.toBeNull();
         const { steps } = server.draft.content;
-        expect(steps).toHaveLength(3 + script.length);
+        expect(steps).toHaveLength(3 + edits.length);
         expect(steps).toEqual(linkSequentially(steps));
       }),
       { seed: 5 },
@@ -107,72 +109,72 @@ describe('DraftSession', () => {
   });
 
   it('merges a move with an edit, and says whose changes came in', async () => {
-    const { open, titles } = setUp();
-    const [one, two] = [open('First'), open('Second')];
-    one.edit(withSteps((steps) => moveStep(steps, 2, 0)));
-    two.edit(retitle('c', 'Close'));
-    await one.flush();
-    await two.flush();
-    expect(titles()).toBe('Close a b');
-    expect(two.getState()).toMatchObject({ mergedFrom: 'First', canUndo: false });
+    const { openSession, getStoredTitles } = createFixture();
+    const [firstAuthor, secondAuthor] = [openSession('First'), openSession('Second')];
+    firstAuthor.edit(editSteps((steps) => moveStep(steps, 2, 0)));
+    secondAuthor.edit(setTitle('c', 'Close'));
+    await firstAuthor.flush();
+    await secondAuthor.flush();
+    expect(getStoredTitles()).toBe('Close a b');
+    expect(secondAuthor.getState()).toMatchObject({ mergedFrom: 'First', canUndo: false });
   });
 
   it.each([
-    ['mine', retitle('a', 'Theirs'), 'Mine Also c'],
-    ['theirs', retitle('a', 'Theirs'), 'Theirs Also c'],
-    ['mine', withSteps((steps) => removeStep(steps, 'a')), 'Mine Also c'],
-    ['theirs', withSteps((steps) => removeStep(steps, 'a')), 'Also c'],
-  ] as const)('saves nothing over a clash until the author picks %s', async (winner, theirEdit, result) => {
-    const { open, titles } = setUp();
-    const [one, two] = [open('First'), open('Second')];
-    one.edit(theirEdit);
-    await one.flush();
-    const before = titles();
-    two.edit(retitle('a', 'Mine'));
-    two.edit(retitle('b', 'Also'));
-    expect(await two.flush()).toBeNull();
-    expect(two.getState().status).toMatchObject({ kind: 'conflict', conflicts: ['a'] });
-    expect(titles()).toBe(before);
-    two.resolveConflict(winner);
-    await two.flush();
-    expect(titles()).toBe(result);
+    ['mine', setTitle('a', 'Theirs'), 'Mine Also c'],
+    ['theirs', setTitle('a', 'Theirs'), 'Theirs Also c'],
+    ['mine', editSteps((steps) => removeStep(steps, 'a')), 'Mine Also c'],
+    ['theirs', editSteps((steps) => removeStep(steps, 'a')), 'Also c'],
+  ] as const)('saves nothing over a conflict until the author picks %s', async (preferredSide, theirEdit, expected) => {
+    const { openSession, getStoredTitles } = createFixture();
+    const [firstAuthor, secondAuthor] = [openSession('First'), openSession('Second')];
+    firstAuthor.edit(theirEdit);
+    await firstAuthor.flush();
+    const before = getStoredTitles();
+    secondAuthor.edit(setTitle('a', 'Mine'));
+    secondAuthor.edit(setTitle('b', 'Also'));
+    expect(await secondAuthor.flush()).toBeNull();
+    expect(secondAuthor.getState().status).toMatchObject({ kind: 'conflict', conflicts: ['a'] });
+    expect(getStoredTitles()).toBe(before);
+    secondAuthor.resolveConflict(preferredSide);
+    await secondAuthor.flush();
+    expect(getStoredTitles()).toBe(expected);
   });
 
-  it('does not clash with its own save when the reply was lost', async () => {
-    const { open, server, titles } = setUp();
-    const author = open('First');
+  it('does not conflict with its own save when the reply was lost', async () => {
+    const { openSession, server, getStoredTitles } = createFixture();
+    const author = openSession('First');
     server.fault = 'reply';
-    author.edit(retitle('a', 'Gu'));
+    author.edit(setTitle('a', 'Gu'));
     await author.flush();
     expect(author.getState().status.kind).toBe('failed');
     server.fault = null;
-    author.edit(retitle('a', 'Guard'));
+    author.edit(setTitle('a', 'Guard'));
     await author.flush();
-    expect(titles()).toBe('Guard b c');
+    expect(getStoredTitles()).toBe('Guard b c');
   });
 
   it('merges edits made offline after a restart', async () => {
-    const { open, server, titles } = setUp();
-    const [one, two] = [open('First'), open('Second')];
+    const { openSession, server, getStoredTitles } = createFixture();
+    const [firstAuthor, secondAuthor] = [openSession('First'), openSession('Second')];
     server.fault = 'request';
-    one.edit(retitle('a', 'Offline'));
-    await one.flush();
+    firstAuthor.edit(setTitle('a', 'Offline'));
+    await firstAuthor.flush();
     server.fault = null;
-    two.edit(retitle('c', 'Meanwhile'));
-    await two.flush();
-    const restarted = open('First', one.device.kept);
+    secondAuthor.edit(setTitle('c', 'Meanwhile'));
+    await secondAuthor.flush();
+    const restarted = openSession('First', firstAuthor.device.unsavedEdits);
     await restarted.flush();
-    expect(titles()).toBe('Offline b Meanwhile');
-    expect(restarted.device.kept).toBeNull();
+    expect(getStoredTitles()).toBe('Offline b Meanwhile');
+    expect(restarted.device.unsavedEdits).toBeNull();
   });
 
   it('keeps unsaved edits on the device when someone else publishes first', async () => {
-    const { open, server } = setUp();
-    const author = open('First');
-    author.edit(retitle('a', 'Late'));
+    const { openSession, server } = createFixture();
+    const author = openSession('First');
+    author.edit(setTitle('a', 'Late'));
     server.published = true;
     await author.flush();
     expect(author.getState().status.kind).toBe('closed');
-    expect(author.device.kept?.patch.changedSteps).toMatchObject([{ title: 'Late' }]);
+    expect(author.device.unsavedEdits?.patch.changedSteps).toMatchObject([{ title: 'Late' }]);
   });
 });

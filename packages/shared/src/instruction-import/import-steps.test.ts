@@ -2,25 +2,25 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { LANGUAGES, createTranslator } from '../i18n';
 import { isBlockingFinding, checkSteps, stepsSchema } from '../instructions';
-import { importSteps, buildTemplateCsv } from '.';
+import { toCsv } from '../tables';
+import { buildTemplateRows, importSteps } from '.';
 
 const t = createTranslator('en');
-const HEADING = '\ufeffStep;Title;InputType;Min;Max;Condition;GoTo;MediaURL';
-const fromText = (text: string) => importSteps(new TextEncoder().encode(text));
-const fromRows = (...rows: string[]) => fromText([HEADING, ...rows].join('\r\n'));
-const errorsOf = (...rows: string[]) =>
-  fromRows(...rows).errors.map(({ row, messageKey, values }) => `${row}: ${t(messageKey, values)}`);
+const HEADER = '\ufeffStep;Title;InputType;Min;Max;Condition;GoTo;MediaURL';
+const importText = (text: string) => importSteps({ size: text.length, readBytes: async () => new TextEncoder().encode(text) });
+const importRows = (...rows: string[]) => importText([HEADER, ...rows].join('\r\n'));
+const getErrorMessages = async (...rows: string[]) => (await importRows(...rows)).errors.map(({ row, messageKey, values }) => `${row}: ${t(messageKey, values)}`);
 
-describe('importSteps', () => {
-  it.each(LANGUAGES)('imports its own %s template with nothing to point out', (language) => {
-    const { steps, errors } = fromText(buildTemplateCsv(createTranslator(language)));
+describe('importSteps', async () => {
+  it.each(LANGUAGES)('imports its own %s template with nothing to point out', async (language) => {
+    const { steps, errors } = await importText(toCsv(buildTemplateRows(createTranslator(language))));
     expect(errors).toEqual([]);
     expect(steps).toHaveLength(4);
     expect(checkSteps(steps)).toEqual([]);
   });
 
-  it('reads a byte-order mark, semicolons, decimal commas, units and rule rows', () => {
-    const { steps, rows, errors } = fromRows(
+  it('reads a byte-order mark, semicolons, decimal commas, units and rule rows', async () => {
+    const { steps, rows, errors } = await importRows(
       '10;Measure; Number ;1,5;80 °C;Answer>=2,5;30',
       '10;;;;;answer < 0;end',
       '20;Grease;;;;;END',
@@ -44,18 +44,19 @@ describe('importSteps', () => {
 
   it.each(['1;A;number;0;1.000', '1;A;number;0,5;1.000', '1;A;number;;;answer > 1.000;END'])(
     'does not guess at %s',
-    (row) => {
-      expect(errorsOf(row)).toEqual([expect.stringMatching(/^2: "1\.000" in \w+ is ambiguous/)]);
+    async (row) => { expect(await getErrorMessages(row)).toEqual([expect.stringMatching(/^2: "1\.000" in \w+ is ambiguous/)]);
     },
   );
 
-  it('takes three decimals when the rest of the file shows its decimal mark', () => {
-    expect(fromRows('1;A;number;0,5;1,125').steps[0]?.input.max).toBe(1.125);
-    expect(fromText('Step,Title,InputType,Max\n1,A,number,1.125').steps[0]?.input.max).toBe(1.125);
+  it.each([
+    ['another number in the file', 'Step;Title;InputType;Min;Max\n1;A;number;0,5;1,125'],
+    ['the delimiter', 'Step,Title,InputType,Max\n1,A,number,1.125'],
+  ])('reads three decimals when %s implies the decimal mark', async (_, text) => {
+    expect((await importText(text)).steps[0]?.input.max).toBe(1.125);
   });
 
-  it('lists every bad row by its number', () => {
-    const errors = errorsOf(
+  it('lists every bad row by its number', async () => {
+    const errors = await getErrorMessages(
       '1;A;yesno;;;answer is;2',
       '2;B;number;90;80',
       '3;C;smell',
@@ -87,33 +88,41 @@ describe('importSteps', () => {
     expect(errors).toEqual(expected.map((pattern) => expect.stringMatching(pattern)));
   });
 
-  it('takes 500 rows and refuses 501', () => {
-    const rows = Array.from({ length: 501 }, (_, index) => `${index + 1};Check`);
-    expect(fromRows(...rows.slice(1)).steps).toHaveLength(500);
-    expect(errorsOf(...rows)).toEqual([expect.stringContaining('over 500 rows')]);
+  const buildRows = (rowCount: number) => Array.from({ length: rowCount }, (_, index) => `${index + 1};Check`);
+
+  it('accepts 500 rows', async () => {
+    expect((await importRows(...buildRows(500))).steps).toHaveLength(500);
   });
 
-  it('accepts only what the server would accept', () => {
-    const cell = (...values: string[]) => fc.constantFrom('', '', ...values);
+  it('rejects 501 rows', async () => {
+    expect(await getErrorMessages(...buildRows(501))).toEqual([expect.stringContaining('over 500 rows')]);
+  });
+
+  it('rejects a file over 5 MB without reading it', async () => {
+    const { errors } = await importSteps({ size: 5 * 1024 * 1024 + 1, readBytes: () => Promise.reject(new Error('Unexpected read.')) });
+    expect(errors).toMatchObject([{ row: null, messageKey: 'instructions.table.tooLarge' }]);
+  });
+
+  it('accepts only what the server would accept', async () => {
+    const createCellArbitrary = (...values: string[]) => fc.constantFrom('', '', ...values);
     const row = fc.tuple(
-      cell('number', 'yesno'),
-      cell('1', '9,5'),
-      cell('5 bar'),
-      cell('answer > 2', 'answer = no'),
-      cell('1', '2', 'END'),
+      createCellArbitrary('number', 'yesno'),
+      createCellArbitrary('1', '9,5'),
+      createCellArbitrary('5 bar'),
+      createCellArbitrary('answer > 2', 'answer = no'),
+      createCellArbitrary('1', '2', 'END'),
     );
-    let accepted = 0;
-    fc.assert(
-      fc.property(fc.array(row, { minLength: 1, maxLength: 3 }), (rows) => {
-        const { steps, errors } = fromRows(
+    let acceptedCount = 0;
+    await fc.assert( fc.asyncProperty(fc.array(row, { minLength: 1, maxLength: 3 }), async (rows) => {
+        const { steps, errors } = await importRows(
           ...rows.map((cells, index) => [index + 1, 'Title', ...cells].join(';')),
         );
         if (errors.length > 0) return;
-        accepted += 1;
+        acceptedCount += 1;
         expect(checkSteps(stepsSchema.parse(steps)).filter(isBlockingFinding)).toEqual([]);
       }),
       { seed: 7, numRuns: 500 },
     );
-    expect(accepted).toBeGreaterThan(10);
+    expect(acceptedCount).toBeGreaterThan(10);
   });
 });

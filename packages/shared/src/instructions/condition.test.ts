@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { formatCondition, evaluateCondition, parseCondition } from './condition';
+import { formatCondition, evaluateCondition, OPERATORS, parseCondition } from './condition';
 
 /** For each spelling, whether it accepts an answer below, equal to and above its value. */
-const TRUTH = {
+const TRUTH_TABLE = {
   '=': '010',
   '==': '010',
   '≠': '101',
@@ -22,15 +22,15 @@ const terms = fc.array(
   fc.record({
     joiner: fc.constantFrom('and', 'AND', 'or', 'Or'),
     word: fc.constantFrom('answer', 'Answer', 'ANSWER'),
-    gap: fc.constantFrom('', ' ', '  ', '\u00a0'),
-    operator: fc.constantFrom(...(Object.keys(TRUTH) as (keyof typeof TRUTH)[])),
+    whitespace: fc.constantFrom('', ' ', '  ', '\u00a0'),
+    operator: fc.constantFrom(...(Object.keys(TRUTH_TABLE) as (keyof typeof TRUTH_TABLE)[])),
     mark: fc.constantFrom('.', ','),
     value: halves,
   }),
   { minLength: 1, maxLength: 6 },
 );
 
-function parsed(text: string) {
+function parseOrThrow(text: string) {
   const result = parseCondition(text);
   if (!result.ok) throw new Error(`Unreadable: ${text}`);
   return result.condition;
@@ -41,23 +41,35 @@ describe('conditions', () => {
     fc.assert(
       fc.property(terms, halves, (list, answer) => {
         let [text, sum, product] = ['', 0, 1];
-        for (const { joiner, word, gap, operator, mark, value } of list) {
+        for (const { joiner, word, whitespace, operator, mark, value } of list) {
           if (text && /or/i.test(joiner)) [sum, product] = [sum + product, 1];
-          text += `${text && ` ${joiner} `}${word}${gap}${operator}${gap}${String(value).replace('.', mark)}`;
-          product *= Number(TRUTH[operator][Math.sign(answer - value) + 1]);
+          text += `${text && ` ${joiner} `}${word}${whitespace}${operator}${whitespace}${String(value).replace('.', mark)}`;
+          product *= Number(TRUTH_TABLE[operator][Math.sign(answer - value) + 1]);
         }
-        expect(evaluateCondition(parsed(text), answer)).toBe(sum + product > 0);
-        expect(parsed(formatCondition(parsed(text)))).toEqual(parsed(text));
+        expect(evaluateCondition(parseOrThrow(text), answer)).toBe(sum + product > 0);
       }),
       { seed: 2, numRuns: 1000 },
     );
   });
 
-  it('compares yes and no, and never with a number or a missing answer', () => {
-    expect(evaluateCondition(parsed('Answer = NO'), false)).toBe(true);
-    expect(evaluateCondition(parsed('answer != "yes"'), true)).toBe(false);
-    expect(evaluateCondition(parsed('answer = no'), 0)).toBe(false);
-    expect(evaluateCondition(parsed('answer < 5'), null)).toBe(false);
+  it('round-trip through formatCondition', () => {
+    const comparison = fc.record({ operator: fc.constantFrom(...OPERATORS), value: halves });
+    const conditions = fc.array(fc.array(comparison, { minLength: 1, maxLength: 3 }), { minLength: 1, maxLength: 3 });
+    fc.assert(
+      fc.property(conditions, (condition) => {
+        expect(parseOrThrow(formatCondition(condition))).toEqual(condition);
+      }),
+      { seed: 8 },
+    );
+  });
+
+  it.each([
+    ['Answer = NO', false, true],
+    ['answer != "yes"', true, false],
+    ['answer = no', 0, false],
+    ['answer < 5', null, false],
+  ])('evaluate "%s" with the answer %j as %j', (text, answer, expected) => {
+    expect(evaluateCondition(parseOrThrow(text), answer)).toBe(expected);
   });
 
   it.each([

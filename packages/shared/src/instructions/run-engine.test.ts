@@ -21,7 +21,7 @@ import {
 
 const NUMBER = { kind: 'number', unit: '°C', min: 20, max: 80 } as const;
 
-function start(steps: Step[], id = 'run') {
+function startTestRun(steps: Step[], id = 'run') {
   const instruction = { id: 'check', orgId: 'org', title: 'Check', version: 1 };
   return startRun({
     id,
@@ -33,7 +33,7 @@ function start(steps: Step[], id = 'run') {
   });
 }
 
-function answer(
+function submitEntry(
   run: Run,
   steps: Step[],
   entry: Partial<Entry>,
@@ -41,66 +41,66 @@ function answer(
   now = run.stepShownAt + 1000,
 ) {
   const step = steps.find(({ id }) => id === run.currentStepId);
-  const verdict = validateEntry(step?.input ?? NO_INPUT, { ...EMPTY_ENTRY, ...entry }, captureIds);
-  if (!verdict.ready) throw new Error(`Missing ${verdict.missing}`);
-  return confirmStep(run, steps, verdict.confirmation, now);
+  const validation = validateEntry(step?.input ?? NO_INPUT, { ...EMPTY_ENTRY, ...entry }, captureIds);
+  if (!validation.ready) throw new Error(`Missing ${validation.missing}`);
+  return confirmStep(run, steps, validation.confirmation, now);
 }
 
 describe('the run engine', () => {
   it('follows the same path as a plain stack machine, through branches, loops and Back', () => {
-    const SIZE = 6;
-    const place = fc.nat(SIZE);
-    const rule = fc.record({ above: fc.boolean(), limit: fc.nat(100), to: place });
-    const plans = fc.array(fc.record({ rules: fc.array(rule, { maxLength: 3 }), otherwise: place }), {
-      minLength: SIZE,
-      maxLength: SIZE,
+    const STEP_COUNT = 6;
+    const targetIndex = fc.nat(STEP_COUNT);
+    const rule = fc.record({ above: fc.boolean(), limit: fc.nat(100), to: targetIndex });
+    const graphs = fc.array(fc.record({ rules: fc.array(rule, { maxLength: 3 }), otherwise: targetIndex }), {
+      minLength: STEP_COUNT,
+      maxLength: STEP_COUNT,
     });
-    const moves = fc.array(fc.oneof(fc.nat(100), fc.nat(100), fc.constant('back' as const)), {
+    const actionSequences = fc.array(fc.oneof(fc.nat(100), fc.nat(100), fc.constant('back' as const)), {
       maxLength: 40,
       size: 'max',
     });
-    const idOf = (index: number) => (index === SIZE ? null : `s${index}`);
+    const getStepId = (index: number) => (index === STEP_COUNT ? null : `s${index}`);
 
     fc.assert(
-      fc.property(plans, moves, (plan, script) => {
-        const steps = plan.map(({ rules, otherwise }, index) =>
+      fc.property(graphs, actionSequences, (graph, actions) => {
+        const steps = graph.map(({ rules, otherwise }, index) =>
           createStep({
             id: `s${index}`,
             order: index + 1,
             input: NUMBER,
             branches: rules.map(({ above, limit, to }) => ({
               condition: `answer ${above ? '>' : '<='} ${limit}`,
-              gotoStepId: idOf(to),
+              gotoStepId: getStepId(to),
             })),
-            defaultNext: idOf(otherwise),
+            defaultNext: getStepId(otherwise),
           }),
         );
-        let run = start(steps);
-        let at = 0;
-        const stack: { at: number; value: number }[] = [];
-        const everEntered: number[] = [];
-        for (const move of script) {
-          const here = plan[at];
-          if (!here) break;
-          if (move === 'back') {
-            at = stack.pop()?.at ?? at;
+        let run = startTestRun(steps);
+        let index = 0;
+        const stack: { index: number; value: number }[] = [];
+        const enteredValues: number[] = [];
+        for (const action of actions) {
+          const node = graph[index];
+          if (!node) break;
+          if (action === 'back') {
+            index = stack.pop()?.index ?? index;
             run = undoLastStep(run, steps, run.stepShownAt);
           } else {
-            stack.push({ at, value: move });
-            everEntered.push(move);
-            at = here.rules.find(({ above, limit }) => move > limit === above)?.to ?? here.otherwise;
-            run = answer(run, steps, { text: String(move), note: 'seen' });
+            stack.push({ index, value: action });
+            enteredValues.push(action);
+            index = node.rules.find(({ above, limit }) => action > limit === above)?.to ?? node.otherwise;
+            run = submitEntry(run, steps, { text: String(action), note: 'seen' });
           }
           // A restart reads the run back from storage.
           run = JSON.parse(JSON.stringify(run)) as Run;
-          expect(run.currentStepId).toBe(idOf(at));
+          expect(run.currentStepId).toBe(getStepId(index));
         }
-        expect(run.state).toBe(at === SIZE ? 'completed' : 'in_progress');
+        expect(run.state).toBe(index === STEP_COUNT ? 'completed' : 'in_progress');
         expect(getActiveAnswers(run).map(({ stepId, value }) => [stepId, value])).toEqual(
-          stack.map((visit) => [idOf(visit.at), visit.value]),
+          stack.map((visit) => [getStepId(visit.index), visit.value]),
         );
-        expect(run.answers.map(({ value }) => value)).toEqual(everEntered);
-        expect(run.outOfRange).toBe(everEntered.some((value) => value < 20 || value > 80));
+        expect(run.answers.map(({ value }) => value)).toEqual(enteredValues);
+        expect(run.outOfRange).toBe(enteredValues.some((value) => value < 20 || value > 80));
       }),
       { seed: 3, numRuns: 300 },
     );
@@ -125,58 +125,70 @@ describe('the run engine', () => {
     });
   });
 
-  const pair = linkSequentially([createStep({ id: 'a', input: NUMBER }), createStep({ id: 'b' })]);
+  const twoSteps = linkSequentially([createStep({ id: 'a', input: NUMBER }), createStep({ id: 'b' })]);
 
   it('fills the earlier answer in again after Back', () => {
-    const run = undoLastStep(answer(start(pair), pair, { text: '85,5', note: 'Hot' }), pair, 5000, ',');
+    const run = undoLastStep(submitEntry(startTestRun(twoSteps), twoSteps, { text: '85,5', note: 'Hot' }), twoSteps, 5000, ',');
     expect(run.entry).toEqual({ ...EMPTY_ENTRY, text: '85,5', note: 'Hot' });
   });
 
-  it('needs a reason to abort, and then refuses every change', () => {
-    expect(() => abortRun(start(pair), ' ', 1)).toThrow('reasonNeeded');
-    const run = abortRun(answer(start(pair), pair, { text: '50' }), 'Pump restarted', 9000);
+  it('requires a reason to abort', () => {
+    expect(() => abortRun(startTestRun(twoSteps), ' ', 1)).toThrow('reasonNeeded');
+});
+
+it('records the reason, step and time of an abort', () => {
+    const run = abortRun(submitEntry(startTestRun(twoSteps), twoSteps, { text: '50' }), 'Pump restarted', 9000);
     expect(run).toMatchObject({
       state: 'aborted',
       abortReason: 'Pump restarted',
       currentStepId: 'b',
-      finishedAt: 9000,
-    });
-    expect(() => answer(run, pair, {})).toThrow('runFinished');
-    expect(() => undoLastStep(run, pair, 9001)).toThrow('runFinished');
+      finishedAt: 9000, });
+});
+
+it('rejects changes to a finished run', () => {
+const run = abortRun(submitEntry(startTestRun(twoSteps), twoSteps, { text: '50' }), 'Stopped', 9000);
+    expect(() => submitEntry(run, twoSteps, {})).toThrow('runFinished');
+    expect(() => undoLastStep(run, twoSteps, 9001)).toThrow('runFinished');
   });
 
-  it('asks for a new photo on each lap of a loop, and gives the old one back after Back', () => {
+describe('a photo step in a loop', () => {
     const loop = [createStep({ id: 'a', input: { ...NO_INPUT, kind: 'photo' }, defaultNext: 'a' })];
     const captures = [{ id: 'first', stepId: 'a' }];
-    const secondLap = answer(start(loop), loop, {}, ['first']);
-    expect(getVisitCaptures(secondLap, captures)).toEqual([]);
-    expect(getVisitCaptures(undoLastStep(secondLap, loop, 2000), captures)).toEqual(captures);
-  });
+    const secondIteration = submitEntry(startTestRun(loop), loop, {}, ['first']);
 
-  it('stops before the record outgrows a document, and can still be aborted', () => {
+it('requires a new photo on each iteration', () => {
+    expect(getVisitCaptures(secondIteration, captures)).toEqual([]);
+});
+
+it('restores the previous photo after Back', () => {
+    expect(getVisitCaptures(undoLastStep(secondIteration, loop, 2000), captures)).toEqual(captures);
+});
+});
+
+  it('leaves room for an abort when a run reaches its size limit', () => {
     const loop = [createStep({ id: 'a', input: NUMBER, defaultNext: 'a' })];
     const entry = { text: '90', note: 'ح'.repeat(500) };
-    let run = answer(start(loop), loop, entry);
+    let run = submitEntry(startTestRun(loop), loop, entry);
     run = { ...run, answers: Array.from({ length: 820 }, () => run.answers).flat() };
     expect(() => {
-      for (let lap = 0; lap < 100; lap++) run = answer(run, loop, entry);
+      for (let iteration = 0; iteration < 100; iteration++) run = submitEntry(run, loop, entry);
     }).toThrow('runFull');
     expect(countStoredBytes(abortRun(run, entry.note, 0))).toBeLessThan(1024 * 1024);
   });
 
   it('gives each step its median time and its count of runs out of range', () => {
     const runs = [10, 20, 3600].map((seconds, index) =>
-      answer(
-        start(pair, `run-${index}`),
-        pair,
+      submitEntry(
+        startTestRun(twoSteps, `run-${index}`),
+        twoSteps,
         { text: index ? '50' : '90', note: 'Seen' },
         [],
         seconds * 1000,
       ),
     );
-    expect(computeStepStatistics(pair, runs)).toMatchObject([
-      { runs: 3, medianMs: 20_000, outOfRange: 1 },
-      { runs: 0, medianMs: 0, outOfRange: 0 },
+    expect(computeStepStatistics(twoSteps, runs)).toMatchObject([
+      { runCount: 3, medianMs: 20_000, outOfRangeCount: 1 },
+      { runCount: 0, medianMs: 0, outOfRangeCount: 0 },
     ]);
   });
 });

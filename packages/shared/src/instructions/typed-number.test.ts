@@ -33,10 +33,10 @@ describe('parseTypedNumber', () => {
   );
 
   it("asks about a mark before three digits unless it is the writer's decimal mark", () => {
-    const doubt = { ok: false, reason: 'ambiguous', asDecimal: 1.475, asWhole: 1475 };
-    expect(parseTypedNumber('1,475', '.')).toEqual(doubt);
-    expect(parseTypedNumber('1.475', ',')).toEqual(doubt);
-    expect(parseTypedNumber('1.475', null)).toEqual(doubt);
+    const ambiguousResult = { ok: false, reason: 'ambiguous', asDecimal: 1.475, asWhole: 1475 };
+    expect(parseTypedNumber('1,475', '.')).toEqual(ambiguousResult);
+    expect(parseTypedNumber('1.475', ',')).toEqual(ambiguousResult);
+    expect(parseTypedNumber('1.475', null)).toEqual(ambiguousResult);
     expect(parseTypedNumber('1,475', ',')).toEqual({ ok: true, value: 1.475 });
   });
 

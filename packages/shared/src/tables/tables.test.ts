@@ -9,15 +9,15 @@ const SPEC = {
   maxRows: 5,
   maxBytes: 1024 * 1024,
 } as const;
-const read = (content: string | Uint8Array) =>
+const readContent = (content: string | Uint8Array) =>
   readTable(typeof content === 'string' ? strToU8(content) : content, SPEC);
-const lines = (content: string | Uint8Array) =>
-  read(content).rows.map(({ row, cells }) => [row, cells.tag, cells.name]);
+const readRows = (content: string | Uint8Array) =>
+  readContent(content).rows.map(({ row, cells }) => [row, cells.tag, cells.name]);
 
-const text = (at: string, value: string) => `<c r="${at}" t="inlineStr"><is><t>${value}</t></is></c>`;
-const HEADING = `<row r="1">${text('A1', 'Tag')}${text('B1', 'Name')}</row>`;
+const buildTextCell = (reference: string, value: string) => `<c r="${reference}" t="inlineStr"><is><t>${value}</t></is></c>`;
+const HEADER_ROW = `<row r="1">${buildTextCell('A1', 'Tag')}${buildTextCell('B1', 'Name')}</row>`;
 
-function workbook(sheets: string[], parts: Record<string, string> = {}) {
+function buildWorkbook(sheets: string[], parts: Record<string, string> = {}) {
   const files = {
     'xl/workbook.xml': `<workbook><sheets>${sheets.map((_, n) => `<sheet name="S${n}" r:id="r${n}"/>`).join('')}</sheets></workbook>`,
     'xl/_rels/workbook.xml.rels': `<Relationships>${sheets.map((_, n) => `<Relationship Id="r${n}" Target="worksheets/s${n}.xml"/>`).join('')}</Relationships>`,
@@ -41,17 +41,17 @@ describe('text files', () => {
     ['old Mac line ends and spaces', ' TAG , label\rP1, "20 °C, dry" '],
     ['Windows-1252', Buffer.from('Tag;Name\nP1;20 °C, dry', 'latin1')],
     ['UTF-16 with tabs', Buffer.from('\ufeffName\tTag\n20\u00a0°C, dry\tP1', 'utf16le')],
-  ])('reads %s', (_, content) => expect(lines(content)).toEqual([[2, 'P1', '20 °C, dry']]));
+  ])('reads %s', (_, content) => expect(readRows(content)).toEqual([[2, 'P1', '20 °C, dry']]));
 
   it('numbers rows as a spreadsheet program does', () => {
-    expect(lines('Pumps\n\nTag,Name\nP1,"two\nlines"\n\nP2,x')).toEqual([
+    expect(readRows('Pumps\n\nTag,Name\nP1,"two\nlines"\n\nP2,x')).toEqual([
       [4, 'P1', 'two\nlines'],
       [6, 'P2', 'x'],
     ]);
   });
 
   it('marks a row that an unquoted comma has shifted', () => {
-    expect(read('Tag,Name\nP1,1,5\nP2,x').rows.map(({ shifted }) => shifted)).toEqual([true, false]);
+    expect(readContent('Tag,Name\nP1,1,5\nP2,x').rows.map(({ shifted }) => shifted)).toEqual([true, false]);
   });
 
   it.each([
@@ -65,51 +65,51 @@ describe('text files', () => {
     ['encoding', Buffer.from('Tag\n\xcd\xe0\xf1\xee\xf1', 'latin1')],
     ['oldOrLocked', Buffer.from('d0cf11e0', 'hex')],
     ['format', '%PDF-1.7'],
-  ])('names the fault %s', (fault, content) =>
-    expect(() => read(content)).toThrow(`instructions.table.${fault}`),
+  ])('reports the error %s', (errorCode, content) =>
+    expect(() => readContent(content)).toThrow(`instructions.table.${errorCode}`),
   );
 });
 
 describe('workbooks', () => {
   it('finds the table on a later sheet, and reads cells as they are shown', () => {
-    const rows = `${HEADING}
+    const rows = `${HEADER_ROW}
       <row r="3"><c r="A3" s="1"><v>14</v></c><c r="B3" t="s"><v>0</v></c></row>
       <row r="4"><c r="A4"><v>0.30000000000000004</v></c><c r="B4" s="2"><v>0.8</v></c></row>
       <row r="5"><c r="A5" s="3"><v>45778</v></c><c r="B5"><f>A1</f></c></row>`;
-    const file = workbook([`<row>${text('A1', 'Notes')}</row>`, rows], {
+    const file = buildWorkbook([`<row>${buildTextCell('A1', 'Notes')}</row>`, rows], {
       'xl/sharedStrings.xml':
         '<sst><si><r><t>Oil &amp;</t></r><r><t> air</t></r><rPh><t>hint</t></rPh></si></sst>',
       'xl/styles.xml': `<styleSheet><numFmts><numFmt numFmtId="164" formatCode="0000"/></numFmts>
         <cellStyleXfs><xf numFmtId="9"/></cellStyleXfs>
         <cellXfs><xf numFmtId="0"/><xf numFmtId="164"/><xf numFmtId="9"/><xf numFmtId="16"/></cellXfs></styleSheet>`,
     });
-    expect(lines(file)).toEqual([
+    expect(readRows(file)).toEqual([
       [3, '0014', 'Oil & air'],
       [4, '0.3', '80%'],
       [5, '2025-05-01', '=A1'],
     ]);
-    expect(read(file).rows.map(({ numeric }) => numeric)).toEqual([[], ['tag'], []]);
+    expect(readContent(file).rows.map(({ numeric }) => numeric)).toEqual([[], ['tag'], []]);
   });
 
   it('does not choose between two tables', () => {
-    const sheet = `${HEADING}<row>${text('A2', 'P1')}</row>`;
-    expect(() => read(workbook([sheet, sheet]))).toThrow('severalSheets');
+    const sheet = `${HEADER_ROW}<row>${buildTextCell('A2', 'P1')}</row>`;
+    expect(() => readContent(buildWorkbook([sheet, sheet]))).toThrow('severalSheets');
   });
 
   it('refuses a small file that unpacks huge', () => {
-    const file = workbook([' '.repeat(41 * 1024 * 1024)]);
+    const file = buildWorkbook([' '.repeat(41 * 1024 * 1024)]);
     expect(file.length).toBeLessThan(SPEC.maxBytes);
-    expect(() => read(file)).toThrow('unpacksHuge');
+    expect(() => readContent(file)).toThrow('unpacksHuge');
   });
 
   it('refuses a sheet that is cut short', () => {
-    expect(() => read(workbook([`${HEADING}<row>${text('A2', 'P1')}`]))).toThrow('damaged');
+    expect(() => readContent(buildWorkbook([`${HEADER_ROW}<row>${buildTextCell('A2', 'P1')}`]))).toThrow('damaged');
   });
 });
 
 describe('toCsv', () => {
   it.each(['=1+1', '+1', '-1+1', '@SUM(A1)', '=A1\nmore', '  =A1', '\t=A1', '＝A1'])(
-    'keeps %j from running',
+    'escapes the formula %j',
     (cell) => {
       expect(toCsv([[cell]])).toBe(`\ufeff"'${cell}"\r\n`);
     },
@@ -126,7 +126,7 @@ describe('toCsv', () => {
     fc.assert(
       fc.property(cell, cell, (tag, name) => {
         expect(
-          lines(
+          readRows(
             toCsv([
               ['Tag', 'Name'],
               [tag, name],
