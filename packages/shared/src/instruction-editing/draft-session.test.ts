@@ -57,7 +57,11 @@ function createFixture() {
     );
     return Object.assign(session, { device });
   }
-  return { server, openSession, getStoredTitles: () => server.draft.content.steps.map((step) => step.title).join(' ') };
+  return {
+    server,
+    openSession,
+    getStoredTitles: () => server.draft.content.steps.map((step) => step.title).join(' '),
+  };
 }
 
 const editSteps = (change: (steps: Step[]) => Step[]) => (content: InstructionContent) => ({
@@ -86,9 +90,12 @@ describe('DraftSession', () => {
   });
 
   it('keeps every step that two authors add, whatever the order of their saves', async () => {
-    const editSequences = fc.array(fc.record({ first: fc.boolean(), index: fc.nat(3), saves: fc.boolean() }), {
-      maxLength: 12,
-    });
+    const editSequences = fc.array(
+      fc.record({ first: fc.boolean(), index: fc.nat(3), saves: fc.boolean() }),
+      {
+        maxLength: 12,
+      },
+    );
     await fc.assert(
       fc.asyncProperty(editSequences, async (edits) => {
         const { openSession, server } = createFixture();
@@ -124,21 +131,24 @@ describe('DraftSession', () => {
     ['theirs', setTitle('a', 'Theirs'), 'Theirs Also c'],
     ['mine', editSteps((steps) => removeStep(steps, 'a')), 'Mine Also c'],
     ['theirs', editSteps((steps) => removeStep(steps, 'a')), 'Also c'],
-  ] as const)('saves nothing over a conflict until the author picks %s', async (preferredSide, theirEdit, expected) => {
-    const { openSession, getStoredTitles } = createFixture();
-    const [firstAuthor, secondAuthor] = [openSession('First'), openSession('Second')];
-    firstAuthor.edit(theirEdit);
-    await firstAuthor.flush();
-    const before = getStoredTitles();
-    secondAuthor.edit(setTitle('a', 'Mine'));
-    secondAuthor.edit(setTitle('b', 'Also'));
-    expect(await secondAuthor.flush()).toBeNull();
-    expect(secondAuthor.getState().status).toMatchObject({ kind: 'conflict', conflicts: ['a'] });
-    expect(getStoredTitles()).toBe(before);
-    secondAuthor.resolveConflict(preferredSide);
-    await secondAuthor.flush();
-    expect(getStoredTitles()).toBe(expected);
-  });
+  ] as const)(
+    'saves nothing over a conflict until the author picks %s',
+    async (preferredSide, theirEdit, expected) => {
+      const { openSession, getStoredTitles } = createFixture();
+      const [firstAuthor, secondAuthor] = [openSession('First'), openSession('Second')];
+      firstAuthor.edit(theirEdit);
+      await firstAuthor.flush();
+      const before = getStoredTitles();
+      secondAuthor.edit(setTitle('a', 'Mine'));
+      secondAuthor.edit(setTitle('b', 'Also'));
+      expect(await secondAuthor.flush()).toBeNull();
+      expect(secondAuthor.getState().status).toMatchObject({ kind: 'conflict', conflicts: ['a'] });
+      expect(getStoredTitles()).toBe(before);
+      secondAuthor.resolveConflict(preferredSide);
+      await secondAuthor.flush();
+      expect(getStoredTitles()).toBe(expected);
+    },
+  );
 
   it('does not conflict with its own save when the reply was lost', async () => {
     const { openSession, server, getStoredTitles } = createFixture();

@@ -1,12 +1,6 @@
 import { expect, it } from 'vitest';
 import { createTranslator } from '../i18n';
-import {
-  linkSequentially,
-  insertStep,
-  createStep,
-  moveStep,
-  removeStep,
-} from '../instructions';
+import { linkSequentially, insertStep, createStep, moveStep, removeStep } from '../instructions';
 import { parseClauses, serializeClauses, summarizeCondition, computeFlowLayout, diffSteps } from '.';
 
 const steps = linkSequentially(['a', 'b', 'c', 'd', 'e'].map((id) => createStep({ id, title: id })));
@@ -27,7 +21,7 @@ it('round-trips an incomplete rule through the rule builder', () => {
   const unfinished = 'answer > 80 or answer ≤ ? and answer ≠ 0';
   expect(parseClauses(unfinished).map(({ value }) => value)).toEqual([80, null, 0]);
   expect(serializeClauses(parseClauses(unfinished))).toBe(unfinished);
-  });
+});
 
 it('summarises a negated yes as No', () => {
   expect(summarizeCondition(createTranslator('en'), 'answer != yes')).toBe('No');

@@ -7,9 +7,11 @@ import { buildTemplateRows, importSteps } from '.';
 
 const t = createTranslator('en');
 const HEADER = '\ufeffStep;Title;InputType;Min;Max;Condition;GoTo;MediaURL';
-const importText = (text: string) => importSteps({ size: text.length, readBytes: async () => new TextEncoder().encode(text) });
+const importText = (text: string) =>
+  importSteps({ size: text.length, readBytes: async () => new TextEncoder().encode(text) });
 const importRows = (...rows: string[]) => importText([HEADER, ...rows].join('\r\n'));
-const getErrorMessages = async (...rows: string[]) => (await importRows(...rows)).errors.map(({ row, messageKey, values }) => `${row}: ${t(messageKey, values)}`);
+const getErrorMessages = async (...rows: string[]) =>
+  (await importRows(...rows)).errors.map(({ row, messageKey, values }) => `${row}: ${t(messageKey, values)}`);
 
 describe('importSteps', async () => {
   it.each(LANGUAGES)('imports its own %s template with nothing to point out', async (language) => {
@@ -44,7 +46,10 @@ describe('importSteps', async () => {
 
   it.each(['1;A;number;0;1.000', '1;A;number;0,5;1.000', '1;A;number;;;answer > 1.000;END'])(
     'does not guess at %s',
-    async (row) => { expect(await getErrorMessages(row)).toEqual([expect.stringMatching(/^2: "1\.000" in \w+ is ambiguous/)]);
+    async (row) => {
+      expect(await getErrorMessages(row)).toEqual([
+        expect.stringMatching(/^2: "1\.000" in \w+ is ambiguous/),
+      ]);
     },
   );
 
@@ -88,7 +93,8 @@ describe('importSteps', async () => {
     expect(errors).toEqual(expected.map((pattern) => expect.stringMatching(pattern)));
   });
 
-  const buildRows = (rowCount: number) => Array.from({ length: rowCount }, (_, index) => `${index + 1};Check`);
+  const buildRows = (rowCount: number) =>
+    Array.from({ length: rowCount }, (_, index) => `${index + 1};Check`);
 
   it('accepts 500 rows', async () => {
     expect((await importRows(...buildRows(500))).steps).toHaveLength(500);
@@ -99,7 +105,10 @@ describe('importSteps', async () => {
   });
 
   it('rejects a file over 5 MB without reading it', async () => {
-    const { errors } = await importSteps({ size: 5 * 1024 * 1024 + 1, readBytes: () => Promise.reject(new Error('Unexpected read.')) });
+    const { errors } = await importSteps({
+      size: 5 * 1024 * 1024 + 1,
+      readBytes: () => Promise.reject(new Error('Unexpected read.')),
+    });
     expect(errors).toMatchObject([{ row: null, messageKey: 'instructions.table.tooLarge' }]);
   });
 
@@ -113,7 +122,8 @@ describe('importSteps', async () => {
       createCellArbitrary('1', '2', 'END'),
     );
     let acceptedCount = 0;
-    await fc.assert( fc.asyncProperty(fc.array(row, { minLength: 1, maxLength: 3 }), async (rows) => {
+    await fc.assert(
+      fc.asyncProperty(fc.array(row, { minLength: 1, maxLength: 3 }), async (rows) => {
         const { steps, errors } = await importRows(
           ...rows.map((cells, index) => [index + 1, 'Title', ...cells].join(';')),
         );

@@ -54,7 +54,10 @@ describe('conditions', () => {
 
   it('round-trip through formatCondition', () => {
     const comparison = fc.record({ operator: fc.constantFrom(...OPERATORS), value: halves });
-    const conditions = fc.array(fc.array(comparison, { minLength: 1, maxLength: 3 }), { minLength: 1, maxLength: 3 });
+    const conditions = fc.array(fc.array(comparison, { minLength: 1, maxLength: 3 }), {
+      minLength: 1,
+      maxLength: 3,
+    });
     fc.assert(
       fc.property(conditions, (condition) => {
         expect(parseOrThrow(formatCondition(condition))).toEqual(condition);

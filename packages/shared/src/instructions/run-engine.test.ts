@@ -128,42 +128,52 @@ describe('the run engine', () => {
   const twoSteps = linkSequentially([createStep({ id: 'a', input: NUMBER }), createStep({ id: 'b' })]);
 
   it('fills the earlier answer in again after Back', () => {
-    const run = undoLastStep(submitEntry(startTestRun(twoSteps), twoSteps, { text: '85,5', note: 'Hot' }), twoSteps, 5000, ',');
+    const run = undoLastStep(
+      submitEntry(startTestRun(twoSteps), twoSteps, { text: '85,5', note: 'Hot' }),
+      twoSteps,
+      5000,
+      ',',
+    );
     expect(run.entry).toEqual({ ...EMPTY_ENTRY, text: '85,5', note: 'Hot' });
   });
 
   it('requires a reason to abort', () => {
     expect(() => abortRun(startTestRun(twoSteps), ' ', 1)).toThrow('reasonNeeded');
-});
+  });
 
-it('records the reason, step and time of an abort', () => {
-    const run = abortRun(submitEntry(startTestRun(twoSteps), twoSteps, { text: '50' }), 'Pump restarted', 9000);
+  it('records the reason, step and time of an abort', () => {
+    const run = abortRun(
+      submitEntry(startTestRun(twoSteps), twoSteps, { text: '50' }),
+      'Pump restarted',
+      9000,
+    );
     expect(run).toMatchObject({
       state: 'aborted',
       abortReason: 'Pump restarted',
       currentStepId: 'b',
-      finishedAt: 9000, });
-});
+      finishedAt: 9000,
+    });
+  });
 
-it('rejects changes to a finished run', () => {
-const run = abortRun(submitEntry(startTestRun(twoSteps), twoSteps, { text: '50' }), 'Stopped', 9000);
+  it('rejects changes to a finished run', () => {
+    const run = abortRun(submitEntry(startTestRun(twoSteps), twoSteps, { text: '50' }), 'Stopped', 9000);
     expect(() => submitEntry(run, twoSteps, {})).toThrow('runFinished');
     expect(() => undoLastStep(run, twoSteps, 9001)).toThrow('runFinished');
   });
 
-describe('a photo step in a loop', () => {
+  describe('a photo step in a loop', () => {
     const loop = [createStep({ id: 'a', input: { ...NO_INPUT, kind: 'photo' }, defaultNext: 'a' })];
     const captures = [{ id: 'first', stepId: 'a' }];
     const secondIteration = submitEntry(startTestRun(loop), loop, {}, ['first']);
 
-it('requires a new photo on each iteration', () => {
-    expect(getVisitCaptures(secondIteration, captures)).toEqual([]);
-});
+    it('requires a new photo on each iteration', () => {
+      expect(getVisitCaptures(secondIteration, captures)).toEqual([]);
+    });
 
-it('restores the previous photo after Back', () => {
-    expect(getVisitCaptures(undoLastStep(secondIteration, loop, 2000), captures)).toEqual(captures);
-});
-});
+    it('restores the previous photo after Back', () => {
+      expect(getVisitCaptures(undoLastStep(secondIteration, loop, 2000), captures)).toEqual(captures);
+    });
+  });
 
   it('leaves room for an abort when a run reaches its size limit', () => {
     const loop = [createStep({ id: 'a', input: NUMBER, defaultNext: 'a' })];

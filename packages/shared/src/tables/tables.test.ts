@@ -14,7 +14,8 @@ const readContent = (content: string | Uint8Array) =>
 const readRows = (content: string | Uint8Array) =>
   readContent(content).rows.map(({ row, cells }) => [row, cells.tag, cells.name]);
 
-const buildTextCell = (reference: string, value: string) => `<c r="${reference}" t="inlineStr"><is><t>${value}</t></is></c>`;
+const buildTextCell = (reference: string, value: string) =>
+  `<c r="${reference}" t="inlineStr"><is><t>${value}</t></is></c>`;
 const HEADER_ROW = `<row r="1">${buildTextCell('A1', 'Tag')}${buildTextCell('B1', 'Name')}</row>`;
 
 function buildWorkbook(sheets: string[], parts: Record<string, string> = {}) {
@@ -103,7 +104,9 @@ describe('workbooks', () => {
   });
 
   it('refuses a sheet that is cut short', () => {
-    expect(() => readContent(buildWorkbook([`${HEADER_ROW}<row>${buildTextCell('A2', 'P1')}`]))).toThrow('damaged');
+    expect(() => readContent(buildWorkbook([`${HEADER_ROW}<row>${buildTextCell('A2', 'P1')}`]))).toThrow(
+      'damaged',
+    );
   });
 });
 

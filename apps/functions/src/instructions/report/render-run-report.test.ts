@@ -7,8 +7,13 @@ import { loadReportImages } from './load-report-images';
 import { renderRunReport } from './render-run-report';
 import { getVisualSegments, wrapText } from './text-layout';
 
-async function renderReport({ note = 'Housing hot to touch', uploadState = 'done' as 'done' | 'queued' } = {}) {
-  const steps = [createStep({ id: 'a', title: 'Measure', input: { kind: 'number', unit: '°C', min: 20, max: 80 } })];
+async function renderReport({
+  note = 'Housing hot to touch',
+  uploadState = 'done' as 'done' | 'queued',
+} = {}) {
+  const steps = [
+    createStep({ id: 'a', title: 'Measure', input: { kind: 'number', unit: '°C', min: 20, max: 80 } }),
+  ];
   const startedRun = startRun({
     id: 'run',
     instruction: { id: 'check', orgId: 'org', title: 'Bearing check', version: 3 },
@@ -27,8 +32,12 @@ async function renderReport({ note = 'Housing hot to touch', uploadState = 'done
   const report = { text: '', imageCount: 0, pageCount: document.numPages };
   for (let pageNumber = 1; pageNumber <= document.numPages; pageNumber += 1) {
     const page = await document.getPage(pageNumber);
-    report.text += (await page.getTextContent()).items.map((item) => ('str' in item ? item.str : '')).join('');
-    report.imageCount += (await page.getOperatorList()).fnArray.filter((operator) => operator === OPS.paintImageXObject).length;
+    report.text += (await page.getTextContent()).items
+      .map((item) => ('str' in item ? item.str : ''))
+      .join('');
+    report.imageCount += (await page.getOperatorList()).fnArray.filter(
+      (operator) => operator === OPS.paintImageXObject,
+    ).length;
   }
   return report;
 }

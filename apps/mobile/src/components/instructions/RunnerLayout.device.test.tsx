@@ -29,8 +29,12 @@ const instruction = { id: 'check', orgId: TEST_MEMBER.orgId, title: 'Check', ver
 const saveRun = jest.fn(async (_run: Run) => undefined);
 
 function TestRunner() {
-  const [run, setRun] = useState(() => startRun({ id: 'run', instruction, steps, asset: null, technician: TEST_MEMBER, now: 0 }));
-  const controls = useRunControls({ run, steps }, [], (changedRun) => saveRun(changedRun).then(() => setRun(changedRun)))!;
+  const [run, setRun] = useState(() =>
+    startRun({ id: 'run', instruction, steps, asset: null, technician: TEST_MEMBER, now: 0 }),
+  );
+  const controls = useRunControls({ run, steps }, [], (changedRun) =>
+    saveRun(changedRun).then(() => setRun(changedRun)),
+  )!;
   return (
     <RunnerLayout controls={controls} subtitle="" headerAction={null}>
       <StepCard controls={controls} />
@@ -71,7 +75,9 @@ test('an out-of-range value without a note plays a warning haptic', async () => 
 
 test('a typed value is saved as soon as the app enters the background', async () => {
   await typeValue('42');
-  await act(async () => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('background')));
+  await act(async () =>
+    jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('background')),
+  );
   expect(saveRun.mock.lastCall?.[0].entry.text).toBe('42');
 });
 
