@@ -27,7 +27,7 @@ test('a new asset and a published three-step instruction appear in their lists @
 }) => {
   const { page } = await openApp('author');
   await createAssetInForm(page, { tag: 'PMP-014', name: 'Cooling water pump' });
-  await page.getByTestId('asset-detail').getByTestId('go-back').click();
+  await page.getByTestId('go-back').click();
   await expect(page.getByTestId('asset-PMP-014')).toBeVisible();
 
   await test.step('write three steps on a phone', async () => {
