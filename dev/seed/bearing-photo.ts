@@ -12,7 +12,7 @@ const BEARING_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="960" height=
   <path d="M36 28l62 46m-4-16l4 16l-17 1" fill="none" stroke="#faad14" stroke-width="4" stroke-linecap="round"/>
 </svg>`;
 
-/** A JPEG drawing of a bearing housing with its measuring point marked. */
+/** A JPEG drawing of a bearing housing with its cover marked. */
 export function drawBearingPhoto(): Promise<Buffer> {
   return sharp(Buffer.from(BEARING_SVG)).jpeg().toBuffer();
 }

@@ -12,12 +12,16 @@ import {
   type RunAsset,
   type Step,
 } from '@nearhand/shared/instructions';
+import { buildStorageKey } from '@nearhand/shared/offline';
+import { getDemoAssetId } from './assets';
+import { drawBearingPhoto } from './bearing-photo';
 import {
   BEARING_CHECK_STEPS,
   BELT_TRACKING_STEPS,
   COMPRESSOR_ROUND_STEPS,
   LOCKOUT_STEPS,
 } from './demo-instructions';
+import { getFileStore } from './offline';
 import type { Person, Plant } from './plant';
 
 const DAY_MS = 86_400_000;
@@ -93,6 +97,21 @@ export async function seedRun(
   return run;
 }
 
+async function publishIllustratedBearingCheck(plant: Plant): Promise<Instruction> {
+  const id = randomUUID();
+  const storageKey = buildStorageKey({
+    orgId: plant.orgId,
+    directory: 'instructions',
+    recordId: id,
+    fileName: 'bearing.jpg',
+  });
+  await getFileStore(plant).write(storageKey, await drawBearingPhoto());
+  const steps = BEARING_CHECK_STEPS.map((step): Step =>
+    step.id === 'step-4' ? { ...step, media: [{ kind: 'photo', storageKey }] } : step,
+  );
+  return publishInstruction(plant, { id, steps, assetType: 'Pump' });
+}
+
 export async function seedInstructions(plant: Plant): Promise<void> {
   await createDraftInstruction(plant, {
     title: 'Belt tracking',
@@ -105,14 +124,9 @@ export async function seedInstructions(plant: Plant): Promise<void> {
     steps: COMPRESSOR_ROUND_STEPS,
     assetType: 'Compressor',
   });
-  const instruction = await publishInstruction(plant, { assetType: 'Pump' });
+  const instruction = await publishIllustratedBearingCheck(plant);
 
-  const pumps = await plant.db
-    .collection('assets')
-    .where('orgId', '==', plant.orgId)
-    .where('tag', '==', 'PMP-014')
-    .get();
-  const asset = (pumps.docs[0]?.data() as RunAsset | undefined) ?? null;
+  const asset = (await plant.db.doc(`assets/${getDemoAssetId(plant)}`).get()).data() as RunAsset;
   const temperatures = [
     { text: '61' },
     { text: '17', note: 'The pump had been stopped overnight.' },

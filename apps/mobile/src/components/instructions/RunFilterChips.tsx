@@ -31,7 +31,7 @@ function InstructionPicker(picker: PickerProps): ReactNode {
       title={t('instructions.choose')}
       icon="clipboard-list-outline"
       query={query}
-      results={useInstructionSearch(query)}
+      results={useInstructionSearch(query, 'publishedOrArchived')}
       describeItem={(instruction) => ({ title: instruction.title, detail: describeScope(t, instruction) })}
       onQueryChange={setQuery}
     />

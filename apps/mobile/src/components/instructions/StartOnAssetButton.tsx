@@ -6,6 +6,7 @@ import { useAsset } from '../../hooks/assets/useAsset';
 import { useAssetCatalog } from '../../hooks/assets/useAssetCatalog';
 import { useAssetSearch } from '../../hooks/assets/useAssetSearch';
 import { useStartRun } from '../../hooks/instructions/useStartRun';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { Button } from '../common/Button';
 import { ListRow } from '../common/ListRow';
 import { SearchPickerSheet } from './SearchPickerSheet';
@@ -54,6 +55,7 @@ export function StartOnAssetButton({ instruction }: { instruction: Instruction }
   const { t } = useTranslation();
   const linkedAsset = useAsset(instruction.assetId);
   const startRun = useStartRun();
+  const isWide = useIsWideLayout();
   const [isPicking, setIsPicking] = useState(false);
 
   function startOnAsset(asset: RunAsset | null): void {
@@ -64,7 +66,7 @@ export function StartOnAssetButton({ instruction }: { instruction: Instruction }
   return (
     <>
       <Button
-        grow
+        grow={!isWide}
         testID="start-instruction"
         icon="play"
         label={t('instructions.start')}

@@ -178,8 +178,8 @@ export function InstructionDetailScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
-  steps: { flex: 3 },
-  sidePane: { flex: 2 },
+  steps: { flex: 1 },
+  sidePane: { flexGrow: 0, width: '40%' },
   sideContent: { padding: spacing.xs, paddingEnd: spacing.xxl, paddingBottom: spacing.lg },
   cards: { gap: spacing.md },
 });

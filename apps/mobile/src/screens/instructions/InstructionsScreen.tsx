@@ -30,8 +30,9 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useMember } from '../../hooks/useMember';
 import { generateId } from '../../services/ids';
-import { INSTRUCTION_VIEWS, type InstructionView } from '../../services/instructions/instructions.api';
 import { invokeOperation } from '../../services/invoke-operation';
+
+const EDITOR_VIEWS = ['active', 'published', 'drafts', 'archived'] as const;
 
 export function InstructionsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -40,7 +41,7 @@ export function InstructionsScreen(): ReactNode {
   const { formatRelativeTime } = useFormatters();
   const canEdit = isEditor(useMember().role);
   const [query, setQuery] = useState('');
-  const [view, setView] = useState<InstructionView>('active');
+  const [view, setView] = useState<(typeof EDITOR_VIEWS)[number]>('active');
   const list = useInstructionSearch(query, canEdit ? view : 'published');
   // Set while the form is open. A retried request reuses the id, so it cannot create a duplicate.
   const [newInstructionId, setNewInstructionId] = useState<string | null>(null);
@@ -179,7 +180,7 @@ export function InstructionsScreen(): ReactNode {
               <ChipGroup
                 scroll
                 label={t('instructions.record.state')}
-                options={INSTRUCTION_VIEWS.map((value) => ({
+                options={EDITOR_VIEWS.map((value) => ({
                   value,
                   label: t(`instructions.list.view.${value}`),
                 }))}

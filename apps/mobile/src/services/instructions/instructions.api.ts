@@ -7,14 +7,14 @@ import { createDocumentSource, createListSource, type Filter } from '../sources'
 const MAX_CATALOG_SIZE = 500;
 const MAX_ASSET_INSTRUCTIONS = 100;
 
-export const INSTRUCTION_VIEWS = ['active', 'published', 'drafts', 'archived'] as const;
-export type InstructionView = (typeof INSTRUCTION_VIEWS)[number];
+export type InstructionView = 'active' | 'published' | 'drafts' | 'archived' | 'publishedOrArchived';
 
 const VIEW_FILTERS: Record<InstructionView, Filter> = {
   active: ['state', 'in', ['published', 'draft']],
   published: ['state', '==', 'published'],
   drafts: ['hasDraft', '==', true],
   archived: ['state', '==', 'archived'],
+  publishedOrArchived: ['state', 'in', ['published', 'archived']],
 };
 
 export function createInstructionListSource(

@@ -157,9 +157,8 @@ export const StepAttachmentsEditor = memo(function StepAttachmentsEditor({
           label={t('common.tabs.knowledge')}
           onPress={() => setIsPickingSource(true)}
         />
-        <Button
-          grow
-          variant="tonal"
+        <IconButton
+          tonal
           icon="cube-outline"
           label={t('instructions.media.model')}
           disabled={!canAddMedia}

@@ -6,8 +6,10 @@ import {
 } from '@nearhand/shared/instructions';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { StepActions } from '../../../hooks/instructions/useStepActions';
 import { Notice } from '../../common/Notice';
+import { Row } from '../../common/Row';
 import { TextField } from '../../common/TextField';
 import { RulesEditor } from './RulesEditor';
 import { StepAttachmentsEditor } from './StepAttachmentsEditor';
@@ -31,16 +33,19 @@ export function StepForm({ instructionId, step, allSteps, findings, actions }: S
 
   return (
     <>
-      <StepToolbar stepId={stepId} index={step.order - 1} stepCount={allSteps.length} actions={actions} />
-      <TextField
-        testID="step-title-field"
-        autoFocus={step.title === ''}
-        label={t('instructions.field.title')}
-        placeholder={t('instructions.editor.titlePlaceholder')}
-        maxLength={INSTRUCTION_LIMITS.titleLength}
-        value={step.title}
-        onChangeText={(title) => actions.updateStep(stepId, () => ({ title }), 'title')}
-      />
+      <Row style={styles.titleRow}>
+        <TextField
+          testID="step-title-field"
+          autoFocus={step.title === ''}
+          label={t('instructions.field.title')}
+          placeholder={t('instructions.editor.titlePlaceholder')}
+          maxLength={INSTRUCTION_LIMITS.titleLength}
+          value={step.title}
+          onChangeText={(title) => actions.updateStep(stepId, () => ({ title }), 'title')}
+          style={styles.title}
+        />
+        <StepToolbar stepId={stepId} index={step.order - 1} stepCount={allSteps.length} actions={actions} />
+      </Row>
       <TextField
         multiline
         testID="step-body-field"
@@ -83,3 +88,9 @@ export function StepForm({ instructionId, step, allSteps, findings, actions }: S
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // On a phone the toolbar wraps to its own line above the title.
+  titleRow: { flexWrap: 'wrap-reverse', alignItems: 'flex-start' },
+  title: { flexGrow: 100, flexShrink: 1, flexBasis: 280 },
+});

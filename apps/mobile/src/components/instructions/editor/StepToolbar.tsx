@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { StepActions } from '../../../hooks/instructions/useStepActions';
+import { makeStyles } from '../../../theme';
 import { IconButton } from '../../common/IconButton';
 import { Row } from '../../common/Row';
 import { Select } from '../../common/Select';
@@ -20,13 +20,14 @@ export const StepToolbar = memo(function StepToolbar({
   actions,
 }: StepToolbarProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const positionLabel = t('instructions.editor.position');
   const positions = Array.from({ length: stepCount }, (_, value) => ({
     value,
     label: `${positionLabel} ${value + 1}`,
   }));
   return (
-    <Row gap="xs">
+    <Row gap="xs" style={styles.toolbar}>
       <Select
         hideLabel
         testID="step-position"
@@ -53,4 +54,7 @@ export const StepToolbar = memo(function StepToolbar({
   );
 });
 
-const styles = StyleSheet.create({ position: { flexBasis: 200, flexShrink: 1, marginEnd: 'auto' } });
+const useStyles = makeStyles(({ textScale }) => ({
+  toolbar: { flexGrow: 1, flexShrink: 1 },
+  position: { width: 140 * textScale, flexShrink: 1, marginEnd: 'auto' },
+}));
