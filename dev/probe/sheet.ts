@@ -1,14 +1,12 @@
-import { readFile, stat } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import { createTranslator } from '@nearhand/shared/i18n';
 import { importSteps } from '@nearhand/shared/instruction-import';
+import { readTable } from '@nearhand/shared/tables';
 
 const t = createTranslator('en');
 
 export async function probeFile(file: string): Promise<unknown> {
-  const { steps, errors } = await importSteps({
-    size: (await stat(file)).size,
-    readBytes: () => readFile(file),
-  });
+  const { steps, errors } = await importSteps(async (spec) => readTable(await readFile(file), spec));
   const getStepOrder = (id: string | null): number | null =>
     steps.find((step) => step.id === id)?.order ?? null;
   return {

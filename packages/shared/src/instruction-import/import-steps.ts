@@ -15,7 +15,7 @@ import {
   type StepInput,
   type StepMedia,
 } from '../instructions';
-import type { Table } from '../tables';
+import type { Table, TableSpec } from '../tables';
 import { detectDecimalMark, parseInputKind, splitUnit, normalizeStepKey } from './cells';
 import { getColumnHeader, STEP_TABLE, type StepColumn, type StepRow } from './columns';
 
@@ -223,16 +223,10 @@ function convertTable(table: Table<StepColumn>): ImportResult {
   };
 }
 
-/** Parses an XLSX, CSV or TSV file into steps and collects every error. */
-export async function importSteps(file: {
-  size: number;
-  readBytes: () => Promise<Uint8Array>;
-}): Promise<ImportResult> {
-  // Loaded on demand to keep the spreadsheet libraries out of the app's start-up bundle.
-  const { checkTableSize, readTable } = await import('../tables');
+/** Converts a table to steps and collects every error, including a file-level `AppError` from `loadTable`. */
+export async function importSteps(loadTable: (spec: TableSpec<StepColumn>) => Promise<Table<StepColumn>>): Promise<ImportResult> {
   try {
-    checkTableSize(file.size, STEP_TABLE.maxBytes);
-    return convertTable(readTable(await file.readBytes(), STEP_TABLE));
+    return convertTable(await loadTable(STEP_TABLE));
   } catch (error) {
     if (!(error instanceof AppError)) throw error;
     return {

@@ -43,17 +43,19 @@ function TestRunner() {
 }
 
 async function typeValue(text: string) {
-  fireEvent.changeText(await screen.findByTestId('answer-number'), text);
+  await act(async () => fireEvent.changeText(screen.getByTestId('answer-number'), text));
 }
 
 function pressConfirm() {
   return act(async () => fireEvent.press(screen.getByTestId('confirm-step')));
 }
 
-beforeEach(() => {
+beforeEach(async () => {
   jest.clearAllMocks();
   jest.useFakeTimers();
   renderSignedIn(<TestRunner />);
+// Flushes the icon font's asynchronous load.
+await act(async () => undefined);
 });
 
 test('the number keyboard has a minus key', async () => {

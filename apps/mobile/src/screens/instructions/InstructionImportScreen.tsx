@@ -18,9 +18,9 @@ import { ImportPreview } from '../../components/instructions/ImportPreview';
 import { useAction } from '../../hooks/useAction';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { generateId } from '../../services/ids';
-import { saveCsv } from '../../services/instructions/save-csv';
+import { readTableFile, saveCsv } from '../../services/instructions/table-files';
 import { invokeOperation } from '../../services/invoke-operation';
-import { pickFile, readFileBytes } from '../../services/offline/files';
+import { pickFile } from '../../services/offline/files';
 
 const DOCUMENTED_COLUMNS = [
   'step',
@@ -83,7 +83,7 @@ export function InstructionImportScreen(): ReactNode {
     // Android file providers report CSV under many MIME types, so the format is detected from the content.
     const file = await pickFile(['*/*']);
     if (!file) return;
-    const result = await importSteps({ size: file.size, readBytes: () => readFileBytes(file) });
+    const result = await importSteps((spec) => readTableFile(file, spec));
     setImported({ ...result, fileName: file.name, instructionId: generateId() });
   });
 

@@ -5,7 +5,7 @@ import dayjs from 'dayjs';
 import { getServerTime } from '../clock';
 import { i18n } from '../i18n';
 import { fetchRuns } from './runs.api';
-import { saveCsv } from './save-csv';
+import { saveCsv } from './table-files';
 import { loadPublishedSteps } from './steps.api';
 
 const MAX_EXPORT_RUNS = 5000;
