@@ -224,7 +224,9 @@ function convertTable(table: Table<StepColumn>): ImportResult {
 }
 
 /** Converts a table to steps and collects every error, including a file-level `AppError` from `loadTable`. */
-export async function importSteps(loadTable: (spec: TableSpec<StepColumn>) => Promise<Table<StepColumn>>): Promise<ImportResult> {
+export async function importSteps(
+  loadTable: (spec: TableSpec<StepColumn>) => Promise<Table<StepColumn>>,
+): Promise<ImportResult> {
   try {
     return convertTable(await loadTable(STEP_TABLE));
   } catch (error) {

@@ -54,8 +54,8 @@ beforeEach(async () => {
   jest.clearAllMocks();
   jest.useFakeTimers();
   renderSignedIn(<TestRunner />);
-// Flushes the icon font's asynchronous load.
-await act(async () => undefined);
+  // Flushes the icon font's asynchronous load.
+  await act(async () => undefined);
 });
 
 test('the number keyboard has a minus key', async () => {

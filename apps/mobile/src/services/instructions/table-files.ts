@@ -4,7 +4,10 @@ import type { Table, TableSpec } from '@nearhand/shared/tables';
 import { readFileBytes, saveFile } from '../offline/files';
 
 /** Rejects an oversized file before reading it into memory. */
-export async function readTableFile<Column extends string>(file: LocalFile, spec: TableSpec<Column>): Promise<Table<Column>> {
+export async function readTableFile<Column extends string>(
+  file: LocalFile,
+  spec: TableSpec<Column>,
+): Promise<Table<Column>> {
   const { checkTableSize, readTable } = await import('@nearhand/shared/tables');
   checkTableSize(file.size, spec.maxBytes);
   return readTable(await readFileBytes(file), spec);
