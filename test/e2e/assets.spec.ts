@@ -2,12 +2,16 @@ import { readFile } from 'node:fs/promises';
 import { STALE_AFTER_MS } from '@nearhand/shared/assets';
 import type { Page } from '@playwright/test';
 import { openAsset } from '../../dev/harness/assets';
+import { getLaunchOptions } from '../../dev/harness/browser';
 import { connectSensor } from '../../dev/harness/sensors';
 import { attachAssetFile, createAsset, seedAssets } from '../../dev/seed/assets';
 import { publishInstruction, seedRun } from '../../dev/seed/instructions';
 import { buildPumpModel } from '../../dev/seed/pump-model';
 import { BROKER_LOGINS } from '../../dev/stand-ins/sensor-broker';
 import { checkScreen, expect, test } from './fixtures';
+
+// The 3D viewer needs WebGL, which SwiftShader provides without a GPU.
+test.use({ launchOptions: getLaunchOptions(['--use-angle=swiftshader-webgl', '--enable-unsafe-swiftshader']) });
 
 async function chooseFile(page: Page, buttonTestId: string, name: string, content: string | Uint8Array) {
   const chooser = page.waitForEvent('filechooser');
