@@ -8,9 +8,15 @@ interface TestSensor {
   disconnect(): Promise<void>;
 }
 
-/** Connects to the local broker as the device `deviceId` of `plant`. Its readings are retained. */
-export async function connectSensor({ ports, orgId }: Plant, deviceId: string): Promise<TestSensor> {
-  const client = await mqtt.connectAsync(`ws://${LOOPBACK}:${ports.broker}/${orgId}`, BROKER_LOGINS.sensors);
+/** The URL, including the login, at which the sensors of `plant` publish to the local broker. */
+export function getSensorUrl({ ports, orgId }: Plant): string {
+  const { username, password } = BROKER_LOGINS.sensors;
+  return `ws://${username}:${password}@${LOOPBACK}:${ports.broker}/${orgId}`;
+}
+
+/** Connects as the device `deviceId` to `brokerUrl`, which includes the login. Its readings are retained. */
+export async function connectSensor(brokerUrl: string, deviceId: string): Promise<TestSensor> {
+  const client = await mqtt.connectAsync(brokerUrl, { reconnectPeriod: 0 });
   return {
     async publishReading(metric, { value, unit, at = Date.now() }): Promise<void> {
       const payload = JSON.stringify({ value, unit, at: new Date(at) });

@@ -93,7 +93,7 @@ test('saved assets can be found offline @assets', async ({ plant, openApp }) => 
     await page.getByRole('checkbox', { name: 'Boiler house' }).click();
     await page.getByTestId('save-site').click();
     await expect(page.getByTestId('asset-BLR-001')).toContainText('Saved offline');
-    await page.evaluate('navigator.serviceWorker.ready');
+    await page.waitForFunction('navigator.serviceWorker.controller');
     await device.goOffline();
     await page.reload();
   });

@@ -3,7 +3,7 @@ import { STALE_AFTER_MS } from '@nearhand/shared/assets';
 import type { Page } from '@playwright/test';
 import { openAsset } from '../../dev/harness/assets';
 import { getLaunchOptions } from '../../dev/harness/browser';
-import { connectSensor } from '../../dev/harness/sensors';
+import { connectSensor, getSensorUrl } from '../../dev/harness/sensors';
 import { attachAssetFile, createAsset, seedAssets } from '../../dev/seed/assets';
 import { publishInstruction, seedRun } from '../../dev/seed/instructions';
 import { buildPumpModel } from '../../dev/seed/pump-model';
@@ -11,7 +11,9 @@ import { BROKER_LOGINS } from '../../dev/stand-ins/sensor-broker';
 import { checkScreen, expect, test } from './fixtures';
 
 // The 3D viewer needs WebGL, which SwiftShader provides without a GPU.
-test.use({ launchOptions: getLaunchOptions(['--use-angle=swiftshader-webgl', '--enable-unsafe-swiftshader']) });
+test.use({
+  launchOptions: getLaunchOptions(['--use-angle=swiftshader-webgl', '--enable-unsafe-swiftshader']),
+});
 
 async function chooseFile(page: Page, buttonTestId: string, name: string, content: string | Uint8Array) {
   const chooser = page.waitForEvent('filechooser');
@@ -48,7 +50,7 @@ test('a technician finds an asset and sees its readings @assets @a11y', async ({
     await checkScreen(page, 'assets-detail');
   });
 
-  const sensor = await connectSensor(plant, 'pmp-014');
+  const sensor = await connectSensor(getSensorUrl(plant), 'pmp-014');
   await test.step('a reading turns stale without a reload', async () => {
     await sensor.publishReading('flow', { value: 41, unit: 'm3/h', at: Date.now() - STALE_AFTER_MS + 2000 });
     await expect(page.getByTestId('reading-flow')).toContainText(/41 m³\/h.*stale/);

@@ -1,5 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { deleteAsset, importAssets, previewTags, requestBrokerAccess, readBrokerSetup, setAssetFile, setBrokerAccount, updateAsset, writeOffRun, type Asset, type AssetFields } from '@nearhand/shared/assets';
+import {
+  deleteAsset,
+  importAssets,
+  previewTags,
+  requestBrokerAccess,
+  readBrokerSetup,
+  setAssetFile,
+  setBrokerAccount,
+  updateAsset,
+  writeOffRun,
+  type Asset,
+  type AssetFields,
+} from '@nearhand/shared/assets';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { attachAssetFile, createAsset } from '../../dev/seed/assets';
 import { DEMO_PUMP } from '../../dev/seed/demo-assets';
@@ -23,7 +35,14 @@ const editAsset = ({ id, tag, revision }: Asset, fields: Partial<AssetFields>) =
 describe('tags', () => {
   test('one of two concurrent creations of a tag succeeds', async () => {
     const tag = generateTag();
-    const outcomes = await Promise.all([tag, ` ${tag.toLowerCase()}`].map((spelling) => createPump(spelling).then(() => 'created', ({ kind }) => kind)));
+    const outcomes = await Promise.all(
+      [tag, ` ${tag.toLowerCase()}`].map((spelling) =>
+        createPump(spelling).then(
+          () => 'created',
+          ({ kind }) => kind,
+        ),
+      ),
+    );
     expect(outcomes.sort()).toEqual(['already-exists', 'created']);
   });
 
@@ -39,7 +58,10 @@ describe('tags', () => {
 
   test("changing a tag to another asset's is refused", async () => {
     const [first, second] = [await createPump(), await createPump()];
-    await expect(editAsset(second, { tag: first.tag })).rejects.toMatchObject({ kind: 'already-exists', values: { tag: first.tag } });
+    await expect(editAsset(second, { tag: first.tag })).rejects.toMatchObject({
+      kind: 'already-exists',
+      values: { tag: first.tag },
+    });
   });
 
   test('changing a tag releases the previous one', async () => {
@@ -58,12 +80,17 @@ test('an update based on an outdated revision is refused', async () => {
 describe('deletion', () => {
   async function createPumpWithRun() {
     const asset = await createPump();
-    return { assetId: asset.id, run: await seedRun(plant, { asset, instruction: await publishInstruction(plant) }) };
+    return {
+      assetId: asset.id,
+      run: await seedRun(plant, { asset, instruction: await publishInstruction(plant) }),
+    };
   }
 
   test('is blocked by a run in progress, which the error names', async () => {
     const { assetId } = await createPumpWithRun();
-    await expect(plant.invokeAs('admin', deleteAsset, { assetId })).rejects.toMatchObject({ values: { runs: 'Bearing check (Demo Technician)' } });
+    await expect(plant.invokeAs('admin', deleteAsset, { assetId })).rejects.toMatchObject({
+      values: { runs: 'Bearing check (Demo Technician)' },
+    });
   });
 
   test('succeeds after the run is written off', async () => {
@@ -82,7 +109,10 @@ describe('deletion', () => {
   test('leaves a tombstone', async () => {
     const { id, tag } = await createPump();
     await plant.invokeAs('admin', deleteAsset, { assetId: id });
-    expect(await readDocument(`deletedAssets/${id}`)).toMatchObject({ tag, deletedBy: plant.people.admin.id });
+    expect(await readDocument(`deletedAssets/${id}`)).toMatchObject({
+      tag,
+      deletedBy: plant.people.admin.id,
+    });
   });
 
   test('releases the tag', async () => {
@@ -95,19 +125,33 @@ describe('deletion', () => {
 describe('import', () => {
   test('updates by tag and keeps omitted fields', async () => {
     const pump = await createPump();
-    await plant.invokeAs('author', importAssets, { assets: [{ tag: pump.tag.toLowerCase(), name: 'Renamed', nameplate: { power: '11 kW' } }] });
-    expect(await readDocument(`assets/${pump.id}`)).toMatchObject({ tag: pump.tag, name: 'Renamed', site: pump.site, nameplate: { ...pump.nameplate, power: '11 kW' } });
+    await plant.invokeAs('author', importAssets, {
+      assets: [{ tag: pump.tag.toLowerCase(), name: 'Renamed', nameplate: { power: '11 kW' } }],
+    });
+    expect(await readDocument(`assets/${pump.id}`)).toMatchObject({
+      tag: pump.tag,
+      name: 'Renamed',
+      site: pump.site,
+      nameplate: { ...pump.nameplate, power: '11 kW' },
+    });
   });
 
   test('a repeated chunk changes nothing', async () => {
     const assets = [{ tag: generateTag(), name: 'Pump', nameplate: {} }];
     await plant.invokeAs('author', importAssets, { assets });
-    expect(await plant.invokeAs('author', importAssets, { assets })).toEqual({ created: 0, updated: 0, unchanged: 1 });
+    expect(await plant.invokeAs('author', importAssets, { assets })).toEqual({
+      created: 0,
+      updated: 0,
+      unchanged: 1,
+    });
   });
 
   test('the preview distinguishes existing tags from tags with stripped zeros', async () => {
     await createPump('007');
-    expect(await plant.invokeAs('author', previewTags, { tags: ['007', '7', '8'] })).toEqual({ existingTags: ['007'], strippedTags: [{ tag: '7', storedTag: '007' }] });
+    expect(await plant.invokeAs('author', previewTags, { tags: ['007', '7', '8'] })).toEqual({
+      existingTags: ['007'],
+      strippedTags: [{ tag: '7', storedTag: '007' }],
+    });
   });
 });
 
@@ -122,7 +166,9 @@ describe('files', () => {
   test("another asset's file cannot be attached", async () => {
     const storageKey = await attachAssetFile(plant, (await createPump()).id, 'model', buildPumpModel());
     const { id: assetId } = await createPump();
-    await expect(plant.invokeAs('author', setAssetFile, { assetId, kind: 'model', storageKey })).rejects.toMatchObject({ kind: 'permission-denied' });
+    await expect(
+      plant.invokeAs('author', setAssetFile, { assetId, kind: 'model', storageKey }),
+    ).rejects.toMatchObject({ kind: 'permission-denied' });
   });
 });
 
@@ -135,11 +181,18 @@ describe('broker access', () => {
   test("a token names the member's organisation and expires", async () => {
     const { password, expiresAt } = await plant.invokeAs('technician', requestBrokerAccess, {});
     const claims = JSON.parse(Buffer.from(password.split('.')[1]!, 'base64url').toString());
-    expect(claims).toMatchObject({ sub: plant.people.technician.id, client_attrs: { org: plant.orgId }, exp: Math.floor(expiresAt! / 1000) });
+    expect(claims).toMatchObject({
+      sub: plant.people.technician.id,
+      client_attrs: { org: plant.orgId },
+      exp: Math.floor(expiresAt! / 1000),
+    });
   });
 
   test("an organisation's login replaces the token for its members", async () => {
-    expect(await otherPlant.invokeAs('technician', requestBrokerAccess, {})).toEqual({ ...ACCOUNT, expiresAt: null });
+    expect(await otherPlant.invokeAs('technician', requestBrokerAccess, {})).toEqual({
+      ...ACCOUNT,
+      expiresAt: null,
+    });
   });
 
   test('the setup shown to an admin omits the password', async () => {
@@ -148,6 +201,8 @@ describe('broker access', () => {
   });
 
   test('a login on a host other than that of MQTT_URL is refused', async () => {
-    await expect(plant.invokeAs('admin', setBrokerAccount, { account: { ...ACCOUNT, url: 'ws://localhost:9001' } })).rejects.toMatchObject({ messageKey: 'assets.errors.otherBroker' });
+    await expect(
+      plant.invokeAs('admin', setBrokerAccount, { account: { ...ACCOUNT, url: 'ws://localhost:9001' } }),
+    ).rejects.toMatchObject({ messageKey: 'assets.errors.otherBroker' });
   });
 });

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { ReadingsFeed } from '../../apps/mobile/src/services/assets/readings-feed';
 import type { BrokerAccess, DeviceReadings } from '@nearhand/shared/assets';
-import mqtt from 'mqtt';
 import { beforeEach, expect, onTestFinished, test } from 'vitest';
+import { ReadingsFeed } from '../../apps/mobile/src/services/assets/readings-feed';
+import { connectSensor } from '../../dev/harness/sensors';
 
 type Organisation = 'NORTH' | 'SOUTH';
 const POLL_OPTIONS = { timeout: 20_000 };
@@ -25,13 +25,9 @@ function getReaderAccess(organisation: Organisation): BrokerAccess {
 }
 
 async function publishReading(address: string, metric: string, value: number, at = Date.now()) {
-  const client = await mqtt.connectAsync(address, { reconnectPeriod: 0 });
-  await client.publishAsync(
-    `assets/${deviceId}/${metric}`,
-    JSON.stringify({ value, unit: 'C', at: new Date(at) }),
-    { qos: 1, retain: true },
-  );
-  await client.endAsync();
+  const sensor = await connectSensor(address, deviceId);
+  await sensor.publishReading(metric, { value, unit: 'C', at });
+  await sensor.disconnect();
 }
 
 function subscribeToDevice(access: BrokerAccess) {

@@ -1,4 +1,5 @@
 import { selectPrimaryReading, type Asset } from '@nearhand/shared/assets';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReadings } from '../../hooks/assets/useReadings';
@@ -11,7 +12,8 @@ import { formatReading, READING_TONES } from './reading-display';
 export function ReadingBadge({ asset }: { asset: Asset }): ReactNode {
   const { t } = useTranslation();
   const { direction } = useTheme();
-  const { brokerStatus, series } = useReadings(asset);
+  // A list that is covered by another screen, such as a call, uses no bandwidth.
+  const { brokerStatus, series } = useReadings(useIsFocused() ? asset : null);
   const primary = selectPrimaryReading(series, asset.limits, useNow(5000));
   if (!primary) {
     return <Badge label={t(brokerStatus === 'connecting' ? 'common.loading' : 'assets.readings.none')} />;

@@ -9,7 +9,7 @@ import { Notice } from '../common/Notice';
 import type { ScannerHandle, ScannerViewProps } from './scanner.types';
 import { ScannerView } from './ScannerView';
 
-const HEIGHT_FRACTION = 0.4;
+const HEIGHT_FRACTION = 0.52;
 
 interface ScanViewfinderProps extends Pick<ScannerViewProps, 'onCode'> {
   busy: boolean;
@@ -88,7 +88,7 @@ const useStyles = makeStyles(({ colors: { stage } }) => ({
     backgroundColor: stage.background,
   },
   reticle: {
-    height: '62%',
+    height: '56%',
     aspectRatio: 1,
     borderWidth: 3,
     borderRadius: radius.sheet,

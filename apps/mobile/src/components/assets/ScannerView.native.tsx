@@ -1,9 +1,9 @@
 import { AppError } from '@nearhand/shared/core';
 import { CameraView, type BarcodeSettings } from 'expo-camera';
-import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { useImperativeHandle, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { deleteTemporaryFile } from '../../services/offline/local-files';
 import { OCR_PHOTO_MAX_SIDE, OCR_PHOTO_QUALITY, type ScannerViewProps } from './scanner.types';
 
 const BARCODE_SETTINGS: BarcodeSettings = { barcodeTypes: ['qr', 'datamatrix', 'code128'] };
@@ -21,7 +21,7 @@ async function encodePhoto(uri: string): Promise<string> {
       compress: OCR_PHOTO_QUALITY,
       base64: true,
     });
-    new File(saved.uri).delete();
+    deleteTemporaryFile(saved);
     return saved.base64 ?? '';
   } finally {
     original.release();
@@ -41,7 +41,7 @@ export function ScannerView({
     async takePhoto(): Promise<string> {
       const photo = await camera.current?.takePictureAsync({ shutterSound: false });
       if (!photo) throw new AppError('unavailable', 'assets.scan.cameraFailed');
-      return encodePhoto(photo.uri).finally(() => new File(photo.uri).delete());
+      return encodePhoto(photo.uri).finally(() => deleteTemporaryFile(photo));
     },
   }));
   return (

@@ -11,6 +11,7 @@ import { AsyncContent } from '../../components/common/AsyncContent';
 import { Button } from '../../components/common/Button';
 import { CacheAgeNotice } from '../../components/common/CacheAgeNotice';
 import { Card } from '../../components/common/Card';
+import { Row } from '../../components/common/Row';
 import { Screen } from '../../components/common/Screen';
 import { AssetInstructions } from '../../components/instructions/AssetInstructions';
 import { AssetRuns } from '../../components/instructions/AssetRuns';
@@ -61,11 +62,12 @@ export function AssetDetailScreen(): ReactNode {
   const asset = live.data;
   useRecordAssetView(assetId, live);
 
-  const footer = asset && (
+  const mainActions = asset && (
     <>
       <StartInstructionButton asset={asset} />
       <Button
         testID="call-expert"
+        large
         grow={!isWide}
         variant="tonal"
         icon="video-outline"
@@ -78,8 +80,15 @@ export function AssetDetailScreen(): ReactNode {
     <Screen
       title={asset?.name ?? t('assets.detail.title')}
       maxWidth={1200}
-      actions={asset && <AssetMenu asset={asset} />}
-      footer={footer}
+      actions={
+        asset && (
+          <Row>
+            {isWide && mainActions}
+            <AssetMenu asset={asset} />
+          </Row>
+        )
+      }
+      footer={!isWide && mainActions}
     >
       <CacheAgeNotice savedAt={live.savedAt} />
       <AsyncContent live={live}>{(loadedAsset) => <AssetSections asset={loadedAsset} />}</AsyncContent>

@@ -9,6 +9,7 @@ import { AssetFormSheet } from '../../components/assets/AssetFormSheet';
 import { ScanResultCard } from '../../components/assets/ScanResultCard';
 import { ScanViewfinder } from '../../components/assets/ScanViewfinder';
 import { Button } from '../../components/common/Button';
+import { EmptyState } from '../../components/common/EmptyState';
 import { Notice } from '../../components/common/Notice';
 import { Row } from '../../components/common/Row';
 import { Screen } from '../../components/common/Screen';
@@ -109,6 +110,13 @@ export function ScanScreen(): ReactNode {
           busy={isSearching}
           onCode={newAsset ? undefined : lookUpCode}
           onReadText={lookUpPhoto}
+        />
+      )}
+      {permission === 'denied' && state.kind !== 'unmatched' && (
+        <EmptyState
+          icon="keyboard-outline"
+          title={t('assets.scan.manualTitle')}
+          message={t('assets.scan.manualMessage')}
         />
       )}
       {newAsset && <AssetFormSheet source={newAsset} onSaved={openAsset} onClose={() => setNewAsset(null)} />}

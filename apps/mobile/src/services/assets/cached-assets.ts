@@ -1,5 +1,6 @@
 import { removeSearchIndex, type Asset, type AssetCatalog } from '@nearhand/shared/assets';
 import type { User } from '@nearhand/shared/core';
+import { Mutex } from 'async-mutex';
 import { readCachedRecord, writeCachedRecord } from '../../storage/offline/record-cache';
 import { getServerTime } from '../clock';
 import type { Source } from '../source.types';
@@ -15,7 +16,7 @@ export interface CachedAsset {
 
 const changeListeners = new Set<() => void>();
 /** Serializes the read-modify-write updates of the recent list. */
-let pendingUpdate = Promise.resolve();
+const updateMutex = new Mutex();
 
 /** The most recently viewed asset is first. */
 async function readRecentAssets(userId: string): Promise<CachedAsset[]> {
@@ -34,8 +35,7 @@ export function recordAssetView(userId: string, assetId: string, asset: Asset | 
     });
     changeListeners.forEach((listener) => listener());
   }
-  pendingUpdate = pendingUpdate.then(updateList).catch(console.warn);
-  return pendingUpdate;
+  return updateMutex.runExclusive(updateList).catch(console.warn);
 }
 
 async function readSiteAssets({ id, orgId }: User): Promise<CachedAsset[]> {
