@@ -76,7 +76,7 @@ test("one organisation's login is refused at the other's address", async () => {
   await expect.poll(subscription.getLatest, POLL_OPTIONS).toEqual({ brokerStatus: 'refused', series: [] });
 });
 
-test("a member's login cannot publishReading a reading", async () => {
+test("a member's login cannot publish a reading", async () => {
   const north = subscribeToDevice(getReaderAccess('NORTH'));
   await publishReading(getBrokerUrl('NORTH', 'READER'), 'forged', 1);
   await publishReading(getBrokerUrl('NORTH', 'SENSORS'), 'real', 2);

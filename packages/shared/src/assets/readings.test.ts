@@ -40,6 +40,10 @@ describe('a message', () => {
     ).toBe(NOW);
   });
 
+  test('may have a mount point before its topic', () => {
+    expect(parseReading('north/assets/pump/temp', buildPayload(), NOW)?.deviceId).toBe('pump');
+  });
+
   test.each([
     '',
     'null',

@@ -54,7 +54,8 @@ export function parseReading(
   payload: string,
   now: number,
 ): { deviceId: string; reading: Reading } | null {
-  const [, deviceId, metric] = /^assets\/([^/]+)\/([^/]{1,64})$/.exec(topic) ?? [];
+  // Mosquitto 2.0.11 delivers topics with the listener's mount point as a prefix.
+  const [, deviceId, metric] = /(?:^|\/)assets\/([^/]+)\/([^/]{1,64})$/.exec(topic) ?? [];
   const { data } = payloadSchema.safeParse(parseJson(payload));
   if (!deviceId || !metric || !data) return null;
   const at = Date.parse(data.at);

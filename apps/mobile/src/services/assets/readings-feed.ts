@@ -10,6 +10,7 @@ import {
 } from '@nearhand/shared/assets';
 import { AppError, computeBackoffMs } from '@nearhand/shared/core';
 import type { IClientOptions, MqttClient } from 'mqtt';
+import { loadMqtt } from './load-mqtt';
 
 /** Listeners are notified in batches, so the render rate is independent of the message rate. */
 const NOTIFY_INTERVAL_MS = 250;
@@ -81,7 +82,7 @@ export class ReadingsFeed {
 
   private async connect(signal: AbortSignal): Promise<void> {
     const { url, username, password, expiresAt } = await this.options.requestAccess();
-    const { default: mqtt } = await import('mqtt');
+    const mqtt = await loadMqtt();
     if (signal.aborted) return;
 
     const client = mqtt.connect(url, { ...CLIENT_OPTIONS, username, password });

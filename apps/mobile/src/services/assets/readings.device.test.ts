@@ -1,10 +1,12 @@
 import { EventEmitter } from 'node:events';
 import type { DeviceReadings } from '@nearhand/shared/assets';
-import mqtt, { type MqttClient } from 'mqtt';
+import type { MqttClient } from 'mqtt';
 import { AppState } from 'react-native';
 import { createReadingsSource } from './readings.api';
 
-jest.mock('mqtt', () => ({ __esModule: true, default: { connect: jest.fn() } }));
+const mockConnect = jest.fn();
+
+jest.mock('./load-mqtt', () => ({ loadMqtt: async () => ({ connect: mockConnect }) }));
 jest.mock('../invoke-operation', () => ({
   invokeOperation: async () => ({
     url: 'ws://127.0.0.1',
@@ -29,8 +31,7 @@ function createFakeClient(value: number) {
 
 test('readings resume after the app was suspended for two minutes', async () => {
   jest.useFakeTimers();
-  jest
-    .mocked(mqtt.connect)
+  mockConnect
     .mockImplementationOnce(() => createFakeClient(1))
     .mockImplementationOnce(() => createFakeClient(2));
   let latest: DeviceReadings | undefined;
