@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createFileStore } from '@nearhand/media/s3';
 import { buildStorageKey, type Capture, type FileStore } from '@nearhand/shared/offline';
 import { LOOPBACK } from '../stack/addresses';
@@ -43,4 +44,17 @@ export function buildCapture(fields: Pick<Capture, 'id' | 'orgId' | 'takerId'> &
     uploadState: 'queued',
     ...fields,
   };
+}
+
+/** Stores a capture document owned by the technician, without its file. */
+export async function seedCapture(plant: Plant, fields: Partial<Capture> = {}): Promise<Capture> {
+  const capture = buildCapture({ id: randomUUID(), orgId: plant.orgId, takerId: plant.people.technician.id, ...fields });
+  await plant.db.doc(`captures/${capture.id}`).set(capture);
+  return capture;
+}
+
+/** Returns the organisation's captures, oldest first. */
+export async function listCaptures({ db, orgId }: Plant): Promise<Capture[]> {
+  const { docs } = await db.collection('captures').where('orgId', '==', orgId).get();
+  return docs.map((snapshot) => snapshot.data() as Capture).sort((a, b) => a.takenAt - b.takenAt);
 }
