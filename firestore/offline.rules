@@ -53,11 +53,19 @@ match /captures/{captureId} {
         || (isText(capture.thumbnail, 60000) && capture.thumbnail.matches('data:image/jpeg;base64,.*')))
       && (capture.durationSec == null || capture.durationSec is number)
       && isValidPosition(capture.lat, capture.lng)
-      && capture.takenAt is number;
+      && capture.takenAt is number
+      && (capture.callId == null || isCallParticipant(capture.callId));
+  }
+  // Evidence of a run or an asset is open to the organisation. A capture that belongs only to a call is as
+  // private as that call. `capturesMediaPolicy` applies the same condition to the file.
+  function canReadCapture(capture) {
+    return inOrg(capture.orgId)
+      && (capture.runId != null || capture.assetId != null || capture.callId == null
+        || getCall(capture.callId).assetId != null || isCallParticipant(capture.callId));
   }
 
-  allow get: if resource == null ? inOrg(request.auth.token.orgId) : inOrg(resource.data.orgId);
-  allow list: if inOrg(resource.data.orgId);
+  allow get: if resource == null ? inOrg(request.auth.token.orgId) : canReadCapture(resource.data);
+  allow list: if canReadCapture(resource.data);
   allow create: if isMe(request.resource.data.takerId) && inOrg(request.resource.data.orgId)
     && request.resource.data.uploadState == 'queued'
     && isValidCapture(request.resource.data);

@@ -10,7 +10,11 @@ export interface AuditResult {
  * Compares fingerprints of answers and files. A write that was `attempted` but interrupted before it was
  * `acknowledged` may or may not be `stored`; anything stored that was never attempted has been changed.
  */
-export function auditDelivery(items: { attempted: string[]; acknowledged: string[]; stored: string[] }): AuditResult {
+export function auditDelivery(items: {
+  attempted: string[];
+  acknowledged: string[];
+  stored: string[];
+}): AuditResult {
   const { attempted, acknowledged, stored } = items;
   return {
     savedCount: acknowledged.length,

@@ -11,7 +11,9 @@ const SETTLE_TIME_MS = 10 * 60_000;
 
 function listStoredItems({ runs, captures, files }: SimulatedServer): string[] {
   const answers = [...runs.values()].flatMap((run) => run.answers.map(({ value }) => `${run.id}=${value}`));
-  const photos = [...captures.values()].filter(({ uploadState }) => uploadState === 'done').map(({ id, storageKey }) => `${id}=${files.get(storageKey)}`);
+  const photos = [...captures.values()]
+    .filter(({ uploadState }) => uploadState === 'done')
+    .map(({ id, storageKey }) => `${id}=${files.get(storageKey)}`);
   return [...answers, ...photos];
 }
 
@@ -34,8 +36,11 @@ async function simulateShift(seed: number): Promise<AuditResult> {
   }
 
   function saveAnswer(app: AppInstance, value: number): void {
-    const openRuns = app.outbox.snapshot.entries.flatMap((entry) => (entry.kind === 'run' && entry.run.state === 'in_progress' ? [entry.run] : []));
-    const run = (random.nextBoolean(0.9) && openRuns[random.nextInt(openRuns.length)]) || buildRun(`run${value}`);
+    const openRuns = app.outbox.snapshot.entries.flatMap((entry) =>
+      entry.kind === 'run' && entry.run.state === 'in_progress' ? [entry.run] : [],
+    );
+    const run =
+      (random.nextBoolean(0.9) && openRuns[random.nextInt(openRuns.length)]) || buildRun(`run${value}`);
     trackWrite(app, `${run.id}=${value}`, app.outbox.saveRun(addAnswer(run, value)));
   }
 
@@ -67,7 +72,9 @@ async function simulateShift(seed: number): Promise<AuditResult> {
         device.isSignedIn = random.nextBoolean(0.7);
         break;
       case 'store':
-        server.storeError = random.nextBoolean(0.35) ? new AppError('unavailable', 'offline.errors.storeFailed') : null;
+        server.storeError = random.nextBoolean(0.35)
+          ? new AppError('unavailable', 'offline.errors.storeFailed')
+          : null;
     }
   }
 

@@ -55,13 +55,18 @@ describe('captures', () => {
   });
 
   testSimulation('two captures with the same file name and time both arrive', async ({ server, app }) => {
-    await Promise.all([app.outbox.addCapture(...buildPhoto('a', 'left')), app.outbox.addCapture(...buildPhoto('b', 'right'))]);
+    await Promise.all([
+      app.outbox.addCapture(...buildPhoto('a', 'left')),
+      app.outbox.addCapture(...buildPhoto('b', 'right')),
+    ]);
     await stayOnline(app);
     expect([...server.files.values()].sort()).toEqual(['left', 'right']);
   });
 
   testSimulation('an empty file is rejected and nothing is stored', async ({ device, app }) => {
-    await expect(app.outbox.addCapture(...buildPhoto('a', ''))).rejects.toMatchObject({ messageKey: 'offline.errors.retake' });
+    await expect(app.outbox.addCapture(...buildPhoto('a', ''))).rejects.toMatchObject({
+      messageKey: 'offline.errors.retake',
+    });
     expect(device.records.size + device.files.size).toBe(0);
   });
 
@@ -72,13 +77,16 @@ describe('captures', () => {
     expect(device.files.size).toBe(0);
   });
 
-  testSimulation('a full disk does not stop queued files from being sent', async ({ server, device, app }) => {
-    await app.outbox.addCapture(...buildPhoto('a'));
-    device.isDiskFull = true;
-    await stayOnline(app);
-    expect(server.uploadAttempts).toHaveLength(1);
-    expect(getStatuses(app)).toEqual(['sent']);
-  });
+  testSimulation(
+    'a full disk does not stop queued files from being sent',
+    async ({ server, device, app }) => {
+      await app.outbox.addCapture(...buildPhoto('a'));
+      device.isDiskFull = true;
+      await stayOnline(app);
+      expect(server.uploadAttempts).toHaveLength(1);
+      expect(getStatuses(app)).toEqual(['sent']);
+    },
+  );
 
   testSimulation('two tabs upload each file once', async ({ server, device, app }) => {
     const secondApp = await device.startApp();
@@ -93,7 +101,9 @@ describe('retries', () => {
   testSimulation('a capture fails after one attempt and five retries', async (simulation) => {
     await exhaustRetries(simulation);
     expect(simulation.server.uploadAttempts).toHaveLength(6);
-    expect(simulation.app.outbox.snapshot.entries).toMatchObject([{ status: 'failed', lastError: { messageKey: STORE_ERROR.messageKey } }]);
+    expect(simulation.app.outbox.snapshot.entries).toMatchObject([
+      { status: 'failed', lastError: { messageKey: STORE_ERROR.messageKey } },
+    ]);
   });
 
   testSimulation('retries back off exponentially', async (simulation) => {
@@ -129,33 +139,49 @@ describe('retries', () => {
     });
   }
 
-  testSimulation('an unconfigured store leaves the capture queued and names the setting', async ({ server, app }) => {
-    server.storeError = createNotConfiguredError('FILES_BUCKET_URL');
-    await app.outbox.addCapture(...buildPhoto('a'));
-    await stayOnline(app, 30 * MINUTE_MS);
-    expect(app.outbox.snapshot.entries).toMatchObject([{ status: 'pending', lastError: { values: { setting: 'FILES_BUCKET_URL' } } }]);
-  });
+  testSimulation(
+    'an unconfigured store leaves the capture queued and names the setting',
+    async ({ server, app }) => {
+      server.storeError = createNotConfiguredError('FILES_BUCKET_URL');
+      await app.outbox.addCapture(...buildPhoto('a'));
+      await stayOnline(app, 30 * MINUTE_MS);
+      expect(app.outbox.snapshot.entries).toMatchObject([
+        { status: 'pending', lastError: { values: { setting: 'FILES_BUCKET_URL' } } },
+      ]);
+    },
+  );
 });
 
 describe('runs', () => {
-  testSimulation('a rejected run keeps its reason and does not block later entries', async ({ server, app }) => {
-    server.deniedRunIds.add('first');
-    await app.outbox.saveRun(buildRun('first'));
-    await app.outbox.saveRun(buildRun('second'));
-    await stayOnline(app);
-    expect(app.outbox.snapshot.entries).toMatchObject([{ status: 'rejected', lastError: { messageKey: 'common.errors.notAllowed' } }, { status: 'sent' }]);
-  });
+  testSimulation(
+    'a rejected run keeps its reason and does not block later entries',
+    async ({ server, app }) => {
+      server.deniedRunIds.add('first');
+      await app.outbox.saveRun(buildRun('first'));
+      await app.outbox.saveRun(buildRun('second'));
+      await stayOnline(app);
+      expect(app.outbox.snapshot.entries).toMatchObject([
+        { status: 'rejected', lastError: { messageKey: 'common.errors.notAllowed' } },
+        { status: 'sent' },
+      ]);
+    },
+  );
 
-  testSimulation('conflicting answers from a second device are kept there and overwrite nothing', async ({ server, app }) => {
-    const secondApp = await new SimulatedDevice(server, new SeededRandom(2)).startApp();
-    const run = buildRun('shared');
-    await app.outbox.saveRun(addAnswer(run, 1));
-    await secondApp.outbox.saveRun(addAnswer(addAnswer(run, 2), 3));
-    await stayOnline(app);
-    await stayOnline(secondApp);
-    expect(server.runs.get('shared')?.answers).toMatchObject([{ value: 1 }]);
-    expect(secondApp.outbox.snapshot.entries).toMatchObject([{ status: 'rejected', run: { answers: [{ value: 2 }, { value: 3 }] } }]);
-  });
+  testSimulation(
+    'conflicting answers from a second device are kept there and overwrite nothing',
+    async ({ server, app }) => {
+      const secondApp = await new SimulatedDevice(server, new SeededRandom(2)).startApp();
+      const run = buildRun('shared');
+      await app.outbox.saveRun(addAnswer(run, 1));
+      await secondApp.outbox.saveRun(addAnswer(addAnswer(run, 2), 3));
+      await stayOnline(app);
+      await stayOnline(secondApp);
+      expect(server.runs.get('shared')?.answers).toMatchObject([{ value: 1 }]);
+      expect(secondApp.outbox.snapshot.entries).toMatchObject([
+        { status: 'rejected', run: { answers: [{ value: 2 }, { value: 3 }] } },
+      ]);
+    },
+  );
 
   testSimulation('saving on a full disk rejects', async ({ device, app }) => {
     device.isDiskFull = true;
@@ -188,8 +214,11 @@ describe('removal', () => {
   });
 });
 
-test.each(Array.from({ length: 30 }, (_, index) => index + 1))('fault schedule %i loses, duplicates and changes nothing', async (seed) => {
-  const result = await runFaultSchedule(seed);
-  expect(result).toMatchObject({ lostCount: 0, duplicatedCount: 0, changedCount: 0 });
-  expect(result.savedCount).toBeGreaterThan(0);
-});
+test.each(Array.from({ length: 30 }, (_, index) => index + 1))(
+  'fault schedule %i loses, duplicates and changes nothing',
+  async (seed) => {
+    const result = await runFaultSchedule(seed);
+    expect(result).toMatchObject({ lostCount: 0, duplicatedCount: 0, changedCount: 0 });
+    expect(result.savedCount).toBeGreaterThan(0);
+  },
+);

@@ -1,5 +1,10 @@
 import { AppError } from '@nearhand/shared/core';
-import { createKeyedMutex, Outbox, type InstanceCoordinator, type OutboxDependencies } from '@nearhand/shared/offline';
+import {
+  createKeyedMutex,
+  Outbox,
+  type InstanceCoordinator,
+  type OutboxDependencies,
+} from '@nearhand/shared/offline';
 import { buildSimulatedFile } from './sample-data';
 import type { SeededRandom } from './seeded-random';
 import type { SimulatedServer } from './simulated-server';
@@ -29,7 +34,10 @@ class SimulatedProcess {
   }
 
   /** The process can be killed before `operation` takes effect, or after it and before the result arrives. */
-  async runWithLatency<Result>(maxLatencyMs: number, operation: () => Result | Promise<Result>): Promise<Result> {
+  async runWithLatency<Result>(
+    maxLatencyMs: number,
+    operation: () => Result | Promise<Result>,
+  ): Promise<Result> {
     await sleep(this.random.nextInt(maxLatencyMs));
     if (!this.isAlive) return createPendingPromise();
     const result = Promise.resolve().then(operation);
@@ -79,7 +87,8 @@ export class SimulatedDevice {
 
   private createStorage(process: SimulatedProcess): Pick<OutboxDependencies, 'records' | 'files'> {
     const { records, files } = this;
-    const accessDisk = <Result>(operation: () => Result): Promise<Result> => process.runWithLatency(MAX_LATENCY_MS.disk, operation);
+    const accessDisk = <Result>(operation: () => Result): Promise<Result> =>
+      process.runWithLatency(MAX_LATENCY_MS.disk, operation);
     const writeToDisk = (write: () => unknown): Promise<void> =>
       accessDisk(() => {
         if (this.isDiskFull) throw new AppError('resource-exhausted', 'offline.errors.storageFull');
@@ -103,8 +112,10 @@ export class SimulatedDevice {
 
   private createNetworkClients(process: SimulatedProcess): Pick<OutboxDependencies, 'remote' | 'mediaStore'> {
     const { server } = this;
-    const sendRequest = <Result>(apply: () => Result, maxLatencyMs = MAX_LATENCY_MS.request): Promise<Result> =>
-      process.runWithLatency(maxLatencyMs, () => this.deliverRequest(apply));
+    const sendRequest = <Result>(
+      apply: () => Result,
+      maxLatencyMs = MAX_LATENCY_MS.request,
+    ): Promise<Result> => process.runWithLatency(maxLatencyMs, () => this.deliverRequest(apply));
     return {
       remote: {
         writeRun: (run) => sendRequest(() => server.writeRun(run)),
@@ -112,7 +123,9 @@ export class SimulatedDevice {
         setUploadState: (captureId, state) => sendRequest(() => server.setUploadState(captureId, state)),
         isReachable: () => process.runWithLatency(MAX_LATENCY_MS.request, () => this.network === 'up'),
       },
-      mediaStore: { put: (key, file) => sendRequest(() => server.putFile(key, file.uri), MAX_LATENCY_MS.upload) },
+      mediaStore: {
+        put: (key, file) => sendRequest(() => server.putFile(key, file.uri), MAX_LATENCY_MS.upload),
+      },
     };
   }
 
@@ -120,12 +133,16 @@ export class SimulatedDevice {
     return {
       runExclusive: async <Result>(key: string, task: () => Promise<Result>) => {
         // Racing against `killed` releases the lock when its holder dies, as Web Locks do.
-        const result = await this.runExclusive(key, async () => process.isAlive && Promise.race([task(), process.killed]));
+        const result = await this.runExclusive(
+          key,
+          async () => process.isAlive && Promise.race([task(), process.killed]),
+        );
         return process.isAlive ? (result as Result) : createPendingPromise();
       },
       broadcastChange: (entryId) => {
         for (const [receiver, listener] of this.listeners) {
-          if (receiver !== process && receiver.isAlive) setTimeout(listener, this.random.nextInt(MAX_LATENCY_MS.broadcast), entryId);
+          if (receiver !== process && receiver.isAlive)
+            setTimeout(listener, this.random.nextInt(MAX_LATENCY_MS.broadcast), entryId);
         }
       },
       subscribe: (listener) => {
@@ -139,7 +156,8 @@ export class SimulatedDevice {
     if (this.network === 'unresponsive') return createPendingPromise();
     if (this.network === 'down') throw createNetworkError();
     if (!this.isSignedIn) throw new AppError('unauthenticated', 'common.errors.signInAgain');
-    if (this.random.nextBoolean(this.duplicateRate)) void Promise.allSettled([sleep(this.random.nextInt(20_000)).then(apply)]);
+    if (this.random.nextBoolean(this.duplicateRate))
+      void Promise.allSettled([sleep(this.random.nextInt(20_000)).then(apply)]);
     const response = apply();
     if (!this.random.nextBoolean(this.lostResponseRate)) return response;
     return this.random.nextBoolean(0.5) ? createPendingPromise() : Promise.reject(createNetworkError());

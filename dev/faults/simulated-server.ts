@@ -29,7 +29,8 @@ export class SimulatedServer {
 
   setUploadState(captureId: string, uploadState: UploadState): void {
     const capture = this.captures.get(captureId);
-    if (!capture || (capture.uploadState === 'done' && uploadState !== 'done')) throw createPermissionDeniedError();
+    if (!capture || (capture.uploadState === 'done' && uploadState !== 'done'))
+      throw createPermissionDeniedError();
     this.captures.set(captureId, { ...capture, uploadState });
   }
 

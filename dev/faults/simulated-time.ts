@@ -13,7 +13,8 @@ export async function runInSimulatedTime<Result>(scenario: () => Promise<Result>
     void Promise.allSettled([result]).then(() => (isSettled = true));
     await clock.tickAsync(0);
     while (!isSettled) {
-      if (clock.countTimers() === 0) throw new Error('Deadlock: the scenario is pending and no timer is scheduled.');
+      if (clock.countTimers() === 0)
+        throw new Error('Deadlock: the scenario is pending and no timer is scheduled.');
       await clock.nextAsync();
     }
     return await result;

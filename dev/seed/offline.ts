@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createFileStore } from '@nearhand/media/s3';
+import type { Run } from '@nearhand/shared/instructions';
 import { buildStorageKey, type Capture, type FileStore } from '@nearhand/shared/offline';
 import { LOOPBACK } from '../stack/addresses';
 import { createDirectorySigner } from '../stand-ins/file-store/directory-signer';
@@ -48,7 +49,12 @@ export function buildCapture(fields: Pick<Capture, 'id' | 'orgId' | 'takerId'> &
 
 /** Stores a capture document owned by the technician, without its file. */
 export async function seedCapture(plant: Plant, fields: Partial<Capture> = {}): Promise<Capture> {
-  const capture = buildCapture({ id: randomUUID(), orgId: plant.orgId, takerId: plant.people.technician.id, ...fields });
+  const capture = buildCapture({
+    id: randomUUID(),
+    orgId: plant.orgId,
+    takerId: plant.people.technician.id,
+    ...fields,
+  });
   await plant.db.doc(`captures/${capture.id}`).set(capture);
   return capture;
 }
@@ -57,4 +63,9 @@ export async function seedCapture(plant: Plant, fields: Partial<Capture> = {}): 
 export async function listCaptures({ db, orgId }: Plant): Promise<Capture[]> {
   const { docs } = await db.collection('captures').where('orgId', '==', orgId).get();
   return docs.map((snapshot) => snapshot.data() as Capture).sort((a, b) => a.takenAt - b.takenAt);
+}
+
+export async function listRuns({ db, orgId }: Plant): Promise<Run[]> {
+  const { docs } = await db.collection('runs').where('orgId', '==', orgId).get();
+  return docs.map((snapshot) => snapshot.data() as Run);
 }

@@ -13,9 +13,16 @@ export function generateKey(fileName = 'photo.jpg'): string {
   return `plant/captures/${randomUUID()}/${fileName}`;
 }
 
-async function assertContent({ store, readUrl }: MediaStoreFixture, key: string, expected: Buffer | null): Promise<void> {
+async function assertContent(
+  { store, readUrl }: MediaStoreFixture,
+  key: string,
+  expected: Buffer | null,
+): Promise<void> {
   const actual = await store.getUrl(key).then(readUrl, () => null);
-  assert.ok(expected && actual ? expected.equals(Buffer.from(actual)) : expected === actual, `Unexpected content at key ${key}.`);
+  assert.ok(
+    expected && actual ? expected.equals(Buffer.from(actual)) : expected === actual,
+    `Unexpected content at key ${key}.`,
+  );
 }
 
 /** Test cases for every `MediaStore`, by title. Uses `node:assert`, because they run under both Vitest and Jest. */
@@ -28,8 +35,13 @@ export const MEDIA_STORE_CONTRACT: Record<string, (fixture: MediaStoreFixture) =
 
   async 'reports monotonic progress that ends at 1'({ store, createFile }) {
     const fractions: number[] = [];
-    await store.put(generateKey(), await createFile(randomBytes(300_000)), (fraction) => fractions.push(fraction));
-    assert.deepEqual(fractions, [...fractions].sort((a, b) => a - b));
+    await store.put(generateKey(), await createFile(randomBytes(300_000)), (fraction) =>
+      fractions.push(fraction),
+    );
+    assert.deepEqual(
+      fractions,
+      [...fractions].sort((a, b) => a - b),
+    );
     assert.equal(fractions.at(-1), 1);
   },
 
@@ -50,7 +62,9 @@ export const MEDIA_STORE_CONTRACT: Record<string, (fixture: MediaStoreFixture) =
 
   async 'separates concurrent puts of files with the same name'(fixture) {
     const files = Array.from({ length: 4 }, () => ({ key: generateKey(), bytes: randomBytes(2000) }));
-    await Promise.all(files.map(async ({ key, bytes }) => fixture.store.put(key, await fixture.createFile(bytes))));
+    await Promise.all(
+      files.map(async ({ key, bytes }) => fixture.store.put(key, await fixture.createFile(bytes))),
+    );
     await Promise.all(files.map(({ key, bytes }) => assertContent(fixture, key, bytes)));
   },
 

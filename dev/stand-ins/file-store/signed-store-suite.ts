@@ -4,13 +4,20 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createSignedUrlStore } from '@nearhand/media/signed-url-store';
-import { buildUploadHeaders, SIGNED_URL_TTL_SECONDS, type FileStore, type FileUploader, type MediaSigningApi } from '@nearhand/shared/offline';
+import {
+  buildUploadHeaders,
+  SIGNED_URL_TTL_SECONDS,
+  type FileStore,
+  type FileUploader,
+  type MediaSigningApi,
+} from '@nearhand/shared/offline';
 import { afterAll, describe, expect, test, vi } from 'vitest';
 import { generateKey, MEDIA_STORE_CONTRACT, type MediaStoreFixture } from './media-store-contract';
 
 const CONTENT = '0123456789';
 
-const uploadFile: FileUploader = async (url, file, { headers }) => (await fetch(url, { method: 'PUT', body: await readFile(file.uri), headers })).status;
+const uploadFile: FileUploader = async (url, file, { headers }) =>
+  (await fetch(url, { method: 'PUT', body: await readFile(file.uri), headers })).status;
 
 /** Defines the `MediaStore`, `FileStore` and signed-URL tests against the server that `files` signs for. */
 export function defineSignedStoreTests(files: FileStore): MediaStoreFixture {
@@ -20,7 +27,10 @@ export function defineSignedStoreTests(files: FileStore): MediaStoreFixture {
   const { sign } = files;
   const signingApi: MediaSigningApi = {
     signDownloads: (keys) => Promise.all(keys.map((key) => sign({ method: 'GET', key }))),
-    signUpload: async (key, size) => ({ putUrl: await sign({ method: 'PUT', key, size }), headUrl: await sign({ method: 'HEAD', key }) }),
+    signUpload: async (key, size) => ({
+      putUrl: await sign({ method: 'PUT', key, size }),
+      headUrl: await sign({ method: 'HEAD', key }),
+    }),
     remove: files.remove,
   };
   const fixture: MediaStoreFixture = {
@@ -48,7 +58,9 @@ export function defineSignedStoreTests(files: FileStore): MediaStoreFixture {
     test('rejects a put that a proxy answered with 200', async () => {
       const interceptedStore = createSignedUrlStore(signingApi, async () => 200);
       const file = await fixture.createFile(randomBytes(10));
-      await expect(interceptedStore.put(generateKey(), file)).rejects.toMatchObject({ messageKey: 'offline.errors.incomplete' });
+      await expect(interceptedStore.put(generateKey(), file)).rejects.toMatchObject({
+        messageKey: 'offline.errors.incomplete',
+      });
     });
   });
 
@@ -74,22 +86,43 @@ export function defineSignedStoreTests(files: FileStore): MediaStoreFixture {
 
   describe('signed URLs', () => {
     test('serve byte ranges with the stored type', async () => {
-      const response = await fetch(await sign({ method: 'GET', key: await storeVideo() }), { headers: { range: 'bytes=2-4' } });
-      expect([response.status, response.headers.get('content-type'), await response.text()]).toEqual([206, 'video/mp4', '234']);
+      const response = await fetch(await sign({ method: 'GET', key: await storeVideo() }), {
+        headers: { range: 'bytes=2-4' },
+      });
+      expect([response.status, response.headers.get('content-type'), await response.text()]).toEqual([
+        206,
+        'video/mp4',
+        '234',
+      ]);
     });
 
     test.each([
       { change: 'nothing', expectedStatus: 200 },
       { change: 'the size', body: `${CONTENT}!`, expectedStatus: 403 },
-      { change: 'the type', headers: { 'content-type': 'text/html', 'if-none-match': '*' }, expectedStatus: 403 },
-      { change: 'the precondition', headers: { 'content-type': 'image/jpeg', 'if-none-match': '"other"' }, expectedStatus: 403 },
+      {
+        change: 'the type',
+        headers: { 'content-type': 'text/html', 'if-none-match': '*' },
+        expectedStatus: 403,
+      },
+      {
+        change: 'the precondition',
+        headers: { 'content-type': 'image/jpeg', 'if-none-match': '"other"' },
+        expectedStatus: 403,
+      },
       { change: 'the key', targetKey: generateKey(), expectedStatus: 403 },
-    ])('answer $expectedStatus to an upload that changes $change', async ({ body = CONTENT, headers, targetKey, expectedStatus }) => {
-      const key = generateKey();
-      const url = (await sign({ method: 'PUT', key, size: CONTENT.length })).replace(key, targetKey ?? key);
-      const response = await fetch(url, { method: 'PUT', body, headers: headers ?? buildUploadHeaders(key) });
-      expect(response.status).toBe(expectedStatus);
-    });
+    ])(
+      'answer $expectedStatus to an upload that changes $change',
+      async ({ body = CONTENT, headers, targetKey, expectedStatus }) => {
+        const key = generateKey();
+        const url = (await sign({ method: 'PUT', key, size: CONTENT.length })).replace(key, targetKey ?? key);
+        const response = await fetch(url, {
+          method: 'PUT',
+          body,
+          headers: headers ?? buildUploadHeaders(key),
+        });
+        expect(response.status).toBe(expectedStatus);
+      },
+    );
 
     test('reject a method other than the signed one', async () => {
       const url = await sign({ method: 'GET', key: await storeVideo() });

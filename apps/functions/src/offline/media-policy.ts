@@ -1,4 +1,5 @@
 import { buildStorageKey, type Capture, type StorageKeyParts } from '@nearhand/shared/offline';
+import type { Call } from '@nearhand/shared/reach';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { MediaPolicy } from './media-policy.types';
 
@@ -8,9 +9,15 @@ async function findCapture(key: StorageKeyParts, db: Firestore): Promise<Capture
   return capture?.storageKey === buildStorageKey(key) ? capture : null;
 }
 
-/** Captures are evidence: members read them, the owner uploads until `done`, and nobody removes them. */
+/** Mirrors the `captures` rules. The owner uploads until the capture is `done`, and nobody removes evidence. */
 export const capturesMediaPolicy: MediaPolicy = {
-  canRead: async (_caller, key, db) => (await findCapture(key, db)) !== null,
+  async canRead(caller, key, db) {
+    const capture = await findCapture(key, db);
+    if (!capture) return false;
+    if (capture.runId !== null || capture.assetId !== null || capture.callId === null) return true;
+    const call = (await db.doc(`calls/${capture.callId}`).get()).data() as Call | undefined;
+    return call !== undefined && (call.assetId !== null || call.participantIds.includes(caller.id));
+  },
   async canWrite(caller, key, db) {
     const capture = await findCapture(key, db);
     return capture?.takerId === caller.id && capture.uploadState !== 'done';

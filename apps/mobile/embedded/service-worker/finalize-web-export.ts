@@ -11,7 +11,9 @@ async function listUrls(outputDirectory: string): Promise<string[]> {
   const entries = await readdir(outputDirectory, { recursive: true, withFileTypes: true });
   return entries
     .filter((entry) => entry.isFile())
-    .map(({ parentPath, name }) => `/${relative(outputDirectory, join(parentPath, name)).split(sep).join('/')}`)
+    .map(
+      ({ parentPath, name }) => `/${relative(outputDirectory, join(parentPath, name)).split(sep).join('/')}`,
+    )
     .filter((url) => url !== `/${SERVICE_WORKER_FILE}` && !EXCLUDED_URLS.some((pattern) => pattern.test(url)))
     .sort();
 }

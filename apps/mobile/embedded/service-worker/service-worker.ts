@@ -13,14 +13,18 @@ const RESERVED_PATHS = /^\/(__|\.well-known)\//;
 
 const manifest = self.PRECACHE_MANIFEST;
 // Metro can take longer than the timeout to bundle, which would serve outdated code.
-const networkFirst = new NetworkFirst({ networkTimeoutSeconds: manifest ? NETWORK_TIMEOUT_SECONDS : undefined });
+const networkFirst = new NetworkFirst({
+  networkTimeoutSeconds: manifest ? NETWORK_TIMEOUT_SECONDS : undefined,
+});
 
 if (manifest) precacheAndRoute(manifest);
 
 // Every screen's URL is served by the same HTML page.
 registerRoute(
   new NavigationRoute(
-    manifest ? createHandlerBoundToURL('/index.html') : ({ event }) => networkFirst.handle({ event, request: '/' }),
+    manifest
+      ? createHandlerBoundToURL('/index.html')
+      : ({ event }) => networkFirst.handle({ event, request: '/' }),
     { denylist: [RESERVED_PATHS, /^\/embedded\//] },
   ),
 );

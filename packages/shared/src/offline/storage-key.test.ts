@@ -5,8 +5,18 @@ import { buildStorageKey, MEDIA_DIRECTORIES, parseStorageKey } from './storage-k
 const VALID_KEY = 'plant/captures/one/photo.jpg';
 
 test('parseStorageKey inverts buildStorageKey', () => {
-  const keyParts = fc.record({ orgId: fc.uuid(), directory: fc.constantFrom(...MEDIA_DIRECTORIES), recordId: fc.uuid(), fileName: fc.uuid().map((id) => `${id}.jpg`) });
-  fc.assert(fc.property(keyParts, (parts) => { expect(parseStorageKey(buildStorageKey(parts))).toEqual(parts); }), { seed: 1 });
+  const keyParts = fc.record({
+    orgId: fc.uuid(),
+    directory: fc.constantFrom(...MEDIA_DIRECTORIES),
+    recordId: fc.uuid(),
+    fileName: fc.uuid().map((id) => `${id}.jpg`),
+  });
+  fc.assert(
+    fc.property(keyParts, (parts) => {
+      expect(parseStorageKey(buildStorageKey(parts))).toEqual(parts);
+    }),
+    { seed: 1 },
+  );
 });
 
 test('an accepted key is unchanged by URL normalization', () => {
@@ -21,6 +31,13 @@ test('an accepted key is unchanged by URL normalization', () => {
   );
 });
 
-test.each(['', 'plant/captures/../photo.jpg', 'plant/other/one/photo.jpg', `${VALID_KEY}/extra`, `/${VALID_KEY}`, 'plant/captures/one/photo'])('rejects %j', (key) => {
+test.each([
+  '',
+  'plant/captures/../photo.jpg',
+  'plant/other/one/photo.jpg',
+  `${VALID_KEY}/extra`,
+  `/${VALID_KEY}`,
+  'plant/captures/one/photo',
+])('rejects %j', (key) => {
   expect(parseStorageKey(key)).toBeNull();
 });

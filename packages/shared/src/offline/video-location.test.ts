@@ -16,7 +16,10 @@ function runFfmpeg(...options: string[]) {
 
 async function eraseLocation(video: Uint8Array) {
   const result = new Uint8Array(video);
-  const patches = await findLocationPatches(async (offset, length) => result.slice(offset, offset + length), video.length);
+  const patches = await findLocationPatches(
+    async (offset, length) => result.slice(offset, offset + length),
+    video.length,
+  );
   for (const { offset, bytes } of patches) result.set(bytes, offset);
   return result;
 }
@@ -32,7 +35,16 @@ describe.each([
   const erasedPath = join(directory, `erased-${fileName}`);
 
   beforeAll(async () => {
-    runFfmpeg('-f', 'lavfi', '-i', 'testsrc=size=64x48:rate=5:duration=1', '-metadata', `location=${LOCATION}`, ...options, originalPath);
+    runFfmpeg(
+      '-f',
+      'lavfi',
+      '-i',
+      'testsrc=size=64x48:rate=5:duration=1',
+      '-metadata',
+      `location=${LOCATION}`,
+      ...options,
+      originalPath,
+    );
     writeFileSync(erasedPath, await eraseLocation(readFileSync(originalPath)));
   }, 60_000);
 
@@ -43,19 +55,28 @@ describe.each([
   });
 
   test('keeps its frames', () => {
-    expect(runFfmpeg('-i', erasedPath, '-f', 'md5', '-')).toBe(runFfmpeg('-i', originalPath, '-f', 'md5', '-'));
+    expect(runFfmpeg('-i', erasedPath, '-f', 'md5', '-')).toBe(
+      runFfmpeg('-i', originalPath, '-f', 'md5', '-'),
+    );
   });
 
   test('is patched in bounds or reported as unreadable when corrupted', async () => {
     const original = readFileSync(originalPath);
     const offsets = fc.nat(original.length - 1);
     await fc.assert(
-      fc.asyncProperty(fc.array(fc.tuple(offsets, fc.nat(255))), fc.option(offsets), async (mutations, length) => {
-        const video = new Uint8Array(original);
-        for (const [offset, byte] of mutations) video[offset] = byte;
-        const outcome = await eraseLocation(video.slice(0, length ?? video.length)).then(() => 'patched', (error: Error) => error.message);
-        expect(['patched', 'offline.errors.unreadableVideo']).toContain(outcome);
-      }),
+      fc.asyncProperty(
+        fc.array(fc.tuple(offsets, fc.nat(255))),
+        fc.option(offsets),
+        async (mutations, length) => {
+          const video = new Uint8Array(original);
+          for (const [offset, byte] of mutations) video[offset] = byte;
+          const outcome = await eraseLocation(video.slice(0, length ?? video.length)).then(
+            () => 'patched',
+            (error: Error) => error.message,
+          );
+          expect(['patched', 'offline.errors.unreadableVideo']).toContain(outcome);
+        },
+      ),
       { seed: 1, numRuns: 200 },
     );
   });

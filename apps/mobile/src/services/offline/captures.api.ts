@@ -8,14 +8,13 @@ export interface CaptureFilter {
   stepId?: string | null;
   callId?: string | null;
   assetId?: string | null;
-  /** Without `runId` or `callId`, only the first MAX_IN_FILTER_SIZE ids are queried. */
+  /** Narrows the captures of `runId`, `callId` or `assetId`; it does not select any by itself. */
   captureIds?: readonly string[];
 }
 
 const CONTEXT_FIELDS = ['runId', 'stepId', 'callId', 'assetId'] as const;
 const MAX_CAPTURES_PER_JOB = 500;
 const MAX_CAPTURES_PER_ASSET = 30;
-const MAX_IN_FILTER_SIZE = 30;
 
 export function matchesFilter(capture: Capture, filter: CaptureFilter): boolean {
   const fields = CONTEXT_FIELDS.filter((field) => filter[field]);
@@ -36,7 +35,6 @@ export function createCapturesSource(
   if (captureIds?.length === 0) return null;
   if (runId) return createListSource(buildSpec(['runId', '==', runId]), { persist: true });
   if (callId) return createListSource(buildSpec(['callId', '==', callId]));
-  if (captureIds) return createListSource(buildSpec(['id', 'in', captureIds.slice(0, MAX_IN_FILTER_SIZE)]));
   if (!assetId) return null;
   return createListSource(
     {

@@ -7,7 +7,11 @@ afterEach(() => void vi.useRealTimers());
 async function startOnlineMonitor() {
   const states: ConnectionState[] = [];
   const isReachable = vi.fn(async () => true);
-  const monitor = startConnectionMonitor({ isReachable, isForeground: () => true, onStateChange: (state) => states.push(state) });
+  const monitor = startConnectionMonitor({
+    isReachable,
+    isForeground: () => true,
+    onStateChange: (state) => states.push(state),
+  });
   await vi.advanceTimersByTimeAsync(0);
   return { states, isReachable, monitor };
 }
