@@ -21,6 +21,7 @@ interface SigningRow extends Record<FileAction, Person[]> {
 }
 
 const EDITORS: Person[] = ['author', 'admin'];
+const PARTICIPANTS: Person[] = ['technician', 'expert'];
 
 let plant: Plant;
 let otherPlant: Plant;
@@ -44,6 +45,18 @@ async function isAllowed(callerPlant: Plant, person: Person, action: FileAction,
 const createCaptureKey = async (fields?: Parameters<typeof seedCapture>[1]) =>
   (await seedCapture(plant, fields)).storageKey;
 
+async function createBoardKey(state: 'active' | 'ended') {
+  const call = await seedCall(plant, { state, startedAt: Date.now() });
+  return `${plant.orgId}/boards/${call.id}/drawing.pdf`;
+}
+
+async function createKnowledgeKey(state: 'review' | 'published') {
+  const reference = plant.db.collection('knowledgeItems').doc();
+  const storageKey = `${plant.orgId}/knowledge/${reference.id}/source.pdf`;
+  await reference.set({ orgId: plant.orgId, state, storageKey, playbackKey: null, thumbnailKey: null, chapters: [], frames: [] });
+  return storageKey;
+}
+
 const ROWS: SigningRow[] = [
   {
     name: 'captures: queued',
@@ -62,7 +75,7 @@ const ROWS: SigningRow[] = [
   {
     name: 'captures: of a private call',
     createKey: async () => createCaptureKey({ callId: (await seedCall(plant)).id }),
-    read: ['technician', 'expert'],
+    read: PARTICIPANTS,
     upload: ['technician'],
     remove: [],
   },
@@ -109,6 +122,11 @@ const ROWS: SigningRow[] = [
     upload: EDITORS,
     remove: EDITORS,
   },
+  { name: 'boards: of an active call', createKey: () => createBoardKey('active'), read: PARTICIPANTS, upload: PARTICIPANTS, remove: [] },
+  { name: 'boards: of an ended call', createKey: () => createBoardKey('ended'), read: PARTICIPANTS, upload: [], remove: [] },
+  { name: 'knowledge: before the item exists', createKey: async () => `${plant.orgId}/knowledge/new/source.pdf`, read: EDITORS, upload: EDITORS, remove: EDITORS },
+  { name: 'knowledge: in review', createKey: () => createKnowledgeKey('review'), read: EDITORS, upload: [], remove: [] },
+  { name: 'knowledge: published', createKey: () => createKnowledgeKey('published'), read: PERSONS, upload: [], remove: [] },
 ];
 
 describe.each(ROWS)('$name', (row) => {

@@ -10,6 +10,7 @@ import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Row';
 import { CaptureThumbnail } from './CaptureThumbnail';
+import { MarkUpButton } from './MarkUpButton';
 import { MediaContent } from './MediaContent';
 import { ViewerModal } from './ViewerModal';
 
@@ -17,11 +18,12 @@ interface CaptureViewerProps {
   captures: Capture[];
   /** The element of `captures` to display. */
   capture: Capture;
+  canMarkUp: boolean;
   /** Called with null to close the viewer. */
   onSelect: (captureId: string | null) => void;
 }
 
-export function CaptureViewer({ captures, capture, onSelect }: CaptureViewerProps): ReactNode {
+export function CaptureViewer({ captures, capture, canMarkUp, onSelect }: CaptureViewerProps): ReactNode {
   const { t } = useTranslation();
   const iconColor = useTheme().colors.stage.text;
   const { formatDateTime } = useFormatters();
@@ -43,6 +45,7 @@ export function CaptureViewer({ captures, capture, onSelect }: CaptureViewerProp
       onClose={() => onSelect(null)}
       actions={
         isFileAvailable && (
+<>{canMarkUp && capture.type === 'photo' && <MarkUpButton photo={capture} />}
           <IconButton
             icon="download"
             color={iconColor}
@@ -50,7 +53,7 @@ export function CaptureViewer({ captures, capture, onSelect }: CaptureViewerProp
             disabled={exportCapture.busy}
             onPress={() => exportCapture.run(capture)}
           />
-        )
+</>        )
       }
     >
       {isFileAvailable ? (

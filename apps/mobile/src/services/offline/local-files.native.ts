@@ -55,6 +55,9 @@ export async function copyWithoutLocation(video: LocalFile): Promise<LocalFile> 
       handle.offset = offset;
       handle.writeBytes(bytes);
     }
+  } catch (error) {
+    deleteTemporaryFile(copy);
+    throw error;
   } finally {
     handle.close();
   }
