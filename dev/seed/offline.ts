@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createFileStore } from '@nearhand/media/s3';
 import type { Run } from '@nearhand/shared/instructions';
 import { buildStorageKey, type Capture, type FileStore } from '@nearhand/shared/offline';
+import { createFileDependencies } from '../../apps/functions/entry/files';
 import { LOOPBACK } from '../stack/addresses';
 import { createDirectorySigner } from '../stand-ins/file-store/directory-signer';
 import { setFaultMode, type FaultMode } from '../stand-ins/file-store/fault-modes';
@@ -11,8 +12,9 @@ function getFileStoreUrl({ ports }: Plant): string {
   return `http://${LOOPBACK}:${ports.files}`;
 }
 
-/** Direct access to the dev file store, without authorization. */
+/** Direct access to the file store that the functions use: the S3 server if FILES_BUCKET_URL is set. */
 export function getFileStore(plant: Plant): FileStore {
+  if (process.env.FILES_BUCKET_URL) return createFileDependencies({ settings: process.env }).files;
   return createFileStore(createDirectorySigner(getFileStoreUrl(plant)));
 }
 

@@ -15,6 +15,7 @@ import { createAsset } from '../../dev/seed/assets';
 import { getFileStore, listCaptures, setFileStoreMode } from '../../dev/seed/offline';
 import { test as baseTest, checkScreen, expect } from './fixtures';
 
+const QUOTA_BYTES = 1_000_000;
 const GEOLOCATION = { permissions: ['geolocation'], geolocation: { latitude: 48.8577, longitude: 2.295 } };
 
 const test = baseTest.extend<{ openAssetDetail: (options?: DeviceOptions) => Promise<Device> }>({
@@ -196,13 +197,12 @@ test.describe('captures', { tag: '@offline' }, () => {
   );
 
   test('full storage shows a warning and never evicts unsent work', async ({ plant, openAssetDetail }) => {
-    const { page, cdp, goOffline, goOnline } = await openAssetDetail();
+    const { page, goOffline, goOnline } = await openAssetDetail({ beforeLoad: ({ cdp }) => cdp.send('Storage.overrideQuotaForOrigin', { origin: APP_URL, quotaSize: QUOTA_BYTES }), context: { serviceWorkers: 'block' } });
     await goOffline();
     await queuePhotos(page, 1);
     const [queuedHash] = await hashQueuedFiles(page);
 
-    await cdp.send('Storage.overrideQuotaForOrigin', { origin: APP_URL, quotaSize: 1 });
-    await takePhoto(page, await drawGauge(70).toBuffer());
+    await takePhoto(page, Buffer.concat([await drawGauge(70).toBuffer(), Buffer.alloc(2 * QUOTA_BYTES)]));
 
     await expect(page.getByTestId('storage-banner').filter({ visible: true })).toContainText('full');
     await goOnline();

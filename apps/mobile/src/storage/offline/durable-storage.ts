@@ -25,7 +25,7 @@ export function getDurableStorage(
   area: DurableArea,
   onCacheEvicted: () => void,
 ): DurableStorage {
-  async function writeWithEviction(write: () => Promise<void>, evictableAreas = CACHE_AREAS): Promise<void> {
+  async function writeWithEviction(write: () => Promise<void>, evictableAreas: CacheArea[]): Promise<void> {
     try {
       await write();
     } catch (error) {
@@ -41,7 +41,8 @@ export function getDurableStorage(
   const records = getRecordStorage(userId, area);
   const files = getFileStorage(userId, area);
   return {
-    records: { ...records, write: (key, value) => writeWithEviction(() => records.write(key, value)) },
-    files: { ...files, write: (key, file) => writeWithEviction(() => files.write(key, file)) },
+    records: { ...records, write: (key, value) => writeWithEviction(() => records.write(key, value), CACHE_AREAS) },
+    // Evicting records would free too little space for a file, and would make the current run unusable offline.
+    files: { ...files, write: (key, file) => writeWithEviction(() => files.write(key, file), ['media']) },
   };
 }
