@@ -19,3 +19,4 @@ jest.mock('expo-notifications', () => ({
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
 }));
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));

@@ -129,6 +129,15 @@ export function defineSignedStoreTests(files: FileStore): MediaStoreFixture {
       expect((await fetch(url, { method: 'DELETE' })).status).toBe(403);
     });
 
+    test("pass a browser's CORS preflight for an upload", async () => {
+      const key = generateKey();
+      const response = await fetch(await sign({ method: 'PUT', key, size: 1 }), {
+        method: 'OPTIONS',
+        headers: { origin: 'http://app.test', 'access-control-request-method': 'PUT', 'access-control-request-headers': Object.keys(buildUploadHeaders(key)).join(',') },
+      });
+      expect(response.headers.get('access-control-allow-headers')).toMatch(/\*|if-none-match/i);
+    });
+
     test('expire', async () => {
       const key = await storeVideo();
       vi.useFakeTimers({ toFake: ['Date'], now: Date.now() - (SIGNED_URL_TTL_SECONDS + 60) * 1000 });

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { NavigationRouteContext } from '@react-navigation/native';
+import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useConnection } from '../../hooks/offline/useConnection';
@@ -16,14 +17,15 @@ interface BannerRowProps {
   title: string;
   detail: string;
   trailingText?: string;
-  onPress: () => void;
+  onPress?: () => void;
   testID: string;
 }
 
 function BannerRow({ tone, icon, title, detail, trailingText, onPress, testID }: BannerRowProps): ReactNode {
   const { colors } = useTheme();
+  const Frame = onPress ? Touchable : View;
   return (
-    <Touchable testID={testID} onPress={onPress} style={[styles.row, { backgroundColor: colors[tone].fill }]}>
+    <Frame testID={testID} {...(onPress && { onPress })} style={[styles.row, { backgroundColor: colors[tone].fill }]}>
       <Icon name={icon} tone="onFill" />
       <View style={styles.text}>
         <AppText bold tone="onFill">
@@ -38,7 +40,7 @@ function BannerRow({ tone, icon, title, detail, trailingText, onPress, testID }:
           {trailingText}
         </AppText>
       ) : null}
-    </Touchable>
+    </Frame>
   );
 }
 
@@ -50,6 +52,7 @@ function openOutbox(): void {
 export function ConnectionBanner(): ReactNode {
   const { t } = useTranslation();
   const { online } = useConnection();
+  const isOutboxOpen = useContext(NavigationRouteContext)?.name === 'Outbox';
   const unsentCount = useUnsentCount();
   const { hasFailures, storageWarning, dismissStorageWarning } = useSyncWarnings();
   return (
@@ -62,10 +65,10 @@ export function ConnectionBanner(): ReactNode {
           title={t('offline.banner.offline')}
           detail={t('offline.banner.offlineDetail')}
           trailingText={unsentCount > 0 ? t('offline.banner.queued', { total: unsentCount }) : undefined}
-          onPress={openOutbox}
+          onPress={isOutboxOpen ? undefined : openOutbox}
         />
       )}
-      {online && hasFailures && (
+      {online && hasFailures && !isOutboxOpen && (
         <BannerRow
           testID="sync-failure-banner"
           tone="warning"

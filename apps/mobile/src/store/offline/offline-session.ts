@@ -4,6 +4,7 @@ import { getAppDependencies } from '../../config/dependencies';
 import { CaptureIntake } from '../../services/offline/capture-intake';
 import { createOutboxRemote } from '../../services/offline/outbox.api';
 import { readPosition } from '../../services/offline/position';
+import { resolveOrNull } from '../../services/offline/resolve-or-null';
 import { clearCache, getDurableStorage } from '../../storage/offline/durable-storage';
 import { createInstanceCoordinator } from '../../storage/offline/instance-coordinator';
 import { markRecentlyUsed, writeCachedFile } from '../../storage/offline/media-cache';
@@ -11,6 +12,9 @@ import { selectMember } from '../session.slice';
 import { startListening, type AppThunk } from '../store';
 import { outboxChanged, outboxUnavailable, selectConnection, storageWarningChanged } from './offline.slice';
 import { requestPermission } from './permissions';
+
+/** An unanswered permission prompt must not keep a capture out of the outbox. */
+const LOCATION_PROMPT_TIMEOUT_MS = 15_000;
 
 /** The signed-in user's outbox and capture intake. */
 export interface OfflineSession {
@@ -51,11 +55,10 @@ function openSession(member: User, signal: AbortSignal): AppThunk<Promise<Offlin
       outbox,
       runExclusive: coordinator.runExclusive,
       isLocationShared: () => getState().preferences.shareLocation,
-      readPosition: () =>
-        dispatch(requestPermission('location')).then(
-          (granted) => (granted ? readPosition() : null),
-          () => null,
-        ),
+      async readPosition() {
+        const granted = await resolveOrNull(dispatch(requestPermission('location')), LOCATION_PROMPT_TIMEOUT_MS);
+        return granted ? readPosition() : null;
+      },
     });
     return { member, outbox, intake, signal };
   };
