@@ -3,7 +3,7 @@ import type { Browser } from '@playwright/test';
 import sharp from 'sharp';
 import { openSignedIn, type Device } from '../harness/device';
 import { waitForStep } from '../harness/instructions';
-import { drawGauge, takePhoto, waitForServiceWorker } from '../harness/offline';
+import { drawGauge, openCamera, waitForServiceWorker } from '../harness/offline';
 import { publishInstruction, seedRun } from '../seed/instructions';
 import { getFileStore, listCaptures, listRuns } from '../seed/offline';
 import { createPlant, type Plant } from '../seed/plant';
@@ -37,8 +37,13 @@ function drawPhoto(width: number): Promise<Buffer> {
 
 async function fingerprintPhoto(content: Uint8Array): Promise<string> {
   const { data, info } = await sharp(content).raw().toBuffer({ resolveWithObject: true });
-  const expected = await sharp(await drawPhoto(info.width)).raw().toBuffer();
-  const totalDifference = data.reduce((sum, value, index) => sum + Math.abs(value - (expected[index] ?? 0)), 0);
+  const expected = await sharp(await drawPhoto(info.width))
+    .raw()
+    .toBuffer();
+  const totalDifference = data.reduce(
+    (sum, value, index) => sum + Math.abs(value - (expected[index] ?? 0)),
+    0,
+  );
   return `photo=${totalDifference / data.length <= MAX_PIXEL_DIFFERENCE ? info.width : 'corrupt'}`;
 }
 
@@ -55,13 +60,19 @@ async function injectTransportFaults({ cdp }: Device, { ports }: Plant, random: 
     ]);
   });
   const urlPatterns = ['*documents:commit*', `*:${ports.functions}/*`, `*:${ports.files}/*`];
-  await cdp.send('Fetch.enable', { patterns: urlPatterns.map((urlPattern) => ({ urlPattern, requestStage: 'Response' })) });
+  await cdp.send('Fetch.enable', {
+    patterns: urlPatterns.map((urlPattern) => ({ urlPattern, requestStage: 'Response' })),
+  });
 }
 
 async function listStoredItems(plant: Plant, runId: string): Promise<string[]> {
   const answers = (await listRuns(plant)).find(({ id }) => id === runId)?.answers ?? [];
-  const captures = (await listCaptures(plant)).filter((capture) => capture.runId === runId && capture.uploadState === 'done');
-  const photos = await Promise.all(captures.map(({ storageKey }) => getFileStore(plant).read(storageKey).then(fingerprintPhoto)));
+  const captures = (await listCaptures(plant)).filter(
+    (capture) => capture.runId === runId && capture.uploadState === 'done',
+  );
+  const photos = await Promise.all(
+    captures.map(({ storageKey }) => getFileStore(plant).read(storageKey).then(fingerprintPhoto)),
+  );
   return [...answers.map(({ value }) => `answer=${value}`), ...photos];
 }
 
@@ -76,7 +87,12 @@ async function drainOutbox({ page, goOnline }: Device): Promise<void> {
   }
 }
 
-async function runSchedule(device: Device, plant: Plant, instruction: Instruction, seed: number): Promise<AuditResult> {
+async function runSchedule(
+  device: Device,
+  plant: Plant,
+  instruction: Instruction,
+  seed: number,
+): Promise<AuditResult> {
   const { page } = device;
   const random = new SeededRandom(seed);
   const run = await seedRun(plant, { instruction, steps: GAUGE_STEPS });
@@ -84,25 +100,31 @@ async function runSchedule(device: Device, plant: Plant, instruction: Instructio
   const acknowledged: string[] = [];
 
   /** Starts a write and returns a function that waits until the screen reports it as saved. */
-  async function startWrite(value: number): Promise<() => Promise<unknown>> {
+  async function startWrite(value: number, isDiskFull: boolean): Promise<() => Promise<unknown>> {
     if (random.nextBoolean(0.5)) {
       const stepNumber = Number((await page.getByTestId('step-number').innerText()).replace(/\D/g, ''));
       attempted.push(`answer=${value}`);
       await page.getByTestId('answer-number').fill(String(value));
+      if (isDiskFull) await page.evaluate(FULL_DISK_SCRIPT);
       await page.getByTestId('confirm-step').click();
       return () => waitForStep(page, stepNumber + 1).then(() => acknowledged.push(`answer=${value}`));
     }
     attempted.push(`photo=${value}`);
-    await takePhoto(page, await drawPhoto(value));
-    return () => page.locator('[data-testid=add-photo]:not([aria-busy=true])').waitFor().then(() => acknowledged.push(`photo=${value}`));
+    const returnFromCamera = await openCamera(page);
+    if (isDiskFull) await page.evaluate(FULL_DISK_SCRIPT);
+    await returnFromCamera(await drawPhoto(value));
+    return () =>
+      page
+        .locator('[data-testid=add-photo]:not([aria-busy=true])')
+        .waitFor()
+        .then(() => acknowledged.push(`photo=${value}`));
   }
 
   await page.goto(`/runs/${run.id}`);
   for (let writeIndex = 0; writeIndex < WRITE_COUNT; writeIndex += 1) {
     const fault = random.pickOne(FAULTS);
     await page.getByTestId('step-number').waitFor();
-    if (fault === 'full-disk') await page.evaluate(FULL_DISK_SCRIPT);
-    const waitUntilSaved = await startWrite(400 + writeIndex * 8);
+    const waitUntilSaved = await startWrite(400 + writeIndex * 8, fault === 'full-disk');
 
     if (fault === 'full-disk') await page.getByText('This device is full').first().waitFor();
     else if (fault !== 'kill-mid-write') await waitUntilSaved();

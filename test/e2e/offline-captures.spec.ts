@@ -197,7 +197,11 @@ test.describe('captures', { tag: '@offline' }, () => {
   );
 
   test('full storage shows a warning and never evicts unsent work', async ({ plant, openAssetDetail }) => {
-    const { page, goOffline, goOnline } = await openAssetDetail({ beforeLoad: ({ cdp }) => cdp.send('Storage.overrideQuotaForOrigin', { origin: APP_URL, quotaSize: QUOTA_BYTES }), context: { serviceWorkers: 'block' } });
+    const { page, goOffline, goOnline } = await openAssetDetail({
+      beforeLoad: ({ cdp }) =>
+        cdp.send('Storage.overrideQuotaForOrigin', { origin: APP_URL, quotaSize: QUOTA_BYTES }),
+      context: { serviceWorkers: 'block' },
+    });
     await goOffline();
     await queuePhotos(page, 1);
     const [queuedHash] = await hashQueuedFiles(page);

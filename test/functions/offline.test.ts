@@ -53,7 +53,15 @@ async function createBoardKey(state: 'active' | 'ended') {
 async function createKnowledgeKey(state: 'review' | 'published') {
   const reference = plant.db.collection('knowledgeItems').doc();
   const storageKey = `${plant.orgId}/knowledge/${reference.id}/source.pdf`;
-  await reference.set({ orgId: plant.orgId, state, storageKey, playbackKey: null, thumbnailKey: null, chapters: [], frames: [] });
+  await reference.set({
+    orgId: plant.orgId,
+    state,
+    storageKey,
+    playbackKey: null,
+    thumbnailKey: null,
+    chapters: [],
+    frames: [],
+  });
   return storageKey;
 }
 
@@ -122,11 +130,41 @@ const ROWS: SigningRow[] = [
     upload: EDITORS,
     remove: EDITORS,
   },
-  { name: 'boards: of an active call', createKey: () => createBoardKey('active'), read: PARTICIPANTS, upload: PARTICIPANTS, remove: [] },
-  { name: 'boards: of an ended call', createKey: () => createBoardKey('ended'), read: PARTICIPANTS, upload: [], remove: [] },
-  { name: 'knowledge: before the item exists', createKey: async () => `${plant.orgId}/knowledge/new/source.pdf`, read: EDITORS, upload: EDITORS, remove: EDITORS },
-  { name: 'knowledge: in review', createKey: () => createKnowledgeKey('review'), read: EDITORS, upload: [], remove: [] },
-  { name: 'knowledge: published', createKey: () => createKnowledgeKey('published'), read: PERSONS, upload: [], remove: [] },
+  {
+    name: 'boards: of an active call',
+    createKey: () => createBoardKey('active'),
+    read: PARTICIPANTS,
+    upload: PARTICIPANTS,
+    remove: [],
+  },
+  {
+    name: 'boards: of an ended call',
+    createKey: () => createBoardKey('ended'),
+    read: PARTICIPANTS,
+    upload: [],
+    remove: [],
+  },
+  {
+    name: 'knowledge: before the item exists',
+    createKey: async () => `${plant.orgId}/knowledge/new/source.pdf`,
+    read: EDITORS,
+    upload: EDITORS,
+    remove: EDITORS,
+  },
+  {
+    name: 'knowledge: in review',
+    createKey: () => createKnowledgeKey('review'),
+    read: EDITORS,
+    upload: [],
+    remove: [],
+  },
+  {
+    name: 'knowledge: published',
+    createKey: () => createKnowledgeKey('published'),
+    read: PERSONS,
+    upload: [],
+    remove: [],
+  },
 ];
 
 describe.each(ROWS)('$name', (row) => {

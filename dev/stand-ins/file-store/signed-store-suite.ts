@@ -133,7 +133,11 @@ export function defineSignedStoreTests(files: FileStore): MediaStoreFixture {
       const key = generateKey();
       const response = await fetch(await sign({ method: 'PUT', key, size: 1 }), {
         method: 'OPTIONS',
-        headers: { origin: 'http://app.test', 'access-control-request-method': 'PUT', 'access-control-request-headers': Object.keys(buildUploadHeaders(key)).join(',') },
+        headers: {
+          origin: 'http://app.test',
+          'access-control-request-method': 'PUT',
+          'access-control-request-headers': Object.keys(buildUploadHeaders(key)).join(','),
+        },
       });
       expect(response.headers.get('access-control-allow-headers')).toMatch(/\*|if-none-match/i);
     });

@@ -26,11 +26,21 @@ const mockRemote: OutboxRemote = {
 };
 
 jest.mock('../../services/offline/outbox.api', () => ({ createOutboxRemote: () => mockRemote }));
-jest.mock('expo-camera', () => ({ Camera: { getCameraPermissionsAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() } }));
+jest.mock('expo-camera', () => ({
+  Camera: { getCameraPermissionsAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() },
+}));
 jest.mock('expo-image-picker');
 jest.mock('expo-location');
 jest.mock('expo-image-manipulator', () => {
-  const image = { width: 4000, height: 3000, release: jest.fn(), saveAsync: async () => ({ ...mockCreateTemporaryFile('resized', 'photo.jpg', 'image/jpeg'), base64: 'AAAA' }) };
+  const image = {
+    width: 4000,
+    height: 3000,
+    release: jest.fn(),
+    saveAsync: async () => ({
+      ...mockCreateTemporaryFile('resized', 'photo.jpg', 'image/jpeg'),
+      base64: 'AAAA',
+    }),
+  };
   const context = {
     resize(size: unknown) {
       mockResize(size);
@@ -45,18 +55,27 @@ jest.mock('expo-image-manipulator', () => {
 const CONTEXT = { runId: 'run', stepId: 'step-7' };
 const putFile = jest.fn<Promise<void>, Parameters<MediaStore['put']>>();
 
-jest.mock('../../services/offline/captures.api', () => ({ ...jest.requireActual('../../services/offline/captures.api'), createCapturesSource: () => null }));
+jest.mock('../../services/offline/captures.api', () => ({
+  ...jest.requireActual('../../services/offline/captures.api'),
+  createCapturesSource: () => null,
+}));
 
 function mockPermission(permissionCall: unknown, granted: boolean) {
   (permissionCall as jest.Mock).mockResolvedValue({ granted });
 }
 
 function createCameraResult(content: string): ImagePickerResult {
-  return { canceled: false, assets: [{ ...createTemporaryFile(content, 'IMG_0001.jpg', 'image/jpeg'), width: 4000, height: 3000 }] };
+  return {
+    canceled: false,
+    assets: [{ ...createTemporaryFile(content, 'IMG_0001.jpg', 'image/jpeg'), width: 4000, height: 3000 }],
+  };
 }
 
 async function renderStrip() {
-  const { store } = renderSignedIn(<CaptureStrip filter={CONTEXT} context={CONTEXT} />, { ...TEST_MEMBER, id: generateId() });
+  const { store } = renderSignedIn(<CaptureStrip filter={CONTEXT} context={CONTEXT} />, {
+    ...TEST_MEMBER,
+    id: generateId(),
+  });
   const session = await act(() => store.dispatch(getOfflineSession()));
   return { store, session, getCaptures: () => selectLocalCaptures(store.getState()) };
 }
@@ -78,7 +97,9 @@ test('a photo is shrunk to 1920 px and queued with its step', async () => {
   await pressAddPhoto();
   await screen.findByText('Queued');
   expect(mockResize).toHaveBeenCalledWith({ width: 1920, height: 1440 });
-  expect(getCaptures()).toMatchObject([{ ...CONTEXT, type: 'photo', thumbnail: 'data:image/jpeg;base64,AAAA' }]);
+  expect(getCaptures()).toMatchObject([
+    { ...CONTEXT, type: 'photo', thumbnail: 'data:image/jpeg;base64,AAAA' },
+  ]);
 });
 
 test('an empty camera file asks for a retake and creates no capture', async () => {
@@ -141,11 +162,14 @@ test.each([
   { shareLocation: false, granted: true, expectedLatitude: null },
   { shareLocation: true, granted: false, expectedLatitude: null },
   { shareLocation: true, granted: true, expectedLatitude: 48 },
-])('latitude is $expectedLatitude with sharing $shareLocation and permission $granted', async ({ shareLocation, granted, expectedLatitude }) => {
-  mockPermission(requestForegroundPermissionsAsync, granted);
-  (getLastKnownPositionAsync as jest.Mock).mockResolvedValue({ coords: { latitude: 48, longitude: 2 } });
-  const { store, getCaptures } = await renderStrip();
-  act(() => void store.dispatch(preferencesChanged({ shareLocation })));
-  await pressAddPhoto();
-  await waitFor(() => expect(getCaptures()).toMatchObject([{ lat: expectedLatitude }]));
-});
+])(
+  'latitude is $expectedLatitude with sharing $shareLocation and permission $granted',
+  async ({ shareLocation, granted, expectedLatitude }) => {
+    mockPermission(requestForegroundPermissionsAsync, granted);
+    (getLastKnownPositionAsync as jest.Mock).mockResolvedValue({ coords: { latitude: 48, longitude: 2 } });
+    const { store, getCaptures } = await renderStrip();
+    act(() => void store.dispatch(preferencesChanged({ shareLocation })));
+    await pressAddPhoto();
+    await waitFor(() => expect(getCaptures()).toMatchObject([{ lat: expectedLatitude }]));
+  },
+);

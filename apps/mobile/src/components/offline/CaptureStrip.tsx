@@ -75,7 +75,14 @@ export function CaptureStrip({ filter, context, types = ALL_CAPTURE_TYPES }: Cap
         </Row>
       )}
       {context && <CaptureControls types={types} context={context} />}
-      {selected && <CaptureViewer captures={captures} capture={selected} canMarkUp={context !== undefined} onSelect={setSelectedId} />}
+      {selected && (
+        <CaptureViewer
+          captures={captures}
+          capture={selected}
+          canMarkUp={context !== undefined}
+          onSelect={setSelectedId}
+        />
+      )}
     </View>
   );
 }

@@ -45,15 +45,17 @@ export function CaptureViewer({ captures, capture, canMarkUp, onSelect }: Captur
       onClose={() => onSelect(null)}
       actions={
         isFileAvailable && (
-<>{canMarkUp && capture.type === 'photo' && <MarkUpButton photo={capture} />}
-          <IconButton
-            icon="download"
-            color={iconColor}
-            label={t('offline.viewer.save')}
-            disabled={exportCapture.busy}
-            onPress={() => exportCapture.run(capture)}
-          />
-</>        )
+          <>
+            {canMarkUp && capture.type === 'photo' && <MarkUpButton photo={capture} />}
+            <IconButton
+              icon="download"
+              color={iconColor}
+              label={t('offline.viewer.save')}
+              disabled={exportCapture.busy}
+              onPress={() => exportCapture.run(capture)}
+            />
+          </>
+        )
       }
     >
       {isFileAvailable ? (

@@ -25,7 +25,11 @@ function BannerRow({ tone, icon, title, detail, trailingText, onPress, testID }:
   const { colors } = useTheme();
   const Frame = onPress ? Touchable : View;
   return (
-    <Frame testID={testID} {...(onPress && { onPress })} style={[styles.row, { backgroundColor: colors[tone].fill }]}>
+    <Frame
+      testID={testID}
+      {...(onPress && { onPress })}
+      style={[styles.row, { backgroundColor: colors[tone].fill }]}
+    >
       <Icon name={icon} tone="onFill" />
       <View style={styles.text}>
         <AppText bold tone="onFill">

@@ -17,8 +17,21 @@ export function MarkUpButton({ photo }: { photo: Capture }): ReactNode {
   const [openedUri, setOpenedUri] = useState<string>();
   return (
     <>
-      <IconButton testID="mark-up-photo" icon="draw" color={colors.stage.text} label={t('marks.photo.title')} disabled={!uri} onPress={() => setOpenedUri(uri)} />
-      {openedUri !== undefined && <PhotoMarkup uri={uri ?? openedUri} onSave={(file) => addCapture(file, photo)} onClose={() => setOpenedUri(undefined)} />}
+      <IconButton
+        testID="mark-up-photo"
+        icon="draw"
+        color={colors.stage.text}
+        label={t('marks.photo.title')}
+        disabled={!uri}
+        onPress={() => setOpenedUri(uri)}
+      />
+      {openedUri !== undefined && (
+        <PhotoMarkup
+          uri={uri ?? openedUri}
+          onSave={(file) => addCapture(file, photo)}
+          onClose={() => setOpenedUri(undefined)}
+        />
+      )}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { translateMessage } from '@nearhand/shared/i18n';
 import { MAX_RETRY_COUNT, needsAttention, type OutboxEntry } from '@nearhand/shared/offline';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useConnection } from '../../hooks/offline/useConnection';
@@ -91,7 +91,7 @@ function EntryActions({ entry }: { entry: OutboxEntry }): ReactNode {
   );
 }
 
-export function OutboxEntryCard({ entry }: { entry: OutboxEntry }): ReactNode {
+export const OutboxEntryCard = memo(function OutboxEntryCard({ entry }: { entry: OutboxEntry }): ReactNode {
   const { t } = useTranslation();
   const { progress } = useOutboxEntry(entry.kind, entry.kind === 'run' ? entry.run.id : entry.capture.id);
   const display = getEntryDisplay(entry, progress, t);
@@ -118,6 +118,6 @@ export function OutboxEntryCard({ entry }: { entry: OutboxEntry }): ReactNode {
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({ thumbnail: { width: 44, height: 44 } });

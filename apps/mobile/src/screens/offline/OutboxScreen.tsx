@@ -68,6 +68,7 @@ export function OutboxScreen(): ReactNode {
       <FlatList
         tabIndex={0}
         data={sortedEntries}
+        windowSize={5}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <OutboxEntryCard entry={item} />}
         contentContainerStyle={[styles.content, { paddingBottom: spacing.lg + insets.bottom }]}

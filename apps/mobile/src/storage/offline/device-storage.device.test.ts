@@ -27,7 +27,8 @@ function downloadSite() {
     userId,
     site: 'North plant',
     signal: new AbortController().signal,
-    loadContent: (loadSource) => loadSource(createAsyncSource('site-keys', async () => [PHOTO_KEY, MODEL_KEY])),
+    loadContent: (loadSource) =>
+      loadSource(createAsyncSource('site-keys', async () => [PHOTO_KEY, MODEL_KEY])),
     onProgress: () => undefined,
   });
 }
@@ -62,10 +63,13 @@ describe('records', () => {
     const records = getRecordStorage(userId, 'outbox');
     await records.write('run', { revision: 1 });
     const { moveSync } = File.prototype;
-    jest.spyOn(File.prototype, 'moveSync').mockImplementationOnce(moveSync).mockImplementationOnce((target) => {
-      target.delete();
-      throw new Error('Killed.');
-    });
+    jest
+      .spyOn(File.prototype, 'moveSync')
+      .mockImplementationOnce(moveSync)
+      .mockImplementationOnce((target) => {
+        target.delete();
+        throw new Error('Killed.');
+      });
     await expect(records.write('run', { revision: 2 })).rejects.toThrow('Killed.');
     expect(await records.listKeys()).toEqual(['run']);
     expect(await records.read('run')).toEqual({ revision: 2 });
@@ -88,7 +92,9 @@ describe('a full disk', () => {
     const { files } = getDurableStorage(userId, 'outbox', jest.fn());
     await files.write('unsent.jpg', createPhoto());
     jest.spyOn(File.prototype, 'copy').mockRejectedValue(DISK_FULL_ERROR);
-    await expect(files.write('new.jpg', createPhoto())).rejects.toMatchObject({ messageKey: 'offline.errors.storageFull' });
+    await expect(files.write('new.jpg', createPhoto())).rejects.toMatchObject({
+      messageKey: 'offline.errors.storageFull',
+    });
     expect(await files.listKeys()).toEqual(['unsent.jpg']);
   });
 });
@@ -131,7 +137,10 @@ test('signing out clears the cache and keeps unsent files', async () => {
 });
 
 test('copyWithoutLocation erases the metadata box and keeps the media data', async () => {
-  const content = Buffer.concat([buildMp4Box('mdat', Buffer.from('frames')), buildMp4Box('moov', buildMp4Box('udta', Buffer.from('+48.8577')))]);
+  const content = Buffer.concat([
+    buildMp4Box('mdat', Buffer.from('frames')),
+    buildMp4Box('moov', buildMp4Box('udta', Buffer.from('+48.8577'))),
+  ]);
   const copy = await copyWithoutLocation(createTemporaryFile(content, 'video.mp4', 'video/mp4'));
   expect(new File(copy.uri).textSync()).toContain('frames');
   expect(new File(copy.uri).textSync()).not.toContain('+48.8577');
@@ -141,5 +150,8 @@ test('uploadFile uses the native streaming upload with the signed headers', asyn
   const upload = jest.spyOn(File.prototype, 'upload');
   const headers = buildUploadHeaders(PHOTO_KEY);
   expect(await uploadFile('https://store.test/photo', createPhoto(), { headers })).toBe(200);
-  expect(upload).toHaveBeenCalledWith('https://store.test/photo', expect.objectContaining({ httpMethod: 'PUT', headers }));
+  expect(upload).toHaveBeenCalledWith(
+    'https://store.test/photo',
+    expect.objectContaining({ httpMethod: 'PUT', headers }),
+  );
 });

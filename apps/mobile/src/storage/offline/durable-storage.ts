@@ -41,7 +41,10 @@ export function getDurableStorage(
   const records = getRecordStorage(userId, area);
   const files = getFileStorage(userId, area);
   return {
-    records: { ...records, write: (key, value) => writeWithEviction(() => records.write(key, value), CACHE_AREAS) },
+    records: {
+      ...records,
+      write: (key, value) => writeWithEviction(() => records.write(key, value), CACHE_AREAS),
+    },
     // Evicting records would free too little space for a file, and would make the current run unusable offline.
     files: { ...files, write: (key, file) => writeWithEviction(() => files.write(key, file), ['media']) },
   };

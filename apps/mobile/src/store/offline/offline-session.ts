@@ -56,7 +56,10 @@ function openSession(member: User, signal: AbortSignal): AppThunk<Promise<Offlin
       runExclusive: coordinator.runExclusive,
       isLocationShared: () => getState().preferences.shareLocation,
       async readPosition() {
-        const granted = await resolveOrNull(dispatch(requestPermission('location')), LOCATION_PROMPT_TIMEOUT_MS);
+        const granted = await resolveOrNull(
+          dispatch(requestPermission('location')),
+          LOCATION_PROMPT_TIMEOUT_MS,
+        );
         return granted ? readPosition() : null;
       },
     });

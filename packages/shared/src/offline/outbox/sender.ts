@@ -7,7 +7,7 @@ import { getStateAfterFailure } from './retry-policy';
 import { releaseFile, runCaptureStage, type CaptureStage } from './send-capture';
 
 /** Separate pools keep an answer from waiting behind a file, and a photo from waiting behind a video. */
-const POOL_CONCURRENCY = { record: 6, photo: 4, video: 1 };
+const POOL_CONCURRENCY = { record: 6, photo: 6, video: 1 };
 type Pool = keyof typeof POOL_CONCURRENCY;
 
 /** Delay before the send loop restarts after a storage error. */
