@@ -61,7 +61,7 @@ async function injectTransportFaults({ cdp }: Device, { ports }: Plant, random: 
   });
   const urlPatterns = ['*documents:commit*', `*:${ports.functions}/*`, `*:${ports.files}/*`];
   await cdp.send('Fetch.enable', {
-    patterns: urlPatterns.map((urlPattern) => ({ urlPattern, requestStage: 'Response' })),
+    patterns: urlPatterns.map((urlPattern) => ({ urlPattern, requestStage: 'Response' as const })),
   });
 }
 

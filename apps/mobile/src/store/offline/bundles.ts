@@ -1,12 +1,15 @@
 import { createKeyedMutex } from '@nearhand/shared/offline';
 import { loadSiteAssets } from '../../services/assets/offline-content';
 import { getServerTime } from '../../services/clock';
+import { createCatalogSource } from '../../services/instructions/instructions.api';
 import { loadPublishedInstructions } from '../../services/instructions/offline-content';
 import { downloadBundle } from '../../services/offline/download-bundle';
-import type { SourceLoader } from '../../services/offline/prefetch.types';
+import type { LoadOptions, SourceLoader } from '../../services/offline/prefetch.types';
+import type { Source } from '../../services/source.types';
 import { describeError } from '../../services/toast';
 import { readBundles, removeBundle } from '../../storage/offline/media-cache';
 import { pruneCachedRecords } from '../../storage/offline/record-cache';
+import type { LiveEntry } from '../live.slice';
 import type { AppThunk } from '../store';
 import { bundleChanged, bundleRemoved, type BundleStatus } from './bundles.slice';
 import { getOfflineSession } from './offline-session';
@@ -18,13 +21,17 @@ const RECORD_MAX_AGE_MS = 30 * 24 * HOUR_MS;
 const runExclusive = createKeyedMutex();
 
 /** A site includes the published instructions, because its assets cannot be worked on without them. */
-async function loadBundleContent(
-  orgId: string,
-  site: string | null,
-  loadSource: SourceLoader,
-): Promise<string[]> {
-  const assetKeys = site === null ? [] : await loadSiteAssets(orgId, site, loadSource);
-  return [...(await loadPublishedInstructions(orgId, loadSource)), ...assetKeys];
+function loadBundleContent(orgId: string, site: string | null, loadSource: SourceLoader): AppThunk<Promise<string[]>> {
+  return async (_dispatch, getState) => {
+    // `usePrefetch` keeps the catalog subscribed, so reusing its value costs no reads.
+    const loadWithLiveCatalog = <Value>(source: Source<Value>, options?: LoadOptions<Value>): Promise<Value> => {
+      const live = getState().live[source.key] as LiveEntry<Value> | undefined;
+      const isLiveCatalog = source.key === createCatalogSource(orgId).key && live?.savedAt === undefined;
+      return loadSource(source, isLiveCatalog ? { ...options, value: live?.data } : options);
+    };
+    const assetKeys = site === null ? [] : await loadSiteAssets(orgId, site, loadSource);
+    return [...(await loadPublishedInstructions(orgId, loadWithLiveCatalog)), ...assetKeys];
+  };
 }
 
 /** Copies the stored bundles into the Redux state. */
@@ -50,7 +57,7 @@ export function saveBundle(site: string | null): AppThunk<Promise<void>> {
         userId: member.id,
         site,
         signal,
-        loadContent: (loadSource) => loadBundleContent(member.orgId, site, loadSource),
+        loadContent: (loadSource) => dispatch(loadBundleContent(member.orgId, site, loadSource)),
         onProgress: (progress) => updateStatus({ progress }),
       }).catch((error: unknown) => updateStatus({ error: describeError(error) }));
       if (!signal.aborted) await dispatch(loadBundles());
