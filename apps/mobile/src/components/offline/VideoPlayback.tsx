@@ -1,7 +1,10 @@
 import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+
+/** In expo-video's web typings, `VideoView` requires a subtype of what `useVideoPlayer` is declared to return. */
+type ViewPlayer = ComponentProps<typeof VideoView>['player'];
 
 interface VideoPlaybackProps {
   uri: string;
@@ -14,7 +17,7 @@ export function VideoPlayback({ uri, label, onError }: VideoPlaybackProps): Reac
   useEventListener(player, 'statusChange', ({ status }) => status === 'error' && onError());
   return (
     <View testID="stored-video" role="group" aria-label={label} style={styles.frame}>
-      <VideoView player={player} nativeControls playsInline contentFit="contain" style={styles.video} />
+      <VideoView player={player as ViewPlayer} nativeControls playsInline contentFit="contain" style={styles.video} />
     </View>
   );
 }

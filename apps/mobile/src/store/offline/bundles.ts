@@ -21,10 +21,17 @@ const RECORD_MAX_AGE_MS = 30 * 24 * HOUR_MS;
 const runExclusive = createKeyedMutex();
 
 /** A site includes the published instructions, because its assets cannot be worked on without them. */
-function loadBundleContent(orgId: string, site: string | null, loadSource: SourceLoader): AppThunk<Promise<string[]>> {
+function loadBundleContent(
+  orgId: string,
+  site: string | null,
+  loadSource: SourceLoader,
+): AppThunk<Promise<string[]>> {
   return async (_dispatch, getState) => {
     // `usePrefetch` keeps the catalog subscribed, so reusing its value costs no reads.
-    const loadWithLiveCatalog = <Value>(source: Source<Value>, options?: LoadOptions<Value>): Promise<Value> => {
+    const loadWithLiveCatalog = <Value>(
+      source: Source<Value>,
+      options?: LoadOptions<Value>,
+    ): Promise<Value> => {
       const live = getState().live[source.key] as LiveEntry<Value> | undefined;
       const isLiveCatalog = source.key === createCatalogSource(orgId).key && live?.savedAt === undefined;
       return loadSource(source, isLiveCatalog ? { ...options, value: live?.data } : options);
