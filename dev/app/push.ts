@@ -13,6 +13,7 @@ export function createPushDependencies(): PushDependencies {
       getStatus: async () => ((await storedToken.read()) ? 'granted' : 'undetermined'),
       requestPermission: () => storedToken.write(`recorder-${generateId()}`),
       getAddress: async () => ({ platform: 'android', token: (await storedToken.read()) ?? '' }),
+      addAddressListener: () => () => undefined,
       unregister: async () => undefined,
     },
   };

@@ -1,201 +1,136 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import {
-  createCall,
-  EMPTY_SUBJECT,
-  PARTY_TIMEOUT_MS,
-  getCallResult,
-  RING_TIMEOUT_MS,
-  toStoredCallState,
-  routeCalls,
-  buildCallView,
-  type Call,
-  type CallParty,
-  type PartyStatus,
-} from '.';
+import { buildCallView, buildStoredCallView, getCallResult, isCallLive, PARTY_TIMEOUT_MS, RING_TIMEOUT_MS, toStoredCallState, type Call, type CallParty, type PartyStatus } from '.';
+import { buildCall, buildParty } from './__tests__/call-builders';
 
-const person = (id: string) => ({ id, name: id });
-const callFrom = (host: string, callees: string[], at = 0) =>
-  createCall(
-    `${host}-${at}`,
-    { ...person(host), orgId: 'plant', deviceId: `${host}-phone` },
-    { callees: callees.map(person), subject: EMPTY_SUBJECT },
-    at,
-  );
-const says = (id: string, status: PartyStatus, at: number, more: Partial<CallParty> = {}): CallParty => ({
-  id,
-  orgId: 'plant',
-  status,
-  deviceId: `${id}-phone`,
-  lowBandwidth: false,
-  joinedAt: status === 'joined' ? at : null,
-  changedAt: at,
-  seenAt: at,
-  ...more,
-});
-const settled = (call: Call, parties: CallParty[], now: number): Call => ({
-  ...call,
-  ...toStoredCallState(buildCallView(call, parties, now)),
-});
+function applyStoredState(call: Call, parties: readonly CallParty[], now: number): Call {
+  return { ...call, ...toStoredCallState(buildCallView(call, parties, now)) };
+}
 
-const direct = callFrom('tech', ['ann']);
-const toSeveral = callFrom('tech', ['ann', 'bob', 'cy']);
-const hostIn = says('tech', 'joined', 0);
+const directCall = buildCall('host', ['ann']);
+const hostParty = buildParty('host', 'joined', 0);
+const activeParties = [hostParty, buildParty('ann', 'joined', 5)];
+const hungUpParties = [hostParty, buildParty('ann', 'left', 9, { joinedAt: 5 })];
 
-describe('a call to one person', () => {
+describe('a call with one callee', () => {
   test.each([
-    ['rings', [], RING_TIMEOUT_MS - 1, 'ringing', null],
-    ['is missed after 45 s', [], RING_TIMEOUT_MS, 'missed', 'no-answer'],
-    ['is accepted', [hostIn, says('ann', 'joined', 5)], 6, 'active', null],
-    ['is declined', [says('ann', 'declined', 5)], 6, 'declined', 'declined'],
-    ['meets a busy line', [says('ann', 'busy', 5)], 6, 'missed', 'busy'],
-    ['is cancelled', [says('tech', 'left', 5)], 6, 'missed', 'cancelled'],
-    [
-      'stays cancelled if accepted a moment later',
-      [says('tech', 'left', 5), says('ann', 'joined', 6)],
-      7,
-      'missed',
-      'cancelled',
-    ],
-    ['is hung up', [hostIn, says('ann', 'left', 9, { joinedAt: 5 })], 10, 'ended', 'hung-up'],
-    [
-      'ends when its people vanish',
-      [hostIn, says('ann', 'joined', 5)],
-      PARTY_TIMEOUT_MS + 6,
-      'ended',
-      'lost',
-    ],
-  ] as const)('%s', (_name, parties, now, state, endReason) => {
-    expect(buildCallView(direct, parties, now)).toMatchObject({ state, endReason });
+    ['rings until the timeout', [], RING_TIMEOUT_MS - 1, 'ringing', null],
+    ['is missed at the timeout', [], RING_TIMEOUT_MS, 'missed', 'no-answer'],
+    ['is active once accepted', activeParties, 6, 'active', null],
+    ['is declined', [buildParty('ann', 'declined', 5)], 6, 'declined', 'declined'],
+    ['is missed when the callee is busy', [buildParty('ann', 'busy', 5)], 6, 'missed', 'busy'],
+    ['is missed when cancelled', [buildParty('host', 'left', 5)], 6, 'missed', 'cancelled'],
+    ['ignores an accept after the cancellation', [buildParty('host', 'left', 5), buildParty('ann', 'joined', 6)], 7, 'missed', 'cancelled'],
+    ['ends on hang-up', hungUpParties, 10, 'ended', 'hung-up'],
+    ['stays active within the heartbeat timeout', activeParties, PARTY_TIMEOUT_MS, 'active', null],
+    ['ends after the heartbeat timeout', activeParties, PARTY_TIMEOUT_MS + 1, 'ended', 'lost'],
+  ] as const)('%s', (_title, parties, now, state, endReason) => {
+    expect(buildCallView(directCall, parties, now)).toMatchObject({ state, endReason });
   });
 
-  test('reads differently from each side', () => {
-    const missed = settled(direct, [hostIn], RING_TIMEOUT_MS);
-    expect([
-      getCallResult(missed, 'tech', RING_TIMEOUT_MS),
-      getCallResult(missed, 'ann', RING_TIMEOUT_MS),
-    ]).toEqual(['no-answer', 'missed']);
-    const talked = settled(direct, [hostIn, says('ann', 'left', 9, { joinedAt: 5 })], 10);
-    expect([getCallResult(talked, 'tech', 10), getCallResult(talked, 'ann', 10)]).toEqual([
-      'outgoing',
-      'incoming',
-    ]);
-    expect(talked).toMatchObject({ answeredAt: 5, endedAt: 9 });
+  test('takes its answer and end times from the party documents', () => {
+    expect(applyStoredState(directCall, hungUpParties, 1000)).toMatchObject({ answeredAt: 5, endedAt: 9 });
+  });
+
+  test('is low-bandwidth while any joined party is', () => {
+    const parties = [hostParty, buildParty('ann', 'joined', 5, { lowBandwidth: true })];
+    expect(buildCallView(directCall, parties, 6).lowBandwidth).toBe(true);
+  });
+
+  test('is not a missed call when dropped after glare', () => {
+    expect(applyStoredState(directCall, [buildParty('host', 'crossed', 1)], 2)).toMatchObject({ endReason: 'crossed', missedIds: [] });
+  });
+
+  test.each([
+    ['no-answer', 'missed', [hostParty]],
+    ['outgoing', 'incoming', hungUpParties],
+    ['declined', 'declined', [buildParty('ann', 'declined', 5)]],
+    ['busy', 'missed', [buildParty('ann', 'busy', 5)]],
+    ['cancelled', 'missed', [buildParty('host', 'left', 5)]],
+  ])('is listed as %s for the host and %s for the callee', (hostResult, calleeResult, parties) => {
+    const call = applyStoredState(directCall, parties, RING_TIMEOUT_MS);
+    expect(['host', 'ann'].map((userId) => getCallResult(call, userId, RING_TIMEOUT_MS))).toEqual([hostResult, calleeResult]);
+  });
+
+  test.each([
+    ['missed', [hostParty]],
+    ['left', hungUpParties],
+    ['declined', [buildParty('ann', 'declined', 5)]],
+  ])('restores the callee status %s from the stored call alone', (expected, parties) => {
+    const view = buildStoredCallView(applyStoredState(directCall, parties, RING_TIMEOUT_MS));
+    expect(view.members[1]?.status).toBe(expected);
   });
 });
 
-describe('a ring for the first available', () => {
-  test('goes to the first to accept, and is no missed call for the others', () => {
-    const call = settled(toSeveral, [hostIn, says('ann', 'joined', 8), says('bob', 'joined', 7)], 9);
-    expect(call).toMatchObject({
-      state: 'active',
-      participantIds: ['tech', 'bob'],
-      joinedIds: ['tech', 'bob'],
-      missedIds: [],
-    });
-  });
-
-  test('rings on until the last has declined', () => {
-    const refusals = [says('ann', 'declined', 1), says('bob', 'busy', 2)];
-    expect(buildCallView(toSeveral, refusals, 3).state).toBe('ringing');
-    expect(buildCallView(toSeveral, [...refusals, says('cy', 'declined', 3)], 4).state).toBe('declined');
-  });
-
-  const answers = fc.uniqueArray(
-    fc
-      .tuple(
-        fc.constantFrom('ann', 'bob', 'cy'),
-        fc.constantFrom<PartyStatus>('joined', 'declined', 'busy'),
-        fc.integer({ min: 1, max: 4 }),
-      )
-      .map((answer) => says(...answer)),
+describe('a call with several callees', () => {
+  const groupCall = buildCall('host', ['ann', 'bob', 'cy']);
+  const rejections = [buildParty('ann', 'declined', 1), buildParty('bob', 'busy', 2)];
+  const partiesArbitrary = fc.uniqueArray(
+    fc.tuple(fc.constantFrom('ann', 'bob', 'cy'), fc.constantFrom<PartyStatus>('joined', 'declined', 'busy'), fc.integer({ min: 1, max: 4 })).map((fields) => buildParty(...fields)),
     { selector: ({ id }) => id },
   );
+  const assertForAllParties = (assertion: (parties: CallParty[], now: number) => void) =>
+    fc.assert(fc.property(partiesArbitrary, fc.constantFrom(5, RING_TIMEOUT_MS, 2 * PARTY_TIMEOUT_MS), assertion), { seed: 8 });
 
-  test('has one winner, whatever order the answers arrive in, and settling changes nobody’s view', () => {
-    fc.assert(
-      fc.property(answers, fc.constantFrom(5, RING_TIMEOUT_MS), (parties, now) => {
-        const once = settled(toSeveral, parties, now);
-        expect(settled(toSeveral, [...parties].reverse(), now)).toEqual(once);
-        expect(settled(once, parties, now)).toEqual(once);
-        expect(once.joinedIds).toHaveLength(parties.some(({ status }) => status === 'joined') ? 2 : 1);
-      }),
-      { seed: 8 },
-    );
-  });
-});
-
-describe('added people', () => {
-  const talking = [hostIn, says('ann', 'joined', 5)];
-  const withBob = {
-    ...settled(direct, talking, 6),
-    participantIds: ['tech', 'ann', 'bob'],
-    addedAt: { bob: 60_000 },
-  };
-
-  test('ring for 45 s from when they were added, without ending the call', () => {
-    expect(buildCallView(withBob, talking, 100_000).members.at(-1)?.status).toBe('ringing');
-    expect(settled(withBob, talking, 105_000)).toMatchObject({ state: 'active', missedIds: ['bob'] });
+  test('keeps only the first callee to accept, and records no missed call', () => {
+    const call = applyStoredState(groupCall, [hostParty, buildParty('ann', 'joined', 8), buildParty('bob', 'joined', 7)], 9);
+    expect(call).toMatchObject({ state: 'active', participantIds: ['host', 'bob'], missedIds: [] });
   });
 
-  test('can be rung again after declining', () => {
-    expect(
-      buildCallView(withBob, [...talking, says('bob', 'declined', 30_000)], 61_000).members.at(-1)?.status,
-    ).toBe('ringing');
+  test('rings while one callee has not replied', () => {
+    expect(buildCallView(groupCall, rejections, 3).state).toBe('ringing');
   });
 
-  test('carry the call on when the host leaves', () => {
-    const parties = [
-      says('tech', 'left', 70_000, { joinedAt: 0 }),
-      says('ann', 'joined', 5),
-      says('bob', 'joined', 61_000),
-    ];
-    expect(buildCallView(withBob, parties, 71_000).state).toBe('active');
-  });
-});
-
-describe('one person’s calls', () => {
-  const repliesOf = (...args: Parameters<typeof routeCalls>) =>
-    routeCalls(...args).replies.map(({ to, status }) => `${to.call.id} ${status}`);
-  const active = buildCallView(direct, [hostIn, says('ann', 'joined', 5)], 20);
-  const second = buildCallView(callFrom('bob', ['ann'], 10), [], 20);
-
-  test('the device in a call turns a second caller away', () => {
-    expect(routeCalls([second, active], 'ann', 'ann-phone').current).toMatchObject({ phase: 'active' });
-    expect(repliesOf([second, active], 'ann', 'ann-phone')).toEqual(['bob-10 busy']);
+  test('is declined once every callee has rejected it', () => {
+    expect(buildCallView(groupCall, [...rejections, buildParty('cy', 'declined', 3)], 4).state).toBe('declined');
   });
 
-  test('a second device rings too, and stops once the first has answered', () => {
-    expect(routeCalls([buildCallView(direct, [], 1)], 'ann', 'ann-desk').current?.phase).toBe('incoming');
-    expect(routeCalls([active], 'ann', 'ann-desk')).toMatchObject({
-      current: null,
-      elsewhere: { state: 'active' },
-      replies: [],
+  test('is joined by exactly one callee whenever any accepts', () => {
+    assertForAllParties((parties, now) => {
+      expect(applyStoredState(groupCall, parties, now).joinedIds).toHaveLength(parties.some(({ status }) => status === 'joined') ? 2 : 1);
     });
   });
 
-  test('of two who ring each other at once, exactly one gives way and picks up', () => {
-    fc.assert(
-      fc.property(fc.nat(3), fc.nat(3), (annAt, bobAt) => {
-        const views = [callFrom('ann', ['bob'], annAt), callFrom('bob', ['ann'], bobAt)].map((call) =>
-          buildCallView(call, [], 5),
-        );
-        const [kept, dropped] =
-          annAt <= bobAt ? [`ann-${annAt}`, `bob-${bobAt}`] : [`bob-${bobAt}`, `ann-${annAt}`];
-        expect([...repliesOf(views, 'ann', 'ann-phone'), ...repliesOf(views, 'bob', 'bob-phone')]).toEqual([
-          `${dropped} crossed`,
-          `${kept} joined`,
-        ]);
-      }),
-      { seed: 8 },
-    );
+  test('has a state that is independent of party order', () => {
+    assertForAllParties((parties, now) => {
+      expect(applyStoredState(groupCall, [...parties].reverse(), now)).toEqual(applyStoredState(groupCall, parties, now));
+    });
   });
 
-  test('the call that gave way is nobody’s missed call', () => {
-    expect(settled(direct, [says('tech', 'crossed', 1)], 2)).toMatchObject({
-      state: 'ended',
-      endReason: 'crossed',
-      missedIds: [],
+  test('stores its state idempotently', () => {
+    assertForAllParties((parties, now) => {
+      const stored = applyStoredState(groupCall, parties, now);
+      expect(applyStoredState(stored, parties, now)).toEqual(stored);
     });
+  });
+
+  test('is never revived by late party writes once its end is stored', () => {
+    const missedCall = applyStoredState(groupCall, [], RING_TIMEOUT_MS);
+    assertForAllParties((parties, now) => {
+      expect(isCallLive(buildCallView(missedCall, parties, now).state)).toBe(false);
+    });
+  });
+});
+
+describe('an added participant', () => {
+  const addedAt = 60_000;
+  const call = { ...applyStoredState(directCall, activeParties, 6), participantIds: ['host', 'ann', 'bob'], addedAt: { bob: addedAt } };
+
+  test('rings for the full timeout from the time of adding', () => {
+    expect(buildCallView(call, activeParties, addedAt + RING_TIMEOUT_MS - 1).members[2]?.status).toBe('ringing');
+  });
+
+  test('can miss the call without ending it', () => {
+    expect(applyStoredState(call, activeParties, addedAt + RING_TIMEOUT_MS)).toMatchObject({ state: 'active', missedIds: ['bob'] });
+  });
+
+  test('rings again when added after declining', () => {
+    const parties = [...activeParties, buildParty('bob', 'declined', addedAt - 1)];
+    expect(buildCallView(call, parties, addedAt + 1).members[2]?.status).toBe('ringing');
+  });
+
+  test('keeps the call active after the host leaves', () => {
+    const parties = [buildParty('host', 'left', 70_000, { joinedAt: 0 }), buildParty('ann', 'joined', 5), buildParty('bob', 'joined', 61_000)];
+    expect(buildCallView(call, parties, 71_000).state).toBe('active');
   });
 });

@@ -1,8 +1,7 @@
-import type { Asset } from '@nearhand/shared/assets';
-import type { Run } from '@nearhand/shared/instructions';
-import { MAX_SUBJECT_TEXT_LENGTH, type CallSubject } from '@nearhand/shared/reach';
-import { createDocumentSource } from '../../services/sources';
-import { useLive } from '../useLive';
+import { buildCallJob, type CallSubject } from '@nearhand/shared/reach';
+import { useAsset } from '../assets/useAsset';
+import { usePublishedSteps } from '../instructions/usePublishedSteps';
+import { useRun } from '../offline/useRun';
 
 export interface ResolvedSubject {
   subject: CallSubject;
@@ -12,29 +11,20 @@ export interface ResolvedSubject {
 }
 
 /** Builds the context that a callee sees from the caller's asset and run. */
-export function useCallSubject({
-  assetId,
-  runId,
-}: {
-  assetId?: string | null;
-  runId?: string | null;
-}): ResolvedSubject {
-  const run = useLive(runId ? createDocumentSource<Run>(`runs/${runId}`) : null);
-  const asset = useLive(assetId ? createDocumentSource<Asset>(`assets/${assetId}`) : null);
+export function useCallSubject(params: { assetId?: string | null; runId?: string | null }): ResolvedSubject {
+  const run = useRun(params.runId ?? null);
+  const steps = usePublishedSteps(run.data);
+  const assetId = params.assetId ?? run.data?.assetId;
+  const asset = useAsset(assetId);
+  const requestedSources = [params.runId && run, run.data && steps, assetId && asset];
   return {
     subject: {
       assetId: asset.data?.id ?? null,
       assetTag: asset.data?.tag ?? null,
       runId: run.data?.id ?? null,
-      job: run.data
-        ? {
-            title: run.data.instructionTitle.slice(0, MAX_SUBJECT_TEXT_LENGTH),
-            step: run.data.currentStepOrder,
-            answer: null,
-          }
-        : null,
+      job: run.data ? buildCallJob(run.data, steps.data ?? []) : null,
     },
     assetType: asset.data?.type ?? '',
-    loading: Boolean((assetId && asset.status === 'loading') || (runId && run.status === 'loading')),
+    loading: requestedSources.some((source) => source && source.status === 'loading'),
   };
 }
