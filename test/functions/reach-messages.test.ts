@@ -4,15 +4,29 @@ import { unregisterPushAddress } from '@nearhand/shared/reach';
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { createPlant, type Person, type Plant } from '../../dev/seed/plant';
 import { seedThread } from '../../dev/seed/reach';
-import { createMockContext, fetchNotifications, POLL_OPTIONS, readDocument, registerDevice } from './reach-helpers';
+import {
+  createMockContext,
+  fetchNotifications,
+  POLL_OPTIONS,
+  readDocument,
+  registerDevice,
+} from './reach-helpers';
 
 let plant: Plant;
 beforeAll(async () => void (plant = await createPlant()));
 
 describe('threads', () => {
-  const pollThread = (threadId: string) => expect.poll(() => readDocument(plant, `threads/${threadId}`), POLL_OPTIONS);
+  const pollThread = (threadId: string) =>
+    expect.poll(() => readDocument(plant, `threads/${threadId}`), POLL_OPTIONS);
   const sendTwoMessages = (recipient: Person) =>
-    seedThread(plant, ['technician', recipient], [{ sender: 'technician', text: 'First', sentAt: 1000 }, { sender: 'technician', text: 'Second', sentAt: Date.now() }]);
+    seedThread(
+      plant,
+      ['technician', recipient],
+      [
+        { sender: 'technician', text: 'First', sentAt: 1000 },
+        { sender: 'technician', text: 'Second', sentAt: Date.now() },
+      ],
+    );
 
   test('both users open the same thread', async () => {
     expect(await seedThread(plant, ['author', 'admin'])).toBe(await seedThread(plant, ['admin', 'author']));
@@ -20,7 +34,10 @@ describe('threads', () => {
 
   test('messages update the preview and the unread count of the recipient', async () => {
     const { technician, expert } = plant.people;
-    await pollThread(await sendTwoMessages('expert')).toMatchObject({ lastMessage: { text: 'Second' }, unread: { [technician.id]: 0, [expert.id]: 2 } });
+    await pollThread(await sendTwoMessages('expert')).toMatchObject({
+      lastMessage: { text: 'Second' },
+      unread: { [technician.id]: 0, [expert.id]: 2 },
+    });
   });
 
   test('a read receipt reduces the unread count', async () => {
@@ -33,7 +50,11 @@ describe('threads', () => {
   test('the recipient receives a push with the thread path', async () => {
     const token = await registerDevice(plant, 'author');
     const threadId = await sendTwoMessages('author');
-    await expect.poll(() => fetchNotifications(token), POLL_OPTIONS).toMatchObject([{ kind: 'message', title: 'Demo Technician', body: 'Second', path: `messages/${threadId}` }]);
+    await expect
+      .poll(() => fetchNotifications(token), POLL_OPTIONS)
+      .toMatchObject([
+        { kind: 'message', title: 'Demo Technician', body: 'Second', path: `messages/${threadId}` },
+      ]);
   });
 });
 
@@ -49,7 +70,13 @@ describe('notifyUser', () => {
       idempotencyKey: randomUUID(),
       userId: plant.people.technician2.id,
       expiresAt: Date.now() + 3_600_000,
-      buildNotification: (t) => ({ kind: 'incoming-call', title: t('reach.incoming.title'), body: '', path: 'calls', tag: 'call-1' }),
+      buildNotification: (t) => ({
+        kind: 'incoming-call',
+        title: t('reach.incoming.title'),
+        body: '',
+        path: 'calls',
+        tag: 'call-1',
+      }),
     };
     await updateUser({ active: true, language: 'en' });
     await registerDevice(plant, 'technician2', token);
@@ -82,7 +109,10 @@ describe('notifyUser', () => {
 
   test.each([
     ['another user has signed in on the device', () => registerDevice(plant, 'admin', token)],
-    ['the device has signed out', () => plant.invokeAs('technician2', unregisterPushAddress, { address: { platform: 'android', token } })],
+    [
+      'the device has signed out',
+      () => plant.invokeAs('technician2', unregisterPushAddress, { address: { platform: 'android', token } }),
+    ],
     ['the user has been removed', () => updateUser({ active: false })],
     ['the event has expired', async () => context.now.mockReturnValue(event.expiresAt)],
   ])('sends nothing when %s', async (_title, arrange) => {

@@ -11,13 +11,24 @@ import { createMockContext, fetchNotifications, readDocument, registerDevice } f
 let plant: Plant;
 beforeAll(async () => void (plant = await createPlant()));
 
-const buildInput = (note: string = randomUUID()) => ({ toId: plant.people.expert.id, note, assetId: null, runId: null, job: null });
+const buildInput = (note: string = randomUUID()) => ({
+  toId: plant.people.expert.id,
+  note,
+  assetId: null,
+  runId: null,
+  job: null,
+});
 const sendRequest = (note?: string) => plant.invokeAs('technician', requestCall, buildInput(note));
-const readRequest = async (requestId: string) => (await readDocument(plant, `callRequests/${requestId}`)) as CallRequest;
-const fetchMailsContaining = async (text: string) => (await fetchMailsTo(plant.people.expert.email)).filter((mail) => mail.text.includes(text));
+const readRequest = async (requestId: string) =>
+  (await readDocument(plant, `callRequests/${requestId}`)) as CallRequest;
+const fetchMailsContaining = async (text: string) =>
+  (await fetchMailsTo(plant.people.expert.email)).filter((mail) => mail.text.includes(text));
 
 function sendRequestInProcess(context: ReachContext, note?: string) {
-  return requestCallHandler.run(buildInput(note) as never, { ...context, member: plant.people.technician } as never) as ReturnType<typeof sendRequest>;
+  return requestCallHandler.run(
+    buildInput(note) as never,
+    { ...context, member: plant.people.technician } as never,
+  ) as ReturnType<typeof sendRequest>;
 }
 
 test('the e-mail contains the join link', async () => {
@@ -45,7 +56,9 @@ test('a note of 501 characters is rejected', async () => {
 test('the recipient receives a push with the join path', async () => {
   const token = await registerDevice(plant, 'expert');
   const { requestId } = await sendRequest();
-  expect(await fetchNotifications(token)).toMatchObject([{ kind: 'call-request', path: `join/${requestId}` }]);
+  expect(await fetchNotifications(token)).toMatchObject([
+    { kind: 'call-request', path: `join/${requestId}` },
+  ]);
 });
 
 test.each([
@@ -89,7 +102,11 @@ describe('when the mail server rejects the e-mail', () => {
 
   test('a retry task is enqueued', async () => {
     const { context, requestId } = await sendFailingRequest();
-    expect(context.enqueueTask).toHaveBeenCalledWith('checkRequest', expect.objectContaining({ requestId }), 16);
+    expect(context.enqueueTask).toHaveBeenCalledWith(
+      'checkRequest',
+      expect.objectContaining({ requestId }),
+      16,
+    );
   });
 
   test('a successful retry sets emailSentAt', async () => {
@@ -108,6 +125,10 @@ describe('when the mail server rejects the e-mail', () => {
   test('the e-mail fails after five retries', async () => {
     const { context, requestId } = await sendFailingRequest();
     for (let retryCount = 0; retryCount < 5; retryCount += 1) await runNextRetry(context, requestId);
-    expect(await readRequest(requestId)).toMatchObject({ emailState: 'failed', emailAttempts: 6, emailDueAt: null });
+    expect(await readRequest(requestId)).toMatchObject({
+      emailState: 'failed',
+      emailAttempts: 6,
+      emailDueAt: null,
+    });
   });
 });

@@ -6,16 +6,46 @@ const PAST_TIMESTAMP = Timestamp.fromMillis(1000);
 const FUTURE_MS = Date.now() + 86_400_000;
 
 const call = {
-  ...createCall('call1', { id: 'owner', name: 'owner', orgId: ORG, deviceId: 'phone' }, { callees: [{ id: 'peer', name: 'peer' }], subject: EMPTY_SUBJECT }, 0),
+  ...createCall(
+    'call1',
+    { id: 'owner', name: 'owner', orgId: ORG, deviceId: 'phone' },
+    { callees: [{ id: 'peer', name: 'peer' }], subject: EMPTY_SUBJECT },
+    0,
+  ),
   startedAt: serverTimestamp(),
 };
 const incomingCall = { ...call, hostId: 'peer', calleeIds: ['owner'] };
-const party = { id: 'owner', orgId: ORG, status: 'joined', deviceId: 'phone', lowBandwidth: false, joinedAt: serverTimestamp(), changedAt: serverTimestamp(), seenAt: serverTimestamp() };
-const request = { id: 'request1', orgId: ORG, fromId: 'peer', toId: 'owner', memberIds: PARTICIPANTS, note: 'Leak', state: 'pending', expiresAt: FUTURE_MS };
+const party = {
+  id: 'owner',
+  orgId: ORG,
+  status: 'joined',
+  deviceId: 'phone',
+  lowBandwidth: false,
+  joinedAt: serverTimestamp(),
+  changedAt: serverTimestamp(),
+  seenAt: serverTimestamp(),
+};
+const request = {
+  id: 'request1',
+  orgId: ORG,
+  fromId: 'peer',
+  toId: 'owner',
+  memberIds: PARTICIPANTS,
+  note: 'Leak',
+  state: 'pending',
+  expiresAt: FUTURE_MS,
+};
 const thread = { id: 'thread1', orgId: ORG, memberIds: PARTICIPANTS, unread: {} };
 
-const buildOwnerFilters = (field: string): RuleRow['where'] => [['orgId', '==', ORG], [field, 'array-contains', 'owner']];
-const buildStatusChange = (status: string) => ({ status, changedAt: serverTimestamp(), seenAt: serverTimestamp() });
+const buildOwnerFilters = (field: string): RuleRow['where'] => [
+  ['orgId', '==', ORG],
+  [field, 'array-contains', 'owner'],
+];
+const buildStatusChange = (status: string) => ({
+  status,
+  changedAt: serverTimestamp(),
+  seenAt: serverTimestamp(),
+});
 const buildRequestAnswer = (name: string, requestFields: object) => ({
   name,
   create: { requestId: 'request1', note: 'Leak' },
@@ -47,7 +77,10 @@ export const rows: RuleRow[] = [
       { name: 'a client-chosen startedAt', create: { startedAt: PAST_TIMESTAMP } },
       { name: 'a false caller name', create: { names: { owner: 'admin', peer: 'peer' } } },
       { name: 'a participant who is not a callee', create: { participantIds: ['owner', 'peer', 'admin'] } },
-      { name: 'a call to oneself', create: { calleeIds: ['owner'], participantIds: ['owner', 'owner'], names: { owner: 'owner' } } },
+      {
+        name: 'a call to oneself',
+        create: { calleeIds: ['owner'], participantIds: ['owner', 'owner'], names: { owner: 'owner' } },
+      },
       { name: 'a note without a request', create: { note: 'Leak' } },
       buildRequestAnswer('answering an expired request', { expiresAt: 1000 }),
       buildRequestAnswer('answering an accepted request', { state: 'accepted' }),
@@ -55,7 +88,15 @@ export const rows: RuleRow[] = [
     ],
     allowed: [
       buildRequestAnswer('answering a pending request', {}),
-      { name: 'a call about a run', create: { assetId: 'asset1', assetTag: 'PMP-014', runId: 'run1', job: { title: 'Bearing check', step: 2, answer: '85 °C' } } },
+      {
+        name: 'a call about a run',
+        create: {
+          assetId: 'asset1',
+          assetTag: 'PMP-014',
+          runId: 'run1',
+          job: { title: 'Bearing check', step: 2, answer: '85 °C' },
+        },
+      },
     ],
   },
   {
@@ -63,7 +104,10 @@ export const rows: RuleRow[] = [
     path: 'calls/call1',
     data: { ...call, assetId: 'asset1' },
     validUpdate: { outcome: 'Fixed' },
-    where: [['orgId', '==', ORG], ['assetId', '==', 'asset1']],
+    where: [
+      ['orgId', '==', ORG],
+      ['assetId', '==', 'asset1'],
+    ],
     allow: { get: MEMBERS, list: MEMBERS },
   },
   {
@@ -75,12 +119,28 @@ export const rows: RuleRow[] = [
     ownerField: 'id',
     allow: { get: PARTICIPANTS, list: PARTICIPANTS, create: ['owner'], update: ['owner'] },
     denied: [
-      { name: 'joining uninvited', create: {}, existingDocuments: { 'calls/call1': { ...incomingCall, participantIds: ['peer', 'expert'] } } },
-      { name: 'joining after the ring timeout', create: {}, existingDocuments: { 'calls/call1': { ...incomingCall, startedAt: PAST_TIMESTAMP } } },
-      { name: 'joining a cancelled call', create: {}, existingDocuments: { 'calls/call1': { ...incomingCall, state: 'missed' } } },
+      {
+        name: 'joining uninvited',
+        create: {},
+        existingDocuments: { 'calls/call1': { ...incomingCall, participantIds: ['peer', 'expert'] } },
+      },
+      {
+        name: 'joining after the ring timeout',
+        create: {},
+        existingDocuments: { 'calls/call1': { ...incomingCall, startedAt: PAST_TIMESTAMP } },
+      },
+      {
+        name: 'joining a cancelled call',
+        create: {},
+        existingDocuments: { 'calls/call1': { ...incomingCall, state: 'missed' } },
+      },
       { name: 'a backdated joinedAt', create: { joinedAt: PAST_TIMESTAMP } },
       { name: 'declining after another device accepted', update: buildStatusChange('declined') },
-      { name: 'accepting after another device accepted', stored: { joinedAt: PAST_TIMESTAMP }, update: { ...party, deviceId: 'desktop' } },
+      {
+        name: 'accepting after another device accepted',
+        stored: { joinedAt: PAST_TIMESTAMP },
+        update: { ...party, deviceId: 'desktop' },
+      },
       { name: 'rejoining after leaving', stored: { status: 'left' }, update: buildStatusChange('joined') },
     ],
     allowed: [
@@ -91,7 +151,9 @@ export const rows: RuleRow[] = [
         name: 'rejoining after being added again',
         stored: { status: 'left', changedAt: PAST_TIMESTAMP },
         update: buildStatusChange('joined'),
-        existingDocuments: { 'calls/call1': { ...incomingCall, state: 'active', addedAt: { owner: FUTURE_MS } } },
+        existingDocuments: {
+          'calls/call1': { ...incomingCall, state: 'active', addedAt: { owner: FUTURE_MS } },
+        },
       },
     ],
   },
@@ -101,11 +163,32 @@ export const rows: RuleRow[] = [
     validUpdate: { seenUpTo: 2 },
     allow: { get: ['owner'], create: ['owner'], update: ['owner'] },
   },
-  { path: 'callRequests/request1', data: request, validUpdate: { state: 'accepted' }, where: buildOwnerFilters('memberIds'), allow: { get: PARTICIPANTS, list: ['owner'] } },
-  { path: 'threads/thread1', data: thread, validUpdate: { unread: { owner: 0 } }, where: buildOwnerFilters('memberIds'), allow: { get: PARTICIPANTS, list: ['owner'] } },
+  {
+    path: 'callRequests/request1',
+    data: request,
+    validUpdate: { state: 'accepted' },
+    where: buildOwnerFilters('memberIds'),
+    allow: { get: PARTICIPANTS, list: ['owner'] },
+  },
+  {
+    path: 'threads/thread1',
+    data: thread,
+    validUpdate: { unread: { owner: 0 } },
+    where: buildOwnerFilters('memberIds'),
+    allow: { get: PARTICIPANTS, list: ['owner'] },
+  },
   {
     path: 'threads/thread1/messages/message1',
-    data: { id: 'message1', orgId: ORG, threadId: 'thread1', callId: null, senderId: 'owner', senderName: 'owner', text: 'Hello', sentAt: serverTimestamp() },
+    data: {
+      id: 'message1',
+      orgId: ORG,
+      threadId: 'thread1',
+      callId: null,
+      senderId: 'owner',
+      senderName: 'owner',
+      text: 'Hello',
+      sentAt: serverTimestamp(),
+    },
     validUpdate: { text: 'Edited' },
     existingDocuments: { 'threads/thread1': thread },
     where: [],
@@ -135,5 +218,10 @@ export const rows: RuleRow[] = [
       { name: 'a receipt for future messages', create: { deliveredUpTo: FUTURE_MS } },
     ],
   },
-  ...['pushTokens', 'pushLog', 'latestCallRequests'].map((collection) => ({ path: `${collection}/entry1`, data: { orgId: ORG, userId: 'owner' }, validUpdate: { userId: 'peer' }, allow: {} })),
+  ...['pushTokens', 'pushLog', 'latestCallRequests'].map((collection) => ({
+    path: `${collection}/entry1`,
+    data: { orgId: ORG, userId: 'owner' },
+    validUpdate: { userId: 'peer' },
+    allow: {},
+  })),
 ];

@@ -3,8 +3,13 @@ import { expect, test } from 'vitest';
 import { buildCallView, routeCalls, type CallView } from '.';
 import { buildCall, buildParty } from './__tests__/call-builders';
 
-const getReplies = (views: CallView[], userId: string) => routeCalls(views, userId, `${userId}-phone`).replies.map(({ to, status }) => `${to.call.id} ${status}`);
-const activeView = buildCallView(buildCall('host', ['ann']), [buildParty('host', 'joined', 0), buildParty('ann', 'joined', 5)], 20);
+const getReplies = (views: CallView[], userId: string) =>
+  routeCalls(views, userId, `${userId}-phone`).replies.map(({ to, status }) => `${to.call.id} ${status}`);
+const activeView = buildCallView(
+  buildCall('host', ['ann']),
+  [buildParty('host', 'joined', 0), buildParty('ann', 'joined', 5)],
+  20,
+);
 const ringingView = buildCallView(buildCall('bob', ['ann'], 10), [], 20);
 
 test('an active call stays current when a second call arrives', () => {
@@ -25,7 +30,11 @@ test.each(['ann-phone', 'ann-desktop'])('an incoming call rings on %s', (deviceI
 });
 
 test('a second device stops ringing once the first has accepted', () => {
-  expect(routeCalls([activeView], 'ann', 'ann-desktop')).toMatchObject({ current: null, otherDeviceCall: { state: 'active' }, replies: [] });
+  expect(routeCalls([activeView], 'ann', 'ann-desktop')).toMatchObject({
+    current: null,
+    otherDeviceCall: { state: 'active' },
+    replies: [],
+  });
 });
 
 test('in glare, exactly one caller drops their call and accepts the other', () => {
@@ -35,7 +44,10 @@ test('in glare, exactly one caller drops their call and accepts the other', () =
       const bobCall = buildCall('bob', ['ann'], bobStartedAt);
       const views = [annCall, bobCall].map((call) => buildCallView(call, [], 5));
       const [earlier, later] = annStartedAt <= bobStartedAt ? [annCall, bobCall] : [bobCall, annCall];
-      expect([...getReplies(views, 'ann'), ...getReplies(views, 'bob')]).toEqual([`${later.id} crossed`, `${earlier.id} joined`]);
+      expect([...getReplies(views, 'ann'), ...getReplies(views, 'bob')]).toEqual([
+        `${later.id} crossed`,
+        `${earlier.id} joined`,
+      ]);
     }),
     { seed: 8 },
   );

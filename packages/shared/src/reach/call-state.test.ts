@@ -1,6 +1,17 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { buildCallView, buildStoredCallView, getCallResult, isCallLive, PARTY_TIMEOUT_MS, RING_TIMEOUT_MS, toStoredCallState, type Call, type CallParty, type PartyStatus } from '.';
+import {
+  buildCallView,
+  buildStoredCallView,
+  getCallResult,
+  isCallLive,
+  PARTY_TIMEOUT_MS,
+  RING_TIMEOUT_MS,
+  toStoredCallState,
+  type Call,
+  type CallParty,
+  type PartyStatus,
+} from '.';
 import { buildCall, buildParty } from './__tests__/call-builders';
 
 function applyStoredState(call: Call, parties: readonly CallParty[], now: number): Call {
@@ -20,7 +31,13 @@ describe('a call with one callee', () => {
     ['is declined', [buildParty('ann', 'declined', 5)], 6, 'declined', 'declined'],
     ['is missed when the callee is busy', [buildParty('ann', 'busy', 5)], 6, 'missed', 'busy'],
     ['is missed when cancelled', [buildParty('host', 'left', 5)], 6, 'missed', 'cancelled'],
-    ['ignores an accept after the cancellation', [buildParty('host', 'left', 5), buildParty('ann', 'joined', 6)], 7, 'missed', 'cancelled'],
+    [
+      'ignores an accept after the cancellation',
+      [buildParty('host', 'left', 5), buildParty('ann', 'joined', 6)],
+      7,
+      'missed',
+      'cancelled',
+    ],
     ['ends on hang-up', hungUpParties, 10, 'ended', 'hung-up'],
     ['stays active within the heartbeat timeout', activeParties, PARTY_TIMEOUT_MS, 'active', null],
     ['ends after the heartbeat timeout', activeParties, PARTY_TIMEOUT_MS + 1, 'ended', 'lost'],
@@ -38,7 +55,10 @@ describe('a call with one callee', () => {
   });
 
   test('is not a missed call when dropped after glare', () => {
-    expect(applyStoredState(directCall, [buildParty('host', 'crossed', 1)], 2)).toMatchObject({ endReason: 'crossed', missedIds: [] });
+    expect(applyStoredState(directCall, [buildParty('host', 'crossed', 1)], 2)).toMatchObject({
+      endReason: 'crossed',
+      missedIds: [],
+    });
   });
 
   test.each([
@@ -49,7 +69,10 @@ describe('a call with one callee', () => {
     ['cancelled', 'missed', [buildParty('host', 'left', 5)]],
   ])('is listed as %s for the host and %s for the callee', (hostResult, calleeResult, parties) => {
     const call = applyStoredState(directCall, parties, RING_TIMEOUT_MS);
-    expect(['host', 'ann'].map((userId) => getCallResult(call, userId, RING_TIMEOUT_MS))).toEqual([hostResult, calleeResult]);
+    expect(['host', 'ann'].map((userId) => getCallResult(call, userId, RING_TIMEOUT_MS))).toEqual([
+      hostResult,
+      calleeResult,
+    ]);
   });
 
   test.each([
@@ -66,14 +89,27 @@ describe('a call with several callees', () => {
   const groupCall = buildCall('host', ['ann', 'bob', 'cy']);
   const rejections = [buildParty('ann', 'declined', 1), buildParty('bob', 'busy', 2)];
   const partiesArbitrary = fc.uniqueArray(
-    fc.tuple(fc.constantFrom('ann', 'bob', 'cy'), fc.constantFrom<PartyStatus>('joined', 'declined', 'busy'), fc.integer({ min: 1, max: 4 })).map((fields) => buildParty(...fields)),
+    fc
+      .tuple(
+        fc.constantFrom('ann', 'bob', 'cy'),
+        fc.constantFrom<PartyStatus>('joined', 'declined', 'busy'),
+        fc.integer({ min: 1, max: 4 }),
+      )
+      .map((fields) => buildParty(...fields)),
     { selector: ({ id }) => id },
   );
   const assertForAllParties = (assertion: (parties: CallParty[], now: number) => void) =>
-    fc.assert(fc.property(partiesArbitrary, fc.constantFrom(5, RING_TIMEOUT_MS, 2 * PARTY_TIMEOUT_MS), assertion), { seed: 8 });
+    fc.assert(
+      fc.property(partiesArbitrary, fc.constantFrom(5, RING_TIMEOUT_MS, 2 * PARTY_TIMEOUT_MS), assertion),
+      { seed: 8 },
+    );
 
   test('keeps only the first callee to accept, and records no missed call', () => {
-    const call = applyStoredState(groupCall, [hostParty, buildParty('ann', 'joined', 8), buildParty('bob', 'joined', 7)], 9);
+    const call = applyStoredState(
+      groupCall,
+      [hostParty, buildParty('ann', 'joined', 8), buildParty('bob', 'joined', 7)],
+      9,
+    );
     expect(call).toMatchObject({ state: 'active', participantIds: ['host', 'bob'], missedIds: [] });
   });
 
@@ -82,18 +118,24 @@ describe('a call with several callees', () => {
   });
 
   test('is declined once every callee has rejected it', () => {
-    expect(buildCallView(groupCall, [...rejections, buildParty('cy', 'declined', 3)], 4).state).toBe('declined');
+    expect(buildCallView(groupCall, [...rejections, buildParty('cy', 'declined', 3)], 4).state).toBe(
+      'declined',
+    );
   });
 
   test('is joined by exactly one callee whenever any accepts', () => {
     assertForAllParties((parties, now) => {
-      expect(applyStoredState(groupCall, parties, now).joinedIds).toHaveLength(parties.some(({ status }) => status === 'joined') ? 2 : 1);
+      expect(applyStoredState(groupCall, parties, now).joinedIds).toHaveLength(
+        parties.some(({ status }) => status === 'joined') ? 2 : 1,
+      );
     });
   });
 
   test('has a state that is independent of party order', () => {
     assertForAllParties((parties, now) => {
-      expect(applyStoredState(groupCall, [...parties].reverse(), now)).toEqual(applyStoredState(groupCall, parties, now));
+      expect(applyStoredState(groupCall, [...parties].reverse(), now)).toEqual(
+        applyStoredState(groupCall, parties, now),
+      );
     });
   });
 
@@ -114,14 +156,23 @@ describe('a call with several callees', () => {
 
 describe('an added participant', () => {
   const addedAt = 60_000;
-  const call = { ...applyStoredState(directCall, activeParties, 6), participantIds: ['host', 'ann', 'bob'], addedAt: { bob: addedAt } };
+  const call = {
+    ...applyStoredState(directCall, activeParties, 6),
+    participantIds: ['host', 'ann', 'bob'],
+    addedAt: { bob: addedAt },
+  };
 
   test('rings for the full timeout from the time of adding', () => {
-    expect(buildCallView(call, activeParties, addedAt + RING_TIMEOUT_MS - 1).members[2]?.status).toBe('ringing');
+    expect(buildCallView(call, activeParties, addedAt + RING_TIMEOUT_MS - 1).members[2]?.status).toBe(
+      'ringing',
+    );
   });
 
   test('can miss the call without ending it', () => {
-    expect(applyStoredState(call, activeParties, addedAt + RING_TIMEOUT_MS)).toMatchObject({ state: 'active', missedIds: ['bob'] });
+    expect(applyStoredState(call, activeParties, addedAt + RING_TIMEOUT_MS)).toMatchObject({
+      state: 'active',
+      missedIds: ['bob'],
+    });
   });
 
   test('rings again when added after declining', () => {
@@ -130,7 +181,11 @@ describe('an added participant', () => {
   });
 
   test('keeps the call active after the host leaves', () => {
-    const parties = [buildParty('host', 'left', 70_000, { joinedAt: 0 }), buildParty('ann', 'joined', 5), buildParty('bob', 'joined', 61_000)];
+    const parties = [
+      buildParty('host', 'left', 70_000, { joinedAt: 0 }),
+      buildParty('ann', 'joined', 5),
+      buildParty('bob', 'joined', 61_000),
+    ];
     expect(buildCallView(call, parties, 71_000).state).toBe('active');
   });
 });

@@ -32,13 +32,12 @@ export function buildCallView(call: Call, parties: readonly CallParty[], now: nu
   );
   const members = ids.map((id): CallMember => {
     const party = parties.find((candidate) => candidate.id === id);
-    const isHost = id === call.hostId;
     return {
       id,
       name: call.names[id] ?? '',
       status: getMemberStatus(call, id, party, now),
-      deviceId: party?.deviceId ?? (isHost ? call.hostDeviceId : null),
-      hasJoined: isHost || (answerer !== undefined && typeof party?.joinedAt === 'number'),
+      deviceId: party?.deviceId ?? (id === call.hostId ? call.hostDeviceId : null),
+      hasJoined: call.joinedIds.includes(id) || (answerer !== undefined && typeof party?.joinedAt === 'number'),
     };
   });
   const memberParties = parties.filter(({ id }) => ids.includes(id));

@@ -13,6 +13,12 @@ test.each([
   ['the latest confirmed number', '', [confirmedAnswer, { stepId: 'guard', value: true }], '85 °C'],
   ['no superseded answer', '', [{ ...confirmedAnswer, superseded: true }], null],
 ])('the call job reports %s', (_title, text, answers, expected) => {
-  const run = { instructionTitle: 'Bearing check', currentStepId: 'pressure', currentStepOrder: 3, entry: { text }, answers } as Run;
+  const run = {
+    instructionTitle: 'Bearing check',
+    currentStepId: 'pressure',
+    currentStepOrder: 3,
+    entry: { text },
+    answers,
+  } as Run;
   expect(buildCallJob(run, steps)).toEqual({ title: 'Bearing check', step: 3, answer: expected });
 });

@@ -25,10 +25,13 @@ export const EMPTY_SUBJECT: CallSubject = { assetId: null, assetTag: null, runId
 
 /** The value typed on the current step, or else the latest confirmed number. */
 function formatLatestMeasurement(run: Run, steps: readonly Step[]): string | null {
-  const getUnit = (stepId: string | null): string | null => steps.find(({ id }) => id === stepId)?.input.unit ?? null;
+  const getUnit = (stepId: string | null): string | null =>
+    steps.find(({ id }) => id === stepId)?.input.unit ?? null;
   const typedValue = run.entry.text.trim();
   if (typedValue) return formatQuantity(typedValue, getUnit(run.currentStepId));
-  const answer = getActiveAnswers(run).filter(({ value }) => typeof value === 'number').at(-1);
+  const answer = getActiveAnswers(run)
+    .filter(({ value }) => typeof value === 'number')
+    .at(-1);
   return answer ? formatQuantity(String(answer.value), getUnit(answer.stepId)) : null;
 }
 

@@ -1,5 +1,12 @@
 import { describe, expect, test } from 'vitest';
-import { getWordStems, isSkillMatch, rankContacts, selectTopSkills, type Contact, type PresenceState } from '.';
+import {
+  getWordStems,
+  isSkillMatch,
+  rankContacts,
+  selectTopSkills,
+  type Contact,
+  type PresenceState,
+} from '.';
 import { buildSearchTokens, type User } from '../core';
 
 describe.each([
@@ -29,8 +36,19 @@ test.each([
 });
 
 test('contacts are ranked by skill match, then by presence', () => {
-  const buildContact = (id: string, presence: PresenceState, hasMatchingSkill: boolean): Contact => ({ id, user: { name: id } as User, presence, hasMatchingSkill, lastSeen: null });
-  const contacts = [buildContact('A', 'offline', false), buildContact('B', 'online', false), buildContact('C', 'busy', true), buildContact('D', 'online', true)];
+  const buildContact = (id: string, presence: PresenceState, hasMatchingSkill: boolean): Contact => ({
+    id,
+    user: { name: id } as User,
+    presence,
+    hasMatchingSkill,
+    lastSeen: null,
+  });
+  const contacts = [
+    buildContact('A', 'offline', false),
+    buildContact('B', 'online', false),
+    buildContact('C', 'busy', true),
+    buildContact('D', 'online', true),
+  ];
   expect(rankContacts(contacts).map(({ id }) => id)).toEqual(['D', 'C', 'B', 'A']);
 });
 

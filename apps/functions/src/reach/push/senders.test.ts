@@ -121,7 +121,10 @@ describe('FCM HTTP v1', () => {
         'The registration token is not a valid FCM registration token',
       ),
     ],
-    ['rejected', buildErrorResponse(400, 'INVALID_ARGUMENT', 'INVALID_ARGUMENT', 'Android message is too big')],
+    [
+      'rejected',
+      buildErrorResponse(400, 'INVALID_ARGUMENT', 'INVALID_ARGUMENT', 'Android message is too big'),
+    ],
     ['rejected', buildErrorResponse(403, 'PERMISSION_DENIED', 'SENDER_ID_MISMATCH')],
   ])('is %s on %j', async (expected, response) => {
     nextResponse = response;
@@ -189,7 +192,11 @@ describe('APNs over HTTP/2', async () => {
     nextResponse = { status: 200 };
     await sendNotification();
     const providerToken = String(lastRequest.headers.authorization).replace('bearer ', '');
-    expect(verifyJwt(providerToken, publicKey)).toMatchObject({ alg: 'ES256', kid: 'KEY1234567', iss: 'TEAM123456' });
+    expect(verifyJwt(providerToken, publicKey)).toMatchObject({
+      alg: 'ES256',
+      kid: 'KEY1234567',
+      iss: 'TEAM123456',
+    });
   });
 
   test.each([
@@ -221,7 +228,8 @@ describe('Web Push', () => {
     vapidDetails: { subject: 'mailto:operator@plant.test', ...vapid },
     agent,
   });
-  const sendNotification = () => sender({ platform: 'web', token: 'https://push.plant.test/send/abc', keys }, notification, 45);
+  const sendNotification = () =>
+    sender({ platform: 'web', token: 'https://push.plant.test/send/abc', keys }, notification, 45);
   beforeEach(() => void (nextResponse = { status: 201 }));
 
   /** Decrypts as a browser does, according to RFC 8291. */
@@ -256,12 +264,12 @@ describe('Web Push', () => {
       headers: { ttl: '45', urgency: 'high', 'content-encoding': 'aes128gcm' },
     });
     expect(decryptPayload(lastRequest.body)).toEqual(notification);
-
-    });
+  });
 
   test('signs the request with the VAPID key', async () => {
     await sendNotification();
-    const [, token = '', key] = /^vapid t=(.+), k=(.+)$/.exec(String(lastRequest.headers.authorization)) ?? [];
+    const [, token = '', key] =
+      /^vapid t=(.+), k=(.+)$/.exec(String(lastRequest.headers.authorization)) ?? [];
     const point = Buffer.from(vapid.publicKey, 'base64url');
     const jwk = {
       kty: 'EC',
@@ -296,5 +304,7 @@ test.each([
   { platform: 'ios', token: 'ab'.repeat(32) },
   { platform: 'web', token: 'https://push.plant.test/send/abc', keys: { p256dh: '', auth: '' } },
 ] as const)('a push to $platform without its settings is rejected, not retried', async (address) => {
-  expect(await createPlatformSender({ settings: {}, now: Date.now })(address, notification, 45)).toBe('rejected');
+  expect(await createPlatformSender({ settings: {}, now: Date.now })(address, notification, 45)).toBe(
+    'rejected',
+  );
 });

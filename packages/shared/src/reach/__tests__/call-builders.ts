@@ -7,6 +7,21 @@ export function buildCall(hostId: string, calleeIds: string[], startedAt = 0) {
   return createCall(`${hostId}-${startedAt}`, caller, { callees, subject: EMPTY_SUBJECT }, startedAt);
 }
 
-export function buildParty(id: string, status: PartyStatus, changedAt: number, overrides: Partial<CallParty> = {}): CallParty {
-  return { id, orgId: 'plant', status, deviceId: `${id}-phone`, lowBandwidth: false, joinedAt: status === 'joined' ? changedAt : null, changedAt, seenAt: changedAt, ...overrides };
+export function buildParty(
+  id: string,
+  status: PartyStatus,
+  changedAt: number,
+  overrides: Partial<CallParty> = {},
+): CallParty {
+  return {
+    id,
+    orgId: 'plant',
+    status,
+    deviceId: `${id}-phone`,
+    lowBandwidth: false,
+    joinedAt: status === 'joined' ? changedAt : null,
+    changedAt,
+    seenAt: changedAt,
+    ...overrides,
+  };
 }
