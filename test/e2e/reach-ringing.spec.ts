@@ -1,15 +1,19 @@
 import type { Page } from '@playwright/test';
+import { getLaunchOptions } from '../../dev/harness/browser';
+import { LOW_CPU_FLAGS, waitForVideo } from '../../dev/harness/calls';
 import type { Device } from '../../dev/harness/device';
 import { getContactRow, ringContact } from '../../dev/harness/reach';
 import { createAsset } from '../../dev/seed/assets';
 import type { Plant } from '../../dev/seed/plant';
 import { checkScreen, expect, test } from './fixtures';
 
+test.use({ launchOptions: getLaunchOptions(LOW_CPU_FLAGS) });
+
 const CLOCK_SKEW_MS = 15 * 60_000;
 
 async function fetchCalls({ db, orgId }: Plant) {
-  const { docs } = await db.collection('calls').where('orgId', '==', orgId).orderBy('startedAt').get();
-  return docs.map((snapshot) => snapshot.data());
+  const { docs } = await db.collection('calls').where('orgId', '==', orgId).get();
+  return docs.map((snapshot) => snapshot.data()).sort((a, b) => a.startedAt.toMillis() - b.startedAt.toMillis());
 }
 
 const skewClock = (offsetMs: number) => ({ context }: Device) => context.clock.setSystemTime(Date.now() + offsetMs);
@@ -53,7 +57,7 @@ test('concurrent rings end in one consistent state, also with skewed device cloc
 
   await test.step("the call moves to the expert's other device", async () => {
     await expertPhone.getByTestId('transfer-call').click();
-    await expect(expertPhone.locator(`video[data-feed="${plant.people.technician.id}"]`)).not.toHaveJSProperty('videoWidth', 0);
+    await waitForVideo(expertPhone, plant.people.technician.id);
     await expertPhone.getByTestId('call-end').click();
     await expect(technician.getByTestId('call-summary')).toBeVisible();
   });

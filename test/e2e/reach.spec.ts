@@ -1,10 +1,14 @@
 import { requestCall } from '@nearhand/shared/reach';
 import type { Page } from '@playwright/test';
+import { getLaunchOptions } from '../../dev/harness/browser';
+import { LOW_CPU_FLAGS, waitForVideo } from '../../dev/harness/calls';
 import { fetchMailsTo } from '../../dev/harness/inbox';
-import { getContactRow } from '../../dev/harness/reach';
+import { fetchPushesTo, getContactRow } from '../../dev/harness/reach';
 import { createAsset } from '../../dev/seed/assets';
 import type { Plant } from '../../dev/seed/plant';
 import { checkScreen, expect, test } from './fixtures';
+
+test.use({ launchOptions: getLaunchOptions(LOW_CPU_FLAGS) });
 
 const NOTE = 'The drive-end bearing is running hot.';
 
@@ -73,8 +77,7 @@ test('a technician reaches an expert by request, call and message @reach @a11y',
   });
 
   await test.step('they talk, and the request is accepted', async () => {
-    const video = expert.locator(`video[data-feed="${plant.people.technician.id}"]`);
-    await expect(video).not.toHaveJSProperty('videoWidth', 0);
+    await waitForVideo(expert, plant.people.technician.id);
     await expect.poll(() => fetchRequests(plant)).toMatchObject([{ state: 'accepted' }]);
     await technician.getByTestId('call-end').click();
     await Promise.all([technician, expert].map((page) => page.getByTestId('call-summary-done').click()));
@@ -95,7 +98,7 @@ test('a technician reaches an expert by request, call and message @reach @a11y',
     await expert.getByRole('button', { name: 'Alerts, 1 new' }).click();
     await checkScreen(expert, 'reach-alerts');
     await expert.getByTestId('alerts').getByText('Missed call from Demo Technician').click();
-    await expect(expert.getByTestId('call-row')).toHaveText([/Missed/, /Incoming/]);
+    await expect(expert.getByTestId('call-row')).toHaveText([/Missed/, /Outgoing/]);
     await expect(expert.getByTestId('open-alerts')).toHaveAccessibleName('Alerts');
     await checkScreen(expert, 'reach-calls');
   });
@@ -103,6 +106,8 @@ test('a technician reaches an expert by request, call and message @reach @a11y',
   await test.step('a message is sent, delivered to a background app, then read', async () => {
     await technician.goto('/messages');
     await expect(technician.getByText('Create first message')).toBeVisible();
+    await technician.getByTestId('enable-push').click();
+    await expect(technician.getByTestId('push-prompt')).toHaveCount(0);
     await setVisibility(technician, 'hidden');
     await technicianDevice.goOffline();
     await getTab(expert, 'Messages').click();
@@ -122,6 +127,11 @@ test('a technician reaches an expert by request, call and message @reach @a11y',
     await expect(expert.getByTestId('message-status')).toHaveText('Read');
   });
 
+  await test.step("the message was pushed to the technician's device", async () => {
+    const [registration] = (await plant.db.collection('pushTokens').where('userId', '==', plant.people.technician.id).get()).docs;
+    await expect.poll(() => fetchPushesTo(registration?.get('address.token'))).toMatchObject([{ notification: { kind: 'message', title: 'Demo Expert' } }]);
+  });
+
   await test.step('a message over 2,000 characters cannot be sent', async () => {
     await technician.getByTestId('message-input').fill('x'.repeat(2001));
     await expect(technician.getByText('Too long: 2001 of 2000 characters.')).toBeVisible();
@@ -135,7 +145,14 @@ test('a technician reaches an expert by request, call and message @reach @a11y',
     await technicianDevice.goOnline();
     await technician.reload();
     await expect(technician.getByTestId('message-input')).toHaveValue('Down to 62 °C now.');
-    await technician.getByTestId('message-send').click();
+    });
+
+  await test.step('a message shows as a toast that opens its thread', async () => {
+    await getTab(expert, 'Calls').click();
+    await Promise.all([
+      expert.getByTestId('toast').getByText('Down to 62 °C now.').click(),
+      technician.getByTestId('message-send').click(),
+    ]);
     await expect(expert.getByTestId('message-bubble').first()).toContainText('Down to 62 °C now.');
     await checkScreen(technician, 'reach-thread');
     await checkScreen(expert, 'reach-thread');

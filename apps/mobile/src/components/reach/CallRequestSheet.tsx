@@ -20,6 +20,7 @@ function CallRequestForm({ dialer, target }: { dialer: Dialer; target: DialTarge
   const { requestCall } = useCallActions();
   const [note, setNote] = useState('');
   const { user, presence, subject } = target;
+  const hasNote = note.trim() !== '';
   const isNoteValid = requestNoteSchema.safeParse(note).success;
   const sendRequest = useAction(async () => {
     await requestCall(user.id, subject, note);
@@ -33,6 +34,8 @@ function CallRequestForm({ dialer, target }: { dialer: Dialer; target: DialTarge
         testID="ring-anyway"
         variant="tonal"
         label={t('reach.request.ringAnyway')}
+        // A ring carries no note, so it would discard the typed text.
+        disabled={hasNote}
         busy={dialer.ring.busy}
         onPress={() => dialer.ring.run(target)}
       />
@@ -55,7 +58,7 @@ function CallRequestForm({ dialer, target }: { dialer: Dialer; target: DialTarge
       title={t(presence === 'busy' ? 'reach.request.busyTitle' : 'reach.request.offlineTitle', {
         name: user.name,
       })}
-      dirty={note.trim() !== ''}
+      dirty={hasNote}
       footer={footer}
       onClose={dialer.clearRequestTarget}
     >

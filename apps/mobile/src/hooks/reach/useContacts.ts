@@ -6,6 +6,7 @@ import {
   selectTopSkills,
   type Contact,
 } from '@nearhand/shared/reach';
+import { useEffect } from 'react';
 import {
   createDirectorySource,
   createMatchingExpertsSource,
@@ -18,6 +19,7 @@ import { PAGE_SIZE, usePaged, type Paged } from '../usePaged';
 import { usePresence } from './usePresence';
 
 const MAX_SKILL_FILTER_COUNT = 6;
+const MAX_SEARCH_CANDIDATE_COUNT = 200;
 
 export interface Contacts extends Paged<Contact> {
   /** The best-ranked online experts, at most `MAX_CALLEES`. */
@@ -49,6 +51,11 @@ export function useContacts({
   const users = directory.data
     ? [...usersById.values()].filter((user) => user.id !== member.id && matchesFilter(user, filter))
     : [];
+  // The query matches only one word of a search, so a page can hold few matches for all of its words.
+  const isSearchIncomplete = Boolean(filter.search) && users.length < PAGE_SIZE && (directory.data?.length ?? 0) < MAX_SEARCH_CANDIDATE_COUNT;
+  const loadMoreCandidates = isSearchIncomplete ? directory.loadMore : undefined;
+  useEffect(() => loadMoreCandidates?.(), [loadMoreCandidates]);
+
   const presenceById = usePresence(users.map(({ id }) => id));
   const contacts = rankContacts(
     users.flatMap((user): Contact[] => {
