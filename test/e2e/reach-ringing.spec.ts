@@ -13,10 +13,15 @@ const CLOCK_SKEW_MS = 15 * 60_000;
 
 async function fetchCalls({ db, orgId }: Plant) {
   const { docs } = await db.collection('calls').where('orgId', '==', orgId).get();
-  return docs.map((snapshot) => snapshot.data()).sort((a, b) => a.startedAt.toMillis() - b.startedAt.toMillis());
+  return docs
+    .map((snapshot) => snapshot.data())
+    .sort((a, b) => a.startedAt.toMillis() - b.startedAt.toMillis());
 }
 
-const skewClock = (offsetMs: number) => ({ context }: Device) => context.clock.setSystemTime(Date.now() + offsetMs);
+const skewClock =
+  (offsetMs: number) =>
+  ({ context }: Device) =>
+    context.clock.setSystemTime(Date.now() + offsetMs);
 
 /** Blocks the page's Firestore writes until the returned function is called. */
 async function blockWrites(page: Page) {
@@ -26,14 +31,18 @@ async function blockWrites(page: Page) {
   return unblock;
 }
 
-test('concurrent rings end in one consistent state, also with skewed device clocks @reach @a11y', async ({ plant, openApp }) => {
+test('concurrent rings end in one consistent state, also with skewed device clocks @reach @a11y', async ({
+  plant,
+  openApp,
+}) => {
   const asset = await createAsset(plant, { tag: 'PNL-002', name: 'Feeder panel', type: 'Electrical panel' });
-  const [{ page: technician }, { page: expert }, { page: expertPhone }, { page: expert2 }] = await Promise.all([
-    openApp('technician', { path: `/contacts?assetId=${asset.id}`, beforeLoad: skewClock(CLOCK_SKEW_MS) }),
-    openApp('expert', { size: 'wide', beforeLoad: skewClock(-CLOCK_SKEW_MS) }),
-    openApp('expert', { path: '/messages' }),
-    openApp('expert2', { path: '/contacts' }),
-  ]);
+  const [{ page: technician }, { page: expert }, { page: expertPhone }, { page: expert2 }] =
+    await Promise.all([
+      openApp('technician', { path: `/contacts?assetId=${asset.id}`, beforeLoad: skewClock(CLOCK_SKEW_MS) }),
+      openApp('expert', { size: 'wide', beforeLoad: skewClock(-CLOCK_SKEW_MS) }),
+      openApp('expert', { path: '/messages' }),
+      openApp('expert2', { path: '/contacts' }),
+    ]);
 
   await test.step('the expert whose skill fits the asset is listed first', async () => {
     await expect(technician.getByTestId('ring-first-available')).toContainText('2 online');
@@ -43,16 +52,27 @@ test('concurrent rings end in one consistent state, also with skewed device cloc
 
   await test.step('the first expert to accept wins, and every other device stops ringing', async () => {
     await technician.getByTestId('ring-first-available').click();
-    for (const page of [expert, expertPhone, expert2]) await expect(page.getByTestId('incoming-call')).toContainText('PNL-002');
+    for (const page of [expert, expertPhone, expert2])
+      await expect(page.getByTestId('incoming-call')).toContainText('PNL-002');
     await expert.getByTestId('accept-call').click();
     for (const page of [expertPhone, expert2]) await expect(page.getByTestId('incoming-call')).toHaveCount(0);
-    await expect.poll(() => fetchCalls(plant)).toMatchObject([{ state: 'active', participantIds: [plant.people.technician.id, plant.people.expert.id], missedIds: [] }]);
+    await expect
+      .poll(() => fetchCalls(plant))
+      .toMatchObject([
+        {
+          state: 'active',
+          participantIds: [plant.people.technician.id, plant.people.expert.id],
+          missedIds: [],
+        },
+      ]);
   });
 
   await test.step('a second caller gets busy', async () => {
     await getContactRow(expert2, 'Demo Expert').filter({ hasText: 'Busy' }).click();
     await expert2.getByTestId('ring-anyway').click();
-    await expect.poll(() => fetchCalls(plant)).toMatchObject([{ state: 'active' }, { state: 'missed', endReason: 'busy' }]);
+    await expect
+      .poll(() => fetchCalls(plant))
+      .toMatchObject([{ state: 'active' }, { state: 'missed', endReason: 'busy' }]);
   });
 
   await test.step("the call moves to the expert's other device", async () => {
@@ -74,11 +94,14 @@ test('concurrent rings end in one consistent state, also with skewed device cloc
 
   await test.step('two users who call each other at once end up in one call', async () => {
     await Promise.all([expert.goto('/contacts'), expert2.goto('/contacts')]);
-    for (const page of [expert, expert2]) await expect(page.getByTestId('ring-first-available')).toBeVisible();
+    for (const page of [expert, expert2])
+      await expect(page.getByTestId('ring-first-available')).toBeVisible();
     const unblockers = await Promise.all([expert, expert2].map(blockWrites));
     await Promise.all([ringContact(expert, 'Demo Expert 2'), ringContact(expert2, 'Demo Expert')]);
     unblockers.forEach((unblock) => unblock());
-    await expect.poll(async () => (await fetchCalls(plant)).slice(3)).toMatchObject([{ state: 'active' }, { endReason: 'crossed' }]);
+    await expect
+      .poll(async () => (await fetchCalls(plant)).slice(3))
+      .toMatchObject([{ state: 'active' }, { endReason: 'crossed' }]);
     const activeCall = (await fetchCalls(plant))[3];
     for (const page of [expert, expert2]) await expect(page).toHaveURL(`/calls/${activeCall?.id}`);
   });

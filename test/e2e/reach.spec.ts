@@ -13,7 +13,9 @@ test.use({ launchOptions: getLaunchOptions(LOW_CPU_FLAGS) });
 const NOTE = 'The drive-end bearing is running hot.';
 
 async function fetchRequests({ db, orgId }: Plant) {
-  return (await db.collection('callRequests').where('orgId', '==', orgId).get()).docs.map((snapshot) => snapshot.data());
+  return (await db.collection('callRequests').where('orgId', '==', orgId).get()).docs.map((snapshot) =>
+    snapshot.data(),
+  );
 }
 
 const getTab = (page: Page, name: string) => page.getByRole('tab', { name });
@@ -26,7 +28,10 @@ function setVisibility(page: Page, state: 'hidden' | 'visible') {
   `);
 }
 
-test('calling an offline expert creates a pending request, sends an e-mail and shows "Request sent" @acceptance @a11y', async ({ plant, openApp }) => {
+test('calling an offline expert creates a pending request, sends an e-mail and shows "Request sent" @acceptance @a11y', async ({
+  plant,
+  openApp,
+}) => {
   const { page } = await openApp('technician', { path: '/contacts' });
   await getContactRow(page, 'Demo Expert').filter({ hasText: 'Offline' }).click();
   await checkScreen(page, 'reach-request-sheet');
@@ -39,7 +44,10 @@ test('calling an offline expert creates a pending request, sends an e-mail and s
   await expect.poll(() => fetchMailsTo(email)).toHaveLength(1);
 });
 
-test('a technician reaches an expert by request, call and message @reach @a11y', async ({ plant, openApp }) => {
+test('a technician reaches an expert by request, call and message @reach @a11y', async ({
+  plant,
+  openApp,
+}) => {
   const asset = await createAsset(plant);
   const technicianDevice = await openApp('technician', { path: `/contacts?assetId=${asset.id}` });
   const technician = technicianDevice.page;
@@ -84,7 +92,13 @@ test('a technician reaches an expert by request, call and message @reach @a11y',
   });
 
   await test.step('an expired link cannot be joined', async () => {
-    const { requestId } = await plant.invokeAs('technician', requestCall, { toId: plant.people.expert.id, note: '', assetId: null, runId: null, job: null });
+    const { requestId } = await plant.invokeAs('technician', requestCall, {
+      toId: plant.people.expert.id,
+      note: '',
+      assetId: null,
+      runId: null,
+      job: null,
+    });
     await plant.db.doc(`callRequests/${requestId}`).update({ expiresAt: Date.now() - 1000 });
     await expert.goto(`/join/${requestId}`);
     await expect(expert.getByTestId('request-expired')).toBeVisible();
@@ -128,8 +142,12 @@ test('a technician reaches an expert by request, call and message @reach @a11y',
   });
 
   await test.step("the message was pushed to the technician's device", async () => {
-    const [registration] = (await plant.db.collection('pushTokens').where('userId', '==', plant.people.technician.id).get()).docs;
-    await expect.poll(() => fetchPushesTo(registration?.get('address.token'))).toMatchObject([{ notification: { kind: 'message', title: 'Demo Expert' } }]);
+    const [registration] = (
+      await plant.db.collection('pushTokens').where('userId', '==', plant.people.technician.id).get()
+    ).docs;
+    await expect
+      .poll(() => fetchPushesTo(registration?.get('address.token')))
+      .toMatchObject([{ notification: { kind: 'message', title: 'Demo Expert' } }]);
   });
 
   await test.step('a message over 2,000 characters cannot be sent', async () => {
@@ -145,7 +163,7 @@ test('a technician reaches an expert by request, call and message @reach @a11y',
     await technicianDevice.goOnline();
     await technician.reload();
     await expect(technician.getByTestId('message-input')).toHaveValue('Down to 62 °C now.');
-    });
+  });
 
   await test.step('a message shows as a toast that opens its thread', async () => {
     await getTab(expert, 'Calls').click();

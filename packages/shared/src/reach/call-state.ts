@@ -37,7 +37,8 @@ export function buildCallView(call: Call, parties: readonly CallParty[], now: nu
       name: call.names[id] ?? '',
       status: getMemberStatus(call, id, party, now),
       deviceId: party?.deviceId ?? (id === call.hostId ? call.hostDeviceId : null),
-      hasJoined: call.joinedIds.includes(id) || (answerer !== undefined && typeof party?.joinedAt === 'number'),
+      hasJoined:
+        call.joinedIds.includes(id) || (answerer !== undefined && typeof party?.joinedAt === 'number'),
     };
   });
   const memberParties = parties.filter(({ id }) => ids.includes(id));

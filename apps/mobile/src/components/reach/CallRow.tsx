@@ -56,7 +56,7 @@ export function CallRow({ call, now, dialer }: { call: Call; now: number; dialer
             {t(`reach.history.results.${result}`)}
           </AppText>
           <AppText variant="detail" tone="secondary">
-            {formatCallTime(call, formatters)}
+            · {formatCallTime(call, formatters)}
           </AppText>
         </Row>
       </PersonRow>

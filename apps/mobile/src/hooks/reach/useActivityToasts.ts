@@ -13,9 +13,10 @@ function getServerData<Value>({ data, savedAt }: Live<Value>): Value | undefined
   return savedAt === undefined ? data : undefined;
 }
 
-function isThreadOpen(threadId: string): boolean {
-  const params = navigationRef.getCurrentRoute()?.params;
-  return params !== undefined && 'threadId' in params && params.threadId === threadId;
+function isThreadVisible(threadId: string): boolean {
+  const route: { name: string; params?: object } | undefined = navigationRef.getCurrentRoute();
+  if (route?.name === 'Messages') return true;
+  return route?.params !== undefined && 'threadId' in route.params && route.params.threadId === threadId;
 }
 
 /** Shows a toast for each event that a closed app receives by push, and for the result of an e-mail retry. */
@@ -28,7 +29,7 @@ export function useActivityToasts(): void {
     getServerData(threads),
     ({ id, lastMessageAt }) => `${id} ${lastMessageAt}`,
     ({ id: threadId, names, lastMessage }) => {
-      if (!lastMessage || lastMessage.senderId === member.id || isThreadOpen(threadId)) return;
+      if (!lastMessage || lastMessage.senderId === member.id || isThreadVisible(threadId)) return;
       showToast('info', names[lastMessage.senderId] ?? '', lastMessage.text, () =>
         navigationRef.navigate('Thread', { threadId }),
       );

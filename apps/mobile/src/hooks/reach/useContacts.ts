@@ -52,7 +52,10 @@ export function useContacts({
     ? [...usersById.values()].filter((user) => user.id !== member.id && matchesFilter(user, filter))
     : [];
   // The query matches only one word of a search, so a page can hold few matches for all of its words.
-  const isSearchIncomplete = Boolean(filter.search) && users.length < PAGE_SIZE && (directory.data?.length ?? 0) < MAX_SEARCH_CANDIDATE_COUNT;
+  const isSearchIncomplete =
+    Boolean(filter.search) &&
+    users.length < PAGE_SIZE &&
+    (directory.data?.length ?? 0) < MAX_SEARCH_CANDIDATE_COUNT;
   const loadMoreCandidates = isSearchIncomplete ? directory.loadMore : undefined;
   useEffect(() => loadMoreCandidates?.(), [loadMoreCandidates]);
 

@@ -1,4 +1,13 @@
-import { buildCallView, buildJoinPath, buildThreadPath, CALLS_PATH, createCall, EMPTY_SUBJECT, routeCalls, type CallView } from '@nearhand/shared/reach';
+import {
+  buildCallView,
+  buildJoinPath,
+  buildThreadPath,
+  CALLS_PATH,
+  createCall,
+  EMPTY_SUBJECT,
+  routeCalls,
+  type CallView,
+} from '@nearhand/shared/reach';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -31,7 +40,10 @@ jest.mock('expo-notifications', () => ({
 }));
 jest.mock('../../store/live', () => ({ watchSource: () => () => () => undefined }));
 jest.mock('../../services/reach/calls.api', () => ({ writeReplies: jest.fn(async () => undefined) }));
-jest.mock('../../services/reach/presence.api', () => ({ createPresenceSource: () => null, writePresence: jest.fn(async () => undefined) }));
+jest.mock('../../services/reach/presence.api', () => ({
+  createPresenceSource: () => null,
+  writePresence: jest.fn(async () => undefined),
+}));
 
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
@@ -93,12 +105,21 @@ describe.each([
 
 describe('an incoming call', () => {
   const caller = { id: 'expert', name: 'Test Expert', orgId: 'plant', deviceId: 'desktop' };
-  const call = createCall('call1', caller, { callees: [TEST_MEMBER], subject: { ...EMPTY_SUBJECT, assetTag: 'PMP-014' } }, 0);
+  const call = createCall(
+    'call1',
+    caller,
+    { callees: [TEST_MEMBER], subject: { ...EMPTY_SUBJECT, assetTag: 'PMP-014' } },
+    0,
+  );
   let store: AppStore;
 
   async function setLiveCalls(views: CallView[]) {
     const data = { ...routeCalls(views, TEST_MEMBER.id, 'phone'), views };
-    await act(async () => store.dispatch(liveEntryChanged({ key: `liveCalls ${TEST_MEMBER.id}`, entry: { status: 'ready', data } })));
+    await act(async () =>
+      store.dispatch(
+        liveEntryChanged({ key: `liveCalls ${TEST_MEMBER.id}`, entry: { status: 'ready', data } }),
+      ),
+    );
   }
 
   beforeEach(async () => {

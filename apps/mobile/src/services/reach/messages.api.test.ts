@@ -7,7 +7,10 @@ import { resendPendingMessages, sendMessage } from './messages.api';
 
 const storage = vi.hoisted(() => new Map<string, unknown>());
 vi.mock('../../storage/stored-value', () => ({
-  createStoredValue: (key: string) => ({ read: async () => storage.get(key), write: async (value: unknown) => storage.set(key, value) }),
+  createStoredValue: (key: string) => ({
+    read: async () => storage.get(key),
+    write: async (value: unknown) => storage.set(key, value),
+  }),
 }));
 vi.mock('firebase/firestore', () => ({ doc: vi.fn(), serverTimestamp: vi.fn(), setDoc: vi.fn() }));
 vi.mock('../../config/dependencies', () => ({ getAppDependencies: () => ({ firebase: {} }) }));
@@ -33,7 +36,9 @@ test('exactly the unacknowledged messages are resent after a restart, in order',
 
       vi.mocked(setDoc).mockReset();
       await resendPendingMessages(member);
-      const expected = acknowledgements.flatMap((isAcknowledged, index) => (isAcknowledged ? [] : [{ id: `m${index}`, text: `Text ${index}` }]));
+      const expected = acknowledgements.flatMap((isAcknowledged, index) =>
+        isAcknowledged ? [] : [{ id: `m${index}`, text: `Text ${index}` }],
+      );
       expect(vi.mocked(setDoc).mock.calls.map(([, message]) => message)).toMatchObject(expected);
     }),
     { seed: 8 },

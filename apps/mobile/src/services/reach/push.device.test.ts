@@ -24,7 +24,8 @@ jest.mock('expo-notifications', () => ({
 
 const push = createPushChannel({});
 const address = { platform: Platform.OS, token: 'device-token' };
-const setPermission = (granted: boolean, canAskAgain: boolean) => jest.mocked(Notifications.getPermissionsAsync).mockResolvedValue({ granted, canAskAgain } as never);
+const setPermission = (granted: boolean, canAskAgain: boolean) =>
+  jest.mocked(Notifications.getPermissionsAsync).mockResolvedValue({ granted, canAskAgain } as never);
 const signOut = () => createStore().dispatch(sessionChanged({ status: 'signed-out' }));
 
 beforeEach(async () => {
