@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createCall, EMPTY_SUBJECT, openThread, type Call } from '@nearhand/shared/reach';
 import { Timestamp } from 'firebase-admin/firestore';
+import { getDemoAssetId } from './assets';
 import type { Person, Plant } from './plant';
 
 const MINUTE_MS = 60_000;
@@ -70,12 +71,10 @@ export async function seedThread(
 
 export async function seedReach(plant: Plant): Promise<void> {
   const now = Date.now();
-  const [pump] = (
-    await plant.db.collection('assets').where('orgId', '==', plant.orgId).where('tag', '==', 'PMP-014').get()
-  ).docs;
   await seedCall(plant, {
     startedAt: now - 26 * HOUR_MS,
-    ...(pump && { assetId: pump.id, assetTag: 'PMP-014' }),
+    assetId: getDemoAssetId(plant),
+    assetTag: 'PMP-014',
     outcome: 'Drive-end bearing regreased. Check its temperature on the next round.',
   });
   await seedCall(plant, { host: 'technician2', state: 'missed', startedAt: now - 5 * HOUR_MS });

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { getLaunchOptions } from '../../dev/harness/browser';
-import { LOW_CPU_FLAGS, waitForVideo } from '../../dev/harness/calls';
+import { LOW_CPU_FLAGS, pressCallCommand, waitForVideo } from '../../dev/harness/calls';
 import type { Device } from '../../dev/harness/device';
 import { getContactRow, ringContact } from '../../dev/harness/reach';
 import { createAsset } from '../../dev/seed/assets';
@@ -73,6 +73,16 @@ test('concurrent rings end in one consistent state, also with skewed device cloc
     await expect
       .poll(() => fetchCalls(plant))
       .toMatchObject([{ state: 'active' }, { state: 'missed', endReason: 'busy' }]);
+  });
+
+  await test.step('an added colleague joins, and the call continues after they leave', async () => {
+    await pressCallCommand(expert, 'add');
+    await expert.getByTestId(`pick-contact-${plant.people.expert2.id}`).click();
+    await expert2.getByTestId('accept-call').click();
+    await expect.poll(async () => (await fetchCalls(plant))[0]?.joinedIds).toContain(plant.people.expert2.id);
+    await expert2.getByTestId('call-end').click();
+    await expect(expert2.getByTestId('call-details')).toBeVisible();
+    await expect(technician.getByTestId('call-screen')).toBeVisible();
   });
 
   await test.step("the call moves to the expert's other device", async () => {

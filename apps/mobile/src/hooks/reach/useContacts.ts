@@ -72,6 +72,8 @@ export function useContacts({
   return {
     ...directory,
     data: isLoaded ? contacts : undefined,
+    // Until presence has loaded the list is too short, and would request further pages.
+    loadMore: contacts.length === users.length ? directory.loadMore : undefined,
     availableExperts: contacts
       .filter(({ user, presence }) => user.role === 'expert' && presence === 'online')
       .slice(0, MAX_CALLEES)
