@@ -10,6 +10,10 @@ const ESM_ONLY = [
   'react-redux',
   'firebase',
   '@firebase',
+  'birpc',
+  'nanoevents',
+  'p-limit',
+  'yocto-queue',
 ];
 
 module.exports = {

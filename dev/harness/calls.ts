@@ -7,6 +7,8 @@ import type { InboundStats, ResourceCounts } from './media-inspector';
 
 /** A 5 fps camera and no emulated GPU, so that several call screens fit on two cores. */
 export const LOW_CPU_FLAGS = ['--use-fake-device-for-media-stream=fps=5', '--disable-gpu'];
+/** Answers the screen picker, and also grants every camera and microphone request. */
+export const SCREEN_SHARE_FLAG = '--use-fake-ui-for-media-stream';
 const UNTHROTTLED_KBPS = 50_000;
 
 export interface LinkConditions {

@@ -5,6 +5,7 @@ import {
   getResourceCounts,
   installMediaInspector,
   LOW_CPU_FLAGS,
+  SCREEN_SHARE_FLAG,
 } from '../../dev/harness/calls';
 import { APP_URL } from '../../dev/harness/device';
 import type { Implementation } from '../../dev/stand-ins/calls/contract-page';
@@ -12,7 +13,7 @@ import type { Implementation } from '../../dev/stand-ins/calls/contract-page';
 const IMPLEMENTATIONS: Implementation[] = ['loopback', 'webrtc', 'bridge'];
 const FRAME_WIDTH_WORKER = `onmessage = ({ data }) => postMessage({ width: data.bitmap.width }); postMessage({ type: 'request-frame' });`;
 
-test.use({ launchOptions: getLaunchOptions(LOW_CPU_FLAGS) });
+test.use({ launchOptions: getLaunchOptions([...LOW_CPU_FLAGS, SCREEN_SHARE_FLAG]) });
 
 for (const implementation of IMPLEMENTATIONS) {
   test(`the ${implementation} media session meets the MediaSession contract`, async ({ page, context }) => {

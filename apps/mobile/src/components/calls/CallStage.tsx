@@ -11,7 +11,7 @@ import { AnnotationStatus } from '../marks/AnnotationStatus';
 import { CallWhiteboard } from '../marks/CallWhiteboard';
 import { CallStatusChips } from './CallStatusChips';
 import { FeedThumbnail } from './FeedThumbnail';
-import { MediaSurfaceOutlet } from './MediaSurface';
+import { MediaSurfaceOutlet } from './MediaSurfaceOutlet';
 import { StagePlaceholder } from './StagePlaceholder';
 
 const INITIAL_HEADER_HEIGHT = touchTarget.normal + 2 * spacing.sm;

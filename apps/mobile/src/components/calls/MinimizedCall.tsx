@@ -13,7 +13,7 @@ import { Row } from '../common/Row';
 import { Touchable } from '../common/Touchable';
 import { CallDuration } from './CallDuration';
 import { ControlConsentCard, ControlIndicators } from './ControlPrompts';
-import { MediaSurfaceOutlet } from './MediaSurface';
+import { MediaSurfaceOutlet } from './MediaSurfaceOutlet';
 
 const VIDEO_SIZE = { width: 104, height: 104 };
 /** Distances that keep the window clear of a screen's header, and of its footer and floating button. */

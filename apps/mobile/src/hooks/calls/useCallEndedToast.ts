@@ -9,7 +9,7 @@ export function useCallEndedToast(activeCallId: string | null): void {
   useEffect(() => {
     const callId = previousCallId.current;
     previousCallId.current = activeCallId;
-    if (!callId || activeCallId) return;
+    if (!callId || activeCallId || !navigationRef.isReady()) return;
     const screen = navigationRef.getCurrentRoute()?.name;
     if (screen === 'Call' || screen === 'CallSummary') return;
     showToast('info', i18n.t('calls.ended'), i18n.t('calls.openSummary'), () =>

@@ -1,5 +1,5 @@
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { MediaSurfaceProvider } from '../../components/calls/MediaSurface';
+import { SurfaceProvider } from '../../components/calls/SurfacePortal';
 import { MinimizedCall } from '../../components/calls/MinimizedCall';
 import { useBackgroundCall } from '../../hooks/calls/useBackgroundCall';
 import { useSaveRecording } from '../../hooks/calls/useCallCaptures';
@@ -46,10 +46,10 @@ export function CallProvider({ children }: PropsWithChildren): ReactNode {
   return (
     <CallMediaContext value={media}>
       <RemoteControlContext value={remoteControl}>
-        <MediaSurfaceProvider surface={callSession && <callSession.Surface onCrash={handleCrash} />}>
+        <SurfaceProvider surface={callSession && <callSession.Surface onCrash={handleCrash} />}>
           {children}
           {media && !media.state.superseded && <OngoingCall />}
-        </MediaSurfaceProvider>
+        </SurfaceProvider>
       </RemoteControlContext>
     </CallMediaContext>
   );

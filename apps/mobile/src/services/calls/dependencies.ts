@@ -8,7 +8,7 @@ export interface MediaSurfaceProps {
 
 export interface MediaSessionHandle {
   session: MediaSession;
-  /** Draws the session's tiles and fills its parent. It must stay mounted, once, until the session closes. */
+  /** Draws the session's tiles and fills its parent. On a phone it must stay mounted until the session closes. */
   Surface: ComponentType<MediaSurfaceProps>;
 }
 
