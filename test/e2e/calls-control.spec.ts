@@ -8,7 +8,11 @@ test.use({ launchOptions: getLaunchOptions(LOW_CPU_FLAGS) });
 
 async function grantZoomPermission({ cdp }: Device) {
   const { browserContextId } = (await cdp.send('Target.getTargetInfo')).targetInfo;
-  await cdp.send('Browser.setPermission', { browserContextId, permission: { name: 'camera', panTiltZoom: true }, setting: 'granted' });
+  await cdp.send('Browser.setPermission', {
+    browserContextId,
+    permission: { name: 'camera', panTiltZoom: true },
+    setting: 'granted',
+  });
 }
 
 test('denying flashlight control creates no grant and shows the expert "Declined" @acceptance @a11y', async ({
@@ -16,7 +20,11 @@ test('denying flashlight control creates no grant and shows the expert "Declined
   openApp,
 }) => {
   const [{ page: technician }, { page: expert }] = await Promise.all([
-    openApp('technician', { path: '/contacts', preferences: { lowBandwidth: true }, beforeLoad: grantZoomPermission }),
+    openApp('technician', {
+      path: '/contacts',
+      preferences: { lowBandwidth: true },
+      beforeLoad: grantZoomPermission,
+    }),
     openApp('expert', { size: 'wide', preferences: { theme: 'dark' } }),
   ]);
   const callId = await startCall(technician, expert);
@@ -66,4 +74,3 @@ test('denying flashlight control creates no grant and shows the expert "Declined
     await expect.poll(getGrantStates).toEqual(['revoked', 'revoked']);
   });
 });
-

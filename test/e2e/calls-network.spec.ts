@@ -1,5 +1,14 @@
 import { getLaunchOptions } from '../../dev/harness/browser';
-import { getFeedVideo, getInboundStats, installLinkEmulation, installMediaInspector, LOW_CPU_FLAGS, pressCallCommand, setLinkConditions, waitForVideo } from '../../dev/harness/calls';
+import {
+  getFeedVideo,
+  getInboundStats,
+  installLinkEmulation,
+  installMediaInspector,
+  LOW_CPU_FLAGS,
+  pressCallCommand,
+  setLinkConditions,
+  waitForVideo,
+} from '../../dev/harness/calls';
 import { startCall } from '../../dev/harness/reach';
 import { checkScreen, expect, test } from './fixtures';
 

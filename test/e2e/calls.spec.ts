@@ -1,6 +1,14 @@
 import type { Page } from '@playwright/test';
 import { getLaunchOptions } from '../../dev/harness/browser';
-import { getInboundStats, getResourceCounts, installMediaInspector, LOW_CPU_FLAGS, pressCallCommand, SCREEN_SHARE_FLAG, waitForVideo } from '../../dev/harness/calls';
+import {
+  getInboundStats,
+  getResourceCounts,
+  installMediaInspector,
+  LOW_CPU_FLAGS,
+  pressCallCommand,
+  SCREEN_SHARE_FLAG,
+  waitForVideo,
+} from '../../dev/harness/calls';
 import { ringContact } from '../../dev/harness/reach';
 import { createAsset } from '../../dev/seed/assets';
 import { checkScreen, expect, test } from './fixtures';
@@ -121,4 +129,3 @@ test('a call carries video, chat, captures and a shared screen, and ends in a su
     await expect(page.getByTestId('chat-transcript')).toBeHidden();
   });
 });
-

@@ -9,11 +9,18 @@ const mockPostToPage = jest.fn();
 const mockWriteFile = jest.fn();
 
 jest.mock('../assets/embedded/call.html', () => 1, { virtual: true });
-jest.mock('../src/services/embedded-page.native', () => ({ EMBEDDED_BASE_URL: 'https://localhost/', readEmbeddedPage: async () => '<html></html>' }));
+jest.mock('../src/services/embedded-page.native', () => ({
+  EMBEDDED_BASE_URL: 'https://localhost/',
+  readEmbeddedPage: async () => '<html></html>',
+}));
 jest.mock('../src/services/offline/permissions', () => ({ devicePermissions: { request: jest.fn() } }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
-  File: jest.fn((directory, name) => ({ uri: `${directory}/${name}`, create: jest.fn(), write: mockWriteFile })),
+  File: jest.fn((directory, name) => ({
+    uri: `${directory}/${name}`,
+    create: jest.fn(),
+    write: mockWriteFile,
+  })),
 }));
 jest.mock('react-native-webview', () => {
   const { createElement, useImperativeHandle } = require('react');
@@ -43,9 +50,18 @@ async function openSession() {
   const onCrash = jest.fn();
   render(<Surface onCrash={onCrash} />);
   const webView = screen.getByTestId('call-web-view');
-  const page = { runCommand: jest.fn(), deliverSignals: jest.fn(), readRecordingChunk: jest.fn(), addScreenCandidate: jest.fn(), endScreenCapture: jest.fn() };
+  const page = {
+    runCommand: jest.fn(),
+    deliverSignals: jest.fn(),
+    readRecordingChunk: jest.fn(),
+    addScreenCandidate: jest.fn(),
+    endScreenCapture: jest.fn(),
+  };
   const app = createRpc<AppApi, PageApi>(
-    { post: (data) => fireEvent(webView, 'message', { nativeEvent: { data } }), on: (listener) => void mockPostToPage.mockImplementation(listener) },
+    {
+      post: (data) => fireEvent(webView, 'message', { nativeEvent: { data } }),
+      on: (listener) => void mockPostToPage.mockImplementation(listener),
+    },
     page,
   );
   return { session, webView, page, app, onCrash };
@@ -87,7 +103,9 @@ test('a recording is copied out of the web view into a file', async () => {
   const recording = await session.stopRecording();
 
   expect(recording?.uri).toMatch(/^file:\/\/\/cache\/.+\.mp4$/);
-  expect(mockWriteFile.mock.calls).toEqual(['AAAA', 'BBBB'].map((chunk) => [chunk, { encoding: 'base64', append: true }]));
+  expect(mockWriteFile.mock.calls).toEqual(
+    ['AAAA', 'BBBB'].map((chunk) => [chunk, { encoding: 'base64', append: true }]),
+  );
 });
 
 test('closing rejects a still request that the page never answers', async () => {
@@ -117,7 +135,9 @@ if (Platform.OS === 'android') {
   }
 
   test('a denied screen capture gives no answer', async () => {
-    jest.mocked(mediaDevices.getDisplayMedia).mockRejectedValue({ name: 'Error', message: 'NotAllowedError' });
+    jest
+      .mocked(mediaDevices.getDisplayMedia)
+      .mockRejectedValue({ name: 'Error', message: 'NotAllowedError' });
     expect(await (await openSession()).app.startScreenCapture('offer')).toBeNull();
   });
 

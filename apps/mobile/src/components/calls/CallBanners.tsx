@@ -1,11 +1,12 @@
 import { MAX_RECORDING_DURATION_MS, type DeviceKind, type MediaState } from '@nearhand/shared/calls';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useCallMedia } from '../../hooks/calls/useCallMedia';
 import { useRemoteControl } from '../../hooks/calls/useRemoteControl';
 import { usePermission } from '../../hooks/offline/usePermission';
 import { makeStyles, spacing } from '../../theme';
+import { IconButton } from '../common/IconButton';
 import { Notice } from '../common/Notice';
 import { PermissionBanner } from '../offline/PermissionBanner';
 import { ActivityBanner } from './ActivityBanner';
@@ -38,11 +39,14 @@ export function CallBanners(): ReactNode {
   const styles = useStyles();
   const { state, controls } = useCallMedia();
   const { issuedGrants } = useRemoteControl();
+  const [dismissedKinds, setDismissedKinds] = useState<string[]>([]);
   useReopenOnGrant('camera');
   useReopenOnGrant('microphone');
   const { self, deviceErrors } = state;
   const isSharing = self.video === 'screen';
-  const failedKinds = DEVICE_KINDS.filter((kind) => deviceErrors[kind] !== null);
+  const failedKinds = DEVICE_KINDS.filter(
+    (kind) => deviceErrors[kind] !== null && !dismissedKinds.includes(kind),
+  );
   if (failedKinds.length === 0 && issuedGrants.length === 0 && !isSharing && !self.recording) return null;
 
   return (
@@ -56,6 +60,13 @@ export function CallBanners(): ReactNode {
             testID={`device-error-${kind}`}
             tone="warning"
             icon="alert"
+            action={
+              <IconButton
+                icon="close"
+                label={t('common.close')}
+                onPress={() => setDismissedKinds([...dismissedKinds, kind])}
+              />
+            }
             text={t(`calls.deviceErrors.${kind}`)}
           />
         ),

@@ -58,8 +58,11 @@ export function CallStatusChips(): ReactNode {
     <>
       {call.phase === 'active' && (
         <StatusChip testID="call-timer" label={joinNames(getOtherIds('joined'))}>
+          <AppText variant="label" tone="onFill">
+            ·
+          </AppText>
           <AppText variant="label" tone="onFill" style={styles.duration}>
-            · <CallDuration />
+            <CallDuration />
           </AppText>
         </StatusChip>
       )}

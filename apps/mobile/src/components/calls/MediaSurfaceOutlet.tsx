@@ -8,7 +8,10 @@ import { SurfaceHost } from './SurfacePortal';
 export function MediaSurfaceOutlet({ tiles }: { tiles: Tile[] }): ReactNode {
   const { session } = useCallMedia();
   const tilesJson = JSON.stringify(tiles);
-  useLayoutEffect(() => void session.setTiles(JSON.parse(tilesJson) as Tile[]).catch(console.warn), [session, tilesJson]);
+  useLayoutEffect(
+    () => void session.setTiles(JSON.parse(tilesJson) as Tile[]).catch(console.warn),
+    [session, tilesJson],
+  );
 
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.outlet]}>

@@ -1,4 +1,14 @@
-import { createContext, useContext, useId, useLayoutEffect, useState, type Dispatch, type PropsWithChildren, type ReactNode, type SetStateAction } from 'react';
+import {
+  createContext,
+  useContext,
+  useId,
+  useLayoutEffect,
+  useState,
+  type Dispatch,
+  type PropsWithChildren,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal, PortalHost, PortalProvider } from 'react-native-teleport';
 

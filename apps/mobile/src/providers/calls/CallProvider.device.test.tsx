@@ -14,14 +14,24 @@ const mockReportLowBandwidth = jest.fn(async () => undefined);
 let mockGrants: object[] = [];
 
 jest.mock('@fishjam-cloud/react-native-webrtc', () => ({ useForegroundService: jest.fn() }));
-jest.mock('react-native-teleport', () => ({ Portal: 'Portal', PortalHost: 'PortalHost', PortalProvider: 'PortalProvider' }));
+jest.mock('react-native-teleport', () => ({
+  Portal: 'Portal',
+  PortalHost: 'PortalHost',
+  PortalProvider: 'PortalProvider',
+}));
 jest.mock('../../hooks/offline/useCapture', () => ({ useCapture: () => ({ addCapture: mockAddCapture }) }));
-jest.mock('../../hooks/reach/useCallActions', () => ({ useCallActions: () => ({ reportLowBandwidth: mockReportLowBandwidth }) }));
+jest.mock('../../hooks/reach/useCallActions', () => ({
+  useCallActions: () => ({ reportLowBandwidth: mockReportLowBandwidth }),
+}));
 jest.mock('../../hooks/reach/useCurrentCall', () => ({ useCurrentCall: jest.fn() }));
 jest.mock('../../hooks/useLive', () => ({
-  useLive: (source: { key: string } | null) => ({ data: source?.key.includes('remoteControlGrants') ? mockGrants : [] }),
+  useLive: (source: { key: string } | null) => ({
+    data: source?.key.includes('remoteControlGrants') ? mockGrants : [],
+  }),
 }));
-jest.mock('../../navigation/routes/calls.routes', () => ({ callsRoutes: { Call: { load: async () => null } } }));
+jest.mock('../../navigation/routes/calls.routes', () => ({
+  callsRoutes: { Call: { load: async () => null } },
+}));
 jest.mock('../../services/calls/ice-settings.api', () => ({ getIceSettings: async () => ({}) }));
 jest.mock('../../services/calls/open-call-session', () => ({ openCallSession: jest.fn() }));
 jest.mock('../../services/offline/local-files', () => ({ deleteTemporaryFile: jest.fn() }));
@@ -32,7 +42,12 @@ function buildCurrentCall(phase: CurrentCall['phase']) {
     { id: 'tech', status: phase === 'incoming' ? 'ringing' : 'joined' },
     { id: 'expert', status: 'joined' },
   ];
-  const call = { id: 'call', orgId: 'plant', fieldId: 'tech', names: { tech: 'Technician', expert: 'Expert' } };
+  const call = {
+    id: 'call',
+    orgId: 'plant',
+    fieldId: 'tech',
+    names: { tech: 'Technician', expert: 'Expert' },
+  };
   return { phase, call, members, me: members[0], answeredAt: 0 } as unknown as CurrentCall;
 }
 
@@ -91,7 +106,9 @@ test('the technician joins with the rear camera on accepting', async () => {
 
 test('the foreground service covers only the devices that opened', async () => {
   await renderCall('active', { cameraCount: 0, microphone: true });
-  expect(useForegroundService).toHaveBeenLastCalledWith(expect.objectContaining({ enableCamera: false, enableMicrophone: true }));
+  expect(useForegroundService).toHaveBeenLastCalledWith(
+    expect.objectContaining({ enableCamera: false, enableMicrophone: true }),
+  );
 });
 
 test("the session's keepalive sends a heartbeat while the app is in the background", async () => {
@@ -105,7 +122,10 @@ test("the session's keepalive sends a heartbeat while the app is in the backgrou
 test('a running recording is saved before the session closes', async () => {
   const { session, setPhase } = await renderCall('active', { recording: true });
   await setPhase(null);
-  expect(mockAddCapture).toHaveBeenCalledWith({ uri: 'file:///recording.mp4' }, expect.objectContaining({ callId: 'call' }));
+  expect(mockAddCapture).toHaveBeenCalledWith(
+    { uri: 'file:///recording.mp4' },
+    expect.objectContaining({ callId: 'call' }),
+  );
   expect(mockAddCapture.mock.invocationCallOrder[0]).toBeLessThan(session.close.mock.invocationCallOrder[0]!);
 });
 
@@ -119,8 +139,14 @@ test.each([
   ['granted', 1],
   ['revoked', 0],
 ])('with a %s grant, a remote flashlight command runs %i times', async (state, expectedCount) => {
-  mockGrants = [{ id: 'grant', callId: 'call', controllerId: 'expert', targetId: 'tech', scope: 'flashlight', state }];
+  mockGrants = [
+    { id: 'grant', callId: 'call', controllerId: 'expert', targetId: 'tech', scope: 'flashlight', state },
+  ];
   const { session, events } = await renderCall('active');
-  events.emit('message', { topic: 'remote-control', fromId: 'expert', payload: { scope: 'flashlight', on: true } });
+  events.emit('message', {
+    topic: 'remote-control',
+    fromId: 'expert',
+    payload: { scope: 'flashlight', on: true },
+  });
   expect(session.setTorch).toHaveBeenCalledTimes(expectedCount);
 });
