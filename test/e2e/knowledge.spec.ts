@@ -9,7 +9,7 @@ import { checkScreen, expect, test } from './fixtures';
 const PROCESSING_TIMEOUT = { timeout: 120_000 };
 
 const getVisible = (page: Page, testId: string) => page.getByTestId(testId).filter({ visible: true });
-const openSection = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).click();
+const openSection = (page: Page, name: string) => page.getByRole('tab', { name, exact: true }).click();
 
 /** Runs `action` and returns the position that the video seeks to as a result. */
 async function getSeekTarget(page: Page, action: () => Promise<void>): Promise<number> {
@@ -146,7 +146,7 @@ test('a manual is reviewed, found by part number and turned into a draft @knowle
       PROCESSING_TIMEOUT,
     );
     await checkScreen(page, 'knowledge-suggestions');
-    await openSection(page, 'Strainer cleaning');
+    await page.getByRole('radio', { name: 'Strainer cleaning' }).click();
     await page.getByTestId('discard-suggestion').click();
     await expect(page.getByTestId('suggestion')).toContainText('Bearing replacement');
     await page.getByTestId('accept-suggestion').click();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { spacing } from '../../theme';
-import { ChipGroup } from '../common/ChipGroup';
+import { TabSwitcher } from '../common/TabSwitcher';
 
 export type SectionName = 'chapters' | 'transcript' | 'original' | 'text' | 'details';
 
@@ -30,15 +30,13 @@ export function ItemLayout<Name extends SectionName>({
     <View style={[styles.fill, isWide && styles.columns]}>
       {isWide ? <View style={styles.viewerColumn}>{viewer}</View> : viewer}
       <View style={styles.fill}>
-        <View style={styles.chips}>
-          <ChipGroup
-            scroll
-            label={t('knowledge.sections.label')}
+        
+          <TabSwitcher
             options={sectionNames.map((name) => ({ value: name, label: getLabel(name) }))}
             value={section}
             onChange={onSectionChange}
           />
-        </View>
+        
         {children}
       </View>
     </View>
@@ -49,5 +47,4 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   columns: { flexDirection: 'row', paddingStart: spacing.xxl, paddingEnd: spacing.sm },
   viewerColumn: { flex: 1.3, paddingVertical: spacing.md },
-  chips: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
 });

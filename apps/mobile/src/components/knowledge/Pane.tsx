@@ -8,7 +8,7 @@ export function usePaneContentStyle(): ViewStyle {
   return {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.md,
     paddingBottom: spacing.lg + useSafeAreaInsets().bottom,
   };
 }
