@@ -1,7 +1,4 @@
-import { randomUUID } from 'node:crypto';
-import { buildNewItem } from '@nearhand/functions/knowledge/item-records';
 import {
-  createJob,
   enqueueJob,
   failStalledJobs,
   type JobReference,
@@ -10,7 +7,7 @@ import { MAX_ATTEMPT_COUNT, processItem } from '@nearhand/functions/knowledge/pr
 import { editKnowledgeItem, retryKnowledgeItem, type ProcessingJob } from '@nearhand/shared/knowledge';
 import type { FileStore } from '@nearhand/shared/offline';
 import { beforeAll, expect, test } from 'vitest';
-import { waitUntilProcessed } from '../../dev/seed/knowledge';
+import { createUnqueuedJob, waitUntilProcessed } from '../../dev/seed/knowledge';
 import { getFileStore } from '../../dev/seed/offline';
 import { createPlant, type Plant } from '../../dev/seed/plant';
 import { createReviewItem, PROCEDURE_TEXT } from './knowledge-helpers';
@@ -23,21 +20,7 @@ beforeAll(async () => {
   plant = await createPlant();
 });
 
-/** Stores a processing item without queueing its task, so that the test acts as the queue. */
-async function createUnqueuedJob(jobFields: Partial<ProcessingJob> = {}): Promise<JobReference> {
-  const id = randomUUID();
-  const job = { ...createJob(Date.now()), ...jobFields };
-  const storageKey = `${plant.orgId}/knowledge/${id}/source.txt`;
-  await getFileStore(plant).write(storageKey, Buffer.from(PROCEDURE_TEXT));
-  const item = buildNewItem(
-    { id, title: 'Notes', fileName: 'Notes.txt', storageKey, job },
-    plant.people.author,
-    Date.now(),
-  );
-  await plant.db.doc(`knowledgeItems/${id}`).set(item);
-  return { itemId: id, jobId: job.id };
-}
-
+const createTextJob = (jobFields?: Partial<ProcessingJob>) => createUnqueuedJob(plant, 'Notes.txt', PROCEDURE_TEXT, jobFields);
 const runWorker = (job: JobReference, fileOverrides: Partial<FileStore> = {}) =>
   processItem({ db: plant.db, now: Date.now, files: { ...getFileStore(plant), ...fileOverrides } }, job);
 const readItem = async ({ itemId }: JobReference) =>
@@ -54,38 +37,38 @@ test.each([
   ['missing', null],
   ['tooLarge', 3 * 1024 * 1024],
 ])('a job fails as %s, without downloading, when the stored size is %s', async (failure, size) => {
-  const job = await createUnqueuedJob();
+  const job = await createTextJob();
   await runWorker(job, { ...UNREACHABLE_STORE, getSize: async () => size });
   expect(await readItem(job)).toMatchObject({ state: 'failed', failure });
 });
 
 test('the attempt after a transient error completes the job', async () => {
-  const job = await createUnqueuedJob();
+  const job = await createTextJob();
   await expect(runWorker(job, UNREACHABLE_STORE)).rejects.toThrow('Connection reset');
   await runWorker(job);
   expect(await readItem(job)).toMatchObject({ state: 'review', job: null });
 });
 
 test('a transient error on the last attempt fails the item', async () => {
-  const job = await createUnqueuedJob({ attemptCount: MAX_ATTEMPT_COUNT - 1 });
+  const job = await createTextJob({ attemptCount: MAX_ATTEMPT_COUNT - 1 });
   await runWorker(job, UNREACHABLE_STORE);
   expect(await readItem(job)).toMatchObject({ state: 'failed', failure: 'interrupted' });
 });
 
 test('the delivery after every attempt has crashed fails the item', async () => {
-  const job = await createUnqueuedJob({ attemptCount: MAX_ATTEMPT_COUNT });
+  const job = await createTextJob({ attemptCount: MAX_ATTEMPT_COUNT });
   await runWorker(job);
   expect(await readItem(job)).toMatchObject({ state: 'failed', failure: 'interrupted' });
 });
 
 test('a task that the queue rejects fails the item', async () => {
-  const job = await createUnqueuedJob();
+  const job = await createTextJob();
   await enqueueJob({ db: plant.db, enqueueTask: () => Promise.reject(new Error('Queue unavailable')) }, job);
   expect(await readItem(job)).toMatchObject({ state: 'failed', failure: 'interrupted' });
 });
 
 test("a slow duplicate worker does not overwrite an author's edit", async () => {
-  const job = await createUnqueuedJob();
+  const job = await createTextJob();
   const field = { name: 'maker', label: null, value: 'Acme', page: null, startSec: null } as const;
   await runWorker(job, {
     async download(key, path) {
@@ -101,7 +84,7 @@ test("a slow duplicate worker does not overwrite an author's edit", async () => 
 });
 
 test('a worker does not recreate an item that was deleted while it ran', async () => {
-  const job = await createUnqueuedJob();
+  const job = await createTextJob();
   await runWorker(job, {
     async download(key, path) {
       await getFileStore(plant).download(key, path);
@@ -115,13 +98,13 @@ test.each([
   ['transcribing', 'failed'],
   ['queued', 'processing'],
 ] as const)('ten minutes without a heartbeat while %s leaves the item %s', async (stage, state) => {
-  const job = await createUnqueuedJob({ stage, heartbeatAt: Date.now() - TEN_MINUTES_MS });
+  const job = await createTextJob({ stage, heartbeatAt: Date.now() - TEN_MINUTES_MS });
   await failStalledJobs({ db: plant.db, now: Date.now });
   expect(await readItem(job)).toMatchObject({ state });
 });
 
 test('retrying a failed item processes it again', async () => {
-  const job = await createUnqueuedJob({ attemptCount: MAX_ATTEMPT_COUNT });
+  const job = await createTextJob({ attemptCount: MAX_ATTEMPT_COUNT });
   await runWorker(job);
   await plant.invokeAs('author', retryKnowledgeItem, { itemId: job.itemId });
   expect(await waitUntilProcessed(plant, job.itemId)).toMatchObject({ state: 'review', failure: null });

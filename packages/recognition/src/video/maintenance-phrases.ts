@@ -1,4 +1,3 @@
-import { UNKNOWN_WORD } from '../speech/engine';
 import { WORD_CLASSES } from './maintenance-vocabulary';
 
 const EXPANSIONS_PER_TEMPLATE = 600;
@@ -25,7 +24,6 @@ const TEMPLATES = [
   '{beforeGerund} {gerund} {determiner} {part}',
   '{beforeNumber} {number} {unit}',
   '{remark}',
-  `${UNKNOWN_WORD}`,
 ];
 
 /** A synthetic corpus from which the decoder estimates a bigram language model of maintenance speech. */

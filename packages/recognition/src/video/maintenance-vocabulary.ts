@@ -70,7 +70,7 @@ export const WORD_CLASSES = {
   conjunction: splitWords(`if if until until when once before after because while so_that check_that make_sure
     make_sure_that wait_until`),
   copula:
-    splitWords(`is is is is is are are is_not is_very is_too is_still is_really is_almost looks feels shows
+    splitWords(`is is is is is are are is_not is_very is_too is_still is_almost looks feels shows
     reads stays gets was should_be must_be will_be has_to_be needs_to_be`),
   number:
     splitWords(`zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen
@@ -81,10 +81,10 @@ export const WORD_CLASSES = {
   subject: splitWords('it it this that they these this_one that_one everything there'),
   beforeGerund: splitWords('start_by begin_by finish_by before after by without when keep'),
   beforeNumber: splitWords(`to to for about at at_least at_most above below between and more_than less_than
-    plus_or_minus it_takes it_usually_takes wait there_are go_to_step step it_must_be it_should_be`),
+    plus_or_minus it_takes wait there_are go_to_step step it_must_be it_should_be`),
   remark: splitWords(`hello thank_you yes no okay all_right can_you_see_it i_can_see_it what_do_i_do_now
     show_me_the here_is_the there_is_a that's_it that's_good it's_done as_you_can_see like_this i_think_so
-    the_next_step_is the_last_job_is the_next_thing_is today_we_will i_have_a we_have_to you_will_need
+    the_next_step_is the_next_thing_is today_we_will i_have_a we_have_to you_will_need
     it_does_not_work just_a_little_bit that_is_enough how_much which_one where_is_the you_should_hear
     it_should_move it_comes_out it_goes_in also only`),
 };
