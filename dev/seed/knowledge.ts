@@ -71,9 +71,13 @@ export async function publishKnowledge(plant: Plant, itemId: string, assetIds: s
   });
 }
 
-/** A published manual, and a video that reaches review in the background. */
+/** Publishes the demo manual, linked to the demo pump. */
 export async function seedKnowledge(plant: Plant): Promise<void> {
   const manualId = await uploadKnowledge(plant, 'Pump service manual.pdf', await buildManualPdf());
   await publishKnowledge(plant, manualId, [getDemoAssetId(plant)]);
+}
+
+/** Uploads the demo video, which reaches review in the background. */
+export async function seedDemoVideo(plant: Plant): Promise<void> {
   await uploadKnowledge(plant, 'Replacing the shaft seal of PMP-014.mp4', await readFile(DEMO_VIDEO_PATH));
 }
