@@ -1,3 +1,4 @@
-export { overlaySvg } from './overlay-svg';
+export { renderDocxFigures } from './docx-figures';
+export { overlaySvg } from './images';
 export { readDocument } from './read-document';
 export { renderPages } from './render-pages';

@@ -2,9 +2,10 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { strToU8, zipSync } from 'fflate';
 import { PDFDocument, PDFHexString } from 'pdf-lib';
+import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { withTemporaryDirectory } from '../uploads';
-import { readDocument, renderPages } from '.';
+import { readDocument, renderDocxFigures, renderPages } from '.';
 
 type Format = Parameters<typeof readDocument>[1];
 type PositionedText = [text: string, x: number, y: number];
@@ -46,11 +47,19 @@ async function buildEncryptedPdf() {
   return pdf.save({ useObjectStreams: false });
 }
 
-function buildDocx(listItems: string[]) {
+const FIGURE_XML = `<w:p><w:r><w:pict><v:imagedata r:id="figure" xmlns:v="urn:schemas-microsoft-com:vml"
+  xmlns:r="http://schemas.openxmlformats.org/officeDocument/2006/relationships"/></w:pict></w:r></w:p>`;
+
+/** A numbered list, followed by `figure` if given. */
+function buildDocx(listItems: string[], figure?: Uint8Array) {
   const namespace = 'xmlns:w="http://schemas.openxmlformats.org/wordprocessingml/2006/main"';
   const numbering = '<w:pPr><w:numPr><w:ilvl w:val="0"/><w:numId w:val="1"/></w:numPr></w:pPr>';
   const paragraphs = listItems.map((text) => `<w:p>${numbering}<w:r><w:t>${text}</w:t></w:r></w:p>`);
+  if (figure) paragraphs.push(FIGURE_XML);
   return zipSync({
+    ...(figure && { 'word/figure.png': figure }),
+    'word/_rels/document.xml.rels': strToU8(`<Relationships xmlns="http://schemas.openxmlformats.org/package/2006/relationships">
+      <Relationship Id="figure" Type="image" Target="figure.png"/></Relationships>`),
     'word/document.xml': strToU8(
       `<w:document ${namespace}><w:body>${paragraphs.join('')}</w:body></w:document>`,
     ),
@@ -110,6 +119,13 @@ test('a DOCX list gets the numbers that Word displays', async () => {
     '1. Stop the pump.',
     '2. Close the valve.',
   ]);
+});
+
+test('a DOCX figure is assigned to the step before it', async () => {
+  const figure = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } }).png().toBuffer();
+  const titles = ['Stop the pump', 'Close the valve'];
+  const stills = await withFile(buildDocx(titles, figure), (path) => renderDocxFigures(path, titles, 100));
+  expect(stills).toEqual([null, expect.any(Uint8Array)]);
 });
 
 test.each([

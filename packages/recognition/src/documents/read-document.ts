@@ -8,6 +8,8 @@ import {
 } from '@nearhand/shared/knowledge';
 import { validateUpload } from '../uploads';
 import { buildPassages } from './paragraphs';
+import { readDocx } from './read-docx';
+import { readText } from './read-text';
 
 interface DocumentContent {
   passages: Passage[];
@@ -33,7 +35,7 @@ function toPaginatedContent(passages: Passage[]): DocumentContent {
   return { passages, pageCount, nameplateFields: [] };
 }
 
-// Each reader is imported lazily, so that a text file does not load the PDF or OCR libraries.
+// The PDF and OCR libraries are large, so they are imported only for the formats that need them.
 const READERS: Record<DocumentFormat, Reader> = {
   async pdf(path, onProgress) {
     const { readPdf } = await import('./read-pdf');
@@ -46,11 +48,9 @@ const READERS: Record<DocumentFormat, Reader> = {
     return { passages: buildPassages([layout]), pageCount: 1, nameplateFields };
   },
   async docx(path) {
-    const { readDocx } = await import('./read-docx');
     return toPaginatedContent(await readDocx(await readFile(path)));
   },
   async text(path) {
-    const { readText } = await import('./read-text');
     return toPaginatedContent(readText(await readFile(path)));
   },
 };

@@ -1,56 +1,6 @@
-import { UnreadableFileError, type Passage } from '@nearhand/shared/knowledge';
-import { unzipSync, zipSync } from 'fflate';
-import mammoth from 'mammoth';
+import type { Passage } from '@nearhand/shared/knowledge';
+import { getNodeText, parseDocumentTree, type WordNode } from './docx-tree';
 import { paginateBlocks, type Block } from './paginate';
-
-/** The part of mammoth's document tree that is used here. */
-interface WordNode {
-  type: string;
-  children?: WordNode[];
-  value?: string;
-  breakType?: string;
-  isBold?: boolean;
-  styleName?: string | null;
-  numbering?: { isOrdered: boolean; level: string } | null;
-}
-
-const MAX_XML_BYTES = 40 * 1024 * 1024;
-
-/** Repacks only the XML parts. fflate inflates no more than the declared sizes, which bounds a zip bomb. */
-function repackXmlParts(bytes: Uint8Array): Buffer {
-  let declaredBytes = 0;
-  const parts = unzipSync(bytes, {
-    filter: ({ name, originalSize }) => {
-      if (!/\.(?:xml|rels)$/.test(name)) return false;
-      declaredBytes += originalSize;
-      if (declaredBytes > MAX_XML_BYTES) throw new UnreadableFileError('tooMuchText');
-      return true;
-    },
-  });
-  if (!Object.keys(parts).some((name) => name.startsWith('word/')))
-    throw new UnreadableFileError('mislabelled');
-  return Buffer.from(zipSync(parts, { level: 0 }));
-}
-
-async function parseDocumentTree(bytes: Uint8Array): Promise<WordNode[]> {
-  let nodes: WordNode[] = [];
-  const transformDocument = (document: WordNode): WordNode => {
-    nodes = document.children ?? [];
-    return { ...document, children: [] };
-  };
-  try {
-    await mammoth.convertToHtml({ buffer: repackXmlParts(bytes) }, { transformDocument });
-  } catch (cause) {
-    throw cause instanceof UnreadableFileError ? cause : new UnreadableFileError('damaged', { cause });
-  }
-  return nodes;
-}
-
-function getNodeText(node: WordNode): string {
-  if (node.type === 'break') return node.breakType === 'page' ? '\f' : '\n';
-  if (node.type === 'tab') return ' ';
-  return node.value ?? (node.children ?? []).map(getNodeText).join('');
-}
 
 function isHeadingParagraph(paragraph: WordNode, text: string): boolean {
   if (/^(?:heading|title)/i.test(paragraph.styleName ?? '')) return true;

@@ -1,5 +1,5 @@
 import type { FileFormat } from '@nearhand/shared/knowledge';
-import sharp from 'sharp';
+import { resizeToJpeg } from './images';
 
 /** Renders `pageNumbers` as JPEGs, by page number. DOCX and text have no fixed layout, so their result is empty. */
 export async function renderPages(
@@ -9,12 +9,7 @@ export async function renderPages(
   maxSidePixels: number,
 ): Promise<Map<number, Uint8Array>> {
   const images = new Map<number, Uint8Array>();
-  if (format === 'image') {
-    const resized = sharp(path)
-      .autoOrient()
-      .resize(maxSidePixels, maxSidePixels, { fit: 'inside', withoutEnlargement: true });
-    images.set(1, await resized.flatten({ background: 'white' }).jpeg().toBuffer());
-  }
+  if (format === 'image') images.set(1, await resizeToJpeg(path, maxSidePixels));
   if (format === 'pdf') {
     const { renderPage, withPdf } = await import('./pdf');
     await withPdf(path, async (pdf) => {

@@ -3,6 +3,7 @@ export { createUtteranceSplitter, type Utterance, type UtteranceLimits } from '.
 export { createVoiceDetector, type VoiceDetector } from './voice-activity';
 export {
   loadSpeechEngine,
+  UNKNOWN_WORD,
   type EngineWorker,
   type RecognizedWord,
   type SpeechDecoder,

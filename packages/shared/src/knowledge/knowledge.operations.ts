@@ -55,7 +55,7 @@ export const searchKnowledge = defineOperation<{ hits: SearchHit[] }>()({
   input: z.strictObject({ query: z.string().max(200) }),
 });
 
-/** Generates suggestions from the item's current text, replacing those that were not accepted. */
+/** Generates suggestions from the item's current text, replacing its previous suggestions. */
 export const generateSuggestions = defineOperation<{ suggestionCount: number }>()({
   name: 'knowledge.generateSuggestions',
   access: EDITOR_ROLES,

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { extractSpokenProcedure, extractWrittenProcedures } from '@nearhand/recognition/procedures';
 import { createTranslator, type Language } from '@nearhand/shared/i18n';
+import { countStoredBytes } from '@nearhand/shared/instructions';
 import {
   getChapterTitle,
   KNOWLEDGE_LIMITS,
@@ -15,6 +16,9 @@ import type { FileStore } from '@nearhand/shared/offline';
 import { writeItemFile } from '../item-files';
 import { withLocalCopy } from './local-copy';
 import { renderStepStills } from './step-stills';
+
+/** A suggestion is one Firestore document, which is limited to 1 MiB. */
+const MAX_PROCEDURE_BYTES = 900_000;
 
 function extractProcedures(
   item: KnowledgeItem,
@@ -52,7 +56,7 @@ export async function buildSuggestions(
   passages: readonly Passage[],
   language: Language,
 ): Promise<Suggestion[]> {
-  const procedures = extractProcedures(item, passages, language);
+  const procedures = extractProcedures(item, passages, language).filter((procedure) => countStoredBytes(procedure) <= MAX_PROCEDURE_BYTES);
   if (procedures.length === 0) return [];
   return withLocalCopy(files, item.playbackKey ?? item.storageKey, async (path) => {
     const suggestions: Suggestion[] = [];

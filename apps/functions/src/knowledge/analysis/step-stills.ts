@@ -35,12 +35,13 @@ async function renderVideoStills(
   return stills;
 }
 
-async function renderPageStills(
+async function renderDocumentStills(
   item: KnowledgeItem,
   path: string,
   steps: readonly SuggestedStep[],
 ): Promise<StepStills> {
-  const { renderPages } = await import('@nearhand/recognition/documents');
+  const { renderDocxFigures, renderPages } = await import('@nearhand/recognition/documents');
+  if (item.format === 'docx') return renderDocxFigures(path, steps.map(({ title }) => title), PAGE_STILL_SIDE_PIXELS);
   const pageNumbers = steps.map(({ page }) => page ?? 1);
   const pageImages = await renderPages(path, item.format, pageNumbers, PAGE_STILL_SIDE_PIXELS);
   return pageNumbers.map((pageNumber) => pageImages.get(pageNumber) ?? null);
@@ -55,5 +56,5 @@ export function renderStepStills(
 ): Promise<StepStills> {
   return item.format === 'video'
     ? renderVideoStills(files, item, path, steps)
-    : renderPageStills(item, path, steps);
+    : renderDocumentStills(item, path, steps);
 }

@@ -4,9 +4,9 @@ import { createItemsSource, type ItemFilter } from '../../services/knowledge/kno
 import { useMember } from '../useMember';
 import { usePaged, type Paged } from '../usePaged';
 
-/** The items that the user may see. Technicians and experts get only published ones. */
-export function useKnowledgeItems(filter: ItemFilter = {}, pageSize?: number): Paged<KnowledgeItem> {
+/** The items that the user may see. Technicians and experts get only published ones. Null loads nothing. */
+export function useKnowledgeItems(filter: ItemFilter | null, pageSize?: number): Paged<KnowledgeItem> {
   const { orgId, role } = useMember();
-  const state = isEditor(role) ? filter.state : 'published';
-  return usePaged((limit) => createItemsSource(orgId, { ...filter, state }, limit), pageSize);
+  const state = isEditor(role) ? filter?.state : 'published';
+  return usePaged((limit) => filter && createItemsSource(orgId, { ...filter, state }, limit), pageSize);
 }

@@ -16,7 +16,7 @@ export function useKnowledgeSearch(query: string): Live<SearchHit[]> {
   const serverHits = useLive(
     online && isFocused && debouncedQuery ? createSearchSource(debouncedQuery) : null,
   );
-  const cachedItems = useKnowledgeItems();
+  const cachedItems = useKnowledgeItems(online ? null : {});
   if (online) return serverHits;
   const data = cachedItems.data
     ?.filter(({ searchTokens }) => matchesSearch(searchTokens, query))
