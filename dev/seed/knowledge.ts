@@ -20,7 +20,11 @@ import type { Plant } from './plant';
 /** Three drawn scenes with synthetic narration, 22 seconds long. */
 export const DEMO_VIDEO_PATH = join(ROOT_DIRECTORY, 'dev/seed/media/shaft-seal.mp4');
 
-async function storeSourceFile(plant: Plant, fileName: string, content: Uint8Array | string): Promise<{ itemId: string; storageKey: string }> {
+async function storeSourceFile(
+  plant: Plant,
+  fileName: string,
+  content: Uint8Array | string,
+): Promise<{ itemId: string; storageKey: string }> {
   const itemId = randomUUID();
   const storageKey = buildItemKey({ id: itemId, orgId: plant.orgId }, `source${extname(fileName)}`);
   await getFileStore(plant).write(storageKey, Buffer.from(content));
@@ -28,17 +32,30 @@ async function storeSourceFile(plant: Plant, fileName: string, content: Uint8Arr
 }
 
 /** Stores `content` and registers it as the author. Returns the item id without waiting for processing. */
-export async function uploadKnowledge(plant: Plant, fileName: string, content: Uint8Array | string): Promise<string> {
+export async function uploadKnowledge(
+  plant: Plant,
+  fileName: string,
+  content: Uint8Array | string,
+): Promise<string> {
   const { itemId, storageKey } = await storeSourceFile(plant, fileName, content);
   await plant.invokeAs('author', createKnowledgeItem, { itemId, storageKey, fileName });
   return itemId;
 }
 
 /** Stores a processing item without queueing its task, so that the caller can run the worker itself. */
-export async function createUnqueuedJob(plant: Plant, fileName: string, content: Uint8Array | string, jobFields: Partial<ProcessingJob> = {}): Promise<JobReference> {
+export async function createUnqueuedJob(
+  plant: Plant,
+  fileName: string,
+  content: Uint8Array | string,
+  jobFields: Partial<ProcessingJob> = {},
+): Promise<JobReference> {
   const { itemId, storageKey } = await storeSourceFile(plant, fileName, content);
   const job = { ...createJob(Date.now()), ...jobFields };
-  const item = buildNewItem({ id: itemId, title: fileName, fileName, storageKey, job }, plant.people.author, Date.now());
+  const item = buildNewItem(
+    { id: itemId, title: fileName, fileName, storageKey, job },
+    plant.people.author,
+    Date.now(),
+  );
   await plant.db.doc(`knowledgeItems/${itemId}`).set(item);
   return { itemId, jobId: job.id };
 }

@@ -1,8 +1,4 @@
-import {
-  enqueueJob,
-  failStalledJobs,
-  type JobReference,
-} from '@nearhand/functions/knowledge/job-state';
+import { enqueueJob, failStalledJobs, type JobReference } from '@nearhand/functions/knowledge/job-state';
 import { MAX_ATTEMPT_COUNT, processItem } from '@nearhand/functions/knowledge/process-item';
 import { editKnowledgeItem, retryKnowledgeItem, type ProcessingJob } from '@nearhand/shared/knowledge';
 import type { FileStore } from '@nearhand/shared/offline';
@@ -20,7 +16,8 @@ beforeAll(async () => {
   plant = await createPlant();
 });
 
-const createTextJob = (jobFields?: Partial<ProcessingJob>) => createUnqueuedJob(plant, 'Notes.txt', PROCEDURE_TEXT, jobFields);
+const createTextJob = (jobFields?: Partial<ProcessingJob>) =>
+  createUnqueuedJob(plant, 'Notes.txt', PROCEDURE_TEXT, jobFields);
 const runWorker = (job: JobReference, fileOverrides: Partial<FileStore> = {}) =>
   processItem({ db: plant.db, now: Date.now, files: { ...getFileStore(plant), ...fileOverrides } }, job);
 const readItem = async ({ itemId }: JobReference) =>

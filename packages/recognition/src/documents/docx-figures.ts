@@ -10,7 +10,10 @@ function findDescendants(nodes: readonly WordNode[], type: string): WordNode[] {
 }
 
 function toComparableText(text: string): string {
-  return text.normalize().toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+  return text
+    .normalize()
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]/gu, '');
 }
 
 /** Returns null for a vector, linked or corrupt image, since a step is still useful without its figure. */
@@ -38,9 +41,16 @@ function locateSteps(paragraphTexts: readonly string[], titles: readonly string[
 }
 
 /** For each of `stepTitles`, a JPEG of the figure that follows that step in the DOCX file, or null. */
-export async function renderDocxFigures(path: string, stepTitles: readonly string[], maxSidePixels: number): Promise<(Uint8Array | null)[]> {
+export async function renderDocxFigures(
+  path: string,
+  stepTitles: readonly string[],
+  maxSidePixels: number,
+): Promise<(Uint8Array | null)[]> {
   const paragraphs = findDescendants(await parseDocumentTree(await readFile(path)), 'paragraph');
-  const stepIndexes = locateSteps(paragraphs.map(getNodeText).map(toComparableText), stepTitles.map(toComparableText));
+  const stepIndexes = locateSteps(
+    paragraphs.map(getNodeText).map(toComparableText),
+    stepTitles.map(toComparableText),
+  );
   const figures: (Uint8Array | null)[] = [];
   for (const [stepIndex, startIndex] of stepIndexes.entries()) {
     const endIndex = Math.min(stepIndexes[stepIndex + 1] ?? Infinity, startIndex + MAX_FIGURE_DISTANCE + 1);

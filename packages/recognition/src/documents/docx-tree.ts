@@ -34,7 +34,8 @@ function repackArchive(bytes: Uint8Array): Buffer {
       return true;
     },
   });
-  if (!Object.keys(parts).some((name) => name.startsWith('word/'))) throw new UnreadableFileError('mislabelled');
+  if (!Object.keys(parts).some((name) => name.startsWith('word/')))
+    throw new UnreadableFileError('mislabelled');
   return Buffer.from(zipSync(parts, { level: 0 }));
 }
 
@@ -47,7 +48,10 @@ export async function parseDocumentTree(bytes: Uint8Array): Promise<WordNode[]> 
     return { ...document, children: [] };
   };
   try {
-    await mammoth.convertToHtml({ buffer: repackArchive(bytes) }, { transformDocument, externalFileAccess: false });
+    await mammoth.convertToHtml(
+      { buffer: repackArchive(bytes) },
+      { transformDocument, externalFileAccess: false },
+    );
   } catch (cause) {
     throw cause instanceof UnreadableFileError ? cause : new UnreadableFileError('damaged', { cause });
   }

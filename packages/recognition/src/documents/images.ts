@@ -10,5 +10,10 @@ export function overlaySvg(image: Uint8Array, svg: string): Promise<Uint8Array> 
 
 /** `image` is a path or the encoded bytes. The result is upright and never enlarged. */
 export function resizeToJpeg(image: string | Uint8Array, maxSidePixels: number): Promise<Uint8Array> {
-  return sharp(image).autoOrient().resize(maxSidePixels, maxSidePixels, { fit: 'inside', withoutEnlargement: true }).flatten({ background: 'white' }).jpeg().toBuffer();
+  return sharp(image)
+    .autoOrient()
+    .resize(maxSidePixels, maxSidePixels, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg()
+    .toBuffer();
 }

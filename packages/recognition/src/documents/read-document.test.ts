@@ -58,7 +58,8 @@ function buildDocx(listItems: string[], figure?: Uint8Array) {
   if (figure) paragraphs.push(FIGURE_XML);
   return zipSync({
     ...(figure && { 'word/figure.png': figure }),
-    'word/_rels/document.xml.rels': strToU8(`<Relationships xmlns="http://schemas.openxmlformats.org/package/2006/relationships">
+    'word/_rels/document.xml.rels':
+      strToU8(`<Relationships xmlns="http://schemas.openxmlformats.org/package/2006/relationships">
       <Relationship Id="figure" Type="image" Target="figure.png"/></Relationships>`),
     'word/document.xml': strToU8(
       `<w:document ${namespace}><w:body>${paragraphs.join('')}</w:body></w:document>`,
@@ -122,7 +123,9 @@ test('a DOCX list gets the numbers that Word displays', async () => {
 });
 
 test('a DOCX figure is assigned to the step before it', async () => {
-  const figure = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } }).png().toBuffer();
+  const figure = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } })
+    .png()
+    .toBuffer();
   const titles = ['Stop the pump', 'Close the valve'];
   const stills = await withFile(buildDocx(titles, figure), (path) => renderDocxFigures(path, titles, 100));
   expect(stills).toEqual([null, expect.any(Uint8Array)]);

@@ -69,8 +69,7 @@ export const WORD_CLASSES = {
     remember_to make_sure_you`),
   conjunction: splitWords(`if if until until when once before after because while so_that check_that make_sure
     make_sure_that wait_until`),
-  copula:
-    splitWords(`is is is is is are are is_not is_very is_too is_still is_almost looks feels shows
+  copula: splitWords(`is is is is is are are is_not is_very is_too is_still is_almost looks feels shows
     reads stays gets was should_be must_be will_be has_to_be needs_to_be`),
   number:
     splitWords(`zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen

@@ -39,7 +39,9 @@ function computeMeanConfidence(words: readonly RecognizedWord[]): number {
 
 /** Positive when the reliable words of `context` are mostly in `vocabulary`, and negative for other topics. */
 function computeDomainBias(context: readonly Hypotheses[], vocabulary: ReadonlySet<string>): number {
-  const reliableWords = context.flatMap(({ general }) => general).filter(({ confidence }) => confidence > MIN_RELIABLE_CONFIDENCE);
+  const reliableWords = context
+    .flatMap(({ general }) => general)
+    .filter(({ confidence }) => confidence > MIN_RELIABLE_CONFIDENCE);
   if (reliableWords.length === 0) return 0;
   const coverage = reliableWords.filter(({ text }) => vocabulary.has(text)).length / reliableWords.length;
   return Math.min(MAX_DOMAIN_BIAS, 2 * (coverage - NEUTRAL_COVERAGE));
@@ -49,7 +51,10 @@ function computeDomainBias(context: readonly Hypotheses[], vocabulary: ReadonlyS
  * Selects, segment by segment, the more confident hypothesis. The domain decoder is more accurate on its topic but
  * can output only `domainVocabulary`, so its confidence is adjusted by how well that covers the nearby speech.
  */
-export function mergeHypotheses(hypotheses: Hypotheses, domainVocabulary: ReadonlySet<string>): RecognizedWord[] {
+export function mergeHypotheses(
+  hypotheses: Hypotheses,
+  domainVocabulary: ReadonlySet<string>,
+): RecognizedWord[] {
   return alignByTime(hypotheses).flatMap(({ general, domain }, index, segments) => {
     const context = segments.slice(Math.max(0, index - CONTEXT_RADIUS), index + CONTEXT_RADIUS + 1);
     const domainScore = computeMeanConfidence(domain) + computeDomainBias(context, domainVocabulary);

@@ -1,4 +1,11 @@
-import { concatenateSamples, createUtteranceSplitter, UNKNOWN_WORD, type RecognizedWord, type SpeechDecoder, type Utterance } from '../speech';
+import {
+  concatenateSamples,
+  createUtteranceSplitter,
+  UNKNOWN_WORD,
+  type RecognizedWord,
+  type SpeechDecoder,
+  type Utterance,
+} from '../speech';
 import { loadNodeSpeechEngine, loadNodeVoiceDetector, readAudio } from '../speech-node';
 import { buildMaintenancePhrases } from './maintenance-phrases';
 import { mergeHypotheses, type Hypotheses } from './merge-hypotheses';
@@ -39,10 +46,17 @@ function padWithBackgroundNoise(samples: Float32Array): Float32Array {
 
 async function decodeUtterance(decoders: Decoders, utterance: Utterance): Promise<Hypotheses> {
   const samples = padWithBackgroundNoise(utterance.samples);
-  const [general, domain] = await Promise.all([decoders.general.push(samples), decoders.domain.push(samples)]);
+  const [general, domain] = await Promise.all([
+    decoders.general.push(samples),
+    decoders.domain.push(samples),
+  ]);
   // The decoders' clock excludes the skipped silence, so word times are rebased onto the utterance's start.
   const offsetSec = utterance.startSec - Math.min(...[...general, ...domain].map(({ startSec }) => startSec));
-  const shiftWord = (word: RecognizedWord): RecognizedWord => ({ ...word, startSec: word.startSec + offsetSec, endSec: word.endSec + offsetSec });
+  const shiftWord = (word: RecognizedWord): RecognizedWord => ({
+    ...word,
+    startSec: word.startSec + offsetSec,
+    endSec: word.endSec + offsetSec,
+  });
   return { general: general.map(shiftWord), domain: domain.map(shiftWord) };
 }
 
@@ -50,8 +64,14 @@ async function decodeUtterance(decoders: Decoders, utterance: Utterance): Promis
  * Recognises the English speech in an audio file, as lower-case words without punctuation. Two worker threads decode
  * it in parallel, one with the general language model and one with a maintenance language model.
  */
-export async function transcribeAudio(audioPath: string, onProgress: (positionSec: number) => void): Promise<TimedText[]> {
-  const enginePromises = [loadNodeSpeechEngine(DECODER_OPTIONS), loadNodeSpeechEngine(DECODER_OPTIONS)] as const;
+export async function transcribeAudio(
+  audioPath: string,
+  onProgress: (positionSec: number) => void,
+): Promise<TimedText[]> {
+  const enginePromises = [
+    loadNodeSpeechEngine(DECODER_OPTIONS),
+    loadNodeSpeechEngine(DECODER_OPTIONS),
+  ] as const;
   try {
     const [generalEngine, domainEngine] = await Promise.all(enginePromises);
     const phrases = buildMaintenancePhrases();

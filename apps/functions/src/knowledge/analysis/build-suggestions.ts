@@ -56,7 +56,9 @@ export async function buildSuggestions(
   passages: readonly Passage[],
   language: Language,
 ): Promise<Suggestion[]> {
-  const procedures = extractProcedures(item, passages, language).filter((procedure) => countStoredBytes(procedure) <= MAX_PROCEDURE_BYTES);
+  const procedures = extractProcedures(item, passages, language).filter(
+    (procedure) => countStoredBytes(procedure) <= MAX_PROCEDURE_BYTES,
+  );
   if (procedures.length === 0) return [];
   return withLocalCopy(files, item.playbackKey ?? item.storageKey, async (path) => {
     const suggestions: Suggestion[] = [];

@@ -41,7 +41,12 @@ async function renderDocumentStills(
   steps: readonly SuggestedStep[],
 ): Promise<StepStills> {
   const { renderDocxFigures, renderPages } = await import('@nearhand/recognition/documents');
-  if (item.format === 'docx') return renderDocxFigures(path, steps.map(({ title }) => title), PAGE_STILL_SIDE_PIXELS);
+  if (item.format === 'docx')
+    return renderDocxFigures(
+      path,
+      steps.map(({ title }) => title),
+      PAGE_STILL_SIDE_PIXELS,
+    );
   const pageNumbers = steps.map(({ page }) => page ?? 1);
   const pageImages = await renderPages(path, item.format, pageNumbers, PAGE_STILL_SIDE_PIXELS);
   return pageNumbers.map((pageNumber) => pageImages.get(pageNumber) ?? null);

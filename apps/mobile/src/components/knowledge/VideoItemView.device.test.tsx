@@ -21,7 +21,10 @@ const mockPlayer = {
 let mockIsFocused = true;
 
 jest.mock('expo-video', () => ({ useVideoPlayer: () => mockPlayer, VideoView: 'VideoView' }));
-jest.mock('@react-navigation/native', () => ({ ...jest.requireActual('@react-navigation/native'), useIsFocused: () => mockIsFocused }));
+jest.mock('@react-navigation/native', () => ({
+  ...jest.requireActual('@react-navigation/native'),
+  useIsFocused: () => mockIsFocused,
+}));
 jest.mock('../../hooks/offline/useMediaUrl', () => ({
   useMediaUrl: (key: string | null) => ({ status: 'ready', data: key && `https://files.test/${key}` }),
 }));
@@ -33,7 +36,10 @@ const ITEM = {
   id: 'item',
   kind: 'video',
   storageKey: 'plant/knowledge/item/source.mp4',
-  chapters: [{ startSec: 0, title: '', keywords: [] }, CHAPTER].map((chapter) => ({ ...chapter, thumbnailKey: null })),
+  chapters: [{ startSec: 0, title: '', keywords: [] }, CHAPTER].map((chapter) => ({
+    ...chapter,
+    thumbnailKey: null,
+  })),
   assets: [],
   suggestedAssets: [],
 } as Partial<KnowledgeItem> as KnowledgeItem;
@@ -98,7 +104,9 @@ test('a technician has no edit buttons', () => {
 test('renaming a chapter retains its fractional start', async () => {
   submitChapterTitle('Guard');
   const edit = { kind: 'chapter', previous: CHAPTER, next: { ...CHAPTER, title: 'Guard' } };
-  await waitFor(() => expect(invokeOperation).toHaveBeenCalledWith(editKnowledgeItem, { itemId: 'item', edit }));
+  await waitFor(() =>
+    expect(invokeOperation).toHaveBeenCalledWith(editKnowledgeItem, { itemId: 'item', edit }),
+  );
 });
 
 test('a failed save retains the typed text', async () => {
