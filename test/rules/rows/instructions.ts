@@ -35,6 +35,12 @@ export const rows: RuleRow[] = [
   createInstructionRow('published', MEMBERS),
   createInstructionRow('archived', MEMBERS),
   createInstructionRow('draft', EDITORS),
+  {
+    path: `instructionCatalogs/${ORG}`,
+    data: { orgId: ORG, sequence: 1 },
+    validUpdate: { sequence: 0 },
+    allow: {},
+  },
   createVersionRow('instructionVersions/one_v1', true),
   createVersionRow('instructionVersions/one_v1', false),
   createVersionRow('instructionSteps/one_v1_0', true),

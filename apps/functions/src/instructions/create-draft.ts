@@ -87,6 +87,7 @@ export function createDraft(
     draftVersion: 1,
     hasDraft: true,
     discardedRevision: 0,
+    catalogSequence: 0,
     updatedAt: now(),
   };
   transaction.create(getInstructionReference(db, instructionId), instruction);

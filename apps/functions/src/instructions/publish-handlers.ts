@@ -27,6 +27,21 @@ async function resolveLinkedAsset(
   return { ...details, assetTag: asset.tag };
 }
 
+/**
+ * Allocates the next `catalogSequence`. Unlike timestamps, these commit in order, so a device's cursor never
+ * skips a change. It reads and then writes, so call it after the transaction's other reads.
+ */
+async function allocateCatalogSequence(
+  transaction: Transaction,
+  { db, member }: EditorContext,
+): Promise<number> {
+  const reference = db.doc(`instructionCatalogs/${member.orgId}`);
+  const counter = (await transaction.get(reference)).data() as { sequence: number } | undefined;
+  const sequence = (counter?.sequence ?? 0) + 1;
+  transaction.set(reference, { orgId: member.orgId, sequence });
+  return sequence;
+}
+
 const publishDraftHandler = defineHandler(publishDraft, ({ instructionId, ...expected }, context) =>
   context.db.runTransaction(async (transaction) => {
     const { db, member, now } = context;
@@ -34,6 +49,7 @@ const publishDraftHandler = defineHandler(publishDraft, ({ instructionId, ...exp
     assertDraftRevision(draft, expected);
     assertPublishable(draft.steps);
     const details = await resolveLinkedAsset(transaction, context, pickDetails(draft.version));
+    const catalogSequence = await allocateCatalogSequence(transaction, context);
 
     const version = {
       ...draft.version,
@@ -47,6 +63,7 @@ const publishDraftHandler = defineHandler(publishDraft, ({ instructionId, ...exp
       ...buildListingFields({ details, steps: draft.steps }),
       version: version.version,
       state: 'published',
+      catalogSequence,
       draftVersion: null,
       hasDraft: false,
       updatedAt: version.publishedAt,
@@ -65,9 +82,11 @@ const setArchivedHandler = defineHandler(setArchived, ({ instructionId, archived
       throw new AppError('failed-precondition', 'instructions.errors.notPublished');
     const state = archived ? 'archived' : 'published';
     if (instruction.state === state) return;
+    const catalogSequence = await allocateCatalogSequence(transaction, context);
 
     transaction.update(getInstructionReference(context.db, instructionId), {
       state,
+      catalogSequence,
       updatedAt: context.now(),
     });
     const messageKey = archived ? 'instructions.audit.archived' : 'instructions.audit.restored';

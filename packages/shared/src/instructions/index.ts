@@ -1,3 +1,4 @@
+export * from './catalog';
 export * from './checks';
 export * from './chunks';
 export * from './condition';

@@ -38,6 +38,8 @@ export interface Instruction extends InstructionDetails {
   hasDraft: boolean;
   /** A new draft's revisions start above this, so a save made against a discarded draft can never match. */
   discardedRevision: number;
+  /** The organisation-wide number of its latest publish, archive or restore; 0 until first published. */
+  catalogSequence: number;
   /** See `getInstructionScope`. */
   scope: string;
   searchTokens: string[];
@@ -80,7 +82,7 @@ export function buildVersionId(instructionId: string, version: number): string {
 
 const ANY_ASSET_SCOPE = 'any';
 
-/** Encodes the asset or asset type as one value, so a single `in` query finds an asset's instructions. */
+/** Encodes the asset or asset type as one value, which is matched against `getAssetScopes`. */
 export function getInstructionScope({
   assetId,
   assetType,

@@ -87,7 +87,8 @@ export function renderRunReport({
       ),
       { size: 12, bold: !answer.superseded, color: answer.outOfRange ? 'warning' : 'text' },
     );
-    if (answer.note) writer.writeText(`${t('instructions.record.note')}: ${answer.note}`);
+    // U+2068 and U+2069 isolate the note, whose direction can differ from the report's.
+    if (answer.note) writer.writeText(`${t('instructions.record.note')}: \u2068${answer.note}\u2069`);
     writer.writeText(describeAnswerContext(t, visit, formatDateTime), { size: 8, color: 'secondary' });
     writer.writeImages(selectImages(answer.captureIds));
   }

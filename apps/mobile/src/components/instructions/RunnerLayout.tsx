@@ -1,7 +1,7 @@
 import { getNextStepId, getVisitKey, isolateLeftToRight } from '@nearhand/shared/instructions';
-import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Keyboard, ScrollView, StyleSheet } from 'react-native';
 import type { RunControls } from '../../hooks/instructions/useRunControls';
 import { showError } from '../../services/toast';
 import { spacing } from '../../theme';
@@ -33,9 +33,12 @@ export function RunnerLayout({ controls, subtitle, headerAction, children }: Run
   const [rejectedVisitKey, setRejectedVisitKey] = useState<string | null>(null);
   const progressLabel = t('instructions.stepOf', { step: step.order, total: run.stepCount });
 
+  const scrollView = useRef<ScrollView>(null);
   useEffect(() => {
+    scrollView.current?.scrollTo({ y: 0, animated: false });
+    Keyboard.dismiss();
     AccessibilityInfo.announceForAccessibility(`${progressLabel}. ${step.title}`);
-  }, [progressLabel, step.title]);
+  }, [visitKey, progressLabel, step.title]);
 
   async function handleConfirm(): Promise<void> {
     const { ready } = await controls.confirmStep();
@@ -86,9 +89,8 @@ export function RunnerLayout({ controls, subtitle, headerAction, children }: Run
       header={header}
       footer={footer}
     >
-      {/* The key resets the scroll offset and local state on each step change. */}
       <ScrollView
-        key={visitKey}
+        ref={scrollView}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

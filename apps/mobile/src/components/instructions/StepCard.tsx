@@ -1,26 +1,25 @@
-import { RUN_LIMITS } from '@nearhand/shared/instructions';
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { getVisitKey } from '@nearhand/shared/instructions';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { RunControls } from '../../hooks/instructions/useRunControls';
 import { spacing } from '../../theme';
 import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Row } from '../common/Row';
-import { TextField } from '../common/TextField';
 import { ReadAloudButton } from './ReadAloudButton';
 import { SensorReadings } from './SensorReadings';
 import { StepAnswer } from './StepAnswer';
 import { StepMediaView } from './StepMediaView';
+import { StepNote } from './StepNote';
 import { StepSourceRow } from './StepSourceRow';
 
 /** The current step with its input and note. `children` render between the media and the input. */
 export function StepCard({ controls, children }: PropsWithChildren<{ controls: RunControls }>): ReactNode {
   const { t } = useTranslation();
-  const { step, entry, validation, updateEntry } = controls;
-  const [isNoteOpen, setIsNoteOpen] = useState(false);
-  const isNoteRequired = validation.range === 'above' || validation.range === 'below';
+  const { run, step } = controls;
+  // Keys the children that hold local state, so a step change resets them.
+  const visitKey = getVisitKey(run);
 
   return (
     <Card style={styles.card}>
@@ -28,7 +27,7 @@ export function StepCard({ controls, children }: PropsWithChildren<{ controls: R
         <AppText testID="step-number" variant="label" tone="secondary" style={styles.number}>
           {t('instructions.stepNumber', { step: step.order })}
         </AppText>
-        <ReadAloudButton step={step} />
+        <ReadAloudButton key={visitKey} step={step} />
       </Row>
       <AppText testID="step-title" variant="step" role="heading">
         {step.title}
@@ -44,26 +43,7 @@ export function StepCard({ controls, children }: PropsWithChildren<{ controls: R
       <StepAnswer controls={controls}>
         <SensorReadings controls={controls} />
       </StepAnswer>
-      {isNoteOpen || isNoteRequired || entry.note ? (
-        <TextField
-          multiline
-          testID="answer-note"
-          autoFocus={isNoteOpen}
-          label={t('instructions.record.note')}
-          maxLength={RUN_LIMITS.noteLength}
-          value={entry.note}
-          onFocus={() => setIsNoteOpen(true)}
-          onChangeText={(note) => updateEntry({ note })}
-        />
-      ) : (
-        <Button
-          variant="text"
-          icon="note-edit-outline"
-          label={t('instructions.runner.addNote')}
-          onPress={() => setIsNoteOpen(true)}
-          style={styles.addNote}
-        />
-      )}
+      <StepNote key={visitKey} controls={controls} />
     </Card>
   );
 }
@@ -71,5 +51,4 @@ export function StepCard({ controls, children }: PropsWithChildren<{ controls: R
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   number: { textTransform: 'uppercase' },
-  addNote: { alignSelf: 'flex-start', paddingHorizontal: 0, marginBottom: -spacing.sm },
 });

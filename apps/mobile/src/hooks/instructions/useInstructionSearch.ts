@@ -5,10 +5,11 @@ import {
   createInstructionListSource,
   type InstructionView,
 } from '../../services/instructions/instructions.api';
+import { useConnection } from '../offline/useConnection';
 import { useDebounced } from '../useDebounced';
 import { useMember } from '../useMember';
 import { usePaged, type Paged } from '../usePaged';
-import { useOfflineCatalog } from './useOfflineCatalog';
+import { useCatalog } from './useCatalog';
 
 /** Enough rows to make a list scroll, after which scrolling requests the next page. */
 const MIN_VISIBLE_MATCHES = 12;
@@ -19,10 +20,13 @@ export function useInstructionSearch(
 ): Paged<Instruction> {
   const { orgId } = useMember();
   const query = useDebounced(typedQuery);
-  const serverList = usePaged((limit) => createInstructionListSource(orgId, { view, query, limit }));
-  const catalog = useOfflineCatalog();
-  const includesPublished = view === 'published' || view === 'active';
-  const list: Paged<Instruction> = catalog.data && includesPublished ? catalog : serverList;
+  const { online } = useConnection();
+  const usesCatalog = view === 'published' || (view === 'active' && !online);
+  const catalog = useCatalog();
+  const serverList = usePaged((limit) =>
+    usesCatalog ? null : createInstructionListSource(orgId, { view, query, limit }),
+  );
+  const list: Paged<Instruction> = usesCatalog ? catalog : serverList;
   const matches = list.data?.filter(({ searchTokens }) => matchesSearch(searchTokens, query));
 
   // The server filters by one token only, so a full page can contain few matches for the whole query.

@@ -16,7 +16,6 @@ export interface RunControls extends RunRecord {
   entry: Entry;
   validation: EntryValidation;
   canGoBack: boolean;
-  busy: boolean;
   updateEntry: (changes: Partial<Entry>) => void;
   /** Applies `changes` to the entry, then advances if the entry is complete. */
   confirmStep: (changes?: Partial<Entry>) => Promise<EntryValidation>;
@@ -39,7 +38,6 @@ export function useRunControls(
   saveRun: (run: Run) => Promise<unknown>,
 ): RunControls | undefined {
   const [editedRun, setEditedRun] = useState<Run | null>(null);
-  const [busy, setBusy] = useState(false);
   // Event handlers read these, because several events can arrive before the next render.
   const latestRun = useRef<Run | null>(null);
   const isTransitioning = useRef(false);
@@ -87,7 +85,6 @@ export function useRunControls(
     const next = transition(previous);
     latestRun.current = next;
     isTransitioning.current = true;
-    setBusy(true);
     try {
       await saveRun(next);
       playStepHaptic(next.state === 'completed' ? 'runCompleted' : 'stepChanged');
@@ -96,7 +93,6 @@ export function useRunControls(
       throw error;
     } finally {
       isTransitioning.current = false;
-      setBusy(false);
     }
   }
 
@@ -123,7 +119,6 @@ export function useRunControls(
     entry: run.entry,
     validation: validateRun(run),
     canGoBack: engine.getActiveAnswers(run).length > 0,
-    busy,
     updateEntry,
     confirmStep,
     goBack: () =>

@@ -27,7 +27,7 @@ import { RecentRuns } from '../../components/instructions/RecentRuns';
 import { StartOnAssetButton } from '../../components/instructions/StartOnAssetButton';
 import { StepSummary } from '../../components/instructions/StepSummary';
 import { VersionHistory } from '../../components/instructions/VersionHistory';
-import { useOfflineCatalog } from '../../hooks/instructions/useOfflineCatalog';
+import { useCatalog } from '../../hooks/instructions/useCatalog';
 import { usePublishedSteps } from '../../hooks/instructions/usePublishedSteps';
 import { useAction } from '../../hooks/useAction';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
@@ -167,7 +167,8 @@ export function InstructionDetailScreen(): ReactNode {
   const { t } = useTranslation();
   const { instructionId } = useParams<'InstructionDetail'>();
   const live = useLive(createInstructionSource(instructionId));
-  const instruction = useOfflineCatalog().data?.find(({ id }) => id === instructionId) ?? live.data;
+  const catalogEntry = useCatalog().data?.find(({ id }) => id === instructionId);
+  const instruction = live.data ?? catalogEntry;
   if (instruction) return <InstructionDetail instruction={instruction} />;
   return (
     <Screen title={t('instructions.record.instruction')}>

@@ -88,9 +88,9 @@ export function RunsScreen(): ReactNode {
             <AppText variant="title">{describeRun(run)}</AppText>
             <AppText variant="detail" tone="secondary">
               {joinLabels(
-                run.technicianName,
                 formatDateTime(run.startedAt),
                 t('instructions.version', { version: run.version }),
+                run.technicianName,
               )}
             </AppText>
             <Row wrap>

@@ -1,11 +1,10 @@
 import { selectQueryToken } from '@nearhand/shared/core';
-import { getAssetScopes, type Instruction, type InstructionVersion } from '@nearhand/shared/instructions';
+import type { Instruction, InstructionVersion } from '@nearhand/shared/instructions';
+import { getAppDependencies } from '../../config/dependencies';
+import { readCachedRecord } from '../../storage/offline/record-cache';
 import type { Source } from '../source.types';
 import { createDocumentSource, createListSource, type Filter } from '../sources';
-
-/** The most recently updated published instructions, which every device caches for offline use. */
-const MAX_CATALOG_SIZE = 500;
-const MAX_ASSET_INSTRUCTIONS = 100;
+import { CATALOG_PAGE_SIZE, subscribeToCatalog } from './catalog-source';
 
 export type InstructionView = 'active' | 'published' | 'drafts' | 'archived' | 'publishedOrArchived';
 
@@ -30,20 +29,28 @@ export function createInstructionListSource(
   );
 }
 
-export function createCatalogSource(orgId: string): Source<Instruction[]> {
-  return createInstructionListSource(orgId, { view: 'published', query: '', limit: MAX_CATALOG_SIZE });
+function createCatalogChangesSource(orgId: string, cursor: number): Source<Instruction[]> {
+  return createListSource({
+    path: 'instructions',
+    where: [['orgId', '==', orgId], VIEW_FILTERS.publishedOrArchived, ['catalogSequence', '>', cursor]],
+    orderBy: [['catalogSequence', 'asc']],
+    limit: CATALOG_PAGE_SIZE,
+  });
 }
 
-export function createAssetInstructionsSource(
-  orgId: string,
-  asset: { id: string; type: string },
-): Source<Instruction[]> {
-  const where: Filter[] = [
-    ['orgId', '==', orgId],
-    VIEW_FILTERS.published,
-    ['scope', 'in', getAssetScopes(asset)],
-  ];
-  return createListSource({ path: 'instructions', where, limit: MAX_ASSET_INSTRUCTIONS }, { persist: true });
+/** Every published instruction. A device with a cached catalog reads only the changes since then. */
+export function createCatalogSource(orgId: string): Source<Instruction[]> {
+  const key = `instructionCatalog/${orgId}`;
+  async function readCachedCatalog(): Promise<Instruction[]> {
+    const user = getAppDependencies().firebase.auth.currentUser;
+    const cached = user && (await readCachedRecord<Instruction[]>(user.uid, key));
+    return cached?.value ?? [];
+  }
+  const feed = {
+    readCachedCatalog,
+    createChangesSource: (cursor: number): Source<Instruction[]> => createCatalogChangesSource(orgId, cursor),
+  };
+  return { key, persist: true, subscribe: (observer) => subscribeToCatalog(feed, observer) };
 }
 
 export function createInstructionSource(instructionId: string): Source<Instruction | null> {

@@ -2,7 +2,7 @@ import type { Clause } from '@nearhand/shared/instruction-editing';
 import { OPERATORS } from '@nearhand/shared/instructions';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { makeStyles } from '../../../theme';
 import { AppText } from '../../common/AppText';
 import { IconButton } from '../../common/IconButton';
 import { Row } from '../../common/Row';
@@ -27,6 +27,7 @@ interface ClauseEditorProps {
 
 export function ClauseEditor({ clause, isFirst, onChange, onRemove }: ClauseEditorProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { joiner, operator, value } = clause;
   return (
     <Row wrap style={styles.clause}>
@@ -86,9 +87,9 @@ export function ClauseEditor({ clause, isFirst, onChange, onRemove }: ClauseEdit
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ textScale }) => ({
   clause: { flexGrow: 1, flexShrink: 1 },
   joiner: { minWidth: 88 },
-  operator: { flexGrow: 2, flexBasis: 126 },
+  operator: { flexGrow: 2, flexBasis: 126 * textScale },
   value: { flexGrow: 1, flexBasis: 68, minWidth: 0 },
-});
+}));

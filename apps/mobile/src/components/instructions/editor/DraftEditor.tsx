@@ -4,6 +4,7 @@ import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from
 import { useTranslation } from 'react-i18next';
 import { useDraftCommands } from '../../../hooks/instructions/useDraftCommands';
 import { useDraftSession } from '../../../hooks/instructions/useDraftSession';
+import { useOutlineSteps } from '../../../hooks/instructions/useOutlineSteps';
 import { useStepActions } from '../../../hooks/instructions/useStepActions';
 import { useAction } from '../../../hooks/useAction';
 import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
@@ -56,10 +57,9 @@ export function DraftEditor({
   // If the selected step was deleted, the step now at its index is shown.
   const step = steps.find(({ id }) => id === selection.stepId) ?? steps[selection.index] ?? steps.at(-1);
   const selectedIndex = step ? step.order - 1 : -1;
-  // Whole-draft work renders at low priority, so it does not delay a keystroke.
-  const deferredSteps = useDeferredValue(steps);
+  const outlineSteps = useOutlineSteps(steps);
   const deferredIndex = useDeferredValue(selectedIndex);
-  const findings = useMemo(() => checkSteps(deferredSteps), [deferredSteps]);
+  const findings = useMemo(() => checkSteps(outlineSteps), [outlineSteps]);
 
   const subtitle = joinLabels(
     t('instructions.draftVersion', { version: state.version }),
@@ -69,24 +69,13 @@ export function DraftEditor({
     isWide && state.version > 1 && t('instructions.editor.previousUnchanged', { version: state.version - 1 }),
   );
   const form = step ? (
-    <>
-      <StepForm
-        instructionId={instructionId}
-        step={step}
-        allSteps={deferredSteps}
-        findings={findings.filter(({ stepId }) => stepId === step.id)}
-        actions={actions}
-      />
-      {!isWide && step === steps.at(-1) && (
-        <Button
-          testID="add-step"
-          variant="tonal"
-          icon="plus"
-          label={t('instructions.editor.addStep')}
-          onPress={actions.addStep}
-        />
-      )}
-    </>
+    <StepForm
+      instructionId={instructionId}
+      step={step}
+      allSteps={outlineSteps}
+      findings={findings.filter(({ stepId }) => stepId === step.id)}
+      actions={actions}
+    />
   ) : (
     <EmptyState
       icon="playlist-plus"
@@ -120,7 +109,7 @@ export function DraftEditor({
         }
         steps={
           <StepList
-            steps={deferredSteps}
+            steps={outlineSteps}
             findings={findings}
             selectedIndex={deferredIndex}
             actions={actions}
@@ -128,11 +117,12 @@ export function DraftEditor({
           />
         }
         form={form}
-        flow={<FlowChart steps={deferredSteps} selectedIndex={deferredIndex} onSelect={selectStep} />}
+        flow={<FlowChart steps={outlineSteps} selectedIndex={deferredIndex} onSelect={selectStep} />}
         formKey={step?.id}
         formLabel={t('instructions.stepNumber', { step: step?.order ?? 1 })}
         activePane={pane}
         onPaneChange={setPane}
+        onAddStep={actions.addStep}
       />
       {sheet === 'details' && (
         <DetailsSheet
@@ -146,7 +136,7 @@ export function DraftEditor({
       {sheet === 'publish' && (
         <PublishSheet
           version={state.version}
-          steps={deferredSteps}
+          steps={outlineSteps}
           findings={findings}
           publish={publish}
           onSelectStep={selectStep}

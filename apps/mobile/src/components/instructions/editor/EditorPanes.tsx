@@ -5,6 +5,8 @@ import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
 import { spacing } from '../../../theme';
 import { Card } from '../../common/Card';
 import { ChipGroup } from '../../common/ChipGroup';
+import { IconButton } from '../../common/IconButton';
+import { Row } from '../../common/Row';
 
 export type EditorPane = 'steps' | 'form' | 'flow';
 
@@ -17,6 +19,7 @@ interface EditorPanesProps extends Record<EditorPane, ReactNode> {
   formLabel: string;
   activePane: EditorPane;
   onPaneChange: (pane: EditorPane) => void;
+  onAddStep: () => void;
 }
 
 /** Shows three panes side by side, or as many as fit with chips to switch between the rest. */
@@ -29,6 +32,7 @@ export function EditorPanes({
   formLabel,
   activePane,
   onPaneChange,
+  onAddStep,
 }: EditorPanesProps): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWideLayout();
@@ -44,12 +48,24 @@ export function EditorPanes({
     <View style={[styles.editor, isWide && styles.wideEditor]}>
       {notice}
       {!showsAllPanes && (
-        <ChipGroup
-          label={t('instructions.editor.view')}
-          options={paneOptions.slice(isWide ? 1 : 0)}
-          value={pane}
-          onChange={onPaneChange}
-        />
+        <Row spaceBetween>
+          <ChipGroup
+            scroll
+            label={t('instructions.editor.view')}
+            options={paneOptions.slice(isWide ? 1 : 0)}
+            value={pane}
+            onChange={onPaneChange}
+          />
+          {!isWide && pane !== 'steps' && (
+            <IconButton
+              tonal
+              testID="add-step"
+              icon="plus"
+              label={t('instructions.editor.addStep')}
+              onPress={onAddStep}
+            />
+          )}
+        </Row>
       )}
       <View style={styles.panes}>
         {(isWide || pane === 'steps') && <View style={isWide ? styles.sidePane : styles.fill}>{steps}</View>}

@@ -169,7 +169,7 @@ export const RulesEditor = memo(function RulesEditor({
   );
 });
 
-const useStyles = makeStyles(({ colors }) => ({
+const useStyles = makeStyles(({ colors, textScale }) => ({
   rule: {
     gap: spacing.sm,
     padding: spacing.sm,
@@ -178,5 +178,5 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.divider,
     backgroundColor: colors.page,
   },
-  target: { flexGrow: 1, flexShrink: 1, flexBasis: 170, minWidth: 0 },
+  target: { flexGrow: 1, flexShrink: 1, flexBasis: 150 * textScale, minWidth: 0 },
 }));
