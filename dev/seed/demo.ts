@@ -3,6 +3,7 @@ import { seedAssets } from './assets';
 import { DEMO_PASSWORD, getEmulatorAdmin } from './emulator-client';
 import { seedInstructions } from './instructions';
 import { seedKnowledge } from './knowledge';
+import { seedMarks } from './marks';
 import { createPlant, PERSONS } from './plant';
 import { seedReach } from './reach';
 
@@ -12,7 +13,7 @@ export async function seedDemo(ports: Ports): Promise<void> {
   if ((await getEmulatorAdmin(ports).db.doc('organisations/empty').get()).exists) return;
   console.log('Filling the demo plant…');
   const plant = await createPlant({ orgId: 'demo', ports });
-  for (const seed of [seedAssets, seedInstructions, seedKnowledge, seedReach]) await seed(plant);
+  for (const seed of [seedAssets, seedInstructions, seedKnowledge, seedReach, seedMarks]) await seed(plant);
   await createPlant({ orgId: 'empty', name: 'Empty Organisation', ports });
 }
 

@@ -1,7 +1,7 @@
 import { getDistance, type Annotation, type FrameCapture, type Point } from '@nearhand/shared/marks';
 import type { Locator, Page } from '@playwright/test';
 import { getLaunchOptions } from '../../dev/harness/browser';
-import { getFeedVideo, pressCallCommand } from '../../dev/harness/calls';
+import { getFeedVideo, LOW_CPU_FLAGS, pressCallCommand } from '../../dev/harness/calls';
 import {
   findTargetBolt,
   getEquipmentCameraFlag,
@@ -29,7 +29,8 @@ const EXPECTED_TIP = { x: expect.closeTo(ARROW_TIP.x), y: expect.closeTo(ARROW_T
 
 test.use({
   // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
-  launchOptions: async ({}, provide) => provide(getLaunchOptions([await getEquipmentCameraFlag('moving')])),
+  launchOptions: async ({}, provide) =>
+    provide(getLaunchOptions([...LOW_CPU_FLAGS, await getEquipmentCameraFlag('moving')])),
 });
 
 async function fetchCallRecords<Item>({ db }: Plant, collectionPath: string, callId: string) {

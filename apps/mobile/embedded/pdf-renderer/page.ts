@@ -7,6 +7,8 @@ import {
   type PDFDocumentProxy,
   type RenderTask,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import dingbatsFont from 'pdfjs-dist/standard_fonts/FoxitDingbats.pfb' with { type: 'bytes' };
+import symbolFont from 'pdfjs-dist/standard_fonts/FoxitSymbol.pfb' with { type: 'bytes' };
 import jbig2Wasm from 'pdfjs-dist/wasm/jbig2.wasm' with { type: 'bytes' };
 import openJpegWasm from 'pdfjs-dist/wasm/openjpeg.wasm' with { type: 'bytes' };
 import { postToApp, subscribeToApp } from '../app-bridge';
@@ -14,14 +16,19 @@ import workerSource from './worker.ts?inline';
 
 const JPEG_QUALITY = 0.9;
 const RANGE_CHUNK_BYTES = 256 * 1024;
-/** The image decoders that scanned manuals need. */
-const WASM_FILES: Record<string, Uint8Array> = { 'jbig2.wasm': jbig2Wasm, 'openjpeg.wasm': openJpegWasm };
+/** The image decoders that scanned manuals need, and the standard fonts that have no system equivalent. */
+const BUNDLED_FILES: Record<string, Uint8Array> = {
+  'jbig2.wasm': jbig2Wasm,
+  'openjpeg.wasm': openJpegWasm,
+  'FoxitDingbats.pfb': dingbatsFont,
+  'FoxitSymbol.pfb': symbolFont,
+};
 
 const postReport: (report: PdfReport) => void = postToApp;
 
 class BundledDataFactory {
   async fetch({ filename }: { filename: string }): Promise<Uint8Array> {
-    const bytes = WASM_FILES[filename];
+    const bytes = BUNDLED_FILES[filename];
     if (!bytes) throw new Error(`pdf.js resource ${filename} is not bundled`);
     return bytes;
   }

@@ -25,6 +25,8 @@ interface Track {
 const MAX_SEARCHES_PER_FRAME = { recovery: 3, verification: 1 };
 const CAMERA_FIELD_OF_VIEW_DEGREES = 65;
 const MIN_FRAMES_PER_SECOND = 8;
+/** The assumed delay from a camera frame to the arrival of a remote mark drawn on it: 0.5 s at 30 fps. */
+const TRANSIT_FRAME_COUNT = 15;
 
 function isSameTarget(a: TrackingTarget, b: TrackingTarget): boolean {
   return a.frameId === b.frameId && a.point.x === b.point.x && a.point.y === b.point.y;
@@ -112,6 +114,9 @@ export class MarkTracker {
         composeTransforms(previous.referenceToFrame, invertTransform(referenceToPlane)),
         previous.tracker,
       );
+      // A provisional pose is off by however far the camera moved while the mark was in transit.
+      if (previous.target.frameId !== target.frameId)
+        tracker?.reportMotion(previous.tracker.speed * TRANSIT_FRAME_COUNT);
     } else if (reference === frame) {
       tracker?.initializePose(model.referencePose);
     }

@@ -57,6 +57,11 @@ export class PlaneTracker {
     this.pose = model.referencePose;
   }
 
+  /** Units per frame. */
+  get speed(): number {
+    return Math.hypot(this.velocity.x, this.velocity.y);
+  }
+
   /** Starts a continuous track at `pose`, inheriting the motion estimate of `predecessor`. */
   initializePose(pose: Pose, predecessor?: PlaneTracker): void {
     this.pose = pose;

@@ -1,4 +1,5 @@
 import type { FrameWorker } from '../calls';
+import { AppError } from '../core';
 import {
   ObservableValue,
   type EncodedFrame,
@@ -10,7 +11,11 @@ import {
 } from '../marks';
 import type { CallContext } from './call-context';
 
-export interface TrackingState {
+/** Poses older than this are discarded, because the video has stopped or the worker has stalled. */
+const POSE_TTL_MS = 2000;
+const CAPTURE_TIMEOUT_MS = 8000;
+
+interface TrackingState {
   poses: Poses;
   untrackableIds: readonly string[];
   /** False after the worker fails, for example in a web view without OffscreenCanvas. */
@@ -26,6 +31,7 @@ export class TrackerClient {
   /** The reference frames that the worker holds. */
   private referenceIds = new Set<string>();
   private serializedTargets = '';
+  private poseExpiryTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
     private readonly context: CallContext,
@@ -45,6 +51,7 @@ export class TrackerClient {
     this.serializedTargets = '';
     return () => {
       this.worker = Promise.resolve(null);
+      clearTimeout(this.poseExpiryTimer);
       void subscription.then((unsubscribe) => unsubscribe?.());
       void opening.then((worker) => worker?.close());
       this.resolveCapturesFromSession();
@@ -62,7 +69,12 @@ export class TrackerClient {
     if (!this.state.get().isAvailable) return this.grabSessionFrame();
     this.referenceIds.add(frameId);
     this.postCommand({ type: 'capture-frame', frameId, encode: true });
-    return new Promise((resolve) => this.pendingCaptures.set(frameId, resolve));
+    return new Promise((resolve, reject) => {
+      this.pendingCaptures.set(frameId, resolve);
+      setTimeout(() => {
+        if (this.pendingCaptures.delete(frameId)) reject(new AppError('unavailable', 'marks.errors.noVideo'));
+      }, CAPTURE_TIMEOUT_MS);
+    });
   }
 
   /** Replaces the targets and sends each reference frame that the worker lacks and `frames` holds. */
@@ -92,6 +104,8 @@ export class TrackerClient {
     if (!this.state.get().isAvailable) return;
     if (report.type === 'poses') {
       this.state.set({ poses: report.poses, untrackableIds: report.untrackableIds, isAvailable: true });
+      clearTimeout(this.poseExpiryTimer);
+      this.poseExpiryTimer = setTimeout(() => this.expirePoses(), POSE_TTL_MS);
     } else if (report.type === 'frame-captured') {
       this.pendingCaptures.get(report.frameId)?.(report.frame);
       this.pendingCaptures.delete(report.frameId);
@@ -99,6 +113,11 @@ export class TrackerClient {
       this.state.set({ poses: {}, untrackableIds: [], isAvailable: false });
       this.resolveCapturesFromSession();
     }
+  }
+
+  private expirePoses(): void {
+    const state = this.state.get();
+    this.state.set({ ...state, poses: Object.fromEntries(Object.keys(state.poses).map((id) => [id, null])) });
   }
 
   private resolveCapturesFromSession(): void {

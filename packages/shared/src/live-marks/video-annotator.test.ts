@@ -25,7 +25,9 @@ async function createCallWithArrow(options?: Parameters<typeof createCall>[0]) {
 test('a finished arrow is stored with its anchor and reference frame', async () => {
   const { call } = await createCallWithArrow();
   const [frameCaptureId] = call.frames.keys();
-  expect([...call.annotations.values()]).toMatchObject([{ kind: 'arrow', authorId: 'expert', anchor: { x: 0.5, y: 0.5, z: 0 }, frameCaptureId }]);
+  expect([...call.annotations.values()]).toMatchObject([
+    { kind: 'arrow', authorId: 'expert', anchor: { x: 0.5, y: 0.5, z: 0 }, frameCaptureId },
+  ]);
 });
 
 test('a stroke reaches the peer before pointer-up', async () => {
@@ -68,7 +70,11 @@ test.each([
 ])('a mark is hidden when %s', async (_name, pose) => {
   const { technician } = await createCallWithArrow();
   technician.worker.reportPose(pose);
-  expect(technician.annotator.scene.get()).toMatchObject({ confirmed: [], provisional: [], hidden: [{ kind: 'arrow' }] });
+  expect(technician.annotator.scene.get()).toMatchObject({
+    confirmed: [],
+    provisional: [],
+    hidden: [{ kind: 'arrow' }],
+  });
 });
 
 test("showing a hidden mark's frame displays the mark to the peer as drawn", async () => {
@@ -77,14 +83,20 @@ test("showing a hidden mark's frame displays the mark to the peer as drawn", asy
   expert.worker.reportPose(null);
   technician.marks.view.setFrozenFrame(technician.annotator.scene.get().hidden[0]!.frameCaptureId);
   await call.deliverMessages();
-  expect(expert.annotator.scene.get()).toMatchObject({ isFrozen: true, confirmed: [{ shape: { points: ARROW_POINTS } }] });
+  expect(expert.annotator.scene.get()).toMatchObject({
+    isFrozen: true,
+    confirmed: [{ shape: { points: ARROW_POINTS } }],
+  });
 });
 
 test('a mark is provisional while its reference frame is in transit', async () => {
   const { call, technician, expert } = createCall();
   drawArrow(expert.annotator.recorder);
   await call.deliverMessages('marks.frame');
-  expect(technician.annotator.scene.get()).toMatchObject({ confirmed: [], provisional: [{ shape: { points: ARROW_POINTS } }] });
+  expect(technician.annotator.scene.get()).toMatchObject({
+    confirmed: [],
+    provisional: [{ shape: { points: ARROW_POINTS } }],
+  });
 });
 
 test('a reference frame that the data channel loses is read from the store', async () => {
@@ -102,7 +114,10 @@ test.each([
   const { call, technician, expert } = await createCallWithArrow(options);
   const [frozenFrame] = call.frames.values();
   const expected = { frozenFrame, confirmed: [{ shape: { points: ARROW_POINTS } }] };
-  expect([technician.annotator.scene.get(), expert.annotator.scene.get()]).toMatchObject([expected, expected]);
+  expect([technician.annotator.scene.get(), expert.annotator.scene.get()]).toMatchObject([
+    expected,
+    expected,
+  ]);
 });
 
 test('a mark on an untrackable surface freezes the frame', async () => {
@@ -159,4 +174,18 @@ test('only the newest annotations are tracked', async () => {
   for (let count = 0; count <= MAX_TRACKED_ANNOTATIONS; count++) drawArrow(expert.annotator.recorder);
   await call.deliverMessages();
   expect(technician.worker.targets.map(({ id }) => id)).toEqual([...call.annotations.keys()].slice(1));
+});
+
+test('a mark is hidden when the tracker stops reporting', async () => {
+  const { technician } = await createCallWithArrow();
+  await vi.runOnlyPendingTimersAsync();
+  expect(technician.annotator.scene.get().confirmed).toEqual([]);
+});
+
+test('freezing without video reports an error', async () => {
+  const { call, expert } = createCall();
+  expert.worker.hasVideo = false;
+  void expert.annotator.freezeVideo();
+  await vi.runOnlyPendingTimersAsync();
+  expect(call.errors).toMatchObject([{ messageKey: 'marks.errors.noVideo' }]);
 });

@@ -16,7 +16,10 @@ function parseLabelSvg(text: string) {
 }
 
 test('markup in a label stays text', () => {
-  expect(parseLabelSvg('<image/> & <b>')).toEqual({ tagNames: ['svg', 'rect', 'text'], lines: ['<image/> & <b>'] });
+  expect(parseLabelSvg('<image/> & <b>')).toEqual({
+    tagNames: ['svg', 'g', 'rect', 'text'],
+    lines: ['<image/> & <b>'],
+  });
 });
 
 test('any label yields well-formed XML', () => {
@@ -38,5 +41,7 @@ test('wrapping a label loses no character', () => {
 });
 
 test('an arrow path ends at its tip in image pixels', () => {
-  expect(buildShapesSvg([{ kind: 'arrow', color: 'red', points: [0.1, 0.1, 0.4, 0.6], text: null }], SIZE)).toContain('M100.00 50.00L400.00 300.00"');
+  expect(
+    buildShapesSvg([{ kind: 'arrow', color: 'red', points: [0.1, 0.1, 0.4, 0.6], text: null }], SIZE),
+  ).toContain('M100.00 50.00L400.00 300.00"');
 });

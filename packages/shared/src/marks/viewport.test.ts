@@ -1,20 +1,32 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { getDistance } from './homography';
-import { applyPan, applyZoom, fitImageSize, INITIAL_PAN_ZOOM, MAX_ZOOM, toImagePoint, toViewPoint, type Viewport } from './viewport';
+import {
+  applyPan,
+  applyZoom,
+  fitImageSize,
+  INITIAL_PAN_ZOOM,
+  MAX_ZOOM,
+  toImagePoint,
+  toViewPoint,
+  type Viewport,
+} from './viewport';
 
 const arbitraryNumber = (min: number, max: number) => fc.double({ min, max, noNaN: true });
 const arbitrarySize = fc.record({ width: arbitraryNumber(100, 2000), height: arbitraryNumber(100, 2000) });
 const arbitraryViewport = fc.record({
   viewSize: arbitrarySize,
   imageSize: arbitrarySize,
-  panZoom: fc.record({ zoom: arbitraryNumber(1, MAX_ZOOM), x: arbitraryNumber(-500, 500), y: arbitraryNumber(-500, 500) }),
-  mirrored: fc.boolean(),
+  panZoom: fc.record({
+    zoom: arbitraryNumber(1, MAX_ZOOM),
+    x: arbitraryNumber(-500, 500),
+    y: arbitraryNumber(-500, 500),
+  }),
 });
 const SQUARE = { width: 400, height: 400 };
-const VIEWPORT: Viewport = { viewSize: SQUARE, imageSize: SQUARE, panZoom: INITIAL_PAN_ZOOM, mirrored: false };
+const VIEWPORT: Viewport = { viewSize: SQUARE, imageSize: SQUARE, panZoom: INITIAL_PAN_ZOOM };
 
-test('toImagePoint inverts toViewPoint for any size, crop, zoom and mirroring', () => {
+test('toImagePoint inverts toViewPoint for any size, crop and zoom', () => {
   const arbitraryPoint = fc.record({ x: arbitraryNumber(0, 1), y: arbitraryNumber(0, 1) });
   fc.assert(
     fc.property(arbitraryViewport, arbitraryPoint, (viewport, point) => {
@@ -29,10 +41,6 @@ test.each([
   ['cover', { width: 800, height: 400 }],
 ] as const)('fitImageSize scales for %s', (fit, expected) => {
   expect(fitImageSize({ width: 200, height: 100 }, SQUARE, fit)).toEqual(expected);
-});
-
-test('a mirrored view maps its left side to the right side of the image', () => {
-  expect(toImagePoint({ ...VIEWPORT, mirrored: true }, { x: 100, y: 100 })).toEqual({ x: 0.75, y: 0.25 });
 });
 
 test('zooming keeps the image point under the focus', () => {

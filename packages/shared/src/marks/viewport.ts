@@ -21,7 +21,6 @@ export interface Viewport {
   /** The displayed size of the image at zoom 1. */
   imageSize: Size;
   panZoom: PanZoom;
-  mirrored: boolean;
 }
 
 export function fitImageSize(imageSize: Size, viewSize: Size, fit: ImageFit): Size {
@@ -31,16 +30,16 @@ export function fitImageSize(imageSize: Size, viewSize: Size, fit: ImageFit): Si
 }
 
 /** Converts view points to normalised image coordinates. */
-export function toImagePoint({ viewSize, imageSize, panZoom, mirrored }: Viewport, point: Point): Point {
+export function toImagePoint({ viewSize, imageSize, panZoom }: Viewport, point: Point): Point {
   const x = (point.x - viewSize.width / 2 - panZoom.x) / (imageSize.width * panZoom.zoom);
   const y = (point.y - viewSize.height / 2 - panZoom.y) / (imageSize.height * panZoom.zoom);
-  return { x: 0.5 + (mirrored ? -x : x), y: 0.5 + y };
+  return { x: 0.5 + x, y: 0.5 + y };
 }
 
 /** The inverse of `toImagePoint`. */
-export function toViewPoint({ viewSize, imageSize, panZoom, mirrored }: Viewport, { x, y }: Point): Point {
+export function toViewPoint({ viewSize, imageSize, panZoom }: Viewport, { x, y }: Point): Point {
   return {
-    x: viewSize.width / 2 + panZoom.x + (mirrored ? 0.5 - x : x - 0.5) * imageSize.width * panZoom.zoom,
+    x: viewSize.width / 2 + panZoom.x + (x - 0.5) * imageSize.width * panZoom.zoom,
     y: viewSize.height / 2 + panZoom.y + (y - 0.5) * imageSize.height * panZoom.zoom,
   };
 }

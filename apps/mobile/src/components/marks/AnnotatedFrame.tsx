@@ -10,7 +10,7 @@ import { CanvasThumbnail } from './CanvasThumbnail';
 import { DrawingCanvas } from './DrawingCanvas';
 import { ShapeLayer } from './ShapeLayer';
 import { StageModal } from './StageModal';
-import { StagePlaceholder } from './StagePlaceholder';
+import { CanvasPlaceholder } from './CanvasPlaceholder';
 
 const THUMBNAIL_HEIGHT = 200;
 
@@ -39,7 +39,7 @@ function FrameCanvas({
           renderLayers={(viewport) => <ShapeLayer shapes={annotations} viewport={viewport} weight="bold" />}
         />
       ) : (
-        <StagePlaceholder error={data ? t('marks.summary.frameMissing') : error} />
+        <CanvasPlaceholder error={data ? t('marks.summary.frameMissing') : error} />
       )}
     </View>
   );

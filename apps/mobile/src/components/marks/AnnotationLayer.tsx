@@ -7,7 +7,7 @@ import type { CanvasInput } from './canvas-input.types';
 import { DrawingCanvas } from './DrawingCanvas';
 import { PointerLayer } from './PointerLayer';
 import { ShapeLayer } from './ShapeLayer';
-import { StagePlaceholder } from './StagePlaceholder';
+import { CanvasPlaceholder } from './CanvasPlaceholder';
 import { TextMarkSheet } from './TextMarkSheet';
 
 const PROVISIONAL_OPACITY = 0.65;
@@ -16,7 +16,6 @@ interface AnnotationLayerProps {
   /** The intrinsic size of the subject's video. Null while there is none. */
   videoSize: Size | null;
   fit: ImageFit;
-  mirrored?: boolean;
   canDraw: boolean;
 }
 
@@ -44,8 +43,8 @@ function SceneLayers({ viewport }: { viewport: Viewport }): ReactNode {
   );
 }
 
-/** Covers the call's stage, on which the subject's video is centered with `fit`. */
-export function AnnotationLayer({ videoSize, fit, mirrored, canDraw }: AnnotationLayerProps): ReactNode {
+/** Covers the call's stage, on which the subject's video is centered with `fit` and never flipped. */
+export function AnnotationLayer({ videoSize, fit, canDraw }: AnnotationLayerProps): ReactNode {
   const { callMarks, annotator, toolSelection } = useCallMarks();
   const isFrozen = useObservableSelector(annotator.scene, (scene) => scene.isFrozen);
   const frozenFrame = useObservableSelector(annotator.scene, (scene) => scene.frozenFrame);
@@ -61,13 +60,12 @@ export function AnnotationLayer({ videoSize, fit, mirrored, canDraw }: Annotatio
   return (
     <>
       <View testID="annotation-layer" style={[StyleSheet.absoluteFill, !canDraw && styles.readOnly]}>
-        {isFrozen && !frozenFrame && <StagePlaceholder />}
+        {isFrozen && !frozenFrame && <CanvasPlaceholder />}
         {imageSize && (
           <DrawingCanvas
             imageSize={imageSize}
             imageUri={frozenFrame ? getFrameUri(frozenFrame) : undefined}
             fit={fit}
-            mirrored={mirrored}
             input={canDraw ? input : undefined}
             renderLayers={(viewport) => <SceneLayers viewport={viewport} />}
           />

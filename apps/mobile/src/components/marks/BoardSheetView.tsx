@@ -11,7 +11,7 @@ import type { CanvasInput } from './canvas-input.types';
 import { DraftLayer } from './DraftLayer';
 import { ShapeLayer } from './ShapeLayer';
 import { SheetCanvas } from './SheetCanvas';
-import { StagePlaceholder } from './StagePlaceholder';
+import { CanvasPlaceholder } from './CanvasPlaceholder';
 
 interface BoardSheetViewProps {
   items: readonly BoardItem[];
@@ -36,7 +36,7 @@ export function BoardSheetView({
     // In a call, the page turn can arrive before the file's record.
     return (
       <View style={styles.container}>
-        <StagePlaceholder />
+        <CanvasPlaceholder />
       </View>
     );
   }

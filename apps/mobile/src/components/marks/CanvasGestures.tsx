@@ -1,6 +1,6 @@
 import { isInsideImage, toImagePoint, type Point, type Viewport } from '@nearhand/shared/marks';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView, State } from 'react-native-gesture-handler';
 import type { CanvasInput } from './canvas-input.types';
 
@@ -61,11 +61,15 @@ export function CanvasGestures({ viewport, input, onPan, onZoom }: CanvasGesture
     .onUpdate(handlePointerMove)
     .onEnd(() => input?.onPointerMove?.(null));
 
+  const wheelProps = Platform.select({
+    web: { onWheel: ({ deltaX, deltaY }: WheelEvent) => onPan?.({ x: -deltaX, y: -deltaY }) },
+  });
+
   return (
     // An Android modal is outside the app's root view, so each canvas has its own gesture root.
     <GestureHandlerRootView style={StyleSheet.absoluteFill}>
       <GestureDetector gesture={Gesture.Simultaneous(drag, pinch, hover)}>
-        <View testID="canvas-input" collapsable={false} style={StyleSheet.absoluteFill} />
+        <View testID="canvas-input" collapsable={false} {...wheelProps} style={StyleSheet.absoluteFill} />
       </GestureDetector>
     </GestureHandlerRootView>
   );

@@ -32,7 +32,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.stage.background,
+    backgroundColor: colors.neutral.tint,
   },
   content: { flex: 1, pointerEvents: 'none' },
   badge: {

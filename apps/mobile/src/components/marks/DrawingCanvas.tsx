@@ -1,12 +1,10 @@
 import type { ImageFit, Size, Viewport } from '@nearhand/shared/marks';
-import { lazy, Suspense, useEffect, type ReactNode } from 'react';
+import { Suspense, useEffect, type ReactNode } from 'react';
 import { Image, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useViewport } from '../../hooks/marks/useViewport';
 import type { CanvasInput } from './canvas-input.types';
 import { CanvasControls } from './CanvasControls';
-
-// Lazy loading keeps react-native-gesture-handler out of the start-up bundle.
-const CanvasGestures = lazy(async () => ({ default: (await import('./CanvasGestures')).CanvasGestures }));
+import { GestureLayer } from './GestureLayer';
 
 export interface DrawingCanvasProps {
   /** The intrinsic size of the video, photo or page. */
@@ -15,7 +13,6 @@ export interface DrawingCanvasProps {
   imageUri?: string;
   backgroundColor?: string;
   fit?: ImageFit;
-  mirrored?: boolean;
   /** Omit for a read-only canvas. */
   input?: CanvasInput;
   zoomable?: boolean;
@@ -25,11 +22,11 @@ export interface DrawingCanvasProps {
   renderLayers?: (viewport: Viewport) => ReactNode;
 }
 
-function getImageStyle({ imageSize, panZoom, mirrored }: Viewport): ViewStyle {
+function getImageStyle({ imageSize, panZoom }: Viewport): ViewStyle {
   const { zoom, x, y } = panZoom;
   return {
     ...imageSize,
-    transform: [{ translateX: x }, { translateY: y }, { scaleX: mirrored ? -zoom : zoom }, { scaleY: zoom }],
+    transform: [{ translateX: x }, { translateY: y }, { scale: zoom }],
   };
 }
 
@@ -39,14 +36,13 @@ export function DrawingCanvas({
   imageUri,
   backgroundColor,
   fit = 'contain',
-  mirrored = false,
   input,
   zoomable = false,
   onZoomChange,
   extraControls,
   renderLayers,
 }: DrawingCanvasProps): ReactNode {
-  const { viewport, handleLayout, panBy, zoomBy } = useViewport(imageSize, fit, mirrored);
+  const { viewport, handleLayout, panBy, zoomBy } = useViewport(imageSize, fit);
   const zoom = viewport?.panZoom.zoom ?? 1;
   useEffect(() => onZoomChange?.(zoom), [onZoomChange, zoom]);
 
@@ -63,7 +59,7 @@ export function DrawingCanvas({
         {viewport && renderLayers?.(viewport)}
         {viewport && (input || zoomable) && (
           <Suspense>
-            <CanvasGestures
+            <GestureLayer
               viewport={viewport}
               input={input}
               onPan={zoomable ? panBy : undefined}

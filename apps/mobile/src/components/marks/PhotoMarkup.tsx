@@ -11,7 +11,8 @@ import { createTemporaryFile } from '../../services/offline/files';
 import { showError } from '../../services/toast';
 import { spacing } from '../../theme';
 import { Button } from '../common/Button';
-import { ConfirmSheet } from '../common/ConfirmSheet';
+import { Card } from '../common/Card';
+import { Row } from '../common/Row';
 import { ClearMarksSheet } from './ClearMarksSheet';
 import { DraftLayer } from './DraftLayer';
 import { DrawingCanvas } from './DrawingCanvas';
@@ -19,7 +20,7 @@ import { DrawingToolbar } from './DrawingToolbar';
 import { PhotoCompositor } from './PhotoCompositor';
 import { ShapeLayer } from './ShapeLayer';
 import { StageModal } from './StageModal';
-import { StagePlaceholder } from './StagePlaceholder';
+import { CanvasPlaceholder } from './CanvasPlaceholder';
 import { TextMarkSheet } from './TextMarkSheet';
 
 const TOOLS: Tool[] = ['arrow', 'circle', 'freehand', 'text', 'pan'];
@@ -83,16 +84,26 @@ export function PhotoMarkup({ uri, onSave, onClose }: PhotoMarkupProps): ReactNo
             )}
           />
         ) : (
-          <StagePlaceholder error={photo.hasFailed ? t('marks.errors.unreadable') : null} />
+          <CanvasPlaceholder error={photo.hasFailed ? t('marks.errors.unreadable') : null} />
         )}
       </View>
       <View style={styles.footer}>
-        <DrawingToolbar
-          tools={TOOLS}
-          selection={selection}
-          onUndo={canModify ? () => setShapes(shapes.slice(0, -1)) : undefined}
-          onClear={canModify ? () => setMode('confirming-clear') : undefined}
-        />
+        {/* Inline, because iOS cannot dismiss a nested modal and its parent at once. */}
+        {mode === 'confirming-discard' ? (
+          <Card title={t('marks.photo.discardTitle')}>
+            <Row wrap>
+              <Button grow variant="tonal" label={t('common.keepEditing')} onPress={resumeEditing} />
+              <Button grow tone="error" label={t('common.discard')} onPress={onClose} />
+            </Row>
+          </Card>
+        ) : (
+          <DrawingToolbar
+            tools={TOOLS}
+            selection={selection}
+            onUndo={canModify ? () => setShapes(shapes.slice(0, -1)) : undefined}
+            onClear={canModify ? () => setMode('confirming-clear') : undefined}
+          />
+        )}
       </View>
       {mode === 'saving' && (
         <PhotoCompositor
@@ -106,14 +117,6 @@ export function PhotoMarkup({ uri, onSave, onClose }: PhotoMarkupProps): ReactNo
       <ClearMarksSheet
         visible={mode === 'confirming-clear'}
         onConfirm={() => setShapes([])}
-        onClose={resumeEditing}
-      />
-      <ConfirmSheet
-        visible={mode === 'confirming-discard'}
-        title={t('marks.photo.discardTitle')}
-        message={t('marks.photo.discardMessage')}
-        confirmLabel={t('common.discard')}
-        onConfirm={onClose}
         onClose={resumeEditing}
       />
     </StageModal>

@@ -1,66 +1,48 @@
 import {
-  computeShapeGeometry,
+  computeStrokeGeometry,
   hasSameItems,
   toImagePoint,
-  transformShape,
-  type Homography,
   type MarkWeight,
   type Shape,
   type Size,
   type Viewport,
 } from '@nearhand/shared/marks';
 import { memo, type ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
-import Svg, { G, Path, Rect, Text } from 'react-native-svg';
+import { StyleSheet, View } from 'react-native';
+import Svg, { G, Path } from 'react-native-svg';
+import { MarkLabel } from './MarkLabel';
 
-/** Shapes render in memoised batches, so adding one to a large board re-renders one batch. */
+/** Strokes render in memoised batches, so adding one to a large board re-renders one batch. */
 const BATCH_SIZE = 50;
-const HORIZONTAL_FLIP: Homography = [-1, 0, 1, 0, 1, 0, 0, 0, 1];
-/** SVG text defaults to the system font on a phone and to a serif font in a browser. */
-const FONT_FAMILY = Platform.select({ web: 'system-ui, sans-serif' });
 
-interface RenderOptions {
+interface StrokeBatchProps {
+  strokes: readonly Shape[];
   imageSize: Size;
   weight: MarkWeight;
-  mirrored: boolean;
 }
 
-const ShapeView = memo(function ShapeView({
-  shape,
+const StrokePath = memo(function StrokePath({
+  stroke,
   imageSize,
   weight,
-  mirrored,
-}: RenderOptions & { shape: Shape }): ReactNode {
-  // The points are mirrored and not the SVG, so that text stays readable.
-  const geometry = computeShapeGeometry(
-    mirrored ? transformShape(shape, HORIZONTAL_FLIP) : shape,
-    imageSize,
-    weight,
-  );
-  const testID = `mark-${shape.kind}`;
-  if (geometry.type === 'stroke') {
-    return (
-      <Path testID={testID} {...geometry.path} fill="none" strokeLinecap="round" strokeLinejoin="round" />
-    );
-  }
+}: Omit<StrokeBatchProps, 'strokes'> & { stroke: Shape }): ReactNode {
   return (
-    <G testID={testID}>
-      <Rect {...geometry.box} />
-      {geometry.lines.map(({ text, ...attributes }, index) => (
-        <Text key={index} {...attributes} fontFamily={FONT_FAMILY} fontWeight="bold" textAnchor="middle">
-          {text}
-        </Text>
-      ))}
-    </G>
+    <Path
+      testID={`mark-${stroke.kind}`}
+      {...computeStrokeGeometry(stroke, imageSize, weight)}
+      fill="none"
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    />
   );
 });
 
-const ShapeBatch = memo(
-  function ShapeBatch({ shapes, ...options }: RenderOptions & { shapes: readonly Shape[] }): ReactNode {
+const StrokeBatch = memo(
+  function StrokeBatch({ strokes, imageSize, weight }: StrokeBatchProps): ReactNode {
     return (
       <G>
-        {shapes.map((shape, index) => (
-          <ShapeView key={index} shape={shape} {...options} />
+        {strokes.map((stroke, index) => (
+          <StrokePath key={index} stroke={stroke} imageSize={imageSize} weight={weight} />
         ))}
       </G>
     );
@@ -68,14 +50,13 @@ const ShapeBatch = memo(
   (previous, next) =>
     previous.imageSize === next.imageSize &&
     previous.weight === next.weight &&
-    previous.mirrored === next.mirrored &&
-    hasSameItems(previous.shapes, next.shapes),
+    hasSameItems(previous.strokes, next.strokes),
 );
 
 /** The visible region in unzoomed image points. Zooming through the viewBox keeps strokes sharp on a phone. */
 function getViewBox(viewport: Viewport): string {
   const { viewSize, imageSize, panZoom } = viewport;
-  const origin = toImagePoint({ ...viewport, mirrored: false }, { x: 0, y: 0 });
+  const origin = toImagePoint(viewport, { x: 0, y: 0 });
   return [
     origin.x * imageSize.width,
     origin.y * imageSize.height,
@@ -92,25 +73,35 @@ interface ShapeLayerProps {
   testID?: string;
 }
 
-/** One SVG over the whole canvas. Finished and unfinished shapes use separate layers, which repaint independently. */
+/** Covers the whole canvas. Finished and unfinished shapes use separate layers, which repaint independently. */
 export function ShapeLayer({ shapes, viewport, weight, opacity, testID }: ShapeLayerProps): ReactNode {
   if (shapes.length === 0) return null;
-  const { viewSize, imageSize, mirrored } = viewport;
-  const batches = Array.from({ length: Math.ceil(shapes.length / BATCH_SIZE) }, (_, index) =>
-    shapes.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
+  const { viewSize, imageSize } = viewport;
+  const labels = shapes.filter(({ kind }) => kind === 'text');
+  const strokes = shapes.filter(({ kind }) => kind !== 'text');
+  const batches = Array.from({ length: Math.ceil(strokes.length / BATCH_SIZE) }, (_, index) =>
+    strokes.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
   );
   return (
     <View testID={testID} style={[StyleSheet.absoluteFill, styles.layer, { opacity }]}>
       <Svg width={viewSize.width} height={viewSize.height} viewBox={getViewBox(viewport)}>
         {batches.map((batch, index) => (
-          <ShapeBatch key={index} shapes={batch} imageSize={imageSize} weight={weight} mirrored={mirrored} />
+          <StrokeBatch key={index} strokes={batch} imageSize={imageSize} weight={weight} />
         ))}
       </Svg>
+      {labels.map((label, index) => (
+        <MarkLabel key={index} shape={label} viewport={viewport} weight={weight} />
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   // `backfaceVisibility` gives the layer its own compositor surface in a browser.
-  layer: { pointerEvents: 'none', backfaceVisibility: 'hidden' },
+  layer: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+    backfaceVisibility: 'hidden',
+  },
 });

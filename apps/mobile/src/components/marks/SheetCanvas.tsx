@@ -14,7 +14,7 @@ import { makeStyles } from '../../theme';
 import { DrawingCanvas, type DrawingCanvasProps } from './DrawingCanvas';
 import { PageControls } from './PageControls';
 import { PdfRenderer } from './PdfRenderer';
-import { StagePlaceholder } from './StagePlaceholder';
+import { CanvasPlaceholder } from './CanvasPlaceholder';
 
 /** Square, which uses a portrait phone and a wide screen equally well. */
 const BLANK_SHEET_SIZE: Size = { width: 1000, height: 1000 };
@@ -34,7 +34,7 @@ export function SheetCanvas(props: SheetCanvasProps): ReactNode {
   const styles = useStyles();
   const [retryCount, setRetryCount] = useState(0);
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, props.onPageChange && styles.interactive]}>
       <SheetContent
         key={`${props.file?.storageKey}/${retryCount}`}
         {...props}
@@ -74,7 +74,7 @@ function SheetContent({
   }
 
   const errorText = getErrorText();
-  if (errorText) return <StagePlaceholder error={errorText} onRetry={onPageChange && retryLoad} />;
+  if (errorText) return <CanvasPlaceholder error={errorText} onRetry={onPageChange && retryLoad} />;
 
   const isLoaded = !file || photo.size !== null || pdfPage?.page === page;
   const interactiveResolution = zoom >= HIGH_RESOLUTION_MIN_ZOOM ? 'zoomed' : 'normal';
@@ -99,7 +99,7 @@ function SheetContent({
         input={isLoaded ? input : undefined}
         zoomable={onPageChange !== undefined}
         onZoomChange={setZoom}
-        renderLayers={isLoaded ? renderLayers : () => <StagePlaceholder />}
+        renderLayers={isLoaded ? renderLayers : () => <CanvasPlaceholder />}
         extraControls={
           onPageChange &&
           pageCount > 1 && (
@@ -116,5 +116,6 @@ function SheetContent({
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  container: { flex: 1, backgroundColor: colors.stage.background },
+  container: { flex: 1 },
+  interactive: { backgroundColor: colors.stage.background },
 }));

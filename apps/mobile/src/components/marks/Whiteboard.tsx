@@ -57,6 +57,7 @@ export function Whiteboard({
   const selection = useToolSelection('freehand');
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
   const { tool, color } = selection;
+  const hasHeader = actions !== undefined || items.some(isBoardFile);
   const undoTarget = editing && findUndoTarget(items, sheet, editing.isOwnItem);
 
   function undoItem(item: BoardItem): void {
@@ -66,10 +67,12 @@ export function Whiteboard({
 
   return (
     <View testID="whiteboard" style={styles.board}>
-      <Row gap="xs" style={styles.header}>
-        <SheetTabs items={items} sheet={sheet} onSheetChange={onSheetChange} />
-        {actions}
-      </Row>
+      {hasHeader && (
+        <Row gap="xs" style={styles.header}>
+          <SheetTabs items={items} sheet={sheet} onSheetChange={onSheetChange} />
+          {actions}
+        </Row>
+      )}
       <BoardSheetView
         items={items}
         sheet={sheet}

@@ -20,7 +20,7 @@ interface ViewportControls {
   zoomBy: (factor: number, focus?: Point) => void;
 }
 
-export function useViewport({ width, height }: Size, fit: ImageFit, mirrored: boolean): ViewportControls {
+export function useViewport({ width, height }: Size, fit: ImageFit): ViewportControls {
   const [viewSize, setViewSize] = useState<Size | null>(null);
   const [panZoom, setPanZoom] = useState(INITIAL_PAN_ZOOM);
   const imageSize = useMemo(
@@ -28,8 +28,8 @@ export function useViewport({ width, height }: Size, fit: ImageFit, mirrored: bo
     [width, height, viewSize, fit],
   );
   const viewport = useMemo(
-    () => viewSize && imageSize && { viewSize, imageSize, panZoom, mirrored },
-    [viewSize, imageSize, panZoom, mirrored],
+    () => viewSize && imageSize && { viewSize, imageSize, panZoom },
+    [viewSize, imageSize, panZoom],
   );
 
   return {

@@ -20,12 +20,13 @@ import { VideoAnnotator } from '../video-annotator';
 class FakeTrackerWorker {
   targets: TrackingTarget[] = [];
   isSurfaceTrackable = true;
+  hasVideo = true;
   private listener: (report: TrackerReport) => void = () => undefined;
 
   post(message: unknown) {
     const command = message as TrackerCommand;
     if (command.type === 'set-targets') this.targets = command.targets;
-    if (command.type !== 'capture-frame') return;
+    if (command.type !== 'capture-frame' || !this.hasVideo) return;
     this.reportPose(this.isSurfaceTrackable ? IDENTITY : null);
     const frame = { width: 640, height: 480, jpegBase64: 'AAAA' };
     if (command.encode) this.listener({ type: 'frame-captured', frameId: command.frameId, frame });
@@ -76,8 +77,14 @@ export class FakeCall {
       user: { id: userId, name: userId },
       session: {
         on: subscribe as MediaSession['on'],
-        send: async (topic, payload) => void this.queuedMessages.push({ topic, payload: structuredClone(payload), fromId: userId }),
-        grabFrame: async () => ({ uri: 'data:image/jpeg;base64,BBBB', mimeType: 'image/jpeg', width: 640, height: 480 }),
+        send: async (topic, payload) =>
+          void this.queuedMessages.push({ topic, payload: structuredClone(payload), fromId: userId }),
+        grabFrame: async () => ({
+          uri: 'data:image/jpeg;base64,BBBB',
+          mimeType: 'image/jpeg',
+          width: 640,
+          height: 480,
+        }),
       },
       stores: {
         annotations: createRecordStore(this.annotations),
@@ -90,7 +97,8 @@ export class FakeCall {
           return () => undefined;
         },
       },
-      openTracker: () => (hasTracker ? Promise.resolve(worker) : Promise.reject(new Error('Worker is unavailable'))),
+      openTracker: () =>
+        hasTracker ? Promise.resolve(worker) : Promise.reject(new Error('Worker is unavailable')),
       generateId: () => `id${++this.idCount}`,
       getTime: Date.now,
       onError: (error) => this.errors.push(error),

@@ -6,14 +6,14 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
 
-interface StagePlaceholderProps {
+interface CanvasPlaceholderProps {
   /** Without an error it shows a spinner. */
   error?: string | null;
   onRetry?: () => void;
 }
 
 /** Covers a canvas whose image is loading or has failed to load. */
-export function StagePlaceholder({ error, onRetry }: StagePlaceholderProps): ReactNode {
+export function CanvasPlaceholder({ error, onRetry }: CanvasPlaceholderProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();

@@ -1,0 +1,1 @@
+export { CanvasGestures as GestureLayer } from './CanvasGestures';
