@@ -2,10 +2,13 @@ import type { Ports } from '../stack/addresses';
 import { seedAssets } from './assets';
 import { DEMO_PASSWORD, getEmulatorAdmin } from './emulator-client';
 import { seedInstructions } from './instructions';
-import { seedKnowledge } from './knowledge';
-import { seedMarks } from './marks';
-import { createPlant, PERSONS } from './plant';
+import { seedDemoVideo, seedKnowledge } from './knowledge';
+import { createPlant, PERSONS, type Plant } from './plant';
 import { seedReach } from './reach';
+
+export async function seedDemoRecords(plant: Plant): Promise<void> {
+  for (const seed of [seedAssets, seedInstructions, seedKnowledge, seedReach]) await seed(plant);
+}
 
 /** Seeds the emulators once. Later starts preserve the existing data. */
 export async function seedDemo(ports: Ports): Promise<void> {
@@ -13,7 +16,8 @@ export async function seedDemo(ports: Ports): Promise<void> {
   if ((await getEmulatorAdmin(ports).db.doc('organisations/empty').get()).exists) return;
   console.log('Filling the demo plant…');
   const plant = await createPlant({ orgId: 'demo', ports });
-  for (const seed of [seedAssets, seedInstructions, seedKnowledge, seedReach, seedMarks]) await seed(plant);
+  await seedDemoRecords(plant);
+  await seedDemoVideo(plant);
   await createPlant({ orgId: 'empty', name: 'Empty Organisation', ports });
 }
 

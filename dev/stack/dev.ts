@@ -31,6 +31,8 @@ async function startExpo({ host, ports }: StackConfig): Promise<number> {
         ...OFFLINE_ENV,
         // With lazy bundling, a screen that was not visited online could not open offline.
         EXPO_NO_METRO_LAZY: '1',
+        // The workspace root has the tsconfig files. Expo would generate another one here.
+        EXPO_NO_TYPESCRIPT_SETUP: '1',
         REACT_NATIVE_PACKAGER_HOSTNAME: host,
         // Binds `localhost` to IPv4, so the server is also reachable at 127.0.0.1.
         NODE_OPTIONS: '--dns-result-order=ipv4first',

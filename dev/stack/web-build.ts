@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { join } from 'node:path';
 import sirv from 'sirv';
-import { exportWebApp } from '../../apps/mobile/embedded/export-web-app';
+import { exportWebApp, TREE_SHAKING_ENV } from '../../apps/mobile/embedded/export-web-app';
 import { LOOPBACK, PROJECT_ID } from './addresses';
 import { DEV_APP_DIRECTORY, OFFLINE_ENV, PRODUCTION_APP_DIRECTORY, type EntryPoint } from './environment';
 import { registerCleanup } from './lifetime';
@@ -25,7 +25,7 @@ export function getTestExportDirectory(entryPoint: EntryPoint, platform = 'web')
 }
 
 export function exportWebForTests(entryPoint: EntryPoint): Promise<void> {
-  const env = entryPoint === 'production' ? PRODUCTION_BUILD_ENV : OFFLINE_ENV;
+  const env = entryPoint === 'production' ? { ...PRODUCTION_BUILD_ENV, ...TREE_SHAKING_ENV } : OFFLINE_ENV;
   return exportWebApp(PROJECT_DIRECTORIES[entryPoint], getTestExportDirectory(entryPoint), env);
 }
 

@@ -1,7 +1,7 @@
 import { getTextDirection } from '@nearhand/shared/i18n';
 import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform, useColorScheme } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
+import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 import { DirectionalView } from '../components/common/DirectionalView';
 import { AppStatusBar } from '../components/common/AppStatusBar';
 import { usePreferences } from '../hooks/usePreferences';
@@ -36,10 +36,10 @@ export function AppearanceProvider({ children }: PropsWithChildren): ReactNode {
 
   return (
     <ThemeContext value={theme}>
-      <PaperProvider theme={useMemo(() => createPaperTheme(theme), [theme])}>
+      <PaperThemeProvider theme={useMemo(() => createPaperTheme(theme), [theme])}>
         <AppStatusBar style={name === 'dark' ? 'light' : 'dark'} />
         <DirectionalView style={{ backgroundColor: theme.colors.page }}>{children}</DirectionalView>
-      </PaperProvider>
+      </PaperThemeProvider>
     </ThemeContext>
   );
 }
