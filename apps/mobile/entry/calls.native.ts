@@ -3,7 +3,7 @@ import { File, Paths } from 'expo-file-system';
 import callPage from '../assets/embedded/call.html';
 import { createWebViewSurface } from '../src/components/calls/web-view-surface.native';
 import type { CallDependencies } from '../src/services/calls/dependencies';
-import { createScreenRelay } from '../src/services/calls/screen-relay.native';
+import { createScreenRelay } from './screen-relay.native';
 import { readEmbeddedPage } from '../src/services/embedded-page.native';
 import { generateId } from '../src/services/ids';
 import { devicePermissions } from '../src/services/offline/permissions';

@@ -184,7 +184,7 @@ export abstract class DeviceSession implements MediaSession {
     this.timers.push(setInterval(callback, intervalMs));
   }
 
-  protected copyFrame(userId: string): OffscreenCanvas | null {
+  protected copyFrame(userId: string): HTMLCanvasElement | null {
     const player = this.players.get(userId);
     return player?.frameSize ? copyVideoFrame(player.video) : null;
   }

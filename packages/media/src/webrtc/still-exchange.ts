@@ -15,7 +15,7 @@ const REQUEST_TIMEOUT_MS = 90_000;
 
 export interface StillExchangeOptions {
   /** Returns null unless the local video is already shared with this peer. */
-  copyLocalFrame(): OffscreenCanvas | null;
+  copyLocalFrame(): HTMLCanvasElement | null;
   isLinkSlow(): boolean;
   sendMessage(message: WireMessage, body?: Bytes): Promise<void>;
   /** Runs `transfer`, pausing the outgoing video meanwhile if the link is slow. */
@@ -69,7 +69,7 @@ export class StillExchange {
     if (!frame) return;
     this.nextPeriodicStillTimeMs = Infinity;
     try {
-      await this.sendImage('periodic', await encodeImage(frame, ENCODINGS.periodic));
+      await this.sendImage('periodic', encodeImage(frame, ENCODINGS.periodic));
     } finally {
       this.nextPeriodicStillTimeMs = performance.now() + PERIODIC_STILL_INTERVAL_MS;
     }
