@@ -8,6 +8,7 @@ import { useMediaUrl } from '../../hooks/offline/useMediaUrl';
 import { makeStyles } from '../../theme';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
+import type { ViewPlayer } from '../offline/VideoPlayback';
 
 const POSITION_INTERVAL_MS = 500;
 
@@ -57,7 +58,7 @@ function Playback({ url, seekRequest, onPositionChange, onError }: PlaybackProps
 
   return (
     <VideoView
-      player={player}
+      player={player as ViewPlayer}
       contentFit="contain"
       playsInline
       fullscreenOptions={{ enable: true }}

@@ -4,7 +4,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 /** In expo-video's web typings, `VideoView` requires a subtype of what `useVideoPlayer` is declared to return. */
-type ViewPlayer = ComponentProps<typeof VideoView>['player'];
+export type ViewPlayer = ComponentProps<typeof VideoView>['player'];
 
 interface VideoPlaybackProps {
   uri: string;
