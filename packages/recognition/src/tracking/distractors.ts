@@ -132,3 +132,21 @@ export function computePreference(frame: Pyramid, patchSet: PatchSet, first: Pos
   }
   return margin / maxMargin;
 }
+
+/**
+ * Tends to 1 if `pose` resembles the mark where the mark differs from `distractor`, and to -1 if it resembles the
+ * distractor. Unlike `computeIdentityScore`, it does not need the distractor to be in view.
+ */
+export function computeResemblance(frame: Pyramid, pose: Pose, { patchSet, appearance }: Distractor): number {
+  const candidateAppearance = sampleAppearance(frame, patchSet, pose);
+  let margin = 0;
+  let maxMargin = EPSILON;
+  for (const [index, { values: mark, weight }] of patchSet.patches.entries()) {
+    const distractor = appearance[index];
+    const candidate = candidateAppearance[index];
+    if (!distractor || !candidate) continue;
+    margin += weight * (computeDotProduct(mark, candidate) - computeDotProduct(distractor, candidate));
+    maxMargin += weight * computeDissimilarity(mark, distractor);
+  }
+  return margin / maxMargin;
+}

@@ -7,6 +7,7 @@ import {
   createCameraMotion,
   FRAME_HEIGHT,
   FRAME_WIDTH,
+  NUMBERED_BREAKERS,
   RANDOM_BLOCKS,
   renderFrame,
   type Texture,
@@ -150,4 +151,12 @@ test.each([
   tracker.addReference(TARGET.frameId, renderFrame(texture, getMotion(0)));
 
   expect(trackMotion(tracker, texture, getMotion(12))).toBe(expected);
+});
+
+test('a lost mark is not recovered on a breaker of its reference frame with the same last digit', () => {
+  const tracker = startTracking(NUMBERED_BREAKERS);
+  trackMotion(tracker, () => 0, IDENTITY);
+  const markedRowCovered: Texture = (x, y) =>
+    Math.abs(y - MARK_PIXEL.y) < 40 ? 150 : NUMBERED_BREAKERS(x, y);
+  expect(trackMotion(tracker, markedRowCovered, IDENTITY)).not.toBe('misplaced');
 });

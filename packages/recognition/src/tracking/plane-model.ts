@@ -1,6 +1,12 @@
 import { composeTransforms, createTranslation, invertTransform, type Point } from '@nearhand/shared/marks';
 import { alignPose } from './align-pose';
-import { computeIdentityScore, computePreference, createDistractor, type Distractor } from './distractors';
+import {
+  computeIdentityScore,
+  computePreference,
+  computeResemblance,
+  createDistractor,
+  type Distractor,
+} from './distractors';
 import { searchByKeypoints } from './keypoint-search';
 import { scorePose, type Match } from './match-score';
 import { computeMinEigenvalue, selectPatches, type PatchSet } from './patches';
@@ -11,6 +17,7 @@ import { searchByTemplate } from './template-search';
 const MAX_TEMPLATE_MATCHES = 40;
 const MAX_DISTRACTORS = 4;
 const MIN_DISTRACTOR_SCORE = 0.55;
+const MIN_ALIAS_IDENTITY = 0.2;
 const PREFILTER_PATCH_COUNT = 20;
 const MIN_PREFILTER_SCORE = 0.4;
 /** The best template matches bypass the prefilter. */
@@ -31,6 +38,8 @@ export class PlaneModel {
   /** Coarse, then medium. */
   private readonly uniformPatchSets: PatchSet[];
   private readonly distractors: Distractor[];
+  /** Distant parts that differ from their neighbours as the mark does, such as breaker 93 for breaker 63. */
+  private readonly aliases: Distractor[];
 
   constructor(
     private readonly reference: Pyramid,
@@ -65,18 +74,25 @@ export class PlaneModel {
       patches: patches.map((patch) => ({ ...patch, weight: UNIFORM_PATCH_WEIGHT })),
     }));
 
-    const nearest = this.findByTemplate(reference, referencePose)
+    const similarPoses = this.findByTemplate(reference, referencePose)
       .filter(
         ({ pose, localScore }) => localScore >= MIN_DISTRACTOR_SCORE && !isSameLocation(pose, referencePose),
       )
-      .map(({ pose }) => ({ pose, distance: getPoseDistance(pose, referencePose) }))
-      .sort((a, b) => a.distance - b.distance)
-      .slice(0, MAX_DISTRACTORS);
-    this.distractors = nearest.map(({ pose }) => {
+      .map(({ pose }) => pose)
+      .sort((a, b) => getPoseDistance(a, referencePose) - getPoseDistance(b, referencePose));
+    const toDistractor = (pose: Pose): Distractor => {
       const offset = composeTransforms(invertTransform(referencePose), this.refinePose(reference, pose));
       return createDistractor(reference, this.finePatches, referencePose, offset);
-    });
-    this.distractorDistance = nearest[0]?.distance ?? Infinity;
+    };
+    this.distractorDistance = similarPoses[0] ? getPoseDistance(similarPoses[0], referencePose) : Infinity;
+    this.distractors = similarPoses.slice(0, MAX_DISTRACTORS).map(toDistractor);
+    this.aliases = similarPoses
+      .slice(MAX_DISTRACTORS)
+      .map((pose) => ({ pose, identityScore: this.scoreIdentity(reference, pose) }))
+      .filter(({ identityScore }) => identityScore >= MIN_ALIAS_IDENTITY)
+      .sort((a, b) => b.identityScore - a.identityScore)
+      .slice(0, MAX_DISTRACTORS)
+      .map(({ pose }) => toDistractor(pose));
   }
 
   /** False on a textureless surface or a single straight edge, where drift would be undetectable. */
@@ -134,6 +150,11 @@ export class PlaneModel {
   /** Confidence, up to 1, that `pose` is at the marked part and not at a distractor. */
   scoreIdentity(frame: Pyramid, pose: Pose): number {
     return this.distractors.length > 0 ? computeIdentityScore(frame, pose, this.distractors) : 1;
+  }
+
+  /** Whether `pose` resembles one of the aliases more than it resembles the marked part. */
+  isAlias(frame: Pyramid, pose: Pose): boolean {
+    return this.aliases.some((alias) => computeResemblance(frame, pose, alias) < 0);
   }
 
   comparePoses(frame: Pyramid, first: Pose, second: Pose): number {

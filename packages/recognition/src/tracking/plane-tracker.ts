@@ -14,7 +14,9 @@ const ZERO_VELOCITY: Point = { x: 0, y: 0 };
 const MIN_DETECTION_SCORE = 0.6;
 const STRONG_SCORE = 0.85;
 /** The `globalScore` that keeps a continuous track while the mark's neighbourhood is occluded. */
-const MIN_OCCLUDED_SCORE = 0.3;
+const MIN_OCCLUDED_SCORE = { slowMotion: 0.3, fastMotion: 0.45 };
+const MAX_SLOW_MOTION_UNITS = 20;
+const UNOCCLUDED_SCORE = 0.8;
 const MIN_VISIBLE_FRACTION = 0.35;
 const MIN_SCORE_IMPROVEMENT = 0.05;
 const MIN_WINNING_MARGIN = 0.15;
@@ -26,6 +28,12 @@ const PROBABLE_IDENTITY = 0.18;
 const REJECTED_IDENTITY = -0.1;
 const RECENT_LOSS_FRAMES = 3;
 const NEARBY_UNITS = 200;
+
+// Thresholds on `identityScore` relative to its moving average, which depends on how legible the labels are.
+const MIN_RELATIVE_IDENTITY = { tracking: 0.2, recovery: 0.8 };
+/** Below this average the parts are indistinguishable, and only continuity identifies the mark. */
+const MIN_INFORMATIVE_IDENTITY = 0.1;
+const IDENTITY_SMOOTHING_FACTOR = 0.15;
 
 const MAX_CONTINUOUS_MOTION_UNITS = 60;
 const MOTION_UNCERTAINTY_DECAY = 0.7;
@@ -48,6 +56,7 @@ export class PlaneTracker {
   private pose: Pose;
   private velocity = ZERO_VELOCITY;
   private lastScore = 1;
+  private averageIdentity = 0;
   /** A decaying maximum of recent displacements, in units: the expected error of the motion prediction. */
   private motionUncertainty = 0;
   private framesSinceSearch = 0;
@@ -90,7 +99,10 @@ export class PlaneTracker {
     return result?.pose ?? null;
   }
 
-  private acceptCandidate({ pose, localScore }: Candidate): void {
+  private acceptCandidate({ pose, localScore, identityScore }: Candidate): void {
+    if (localScore >= STRONG_SCORE) {
+      this.averageIdentity += IDENTITY_SMOOTHING_FACTOR * (identityScore - this.averageIdentity);
+    }
     if (this.lostFrameCount === 0) {
       const [from, to] = [getPosition(this.pose), getPosition(pose)];
       this.velocity = { x: to.x - from.x, y: to.y - from.y };
@@ -130,17 +142,31 @@ export class PlaneTracker {
   private trackLocally(frame: Pyramid): Candidate | null {
     const { x, y } = getPosition(this.pose);
     const predictedPose = movePose(this.pose, { x: x + this.velocity.x, y: y + this.velocity.y });
-    const match = this.alignNearPrediction(frame, predictedPose);
-    if (match.localScore < MIN_DETECTION_SCORE && match.globalScore < MIN_OCCLUDED_SCORE) return null;
-    const candidate = this.toCandidate(frame, match);
+    const candidate = this.toCandidate(frame, this.alignNearPrediction(frame, predictedPose));
     const motion = getPoseDistance(candidate.pose, predictedPose) + this.motionUncertainty;
+    const minGlobalScore = MIN_OCCLUDED_SCORE[motion > MAX_SLOW_MOTION_UNITS ? 'fastMotion' : 'slowMotion'];
+    if (candidate.localScore < MIN_DETECTION_SCORE && candidate.globalScore < minGlobalScore) return null;
     // Small motion cannot reach a distractor, so the identity only has to be unrejected.
     if (motion < Math.min(MAX_CONTINUOUS_MOTION_UNITS, this.model.distractorDistance / 3)) {
-      return candidate.identityScore > REJECTED_IDENTITY ? candidate : null;
+      return this.isIdentityRejected(candidate) ? null : candidate;
     }
     return candidate.identityScore >= CONFIRMED_IDENTITY && candidate.localScore >= MIN_DETECTION_SCORE
       ? candidate
       : null;
+  }
+
+  private isIdentityRejected({ localScore, identityScore }: Candidate): boolean {
+    const isInformative = localScore >= UNOCCLUDED_SCORE && this.averageIdentity >= MIN_INFORMATIVE_IDENTITY;
+    return (
+      identityScore <=
+      (isInformative ? MIN_RELATIVE_IDENTITY.tracking * this.averageIdentity : REJECTED_IDENTITY)
+    );
+  }
+
+  /** Among similar parts, a match further away than the camera can have moved is one of the other parts. */
+  private isReachable({ pose }: Match): boolean {
+    if (this.model.distractorDistance === Infinity || this.lostFrameCount >= RECENT_LOSS_FRAMES) return true;
+    return getPoseDistance(pose, this.pose) < NEARBY_UNITS * (this.lostFrameCount + 1);
   }
 
   /** Distinct detections in the whole frame, best first. */
@@ -177,12 +203,16 @@ export class PlaneTracker {
       localScore > tracked.localScore + MIN_SCORE_IMPROVEMENT;
     const isIdentified = ({ identityScore, pose }: Candidate): boolean => {
       const isNearby = isRecentLoss && getPoseDistance(pose, this.pose) < NEARBY_UNITS;
-      return identityScore >= (isNearby ? PROBABLE_IDENTITY : CONFIRMED_IDENTITY);
+      if (isNearby) return identityScore >= PROBABLE_IDENTITY;
+      return (
+        identityScore >= Math.max(CONFIRMED_IDENTITY, MIN_RELATIVE_IDENTITY.recovery * this.averageIdentity)
+      );
     };
     const candidates = detections
-      .filter(isAlternative)
+      .filter((match) => isAlternative(match) && this.isReachable(match))
       .filter(({ pose }) => this.model.scoreIdentity(frame, pose) >= PROBABLE_IDENTITY / 2)
-      .map((match) => this.toCandidate(frame, match));
+      .map((match) => this.toCandidate(frame, match))
+      .filter(({ pose }) => !this.model.isAlias(frame, pose));
     const winner = candidates.find(
       (candidate) =>
         isIdentified(candidate) &&

@@ -1,4 +1,10 @@
-import { composeTransforms, createTranslation, invertTransform, projectPoint, type Homography } from '@nearhand/shared/marks';
+import {
+  composeTransforms,
+  createTranslation,
+  invertTransform,
+  projectPoint,
+  type Homography,
+} from '@nearhand/shared/marks';
 import type { GrayImage } from '../pyramid';
 
 export const FRAME_WIDTH = 320;
@@ -13,21 +19,33 @@ function hashCell(x: number, y: number): number {
 }
 
 export const RANDOM_BLOCKS: Texture = (x, y) =>
-  30 + 110 * hashCell(Math.floor(x / 19), Math.floor(y / 17)) + 90 * hashCell(Math.floor(x / 7), Math.floor(y / 7));
+  30 +
+  110 * hashCell(Math.floor(x / 19), Math.floor(y / 17)) +
+  90 * hashCell(Math.floor(x / 7), Math.floor(y / 7));
 
 export const BREAKER_PITCH = 40;
+const ROW_PITCH = 80;
 
 /** A grid of identical breakers. With `hasLabels`, each has a small pattern of its own. */
 export function createBreakerTexture(hasLabels: boolean): Texture {
   return (x, y) => {
     const column = x - BREAKER_PITCH * Math.floor(x / BREAKER_PITCH);
-    const row = y - 80 * Math.floor(y / 80);
+    const row = y - ROW_PITCH * Math.floor(y / ROW_PITCH);
     if (column < 4 || row < 8) return 60;
     if (column > 14 && column < 30 && row > 40 && row < 66) return 25;
     const isLabel = hasLabels && column >= 12 && column < 32 && row >= 16 && row < 28;
     return isLabel && hashCell(Math.floor(x / 4), Math.floor(y / 4)) > 0.5 ? 40 : 220;
   };
 }
+
+const LABELLED_BREAKERS = createBreakerTexture(true);
+
+/** Breaker labels of two digits. The last digit repeats in every row, and only the narrow first digit tells rows apart. */
+export const NUMBERED_BREAKERS: Texture = (x, y) => {
+  const isFirstDigit = x - BREAKER_PITCH * Math.floor(x / BREAKER_PITCH) < 16;
+  if (isFirstDigit) return LABELLED_BREAKERS(x - BREAKER_PITCH * Math.floor(x / BREAKER_PITCH), y);
+  return LABELLED_BREAKERS(x, y - ROW_PITCH * Math.floor(y / ROW_PITCH));
+};
 
 /** Rotates and scales about the frame's center, then translates by (`x`, `y`) pixels. */
 export function createCameraMotion({ x = 0, y = 0, scale = 1, radians = 0 }): Homography {
@@ -42,7 +60,10 @@ export function createCameraMotion({ x = 0, y = 0, scale = 1, radians = 0 }): Ho
 export function renderFrame(texture: Texture, motion: Homography): GrayImage {
   const inverse = invertTransform(motion);
   const pixels = new Uint8Array(FRAME_WIDTH * FRAME_HEIGHT).map((_, index) => {
-    const { x, y } = projectPoint(inverse, { x: (index % FRAME_WIDTH) + 0.5, y: Math.floor(index / FRAME_WIDTH) + 0.5 });
+    const { x, y } = projectPoint(inverse, {
+      x: (index % FRAME_WIDTH) + 0.5,
+      y: Math.floor(index / FRAME_WIDTH) + 0.5,
+    });
     return texture(x, y);
   });
   return { width: FRAME_WIDTH, height: FRAME_HEIGHT, pixels };
