@@ -80,7 +80,7 @@ async function writeConfig(
       singleProjectMode: false,
     },
   };
-  // The CLI takes the folder of its config file for the project's root.
+  // The CLI uses the directory of its config file as the project root.
   const file = join(ROOT_DIRECTORY, `.firebase.${basename(dataDirectory)}.json`);
   await writeFile(file, JSON.stringify(config, null, 2));
   return file;

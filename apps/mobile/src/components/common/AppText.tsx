@@ -29,7 +29,8 @@ export function AppText({
   ...text
 }: AppTextProps): ReactNode {
   const { colors, textScale, direction } = useTheme();
-  const fontSize = (size ?? typeScale[variant].fontSize) * textScale;
+  const scale = Math.min(textScale, text.maxFontSizeMultiplier ?? Infinity);
+  const fontSize = (size ?? typeScale[variant].fontSize) * scale;
   // Native RTL layout mirrors `left`. Browsers align by the text's script unless the side is explicit.
   const start = Platform.OS === 'web' && direction === 'rtl' ? 'right' : 'left';
   const textStyle: TextStyle = {

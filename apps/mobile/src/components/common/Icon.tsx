@@ -1,9 +1,14 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import iconFont from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf';
+import createIconSet from '@expo/vector-icons/createIconSet';
 import type { ReactNode } from 'react';
 import { useTheme } from '../../theme';
+import glyphMap from '../../theme/icon-glyphs.json';
 import { getTextColor, type TextTone } from './AppText';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+// `glyphMap` lists only the icons in use. The library's full map would add 50 kB to the gzipped start-up script.
+const MaterialCommunityIcons = createIconSet(glyphMap, 'material-community', iconFont);
+
+export type IconName = keyof typeof glyphMap;
 
 interface IconProps {
   name: IconName;

@@ -4,6 +4,9 @@ import { radius, spacing, useTheme, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
+/** Below this text width, `action` wraps to its own line. */
+const MIN_TEXT_WIDTH = 160;
+
 interface NoticeProps {
   text: string;
   title?: string;
@@ -16,7 +19,8 @@ interface NoticeProps {
 
 /** A persistent inline message. */
 export function Notice({ text, title, tone = 'primary', icon, action, testID }: NoticeProps): ReactNode {
-  const { tint, text: textColor } = useTheme().colors[tone];
+  const { colors, textScale } = useTheme();
+  const { tint, text: textColor } = colors[tone];
   return (
     <View
       testID={testID}
@@ -24,7 +28,7 @@ export function Notice({ text, title, tone = 'primary', icon, action, testID }: 
       style={[styles.notice, { backgroundColor: tint, borderStartColor: textColor }]}
     >
       {icon && <Icon name={icon} tone={tone} />}
-      <View style={styles.textColumn}>
+      <View style={[styles.textColumn, { flexBasis: MIN_TEXT_WIDTH * Math.min(textScale, 1.5) }]}>
         {title ? <AppText bold>{title}</AppText> : null}
         <AppText>{text}</AppText>
       </View>
@@ -44,5 +48,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.input,
     borderStartWidth: 4,
   },
-  textColumn: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  textColumn: { flexGrow: 1, flexShrink: 1 },
 });

@@ -10,6 +10,9 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 
+/** The title bar does not scroll, so its text grows less than the content's. */
+const MAX_TITLE_SCALE = 1.3;
+
 export interface ScreenProps extends PropsWithChildren {
   title: string;
   subtitle?: string;
@@ -63,11 +66,20 @@ export function Screen({
           />
         )}
         <View style={styles.fill}>
-          <AppText variant={wide || tab ? 'screen' : 'section'} numberOfLines={2}>
+          <AppText
+            variant={wide || tab ? 'screen' : 'section'}
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
+          >
             {title}
           </AppText>
           {subtitle ? (
-            <AppText variant="detail" tone="secondary" numberOfLines={2}>
+            <AppText
+              variant="detail"
+              tone="secondary"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_TITLE_SCALE}
+            >
               {subtitle}
             </AppText>
           ) : null}

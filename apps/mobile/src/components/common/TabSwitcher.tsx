@@ -47,6 +47,6 @@ const useStyles = makeStyles(({ colors }) => ({
   phoneTabs: { backgroundColor: colors.surface },
   wideTabs: { marginHorizontal: spacing.xxl, marginBottom: spacing.md },
   tab: { minHeight: touchTarget.normal, justifyContent: 'center', paddingHorizontal: spacing.lg },
-  phoneTab: { flex: 1 },
+  phoneTab: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
   selectedTab: { boxShadow: `inset 0 -3px 0 ${colors.primary.text}` },
 }));
