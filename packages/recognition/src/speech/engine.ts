@@ -20,7 +20,7 @@ export interface RecognizedWord {
 export interface SpeechDecoder {
   /** Returns the words of a segment if `samples` complete one, and otherwise an empty array. */
   push(samples: Float32Array): Promise<RecognizedWord[]>;
-  /** Ends the current segment and returns its words. The decoder remains usable. */
+  /** Ends the current segment and returns its words. This also resets the speaker adaptation. */
   flush(): Promise<RecognizedWord[]>;
   close(): Promise<void>;
 }

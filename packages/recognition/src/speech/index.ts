@@ -9,3 +9,9 @@ export {
   type SpeechDecoder,
   type SpeechEngine,
 } from './engine';
+export {
+  COMMAND_DECODER_OPTIONS,
+  createCommandListener,
+  type CommandListener,
+  type TranscribedUtterance,
+} from './command-listener';

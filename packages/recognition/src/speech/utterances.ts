@@ -47,9 +47,11 @@ function findSplitIndex(frames: readonly Frame[]): number {
   ).index;
 }
 
+/** `onSpeechSamples` receives each utterance's audio while it is spoken, including the pause that ends it. */
 export function createUtteranceSplitter(
   detectVoice: VoiceDetector,
   limits: UtteranceLimits,
+  onSpeechSamples?: (samples: Float32Array) => void,
 ): UtteranceSplitter {
   let pendingSamples: Float32Array = new Float32Array(0);
   let frames: Frame[] = [];
@@ -80,10 +82,12 @@ export function createUtteranceSplitter(
     frames.push(frame);
     if (!speech) {
       frames = frames.slice(-LEADING_FRAME_COUNT - 1);
-      if (frame.speechProbability > START_THRESHOLD)
-        speech = { firstIndex: frame.index, lastIndex: frame.index };
+      if (frame.speechProbability <= START_THRESHOLD) return [];
+      speech = { firstIndex: frame.index, lastIndex: frame.index };
+      frames.forEach(({ samples }) => onSpeechSamples?.(samples));
       return [];
     }
+    onSpeechSamples?.(frame.samples);
     if (isSpeech(frame)) speech.lastIndex = frame.index;
     const { firstIndex, lastIndex } = speech;
     if ((frame.index - lastIndex) * FRAME_DURATION_MS >= limits.pauseMs) return flush();

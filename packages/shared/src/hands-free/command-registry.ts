@@ -17,8 +17,6 @@ export interface CommandRegistry {
   getVocabulary(): Vocabulary;
   /** Calls the handler that matches `transcript` and returns its input, or returns null if none matches. */
   dispatchTranscript(transcript: string): VoiceInput | null;
-  /** Calls `listener` when a registration is added or removed. Returns the unsubscribe function. */
-  subscribe(listener: () => void): () => void;
 }
 
 function matchesTrigger(trigger: VoiceTrigger, input: VoiceInput): boolean {
@@ -29,11 +27,6 @@ function matchesTrigger(trigger: VoiceTrigger, input: VoiceInput): boolean {
 /** Derives the vocabulary from the mounted controls, so no separate list of commands exists. */
 export function createCommandRegistry(): CommandRegistry {
   const registrations = new Set<Registration>();
-  const listeners = new Set<() => void>();
-
-  function notifyListeners(): void {
-    listeners.forEach((listener) => listener());
-  }
 
   function getActiveRegistrations(): Registration[] {
     const highestPriority = Math.max(...[...registrations].map(({ priority }) => priority));
@@ -53,11 +46,7 @@ export function createCommandRegistry(): CommandRegistry {
     getVocabulary,
     register(registration) {
       registrations.add(registration);
-      notifyListeners();
-      return () => {
-        registrations.delete(registration);
-        notifyListeners();
-      };
+      return () => registrations.delete(registration);
     },
     dispatchTranscript(transcript) {
       const input = interpretTranscript(transcript, getVocabulary());
@@ -66,10 +55,6 @@ export function createCommandRegistry(): CommandRegistry {
         .find(({ trigger }) => matchesTrigger(trigger, input))
         ?.handleInput(input);
       return input;
-    },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
     },
   };
 }

@@ -3,3 +3,4 @@ export { NUMBER_WORDS, parseSpokenNumber } from './spoken-number';
 export type { Vocabulary, VoiceInput } from './voice.types';
 export { createCommandRegistry, type CommandRegistry, type VoiceTrigger } from './command-registry';
 export { createEchoGate, type TimeRange } from './echo-gate';
+export { listCommandPhrases, MAX_SELECTABLE_ITEMS } from './command-phrases';
