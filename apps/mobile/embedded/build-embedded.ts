@@ -37,7 +37,7 @@ function wrapInHtmlPage(script: string): string {
 <body><script type="module">${script}</script></body></html>`;
 }
 
-async function writeOutputFile(path: string, content: string): Promise<void> {
+async function writeOutputFile(path: string, content: string | Uint8Array): Promise<void> {
   await mkdir(dirname(path), { recursive: true });
   await writeFile(path, content);
 }
@@ -61,6 +61,9 @@ export async function buildEmbedded(projectDirectory: string): Promise<void> {
     }
     for (const [target, file] of Object.entries(embed.files ?? {})) {
       await cp(resolveSource(file), join(publicDirectory, target), { recursive: true });
+    }
+    for (const [target, generateContent] of Object.entries(embed.generatedFiles ?? {})) {
+      await writeOutputFile(join(publicDirectory, target), await generateContent());
     }
     if (embed.page) {
       const page = wrapInHtmlPage(await bundleScript(resolveSource(embed.page), 'esm'));

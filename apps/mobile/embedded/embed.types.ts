@@ -7,6 +7,8 @@ export interface EmbedConfig {
   scripts?: Record<string, string>;
   /** Models and WASM, copied as they are, by target. */
   files?: Record<string, string>;
+  /** Files whose content is computed at build time, by target. */
+  generatedFiles?: Record<string, () => Promise<Uint8Array>>;
   /** A script inlined into `assets/embedded/<directory>.html`, for a native WebView. */
   page?: string;
   /** Also serves `page` at `/embedded/<directory>.html`, for an iframe on the web. */

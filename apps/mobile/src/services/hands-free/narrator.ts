@@ -7,8 +7,8 @@ const BASE_TIMEOUT_MS = 4000;
 const TIMEOUT_PER_CHARACTER_MS = 150;
 
 export interface Narrator {
-  /** Reads `text` aloud, interrupting the previous text. */
-  speak(text: string, language: Language): Promise<void>;
+  /** Reads `text` aloud, interrupting the previous text. Returns a function that cancels this text only. */
+  speak(text: string, language: Language): () => void;
   stop(): void;
 }
 
@@ -25,23 +25,25 @@ export function createNarrator(onSpeakingChange: (isSpeaking: boolean) => void):
     onSpeakingChange(false);
   }
 
-  async function speak(text: string, language: Language): Promise<void> {
+  function speak(text: string, language: Language): () => void {
     stop();
     const requestId = latestRequestId;
-    const voice = await findNarrationVoice(language);
-    if (!voice || requestId !== latestRequestId) return;
-
-    const handleEnd = (): void => {
+    const endRequest = (): void => {
       if (requestId === latestRequestId) stop();
     };
-    timeout = setTimeout(handleEnd, BASE_TIMEOUT_MS + text.length * TIMEOUT_PER_CHARACTER_MS);
-    onSpeakingChange(true);
-    Speech.speak(text.slice(0, Speech.maxSpeechInputLength), {
-      ...voice,
-      onDone: handleEnd,
-      onStopped: handleEnd,
-      onError: handleEnd,
+
+    void findNarrationVoice(language).then((voice) => {
+      if (!voice || requestId !== latestRequestId) return;
+      timeout = setTimeout(endRequest, BASE_TIMEOUT_MS + text.length * TIMEOUT_PER_CHARACTER_MS);
+      onSpeakingChange(true);
+      Speech.speak(text.slice(0, Speech.maxSpeechInputLength), {
+        ...voice,
+        onDone: endRequest,
+        onStopped: endRequest,
+        onError: endRequest,
+      });
     });
+    return endRequest;
   }
 
   return { speak, stop };

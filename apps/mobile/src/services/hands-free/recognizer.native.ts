@@ -38,10 +38,14 @@ const PERMANENT_FAILURES: Partial<Record<ExpoSpeechRecognitionErrorCode, Recogni
 };
 
 /** Runs the platform recognizer in on-device mode, and restarts it whenever the platform ends a session. */
-export function startRecognizer({ language, onStatus, onTranscript }: RecognizerOptions): Recognizer {
+export function startRecognizer({
+  language,
+  getVocabulary,
+  onStatus,
+  onTranscript,
+}: RecognizerOptions): Recognizer {
   let isStopped = false;
   let locale: string | null = null;
-  let phrases: readonly string[] = [];
   let utteranceStartedAt: number | null = null;
   let errorCount = 0;
   let restartTimer: ReturnType<typeof setTimeout> | undefined;
@@ -56,7 +60,11 @@ export function startRecognizer({ language, onStatus, onTranscript }: Recognizer
     clearTimeout(restartTimer);
     restartTimer = setTimeout(() => {
       if (isStopped || !locale || AppState.currentState === 'background') return;
-      SpeechRecognition.start({ ...SESSION_OPTIONS, lang: locale, contextualStrings: [...phrases] });
+      SpeechRecognition.start({
+        ...SESSION_OPTIONS,
+        lang: locale,
+        contextualStrings: [...getVocabulary().phrases],
+      });
     }, delayMs);
   }
 
@@ -108,9 +116,6 @@ export function startRecognizer({ language, onStatus, onTranscript }: Recognizer
   initializeRecognizer().catch(() => reportFailure('failed'));
 
   return {
-    setVocabulary(vocabulary) {
-      phrases = vocabulary.phrases;
-    },
     stop() {
       isStopped = true;
       clearTimeout(restartTimer);

@@ -11,13 +11,13 @@ export interface Transcript extends TimeRange {
 
 export interface RecognizerOptions {
   language: Language;
+  getVocabulary(): Vocabulary;
   onStatus(status: RecognizerStatus): void;
   onTranscript(transcript: Transcript): void;
 }
 
 /** Continuous speech recognition that runs entirely on the device. */
 export interface Recognizer {
-  setVocabulary(vocabulary: Vocabulary): void;
   /** Releases the microphone. No callback is called afterwards. */
   stop(): void;
 }
