@@ -80,6 +80,7 @@ test(
       await setFileStoreMode(plant, 'working');
       await page.getByRole('button', { name: 'Update North plant' }).click();
       await expect(getVisible(page, 'site-bundle')).toContainText(/Ready offline · \d+ kB/);
+      await expect(page.getByTestId('instructions-bundle')).toContainText('Ready offline');
       await checkScreen(page, 'offline-saved-site');
     });
 
@@ -88,7 +89,7 @@ test(
       await goOffline();
       await page.goto('/');
       await openAsset(page, 'PMP-014');
-      await expect(page.getByTestId('asset-detail').getByTestId('saved-age').first()).toContainText(
+      await expect(getVisible(page, 'saved-age')).toContainText(
         'Saved on this device',
       );
     });
@@ -97,7 +98,7 @@ test(
       await page.getByTestId('start-instruction').click();
       await expect(getVisible(page, 'stored-photo').locator('img')).toHaveJSProperty('naturalWidth', 800);
       await answerStep(page, 1);
-      await expect(page.getByTestId('run-summary').getByTestId('run-sync-badge')).toContainText('Queued');
+      await expect(getVisible(page, 'run-sync-badge')).toContainText('Queued');
     });
 
     await test.step('the run reaches the server after reconnecting', async () => {

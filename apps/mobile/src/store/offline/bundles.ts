@@ -70,6 +70,8 @@ export function saveBundle(site: string | null): AppThunk<Promise<void>> {
       if (!signal.aborted) await dispatch(loadBundles());
       updateStatus({ progress: null });
     });
+    // The site's download may have fetched the files that the instructions bundle was missing.
+    if (site !== null && !signal.aborted) await dispatch(saveBundle(null));
   };
 }
 
