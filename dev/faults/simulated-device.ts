@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { AppError } from '@nearhand/shared/core';
 import {
   createKeyedMutex,
@@ -9,6 +10,9 @@ import { buildSimulatedFile } from './sample-data';
 import type { SeededRandom } from './seeded-random';
 import type { SimulatedServer } from './simulated-server';
 import { sleep } from './simulated-time';
+
+// Up to 13 concurrent attempts listen to one AbortSignal, and Node warns of a leak above 10.
+setMaxListeners(20);
 
 const MAX_LATENCY_MS = { disk: 8, broadcast: 50, request: 150, upload: 1500 };
 

@@ -89,9 +89,7 @@ test(
       await goOffline();
       await page.goto('/');
       await openAsset(page, 'PMP-014');
-      await expect(getVisible(page, 'saved-age')).toContainText(
-        'Saved on this device',
-      );
+      await expect(getVisible(page, 'saved-age')).toContainText('Saved on this device');
     });
 
     await test.step('an instruction runs with its photo', async () => {

@@ -17,7 +17,13 @@ export function VideoPlayback({ uri, label, onError }: VideoPlaybackProps): Reac
   useEventListener(player, 'statusChange', ({ status }) => status === 'error' && onError());
   return (
     <View testID="stored-video" role="group" aria-label={label} style={styles.frame}>
-      <VideoView player={player as ViewPlayer} nativeControls playsInline contentFit="contain" style={styles.video} />
+      <VideoView
+        player={player as ViewPlayer}
+        nativeControls
+        playsInline
+        contentFit="contain"
+        style={styles.video}
+      />
     </View>
   );
 }
