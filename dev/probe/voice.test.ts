@@ -22,8 +22,8 @@ function createNoisyRecording(texts: string[]) {
   return path;
 }
 
-test('recognizes commands and numbers in noise', async () => {
-  const recording = createNoisyRecording(['forty two', 'repeat', 'no', 'back']);
+test('recognizes commands and numbers in noise after adapting to the speaker', async () => {
+  const recording = createNoisyRecording(['the bearing is running hot', 'forty two', 'repeat', 'no', 'back']);
   expect(await probeFile(recording)).toEqual({ heard: ['42', 'repeat', 'no', 'back'] });
 });
 
