@@ -5,6 +5,7 @@ import { openAsset } from '../../dev/harness/assets';
 import { getLaunchOptions } from '../../dev/harness/browser';
 import { connectSensor, getSensorUrl } from '../../dev/harness/sensors';
 import { attachAssetFile, createAsset, seedAssets } from '../../dev/seed/assets';
+import { buildSteps } from '../../dev/seed/demo-instructions';
 import { publishInstruction, seedRun } from '../../dev/seed/instructions';
 import { buildPumpModel } from '../../dev/seed/pump-model';
 import { BROKER_LOGINS } from '../../dev/stand-ins/sensor-broker';
@@ -30,7 +31,8 @@ async function selectMenuItem(page: Page, menuTestId: string, name: string) {
 
 test('a technician finds an asset and sees its readings @assets @a11y', async ({ plant, openApp }) => {
   await seedAssets(plant);
-  await publishInstruction(plant, { assetType: 'Pump' });
+  const steps = buildSteps([{ title: 'Read the flow', input: { kind: 'reading', unit: 'm³/h', min: null, max: null } }]);
+  await publishInstruction(plant, { assetType: 'Pump', title: 'Flow check', steps });
   const device = await openApp('technician');
   const { page } = device;
 
@@ -64,6 +66,16 @@ test('a technician finds an asset and sees its readings @assets @a11y', async ({
     await expect(page.getByTestId('reading-flow')).toContainText('42 m³/h');
   });
   await sensor.disconnect();
+
+  await test.step('a reading step records the sensor value and its source', async () => {
+    await page.getByTestId('start-instruction').click();
+    await page.getByTestId('use-sensor').click();
+    await page.getByTestId('confirm-step').click();
+    const runs = plant.db.collection('runs').where('orgId', '==', plant.orgId);
+    await expect
+      .poll(async () => (await runs.get()).docs[0]?.get('answers'))
+      .toMatchObject([{ value: 42, sensor: { deviceId: 'pmp-014', metric: 'flow' } }]);
+  });
 });
 
 test('an admin imports, edits and deletes assets @assets @a11y', async ({ plant, openApp }) => {
