@@ -31,7 +31,9 @@ async function selectMenuItem(page: Page, menuTestId: string, name: string) {
 
 test('a technician finds an asset and sees its readings @assets @a11y', async ({ plant, openApp }) => {
   await seedAssets(plant);
-  const steps = buildSteps([{ title: 'Read the flow', input: { kind: 'reading', unit: 'm³/h', min: null, max: null } }]);
+  const steps = buildSteps([
+    { title: 'Read the flow', input: { kind: 'reading', unit: 'm³/h', min: null, max: null } },
+  ]);
   await publishInstruction(plant, { assetType: 'Pump', title: 'Flow check', steps });
   const device = await openApp('technician');
   const { page } = device;
