@@ -26,7 +26,7 @@ const PROBE_PACKET_BYTES = 900;
 /** IP, UDP, DTLS and SCTP headers. */
 const PACKET_OVERHEAD_BYTES = 90;
 /** A longer probe runs only if the shorter one was fast, so probing never floods a slow link. */
-const PROBE_PACKET_COUNTS = [2, 6, 18];
+const PROBE_PACKET_COUNTS = [3, 7, 15];
 const PROBE_TIMEOUT_MS = 4000;
 
 /** Transfers large messages and probes link capacity, over a reliable, ordered channel. */
@@ -37,8 +37,8 @@ export class BulkChannel {
   private pacedWindow = INITIAL_PACED_WINDOW;
   private minRoundTripMs = Infinity;
   private onAck: (() => void) | null = null;
-  private readonly pendingProbes: ((elapsedMs: number | null) => void)[] = [];
-  private probeStartTimeMs = 0;
+  private readonly pendingProbes: ((gapMs: number | null) => void)[] = [];
+  private lastProbeArrivalMs = 0; private probeGapsMs: number[] = [];
   private receivedChunks: Uint8Array[] = [];
   private receivedByteCount = 0;
   private closed = false;
@@ -78,10 +78,10 @@ export class BulkChannel {
     return this.queue(async () => {
       let kbps = 0;
       for (const packetCount of PROBE_PACKET_COUNTS) {
-        const elapsedMs = await this.runProbe(packetCount);
+        const gapMs = await this.runProbe(packetCount);
         // A timeout proves that the link is slow, but not that it is under the critical threshold.
-        if (elapsedMs === null) return CRITICAL_BANDWIDTH_KBPS;
-        kbps = (packetCount * (PROBE_PACKET_BYTES + PACKET_OVERHEAD_BYTES) * 8) / Math.max(1, elapsedMs);
+        if (gapMs === null) return CRITICAL_BANDWIDTH_KBPS;
+        kbps = ((PROBE_PACKET_BYTES + PACKET_OVERHEAD_BYTES) * 8) / Math.max(1, gapMs);
         if (kbps < RECOVERED_BANDWIDTH_KBPS) break;
       }
       return kbps;
@@ -97,12 +97,11 @@ export class BulkChannel {
       case PACKET_TYPE.ack:
         return this.handleAck();
       case PACKET_TYPE.probeStart:
-        this.probeStartTimeMs = performance.now();
+        this.lastProbeArrivalMs = performance.now();
         return;
-      case PACKET_TYPE.probeEnd: {
-        const elapsedMs = performance.now() - this.probeStartTimeMs;
-        return this.sendPacket(PACKET_TYPE.probeResult, new TextEncoder().encode(elapsedMs.toFixed(1)));
-      }
+      case PACKET_TYPE.probePadding:
+      case PACKET_TYPE.probeEnd:
+        return this.handleProbePacket(packet[0] === PACKET_TYPE.probeEnd);
       case PACKET_TYPE.probeResult:
         return this.pendingProbes.shift()?.(Number(new TextDecoder().decode(body)) || 0);
     }
@@ -134,6 +133,16 @@ export class BulkChannel {
     this.onAck?.();
   }
 
+  /** Reports the median gap, which ignores the pauses for a retransmission or a full congestion window. */
+  private handleProbePacket(isLast: boolean): void {
+    this.probeGapsMs.push(performance.now() - this.lastProbeArrivalMs);
+    this.lastProbeArrivalMs = performance.now();
+    if (!isLast) return;
+    const sortedGapsMs = this.probeGapsMs.splice(0).sort((a, b) => a - b);
+    const medianGapMs = sortedGapsMs[Math.floor(sortedGapsMs.length / 2)] ?? 0;
+    this.sendPacket(PACKET_TYPE.probeResult, new TextEncoder().encode(medianGapMs.toFixed(1)));
+  }
+
   private handleChunk(chunk: Uint8Array, isLast: boolean): void {
     this.sendPacket(PACKET_TYPE.ack);
     this.receivedByteCount += chunk.length;
@@ -146,14 +155,14 @@ export class BulkChannel {
     if (isWithinLimit) this.onMessage(concatBytes(chunks));
   }
 
-  /** Resolves to the time between the first and last arrival at the receiver, or null on timeout. */
+  /** Resolves to the median time between arrivals at the receiver, or null on timeout. */
   private runProbe(packetCount: number): Promise<number | null> {
     if (this.closed) return Promise.resolve(null);
     return new Promise((resolve) => {
       const timeout = setTimeout(() => resolve(null), PROBE_TIMEOUT_MS);
-      this.pendingProbes.push((elapsedMs) => {
+      this.pendingProbes.push((gapMs) => {
         clearTimeout(timeout);
-        resolve(elapsedMs);
+        resolve(gapMs);
       });
       const padding = new Uint8Array(PROBE_PACKET_BYTES);
       this.sendPacket(PACKET_TYPE.probeStart);

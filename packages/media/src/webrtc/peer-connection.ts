@@ -1,7 +1,7 @@
 import { MAX_CANDIDATE_COUNT, type Handshake } from '@nearhand/shared/calls';
 import pLimit from 'p-limit';
 import { BulkChannel } from './bulk-channel';
-import { buildVideoEncoding, setAudioPacketTime, type SendProfile } from './send-profile';
+import { CongestionDetector } from './congestion-detector'; import { buildVideoEncoding, setAudioPacketTime, type SendProfile } from './send-profile';
 import { decodeBulkMessage, parseWireMessage, type Bytes, type WireMessage } from './wire-format';
 
 type TrackKind = 'audio' | 'video';
@@ -17,11 +17,15 @@ export interface ConnectionListener {
   onMessage(message: WireMessage, body?: Bytes): void;
 }
 
+function sendIfOpen(channel: RTCDataChannel, message: WireMessage): void {
+  if (channel.readyState === 'open') channel.send(JSON.stringify(message));
+}
+
 /** One RTCPeerConnection, negotiated once with an audio and a video transceiver whose tracks are replaced later. */
 export class PeerConnection {
-  readonly bulkChannel: BulkChannel;
+  readonly bulkChannel: BulkChannel; readonly congestion = new CongestionDetector((timeMs) => sendIfOpen(this.pingChannel, { kind: 'ping', timeMs }));
   private readonly connection: RTCPeerConnection;
-  private readonly controlChannel: RTCDataChannel;
+  private readonly controlChannel: RTCDataChannel; private readonly pingChannel: RTCDataChannel;
   private readonly abortController = new AbortController();
   private readonly queues = { handshake: pLimit(1), audio: pLimit(1), video: pLimit(1) };
   /** The last applied sender parameters, as JSON. */
@@ -39,7 +43,7 @@ export class PeerConnection {
     this.connection = new RTCPeerConnection({ ...configuration, bundlePolicy: 'max-bundle' });
     this.controlChannel = this.connection.createDataChannel('control', { negotiated: true, id: 0 });
     const bulkDataChannel = this.connection.createDataChannel('bulk', { negotiated: true, id: 1 });
-    bulkDataChannel.binaryType = 'arraybuffer';
+    bulkDataChannel.binaryType = 'arraybuffer'; this.pingChannel = this.connection.createDataChannel('ping', { negotiated: true, id: 2, ordered: false, maxRetransmits: 0 });
     this.bulkChannel = new BulkChannel(
       (packet) => {
         if (bulkDataChannel.readyState === 'open') bulkDataChannel.send(packet);
@@ -90,7 +94,7 @@ export class PeerConnection {
   }
 
   sendControlMessage(message: WireMessage): void {
-    if (this.controlChannel.readyState === 'open') this.controlChannel.send(JSON.stringify(message));
+    sendIfOpen(this.controlChannel, message);
   }
 
   setOutgoingMedia({ audio, video, profile }: OutgoingMedia): void {
@@ -129,14 +133,15 @@ export class PeerConnection {
     const handleMessage = ({ data }: MessageEvent<unknown>): void => {
       if (data instanceof ArrayBuffer) return this.bulkChannel.handlePacket(new Uint8Array(data));
       const message = parseWireMessage(String(data));
-      if (message) this.listener.onMessage(message);
+      if (message?.kind === 'ping') sendIfOpen(this.pingChannel, { ...message, kind: 'pong' }); else if (message?.kind === 'pong') this.congestion.handlePong(message.timeMs); else if (message) this.listener.onMessage(message);
     };
     this.connection.addEventListener('icecandidate', handleCandidate, { signal });
     this.connection.addEventListener('connectionstatechange', handleStateChange, { signal });
     this.controlChannel.addEventListener('open', handleStateChange, { signal });
     this.controlChannel.addEventListener('close', handleStateChange, { signal });
-    this.controlChannel.addEventListener('message', handleMessage, { signal });
-    bulkDataChannel.addEventListener('message', handleMessage, { signal });
+    for (const channel of [this.controlChannel, bulkDataChannel, this.pingChannel]) {
+channel.addEventListener('message', handleMessage, { signal });
+}
   }
 
   private async createLocalDescription(): Promise<void> {

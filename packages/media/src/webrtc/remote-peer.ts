@@ -7,12 +7,14 @@ import {
 import type { RemoteFeed } from '../device-session';
 import type { PeerConnection } from './peer-connection';
 import { ReconnectingLink } from './reconnecting-link';
-import { SEND_PROFILES, type SendProfile } from './send-profile';
+import { limitToCapacity, SEND_PROFILES, type SendProfile } from './send-profile';
 import { StillExchange, type StillExchangeOptions } from './still-exchange';
 import { encodeBulkMessage, type Bytes, type WireMessage } from './wire-format';
 
 const MAX_CONTROL_MESSAGE_LENGTH = 8000;
 const STARTUP_PROFILE_DURATION_MS = 700;
+/** A slow link fills its queue slowly, and has little capacity to spare for pings. */
+const PING_INTERVAL_MS = { fastLink: 200, slowLink: 2000 };
 const SPEECH_LEVEL_THRESHOLD = 0.02;
 const SPEECH_HOLD_MS = 700;
 /** Absorbs the delay of audio packets that queue behind image chunks. */
@@ -108,7 +110,7 @@ export class RemotePeer {
   }
 
   private get outgoingVideoTrack(): MediaStreamTrack | null {
-    const canSend = this.isMediaAllowed && this.activeTransferCount === 0 && !this.isStillsOnly;
+    const canSend = this.isMediaAllowed && this.activeTransferCount === 0 && !this.isStillsOnly && !this.bandwidth.isAwaitingProbe;
     return canSend ? this.local.videoTrack : null;
   }
 
@@ -164,10 +166,21 @@ export class RemotePeer {
     const estimateKbps =
       connection && this.outgoingVideoTrack ? ((await connection.getEstimatedKbps()) ?? 0) : null;
     const manuallyCapped = this.statuses.some(({ lowBandwidth }) => lowBandwidth === 'manual');
-    const timeMs = performance.now();
-    this.bandwidth.recordEstimate({ timeMs, estimateKbps, manuallyCapped });
-    if (connection && !this.isProbing && this.bandwidth.isProbeDue(timeMs))
+    this.bandwidth.recordEstimate({ timeMs: performance.now(), estimateKbps, manuallyCapped });
+  }
+
+  /** Pauses the video while the link is congested, and otherwise starts a capacity probe when one is due. */
+  pollCongestion(): void {
+    const { connection } = this.link;
+    if (!connection?.isOpen || !this.isMediaAllowed || this.activeTransferCount > 0) return;
+    const isKnownSlow = this.isCapped || this.bandwidth.slowCapacityKbps !== null;
+    connection.congestion.poll(isKnownSlow ? PING_INTERVAL_MS.slowLink : PING_INTERVAL_MS.fastLink);
+    if (connection.congestion.isCongested) {
+      this.bandwidth.recordCongestion(performance.now());
+      this.syncOutgoingMedia();
+    } else if (!this.isProbing && this.bandwidth.isProbeDue(performance.now())) {
       void this.probeCapacity(connection);
+    }
   }
 
   close(): void {
@@ -189,7 +202,13 @@ export class RemotePeer {
   }
 
   private selectSendProfile(): SendProfile {
-    if (this.bandwidth.isCritical) return SEND_PROFILES.critical;
+    if (this.bandwidth.isAwaitingProbe) return SEND_PROFILES.critical;
+    const profile = this.selectModeProfile();
+    const { slowCapacityKbps } = this.bandwidth;
+    return slowCapacityKbps === null ? profile : limitToCapacity(profile, slowCapacityKbps);
+  }
+
+  private selectModeProfile(): SendProfile {
     if (this.isCapped) return SEND_PROFILES.low;
     if (this.local.status.video === 'screen') return SEND_PROFILES.screen;
     if (this.remote.showsThumbnail) return SEND_PROFILES.thumbnail;
@@ -229,6 +248,6 @@ export class RemotePeer {
     if (message.kind === 'still-unavailable') return this.stills.cancelRequest();
     if (!this.isMediaAllowed) return;
     if (message.kind === 'image') return body && this.stills.handleImage(message, body);
-    this.options.onMessage({ topic: message.topic, payload: message.payload, fromId: this.userId });
+    if (message.kind === 'app') this.options.onMessage({ topic: message.topic, payload: message.payload, fromId: this.userId });
   }
 }

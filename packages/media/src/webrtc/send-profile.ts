@@ -1,4 +1,4 @@
-import type { Size } from '@nearhand/shared/calls';
+import { CRITICAL_BANDWIDTH_KBPS, type Size } from '@nearhand/shared/calls';
 
 export interface SendProfile {
   /** The frame is scaled to fit `maxLongSide` by `maxShortSide` in either orientation. */
@@ -14,7 +14,7 @@ const FULL: SendProfile = {
   maxLongSide: 1280,
   maxShortSide: 960,
   frameRate: 30,
-  videoKbps: 1800,
+  videoKbps: 1200,
   audioKbps: 32,
   degradation: 'balanced',
 };
@@ -44,6 +44,17 @@ export const SEND_PROFILES = {
   /** Under 100 kbps, audio has priority. */
   critical: { ...LOW, frameRate: 2, videoKbps: 16 },
 } as const satisfies Record<string, SendProfile>;
+
+/** Audio with its headers, RTCP, pings and connectivity checks. */
+const NON_VIDEO_KBPS = 42;
+const TARGET_LINK_UTILIZATION = 0.9;
+
+/** Lowers the bitrates of `profile` so that the call fits a slow link of `capacityKbps`. */
+export function limitToCapacity(profile: SendProfile, capacityKbps: number): SendProfile {
+  if (capacityKbps < CRITICAL_BANDWIDTH_KBPS) return SEND_PROFILES.critical;
+  const videoKbps = Math.min(profile.videoKbps, Math.round(capacityKbps * TARGET_LINK_UTILIZATION) - NON_VIDEO_KBPS);
+  return { ...profile, videoKbps, audioKbps: LOW.audioKbps };
+}
 
 export function buildVideoEncoding(profile: SendProfile, { width, height }: Size): RTCRtpEncodingParameters {
   return {

@@ -82,3 +82,20 @@ test('does not probe when only the manual cap lowers the estimate', () => {
     simulateLink({ seconds: 60, estimateKbps: 200, capacityKbps: 5000, manuallyCapped: true }).probeCount,
   ).toBe(0);
 });
+
+test('congestion and slow probes switch it on although the estimate stays high', () => {
+  const monitor = new BandwidthMonitor();
+  monitor.recordCongestion(0);
+  monitor.recordEstimate({ timeMs: 1000, estimateKbps: 3000, manuallyCapped: false });
+  monitor.recordProbe(4000, 200);
+  monitor.recordProbe(7000, 200);
+  monitor.recordEstimate({ timeMs: 10_000, estimateKbps: 3000, manuallyCapped: false });
+  expect(monitor.isLow).toBe(true);
+});
+
+test('one fast probe clears the effect of congestion', () => {
+  const monitor = new BandwidthMonitor();
+  monitor.recordCongestion(0);
+  monitor.recordProbe(1000, 5000);
+  expect(monitor.hasLowEstimate).toBe(false);
+});

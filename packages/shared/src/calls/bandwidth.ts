@@ -25,7 +25,7 @@ export class BandwidthMonitor {
   private lastProbeTimeMs = -Infinity;
   /** The last two results, newest first. */
   private probeResultsKbps: number[] = [];
-  private low = false;
+  private low = false; private awaitingProbe = false;
 
   get isLow(): boolean {
     return this.low;
@@ -40,10 +40,28 @@ export class BandwidthMonitor {
     return this.matchLastTwoProbes((kbps) => kbps < CRITICAL_BANDWIDTH_KBPS);
   }
 
+  /** True from congestion until the next probe result, while the capacity is unknown. */
+  get isAwaitingProbe(): boolean {
+    return this.awaitingProbe;
+  }
+
+  /** The latest probe result, if it is under `LOW_BANDWIDTH_KBPS`. */
+  get slowCapacityKbps(): number | null {
+    const [latestKbps = Infinity] = this.probeResultsKbps;
+    return latestKbps < LOW_BANDWIDTH_KBPS ? latestKbps : null;
+  }
+
+  /** Counts as a low estimate, which itself falls only several seconds after a sudden drop in capacity. */
+  recordCongestion(timeMs: number): void {
+    this.lowEstimateSinceMs ??= timeMs;
+    this.awaitingProbe = true;
+  }
+
   recordEstimate({ timeMs, estimateKbps, manuallyCapped }: BandwidthSample): void {
     if (this.low) return;
     const thresholdKbps = manuallyCapped ? CAPPED_ESTIMATE_THRESHOLD_KBPS : LOW_BANDWIDTH_KBPS;
-    if (estimateKbps === null || estimateKbps >= thresholdKbps) return this.reset();
+    const isEstimateLow = estimateKbps !== null && estimateKbps < thresholdKbps;
+    if (!isEstimateLow && !this.awaitingProbe && this.slowCapacityKbps === null) return this.reset();
     this.lowEstimateSinceMs ??= timeMs;
     this.low =
       timeMs - this.lowEstimateSinceMs >= LOW_BANDWIDTH_DELAY_MS &&
@@ -51,7 +69,7 @@ export class BandwidthMonitor {
   }
 
   isProbeDue(timeMs: number): boolean {
-    if (this.lowEstimateSinceMs === null) return false;
+    if (this.awaitingProbe) return true; if (this.lowEstimateSinceMs === null) return false;
     if (timeMs - this.lowEstimateSinceMs < FIRST_PROBE_DELAY_MS) return false;
     const [latestKbps = 0] = this.probeResultsKbps;
     const isChanging =
@@ -61,7 +79,7 @@ export class BandwidthMonitor {
   }
 
   recordProbe(timeMs: number, kbps: number): void {
-    this.lastProbeTimeMs = timeMs;
+    this.lastProbeTimeMs = timeMs; this.awaitingProbe = false;
     if (!this.hasLowEstimate) return;
     this.probeResultsKbps = [kbps, ...this.probeResultsKbps].slice(0, 2);
     const isRecovered = (result: number): boolean => result >= RECOVERED_BANDWIDTH_KBPS;
@@ -69,7 +87,7 @@ export class BandwidthMonitor {
   }
 
   reset(): void {
-    this.low = false;
+this.low = false; this.awaitingProbe = false;
     this.lowEstimateSinceMs = null;
     this.probeResultsKbps = [];
   }
