@@ -88,7 +88,12 @@ test('one retransmission pause does not change a probe result', () => {
   const transmit = vi.fn();
   const receiver = new BulkChannel(transmit, vi.fn());
   const [probeStart, probePadding, probeEnd] = [3, 4, 5];
-  for (const [gapMs, type] of [[0, probeStart], [2, probePadding], [400, probePadding], [2, probeEnd]] as const) {
+  for (const [gapMs, type] of [
+    [0, probeStart],
+    [2, probePadding],
+    [400, probePadding],
+    [2, probeEnd],
+  ] as const) {
     vi.advanceTimersByTime(gapMs);
     receiver.handlePacket(Uint8Array.of(type));
   }

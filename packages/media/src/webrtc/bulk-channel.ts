@@ -38,7 +38,8 @@ export class BulkChannel {
   private minRoundTripMs = Infinity;
   private onAck: (() => void) | null = null;
   private readonly pendingProbes: ((gapMs: number | null) => void)[] = [];
-  private lastProbeArrivalMs = 0; private probeGapsMs: number[] = [];
+  private lastProbeArrivalMs = 0;
+  private probeGapsMs: number[] = [];
   private receivedChunks: Uint8Array[] = [];
   private receivedByteCount = 0;
   private closed = false;

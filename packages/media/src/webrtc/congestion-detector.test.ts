@@ -12,7 +12,8 @@ function getCongestedTimesMs(getRoundTripMs: (pingTimeMs: number, pingIndex: num
   for (let timeMs = CONGESTION_POLL_INTERVAL_MS; timeMs <= 40_000; timeMs += CONGESTION_POLL_INTERVAL_MS) {
     detector.poll(200);
     for (const { pingTimeMs, arrivalTimeMs } of pongs) {
-      if (arrivalTimeMs >= timeMs && arrivalTimeMs < timeMs + CONGESTION_POLL_INTERVAL_MS) detector.handlePong(pingTimeMs);
+      if (arrivalTimeMs >= timeMs && arrivalTimeMs < timeMs + CONGESTION_POLL_INTERVAL_MS)
+        detector.handlePong(pingTimeMs);
     }
     if (detector.isCongested) congestedTimesMs.push(timeMs);
   }
@@ -33,7 +34,9 @@ test('congestion lasts until the queue has drained', () => {
 test('jitter under 400 ms is never congestion, whatever the base latency', () => {
   fc.assert(
     fc.property(fc.nat(1000), fc.array(fc.nat(399), { minLength: 1 }), (baseMs, jittersMs) => {
-      expect(getCongestedTimesMs((_timeMs, index) => baseMs + jittersMs[index % jittersMs.length]!)).toEqual([]);
+      expect(getCongestedTimesMs((_timeMs, index) => baseMs + jittersMs[index % jittersMs.length]!)).toEqual(
+        [],
+      );
     }),
     { seed: 1, numRuns: 30 },
   );

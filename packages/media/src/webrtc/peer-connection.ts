@@ -1,7 +1,8 @@
 import { MAX_CANDIDATE_COUNT, type Handshake } from '@nearhand/shared/calls';
 import pLimit from 'p-limit';
 import { BulkChannel } from './bulk-channel';
-import { CongestionDetector } from './congestion-detector'; import { buildVideoEncoding, setAudioPacketTime, type SendProfile } from './send-profile';
+import { CongestionDetector } from './congestion-detector';
+import { buildVideoEncoding, setAudioPacketTime, type SendProfile } from './send-profile';
 import { decodeBulkMessage, parseWireMessage, type Bytes, type WireMessage } from './wire-format';
 
 type TrackKind = 'audio' | 'video';
@@ -23,9 +24,13 @@ function sendIfOpen(channel: RTCDataChannel, message: WireMessage): void {
 
 /** One RTCPeerConnection, negotiated once with an audio and a video transceiver whose tracks are replaced later. */
 export class PeerConnection {
-  readonly bulkChannel: BulkChannel; readonly congestion = new CongestionDetector((timeMs) => sendIfOpen(this.pingChannel, { kind: 'ping', timeMs }));
+  readonly bulkChannel: BulkChannel;
+  readonly congestion = new CongestionDetector((timeMs) =>
+    sendIfOpen(this.pingChannel, { kind: 'ping', timeMs }),
+  );
   private readonly connection: RTCPeerConnection;
-  private readonly controlChannel: RTCDataChannel; private readonly pingChannel: RTCDataChannel;
+  private readonly controlChannel: RTCDataChannel;
+  private readonly pingChannel: RTCDataChannel;
   private readonly abortController = new AbortController();
   private readonly queues = { handshake: pLimit(1), audio: pLimit(1), video: pLimit(1) };
   /** The last applied sender parameters, as JSON. */
@@ -43,7 +48,13 @@ export class PeerConnection {
     this.connection = new RTCPeerConnection({ ...configuration, bundlePolicy: 'max-bundle' });
     this.controlChannel = this.connection.createDataChannel('control', { negotiated: true, id: 0 });
     const bulkDataChannel = this.connection.createDataChannel('bulk', { negotiated: true, id: 1 });
-    bulkDataChannel.binaryType = 'arraybuffer'; this.pingChannel = this.connection.createDataChannel('ping', { negotiated: true, id: 2, ordered: false, maxRetransmits: 0 });
+    bulkDataChannel.binaryType = 'arraybuffer';
+    this.pingChannel = this.connection.createDataChannel('ping', {
+      negotiated: true,
+      id: 2,
+      ordered: false,
+      maxRetransmits: 0,
+    });
     this.bulkChannel = new BulkChannel(
       (packet) => {
         if (bulkDataChannel.readyState === 'open') bulkDataChannel.send(packet);
@@ -133,15 +144,17 @@ export class PeerConnection {
     const handleMessage = ({ data }: MessageEvent<unknown>): void => {
       if (data instanceof ArrayBuffer) return this.bulkChannel.handlePacket(new Uint8Array(data));
       const message = parseWireMessage(String(data));
-      if (message?.kind === 'ping') sendIfOpen(this.pingChannel, { ...message, kind: 'pong' }); else if (message?.kind === 'pong') this.congestion.handlePong(message.timeMs); else if (message) this.listener.onMessage(message);
+      if (message?.kind === 'ping') sendIfOpen(this.pingChannel, { ...message, kind: 'pong' });
+      else if (message?.kind === 'pong') this.congestion.handlePong(message.timeMs);
+      else if (message) this.listener.onMessage(message);
     };
     this.connection.addEventListener('icecandidate', handleCandidate, { signal });
     this.connection.addEventListener('connectionstatechange', handleStateChange, { signal });
     this.controlChannel.addEventListener('open', handleStateChange, { signal });
     this.controlChannel.addEventListener('close', handleStateChange, { signal });
     for (const channel of [this.controlChannel, bulkDataChannel, this.pingChannel]) {
-channel.addEventListener('message', handleMessage, { signal });
-}
+      channel.addEventListener('message', handleMessage, { signal });
+    }
   }
 
   private async createLocalDescription(): Promise<void> {

@@ -110,7 +110,11 @@ export class RemotePeer {
   }
 
   private get outgoingVideoTrack(): MediaStreamTrack | null {
-    const canSend = this.isMediaAllowed && this.activeTransferCount === 0 && !this.isStillsOnly && !this.bandwidth.isAwaitingProbe;
+    const canSend =
+      this.isMediaAllowed &&
+      this.activeTransferCount === 0 &&
+      !this.isStillsOnly &&
+      !this.bandwidth.isAwaitingProbe;
     return canSend ? this.local.videoTrack : null;
   }
 
@@ -248,6 +252,7 @@ export class RemotePeer {
     if (message.kind === 'still-unavailable') return this.stills.cancelRequest();
     if (!this.isMediaAllowed) return;
     if (message.kind === 'image') return body && this.stills.handleImage(message, body);
-    if (message.kind === 'app') this.options.onMessage({ topic: message.topic, payload: message.payload, fromId: this.userId });
+    if (message.kind === 'app')
+      this.options.onMessage({ topic: message.topic, payload: message.payload, fromId: this.userId });
   }
 }

@@ -52,7 +52,10 @@ const TARGET_LINK_UTILIZATION = 0.9;
 /** Lowers the bitrates of `profile` so that the call fits a slow link of `capacityKbps`. */
 export function limitToCapacity(profile: SendProfile, capacityKbps: number): SendProfile {
   if (capacityKbps < CRITICAL_BANDWIDTH_KBPS) return SEND_PROFILES.critical;
-  const videoKbps = Math.min(profile.videoKbps, Math.round(capacityKbps * TARGET_LINK_UTILIZATION) - NON_VIDEO_KBPS);
+  const videoKbps = Math.min(
+    profile.videoKbps,
+    Math.round(capacityKbps * TARGET_LINK_UTILIZATION) - NON_VIDEO_KBPS,
+  );
   return { ...profile, videoKbps, audioKbps: LOW.audioKbps };
 }
 

@@ -11,7 +11,8 @@ import {
   type CaptureHardware,
   type TransportState,
 } from '../device-session';
-import { CONGESTION_POLL_INTERVAL_MS } from './congestion-detector'; import { getNextGeneration, isSuperseded, selectRemoteEndpoints } from './endpoints';
+import { CONGESTION_POLL_INTERVAL_MS } from './congestion-detector';
+import { getNextGeneration, isSuperseded, selectRemoteEndpoints } from './endpoints';
 import { RemotePeer } from './remote-peer';
 
 /** Batches a burst of ICE candidates into one write. */
@@ -42,7 +43,8 @@ export class WebRtcSession extends DeviceSession {
     super(options.userId, { ...createBrowserHardware(), ...hardware });
     this.startTimer(() => void this.pollLinks(), LINK_POLL_INTERVAL_MS);
     this.startTimer(() => this.peers.forEach((peer) => peer.pollAudioLevel()), AUDIO_LEVEL_POLL_INTERVAL_MS);
-    this.startTimer(() => this.peers.forEach((peer) => peer.pollCongestion()), CONGESTION_POLL_INTERVAL_MS); this.unsubscribeFromSignals = options.signalling.subscribe((signals) => {
+    this.startTimer(() => this.peers.forEach((peer) => peer.pollCongestion()), CONGESTION_POLL_INTERVAL_MS);
+    this.unsubscribeFromSignals = options.signalling.subscribe((signals) => {
       this.signals = signals;
       this.syncPeers();
     });

@@ -26,7 +26,9 @@ const wireMessageSchema = z.discriminatedUnion('kind', [
     showsThumbnail: z.boolean(),
   }),
   z.object({ kind: z.literal('app'), topic: z.string().max(64), payload: z.unknown().optional() }),
-  z.object({ kind: z.literal('ping'), timeMs: z.number() }), z.object({ kind: z.literal('pong'), timeMs: z.number() }), z.object({ kind: z.literal('still-request') }),
+  z.object({ kind: z.literal('ping'), timeMs: z.number() }),
+  z.object({ kind: z.literal('pong'), timeMs: z.number() }),
+  z.object({ kind: z.literal('still-request') }),
   z.object({ kind: z.literal('still-unavailable') }),
   z.object({
     kind: z.literal('image'),

@@ -25,7 +25,8 @@ export class BandwidthMonitor {
   private lastProbeTimeMs = -Infinity;
   /** The last two results, newest first. */
   private probeResultsKbps: number[] = [];
-  private low = false; private awaitingProbe = false;
+  private low = false;
+  private awaitingProbe = false;
 
   get isLow(): boolean {
     return this.low;
@@ -69,7 +70,8 @@ export class BandwidthMonitor {
   }
 
   isProbeDue(timeMs: number): boolean {
-    if (this.awaitingProbe) return true; if (this.lowEstimateSinceMs === null) return false;
+    if (this.awaitingProbe) return true;
+    if (this.lowEstimateSinceMs === null) return false;
     if (timeMs - this.lowEstimateSinceMs < FIRST_PROBE_DELAY_MS) return false;
     const [latestKbps = 0] = this.probeResultsKbps;
     const isChanging =
@@ -79,7 +81,8 @@ export class BandwidthMonitor {
   }
 
   recordProbe(timeMs: number, kbps: number): void {
-    this.lastProbeTimeMs = timeMs; this.awaitingProbe = false;
+    this.lastProbeTimeMs = timeMs;
+    this.awaitingProbe = false;
     if (!this.hasLowEstimate) return;
     this.probeResultsKbps = [kbps, ...this.probeResultsKbps].slice(0, 2);
     const isRecovered = (result: number): boolean => result >= RECOVERED_BANDWIDTH_KBPS;
@@ -87,7 +90,8 @@ export class BandwidthMonitor {
   }
 
   reset(): void {
-this.low = false; this.awaitingProbe = false;
+    this.low = false;
+    this.awaitingProbe = false;
     this.lowEstimateSinceMs = null;
     this.probeResultsKbps = [];
   }
