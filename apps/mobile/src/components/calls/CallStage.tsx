@@ -63,7 +63,9 @@ export function CallStage({
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
     >
       {isFocused && <MediaSurfaceOutlet tiles={tiles} />}
-      {placeholderMessage !== null && <StagePlaceholder name={name} message={placeholderMessage} />}
+      {placeholderMessage !== null && (
+        <StagePlaceholder name={name} message={placeholderMessage} isTransparent={!mainFeed?.frameSize} />
+      )}
       <AnnotationLayer videoSize={mainFeed?.frameSize ?? null} fit={fit} canDraw={canDraw} />
       <View style={styles.header} onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
         {headerAction}

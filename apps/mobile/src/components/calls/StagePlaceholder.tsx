@@ -7,13 +7,23 @@ import { Avatar } from '../common/Avatar';
 interface StagePlaceholderProps extends PropsWithChildren {
   name?: string;
   message: string;
+  /** Leaves the thumbnails of the video surface underneath visible. */
+  isTransparent?: boolean;
 }
 
 /** Fills the stage while there is no video to show. */
-export function StagePlaceholder({ name, message, children }: StagePlaceholderProps): ReactNode {
+export function StagePlaceholder({
+  name,
+  message,
+  isTransparent,
+  children,
+}: StagePlaceholderProps): ReactNode {
   const styles = useStyles();
   return (
-    <View testID="stage-placeholder" style={[StyleSheet.absoluteFill, styles.placeholder]}>
+    <View
+      testID="stage-placeholder"
+      style={[StyleSheet.absoluteFill, styles.placeholder, !isTransparent && styles.opaque]}
+    >
       {name ? <Avatar name={name} size={96} /> : null}
       <AppText variant="title" tone="onFill" center aria-live="polite">
         {message}
@@ -29,6 +39,6 @@ const useStyles = makeStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: spacing.lg,
     padding: spacing.xxl,
-    backgroundColor: colors.stage.background,
   },
+  opaque: { backgroundColor: colors.stage.background },
 }));
