@@ -24,6 +24,7 @@ test('entering 85 at step 2 jumps to step 4 @acceptance @a11y', async ({ plant, 
     await expect(page.getByTestId('range-warning')).toContainText('Above 80 °C.');
     await expect(page.getByTestId('answer-error')).toHaveText('Add a note to confirm.');
     await page.getByTestId('answer-note').fill('Measured twice, housing hot to touch');
+    await expect(page.getByTestId('runner-call-expert')).toBeInViewport({ ratio: 1 });
     await checkScreen(page, 'instructions-runner');
   });
 

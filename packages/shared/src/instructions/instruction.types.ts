@@ -3,8 +3,7 @@ import { normalizeText, idSchema } from '../core';
 import { INSTRUCTION_LIMITS } from './limits';
 import type { Step } from './step.schema';
 
-export const INSTRUCTION_STATES = ['published', 'draft', 'archived'] as const;
-export type InstructionState = (typeof INSTRUCTION_STATES)[number];
+export type InstructionState = 'draft' | 'published' | 'archived';
 export type InstructionSource = 'manual' | 'import' | 'generated';
 
 /** With neither an asset nor a type, an instruction can be run on any asset. */

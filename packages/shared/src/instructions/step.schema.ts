@@ -40,7 +40,7 @@ const stepSourceSchema = z.strictObject({
 });
 
 /** A draft may hold unfinished steps. `checkSteps` says whether they can be published. */
-export const stepSchema = z.strictObject({
+const stepSchema = z.strictObject({
   id: idSchema,
   /** The step's number as people see it, from 1. */
   order: z.int().positive(),

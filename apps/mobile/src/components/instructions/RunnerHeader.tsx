@@ -21,7 +21,7 @@ export function RunnerHeader({
   return (
     <View style={[styles.header, { paddingTop: useSafeAreaInsets().top }]}>
       <LightStatusBar />
-      <Row gap="xs" style={styles.content}>
+      <Row style={styles.content}>
         <IconButton
           testID="close-runner"
           icon="close"
@@ -50,7 +50,8 @@ const useStyles = makeStyles(({ colors }) => ({
     width: '100%',
     maxWidth: RUNNER_MAX_WIDTH,
     minHeight: 66,
-    paddingHorizontal: spacing.xs,
+    paddingStart: spacing.xs,
+    paddingEnd: spacing.md,
   },
   titles: { flex: 1 },
 }));

@@ -7,12 +7,12 @@ import { spacing } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Row } from '../common/Row';
+import { KnowledgeLinkButton } from '../knowledge/KnowledgeLinkButton';
 import { ReadAloudButton } from './ReadAloudButton';
 import { SensorReadings } from './SensorReadings';
 import { StepAnswer } from './StepAnswer';
 import { StepMediaView } from './StepMediaView';
 import { StepNote } from './StepNote';
-import { StepSourceRow } from './StepSourceRow';
 
 /** The current step with its input and note. `children` render between the media and the input. */
 export function StepCard({ controls, children }: PropsWithChildren<{ controls: RunControls }>): ReactNode {
@@ -38,7 +38,7 @@ export function StepCard({ controls, children }: PropsWithChildren<{ controls: R
         </AppText>
       ) : null}
       <StepMediaView step={step} />
-      {step.source && <StepSourceRow source={step.source} />}
+      {step.source && <KnowledgeLinkButton link={step.source} />}
       {children}
       <StepAnswer controls={controls}>
         <SensorReadings controls={controls} />

@@ -15,15 +15,17 @@ import { CaptureStrip } from '../../components/offline/CaptureStrip';
 import { useRunner, type Runner } from '../../hooks/instructions/useRunner';
 import { useParams } from '../../navigation/useParams';
 import { showError } from '../../services/toast';
-import { useTheme } from '../../theme';
 
 function ActiveRun({ runner }: { runner: Runner }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { colors } = useTheme();
   const [isAborting, setIsAborting] = useState(false);
   const { run, step } = runner;
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+  function openContacts(): void {
+    navigation.navigate('Contacts', { runId: run.id, ...(run.assetId !== null && { assetId: run.assetId }) });
+  }
 
   const isPhotoStep = step.input.kind === 'photo';
   const hasAuthorBoard = step.board.length > 0;
@@ -47,11 +49,11 @@ function ActiveRun({ runner }: { runner: Runner }): ReactNode {
       subtitle={joinLabels(run.assetTag, t('instructions.version', { version: run.version }))}
       headerAction={
         <IconButton
-          testID="abort-run"
-          icon="cancel"
-          color={colors.onFill}
-          label={t('instructions.runner.abort')}
-          onPress={() => setIsAborting(true)}
+          tonal
+          testID="runner-call-expert"
+          icon="video-account"
+          label={t('instructions.runner.callExpert')}
+          onPress={openContacts}
         />
       }
     >
@@ -60,20 +62,16 @@ function ActiveRun({ runner }: { runner: Runner }): ReactNode {
         {isPhotoStep && captureStrip}
       </StepCard>
       {!isPhotoStep && captureStrip}
+      {!hasAuthorBoard && board}
       <Button
         large
-        testID="runner-call-expert"
-        variant="tonal"
-        icon="video-account"
-        label={t('instructions.runner.callExpert')}
-        onPress={() =>
-          navigation.navigate('Contacts', {
-            runId: run.id,
-            ...(run.assetId !== null && { assetId: run.assetId }),
-          })
-        }
+        testID="abort-run"
+        variant="text"
+        tone="error"
+        icon="cancel"
+        label={t('instructions.runner.abort')}
+        onPress={() => setIsAborting(true)}
       />
-      {!hasAuthorBoard && board}
       {isAborting && <AbortRunSheet onAbort={runner.abortRun} onClose={() => setIsAborting(false)} />}
     </RunnerLayout>
   );

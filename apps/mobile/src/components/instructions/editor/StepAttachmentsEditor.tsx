@@ -13,11 +13,11 @@ import { Button } from '../../common/Button';
 import { IconButton } from '../../common/IconButton';
 import { ProgressBar } from '../../common/ProgressBar';
 import { Row } from '../../common/Row';
+import { KnowledgeLinkButton } from '../../knowledge/KnowledgeLinkButton';
 import { KnowledgeLinkPicker } from '../../knowledge/KnowledgeLinkPicker';
 import { BoardEditor } from '../../marks/BoardEditor';
 import { PhotoMarkup } from '../../marks/PhotoMarkup';
 import { StepMediaItem } from '../StepMediaItem';
-import { StepSourceRow } from '../StepSourceRow';
 
 const PREVIEW_HEIGHT = 150;
 
@@ -129,7 +129,7 @@ export const StepAttachmentsEditor = memo(function StepAttachmentsEditor({
       {source && (
         <Row>
           <View style={styles.preview}>
-            <StepSourceRow source={source} />
+            <KnowledgeLinkButton link={source} />
           </View>
           <IconButton
             icon="close"
