@@ -35,7 +35,7 @@ test("a step's photo, knowledge link and whiteboard reach the technician", async
     await author.getByTestId('save-markup').click();
     await author.getByTestId('link-knowledge').click();
     await author.getByTestId('knowledge-link-picker').getByText('Greasing guide').click();
-    await author.getByRole('button', { name: /page 1/i }).click();
+    await author.getByRole('button', { name: 'Link to page 1' }).click();
     await author.getByTestId('edit-board').click();
     await drawStroke(getBoardCanvas(author), ...STROKE);
     await author.getByTestId('finish-board').click();

@@ -1,5 +1,21 @@
 import type { Translate } from '../i18n/message.types';
-import { formatCondition, parseCondition, type Operator, type StepInput } from '../instructions';
+import {
+  formatCondition,
+  isolateLeftToRight,
+  parseCondition,
+  type Operator,
+  type StepInput,
+} from '../instructions';
+
+/** The translation key of each operator. */
+export const OPERATOR_NAMES = {
+  '>': 'above',
+  '≥': 'atLeast',
+  '<': 'below',
+  '≤': 'atMost',
+  '=': 'equal',
+  '≠': 'notEqual',
+} as const;
 
 /** One comparison row of the rule builder. */
 export interface Clause {
@@ -56,7 +72,9 @@ export function summarizeCondition(t: Translate, condition: string): string {
       const comparison =
         typeof value === 'boolean'
           ? t(value === (operator === '=') ? 'instructions.answer.yes' : 'instructions.answer.no')
-          : `${operator} ${value ?? VALUE_PLACEHOLDER}`;
+          : t(`instructions.rule.short.${OPERATOR_NAMES[operator]}`, {
+              value: isolateLeftToRight(t, String(value ?? VALUE_PLACEHOLDER)),
+            });
       return index === 0 ? comparison : `${t(`instructions.rule.${joiner}`)} ${comparison}`;
     })
     .join(' ');

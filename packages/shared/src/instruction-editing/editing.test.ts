@@ -39,3 +39,7 @@ it('draws jumps that pass the same row in different lanes', () => {
     { from: 0, to: 5, lane: 1 },
   ]);
 });
+
+it('writes operators as words in Arabic, where bidi mirrors < and >', () => {
+  expect(summarizeCondition(createTranslator('ar'), 'answer > 80 or answer ≤ -3')).not.toMatch(/[<>≤≥]/);
+});

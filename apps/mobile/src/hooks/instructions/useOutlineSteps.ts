@@ -8,8 +8,10 @@ const STRUCTURAL_FIELDS = ['id', 'input', 'branches', 'defaultNext', 'media'] as
 function hasSameStructure(previous: readonly Step[], current: readonly Step[]): boolean {
   return (
     previous.length === current.length &&
-    current.every((step, index) =>
-      STRUCTURAL_FIELDS.every((field) => step[field] === previous[index]?.[field]),
+    current.every(
+      (step, index) =>
+        step === previous[index] ||
+        STRUCTURAL_FIELDS.every((field) => step[field] === previous[index]?.[field]),
     )
   );
 }

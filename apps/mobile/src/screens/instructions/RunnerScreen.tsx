@@ -1,8 +1,9 @@
-import { joinLabels } from '@nearhand/shared/instructions';
+import { getVisitKey, joinLabels } from '@nearhand/shared/instructions';
 import { useNavigation } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 import { AsyncContent } from '../../components/common/AsyncContent';
 import { Button } from '../../components/common/Button';
 import { IconButton } from '../../components/common/IconButton';
@@ -77,10 +78,21 @@ function ActiveRun({ runner }: { runner: Runner }): ReactNode {
   );
 }
 
+/** Each save is echoed by the outbox and by the server as a new object with the same content. */
+function hasSameContent(previous: Runner, next: Runner): boolean {
+  return (
+    previous.run.revision === next.run.revision &&
+    getVisitKey(previous.run) === getVisitKey(next.run) &&
+    shallowEqual(previous.captures, next.captures)
+  );
+}
+
+const MemoizedActiveRun = memo(ActiveRun, (previous, next) => hasSameContent(previous.runner, next.runner));
+
 export function RunnerScreen(): ReactNode {
   const { t } = useTranslation();
   const runner = useRunner(useParams<'Runner'>().runId);
-  if (runner.data) return <ActiveRun runner={runner.data} />;
+  if (runner.data) return <MemoizedActiveRun runner={runner.data} />;
   return (
     <Screen title={t('instructions.runner.title')}>
       <AsyncContent live={runner}>{() => null}</AsyncContent>

@@ -1,4 +1,4 @@
-import type { Clause } from '@nearhand/shared/instruction-editing';
+import { OPERATOR_NAMES, type Clause } from '@nearhand/shared/instruction-editing';
 import { OPERATORS } from '@nearhand/shared/instructions';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,15 +8,6 @@ import { IconButton } from '../../common/IconButton';
 import { Row } from '../../common/Row';
 import { Select } from '../../common/Select';
 import { NumberField } from './NumberField';
-
-const OPERATOR_NAMES = {
-  '>': 'above',
-  '≥': 'atLeast',
-  '<': 'below',
-  '≤': 'atMost',
-  '=': 'equal',
-  '≠': 'notEqual',
-} as const;
 
 interface ClauseEditorProps {
   clause: Clause;

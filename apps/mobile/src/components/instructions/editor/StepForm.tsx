@@ -13,6 +13,7 @@ import { Row } from '../../common/Row';
 import { TextField } from '../../common/TextField';
 import { RulesEditor } from './RulesEditor';
 import { StepAttachmentsEditor } from './StepAttachmentsEditor';
+import { StepBodyField } from './StepBodyField';
 import { StepInputEditor } from './StepInputEditor';
 import { StepToolbar } from './StepToolbar';
 
@@ -24,7 +25,7 @@ interface StepFormProps {
   actions: StepActions;
 }
 
-/** The sections are memoised and take single fields, so a keystroke re-renders only the two text fields. */
+/** The sections are memoised and take single fields, so a keystroke does not re-render the others. */
 export function StepForm({ instructionId, step, allSteps, findings, actions }: StepFormProps): ReactNode {
   const { t } = useTranslation();
   const { id: stepId, input } = step;
@@ -46,19 +47,7 @@ export function StepForm({ instructionId, step, allSteps, findings, actions }: S
         />
         <StepToolbar stepId={stepId} index={step.order - 1} stepCount={allSteps.length} actions={actions} />
       </Row>
-      <TextField
-        multiline
-        testID="step-body-field"
-        label={t('instructions.field.body')}
-        maxLength={INSTRUCTION_LIMITS.bodyLength}
-        hint={
-          step.body.length >= INSTRUCTION_LIMITS.bodyLength
-            ? t('instructions.editor.bodyFull', { max: INSTRUCTION_LIMITS.bodyLength })
-            : undefined
-        }
-        value={step.body}
-        onChangeText={(body) => actions.updateStep(stepId, () => ({ body }), 'body')}
-      />
+      <StepBodyField stepId={stepId} body={step.body} actions={actions} />
       <StepAttachmentsEditor
         instructionId={instructionId}
         stepId={stepId}
