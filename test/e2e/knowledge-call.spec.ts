@@ -2,10 +2,10 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 import { getLaunchOptions } from '../../dev/harness/browser';
-import { LOW_CPU_FLAGS, pressCallCommand, waitForVideo } from '../../dev/harness/calls';
+import { pressCallCommand, waitForVideo } from '../../dev/harness/calls';
 import type { Device } from '../../dev/harness/device';
 import { answerStep } from '../../dev/harness/instructions';
-import { drawStroke, getVideoCanvas } from '../../dev/harness/marks';
+import { drawStroke, getEquipmentCameraFlag, getVideoCanvas } from '../../dev/harness/marks';
 import { startCall } from '../../dev/harness/reach';
 import { createAsset } from '../../dev/seed/assets';
 import { ROOT_DIRECTORY } from '../../dev/stack/environment';
@@ -13,10 +13,13 @@ import { checkScreen, expect, test } from './fixtures';
 
 const PROCESSING_TIMEOUT = { timeout: 120_000 };
 
-test.use({ launchOptions: getLaunchOptions(LOW_CPU_FLAGS) });
+test.use({
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
+  launchOptions: async ({}, provide) => provide(getLaunchOptions([await getEquipmentCameraFlag()])),
+});
 
 /** Defined in the page by `installScriptedMicrophone`. */
-declare function playIntoMicrophone(bytes: number[]): Promise<void>;
+declare function playIntoMicrophone(bytes: Uint8Array): Promise<void>;
 
 /** Replaces the microphone with a Web Audio track, so that each participant speaks in turn. */
 async function installScriptedMicrophone({ context }: Device) {
@@ -30,13 +33,15 @@ async function installScriptedMicrophone({ context }: Device) {
     silence.connect(microphone);
     silence.start();
 
+    // A small picture leaves enough CPU for uninterrupted audio.
+    const smallVideo = { width: 320, height: 240, frameRate: 5 };
     const getUserMedia = mediaDevices.getUserMedia.bind(mediaDevices);
     mediaDevices.getUserMedia = async ({ audio, video } = {}) => {
-      const videoTracks = video ? (await getUserMedia({ video })).getTracks() : [];
+      const videoTracks = video ? (await getUserMedia({ video: smallVideo })).getTracks() : [];
       return new MediaStream([...videoTracks, ...(audio ? microphone.stream.clone().getTracks() : [])]);
     };
     Object.assign(window, {
-      async playIntoMicrophone(bytes: number[]) {
+      async playIntoMicrophone(bytes: Uint8Array) {
         const buffer = await audioContext.decodeAudioData(Uint8Array.from(bytes).buffer);
         const source = new AudioBufferSourceNode(audioContext, { buffer });
         source.connect(microphone);
@@ -49,7 +54,7 @@ async function installScriptedMicrophone({ context }: Device) {
 
 async function playSpeech(page: Page, fileName: string) {
   const audio = await readFile(join(ROOT_DIRECTORY, 'test/e2e/media', fileName));
-  await page.evaluate((bytes) => playIntoMicrophone(bytes), [...audio]);
+  await page.evaluate((bytes) => playIntoMicrophone(bytes), new Uint8Array(audio));
 }
 
 test('a recorded call becomes a published instruction that a technician runs @knowledge @a11y', async ({

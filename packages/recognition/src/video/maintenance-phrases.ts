@@ -23,6 +23,7 @@ const TEMPLATES = [
   '{subject} {copula} {state}',
   '{beforeGerund} {gerund} {determiner} {part}',
   '{beforeNumber} {number} {unit}',
+  'it {copula} between {number} and {number} {unit}',
   '{remark}',
 ];
 

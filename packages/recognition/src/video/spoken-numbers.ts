@@ -16,6 +16,15 @@ const AFTER_A_VALUE = new RegExp(
 );
 const SPELLED_TAG = new RegExp(String.raw`(?<![\w'])((?:[a-z] ){2,5})(${DIGIT}(?: ${DIGIT}\b)+)`, 'g');
 
+const HOMOPHONES: Record<string, string> = { won: 'one', to: 'two', too: 'two', for: 'four', ate: 'eight' };
+/** A range or a comparison that ends in a unit, in which a homophone can only be a number. */
+const LIMIT_PHRASE = new RegExp(String.raw`\b(?:between \w+ and|below|above|than|least|most|minus) \w+ (?!a\b)${UNIT}`, 'giu');
+
+function correctHomophones(text: string): string {
+  const homophonePattern = new RegExp(String.raw`\b(?:${Object.keys(HOMOPHONES).join('|')})\b`, 'g');
+  return text.replace(LIMIT_PHRASE, (phrase) => phrase.replace(homophonePattern, (word) => HOMOPHONES[word] ?? word));
+}
+
 function joinSpokenDigits(words: string): string {
   return words
     .trim()
@@ -39,7 +48,7 @@ function parseSpokenNumber(words: string): string | null {
  * meters", "go to step six", "p m p zero one four". Other number words, as in "this one", are unchanged.
  */
 export function convertSpokenNumbers(text: string): string {
-  const taggedText = text.replace(
+  const taggedText = correctHomophones(text).replace(
     SPELLED_TAG,
     (_match, letters: string, digits: string) =>
       `${letters.replaceAll(' ', '').toUpperCase()}-${joinSpokenDigits(digits)}`,

@@ -19,15 +19,18 @@ const DECODER_OPTIONS = [
   // Ends a segment after every `push`. Unlike `flush`, this preserves the speaker adaptation.
   '--endpoint.rule4.min-trailing-silence=0',
 ];
+/** The general decoder is the slower one, so its search is pruned harder. */
+const GENERAL_DECODER_OPTIONS = [...DECODER_OPTIONS, '--max-active=1200'];
 const PADDING_BLOCK_LENGTH = 2048;
 const PADDING_BLOCK_COUNT = 5;
 
 type Decoders = Record<keyof Hypotheses, SpeechDecoder>;
 
-async function* readUtterances(audioPath: string): AsyncGenerator<Utterance> {
+async function detectUtterances(audioPath: string): Promise<Utterance[]> {
   const splitter = createUtteranceSplitter(await loadNodeVoiceDetector(), UTTERANCE_LIMITS);
-  for await (const samples of readAudio(audioPath)) yield* await splitter.push(samples);
-  yield* splitter.flush();
+  const utterances: Utterance[] = [];
+  for await (const samples of readAudio(audioPath)) utterances.push(...(await splitter.push(samples)));
+  return [...utterances, ...splitter.flush()];
 }
 
 function computeEnergy(samples: Float32Array): number {
@@ -68,19 +71,18 @@ export async function transcribeAudio(
   audioPath: string,
   onProgress: (positionSec: number) => void,
 ): Promise<TimedText[]> {
-  const enginePromises = [
-    loadNodeSpeechEngine(DECODER_OPTIONS),
+  const enginePromises = [loadNodeSpeechEngine(GENERAL_DECODER_OPTIONS),
     loadNodeSpeechEngine(DECODER_OPTIONS),
   ] as const;
   try {
-    const [generalEngine, domainEngine] = await Promise.all(enginePromises);
+    const [generalEngine, domainEngine, utterances] = await Promise.all([...enginePromises, detectUtterances(audioPath)]);
     const phrases = buildMaintenancePhrases();
     const decoders = {
       general: await generalEngine.createDecoder(),
       domain: await domainEngine.createDecoder([...phrases, UNKNOWN_WORD]),
     };
     const hypotheses: Hypotheses = { general: [], domain: [] };
-    for await (const utterance of readUtterances(audioPath)) {
+    for (const utterance of utterances) {
       const { general, domain } = await decodeUtterance(decoders, utterance);
       hypotheses.general.push(...general);
       hypotheses.domain.push(...domain);

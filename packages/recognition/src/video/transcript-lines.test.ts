@@ -27,6 +27,8 @@ test.each([
 test.each([
   ['tighten to twenty five newton meters', 'tighten to 25 newton meters'],
   ['between two and four millimeters', 'between 2 and 4 millimeters'],
+  ['between to and for millimeters', 'between 2 and 4 millimeters'],
+  ['let it cool for hours', 'let it cool for hours'],
   ['below zero point oh five bar', 'below 0.05 bar'],
   ['one hundred and twenty volts', '120 volts'],
   ['above minus ten degrees', 'above -10 degrees'],

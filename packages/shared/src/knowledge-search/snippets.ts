@@ -95,6 +95,8 @@ export function buildSnippets(passages: readonly Passage[], { stems }: ParsedQue
   const snippets: Snippet[] = [];
   for (const { passage, matches, focusOffset, score } of candidates) {
     if (snippets.length === MAX_SNIPPET_COUNT || score <= minScore) break;
+    const hasLocation = passage.page !== null || passage.startSec !== null;
+    if (!hasLocation && snippets.length > 0) continue;
     if (snippets.some((snippet) => isSameLocation(snippet, passage))) continue;
     snippets.push(buildSnippet(passage, matches, focusOffset));
   }

@@ -24,7 +24,7 @@ export function Thumbnail({
   return (
     <View aria-hidden style={styles.frame}>
       <Icon name={KIND_ICONS[kind]} tone="primary" size={26} />
-      {uri ? <Image source={{ uri }} style={StyleSheet.absoluteFill} /> : null}
+      {uri ? <Image source={{ uri }} style={kind === 'doc' ? styles.page : StyleSheet.absoluteFill} /> : null}
     </View>
   );
 }
@@ -41,4 +41,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.divider,
     backgroundColor: colors.primary.tint,
   },
+  // A portrait page is cropped to its top, where its heading is.
+  page: { position: 'absolute', top: 0, width: '100%', height: '180%' },
 }));

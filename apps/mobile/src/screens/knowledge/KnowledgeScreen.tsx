@@ -25,6 +25,7 @@ import { useKnowledgeItems } from '../../hooks/knowledge/useKnowledgeItems';
 import { useKnowledgeUpload } from '../../hooks/knowledge/useKnowledgeUpload';
 import { useOpenKnowledge } from '../../hooks/knowledge/useOpenKnowledge';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useMember } from '../../hooks/useMember';
 import type { ItemFilter } from '../../services/knowledge/knowledge.api';
 import { spacing } from '../../theme';
@@ -70,6 +71,7 @@ function useColumns(canEdit: boolean): Column<KnowledgeItem>[] {
 export function KnowledgeScreen(): ReactNode {
   const { t } = useTranslation();
   const canEdit = isEditor(useMember().role);
+  const isWide = useIsWideLayout();
   const openKnowledge = useOpenKnowledge();
   const upload = useKnowledgeUpload();
   const columns = useColumns(canEdit);
@@ -129,7 +131,7 @@ export function KnowledgeScreen(): ReactNode {
       actions={
         canEdit && (
           <Button
-            testID="upload-knowledge"
+            testID="upload-knowledge" variant={isWide ? 'filled' : 'text'}
             icon="upload"
             label={t('knowledge.upload.button')}
             busy={isUploading}
