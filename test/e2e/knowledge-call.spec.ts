@@ -4,8 +4,9 @@ import type { Page } from '@playwright/test';
 import { getLaunchOptions } from '../../dev/harness/browser';
 import { pressCallCommand, waitForVideo } from '../../dev/harness/calls';
 import type { Device } from '../../dev/harness/device';
+import { getEquipmentCameraFlag } from '../../dev/harness/equipment-scene';
 import { answerStep } from '../../dev/harness/instructions';
-import { drawStroke, getEquipmentCameraFlag, getVideoCanvas } from '../../dev/harness/marks';
+import { drawStroke, getVideoCanvas } from '../../dev/harness/marks';
 import { startCall } from '../../dev/harness/reach';
 import { createAsset } from '../../dev/seed/assets';
 import { ROOT_DIRECTORY } from '../../dev/stack/environment';
@@ -113,7 +114,7 @@ test('a recorded call becomes a published instruction that a technician runs @kn
   await test.step("the technician runs it on the call's asset", async () => {
     await technician.goto(`/assets/${asset.id}`);
     await technician.getByTestId('start-instruction').click();
-    await expect(technician.getByTestId('knowledge-link')).toContainText('Call about PMP-014');
+    await expect(technician.getByTestId('step-source')).toContainText('Call about PMP-014');
     await checkScreen(technician, 'knowledge-generated-step');
     for (let stepNumber = 1; stepNumber <= stepCount; stepNumber++) await answerStep(technician, stepNumber);
     await expect(technician.getByTestId('run-summary')).toBeVisible();

@@ -40,7 +40,10 @@ test('an uploaded video is processed, reviewed with chapters, and shown under it
     await expect(author.getByTestId('knowledge-menu')).toBeVisible();
     await checkScreen(author, 'knowledge-processing');
   });
-  const { page: technician } = await openApp('technician', { path: `/assets/${asset.id}`, preferences: { theme: 'dark' } });
+  const { page: technician } = await openApp('technician', {
+    path: `/assets/${asset.id}`,
+    preferences: { theme: 'dark' },
+  });
 
   await test.step('it reaches review with chapters', async () => {
     await expect(getVisible(author, 'knowledge-state')).toHaveText('In review', PROCESSING_TIMEOUT);

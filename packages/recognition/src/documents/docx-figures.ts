@@ -5,8 +5,10 @@ import { resizeToJpeg } from './images';
 /** A figure belongs to a step if it is at most this many paragraphs after it. */
 const MAX_FIGURE_DISTANCE = 3;
 
-function findDescendants(nodes: readonly WordNode[], type: string): WordNode[] {
-  return nodes.flatMap((node) => (node.type === type ? [node] : findDescendants(node.children ?? [], type)));
+function findDescendants(nodes: readonly WordNode[], types: string[]): WordNode[] {
+  return nodes.flatMap((node) =>
+    types.includes(node.type) ? [node] : findDescendants(node.children ?? [], types),
+  );
 }
 
 function toComparableText(text: string): string {
@@ -46,7 +48,8 @@ export async function renderDocxFigures(
   stepTitles: readonly string[],
   maxSidePixels: number,
 ): Promise<(Uint8Array | null)[]> {
-  const paragraphs = findDescendants(await parseDocumentTree(await readFile(path)), 'paragraph');
+  // mammoth lifts a legacy (VML) image out of its paragraph.
+  const paragraphs = findDescendants(await parseDocumentTree(await readFile(path)), ['paragraph', 'image']);
   const stepIndexes = locateSteps(
     paragraphs.map(getNodeText).map(toComparableText),
     stepTitles.map(toComparableText),
@@ -54,7 +57,7 @@ export async function renderDocxFigures(
   const figures: (Uint8Array | null)[] = [];
   for (const [stepIndex, startIndex] of stepIndexes.entries()) {
     const endIndex = Math.min(stepIndexes[stepIndex + 1] ?? Infinity, startIndex + MAX_FIGURE_DISTANCE + 1);
-    const [image] = startIndex < 0 ? [] : findDescendants(paragraphs.slice(startIndex, endIndex), 'image');
+    const [image] = startIndex < 0 ? [] : findDescendants(paragraphs.slice(startIndex, endIndex), ['image']);
     figures.push(await renderFigure(image, maxSidePixels));
   }
   return figures;

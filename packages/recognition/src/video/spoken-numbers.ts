@@ -18,11 +18,16 @@ const SPELLED_TAG = new RegExp(String.raw`(?<![\w'])((?:[a-z] ){2,5})(${DIGIT}(?
 
 const HOMOPHONES: Record<string, string> = { won: 'one', to: 'two', too: 'two', for: 'four', ate: 'eight' };
 /** A range or a comparison that ends in a unit, in which a homophone can only be a number. */
-const LIMIT_PHRASE = new RegExp(String.raw`\b(?:between \w+ and|below|above|than|least|most|minus) \w+ (?!a\b)${UNIT}`, 'giu');
+const LIMIT_PHRASE = new RegExp(
+  String.raw`\b(?:between \w+ and|below|above|than|least|most|minus) \w+ (?!a\b)${UNIT}`,
+  'giu',
+);
 
 function correctHomophones(text: string): string {
   const homophonePattern = new RegExp(String.raw`\b(?:${Object.keys(HOMOPHONES).join('|')})\b`, 'g');
-  return text.replace(LIMIT_PHRASE, (phrase) => phrase.replace(homophonePattern, (word) => HOMOPHONES[word] ?? word));
+  return text.replace(LIMIT_PHRASE, (phrase) =>
+    phrase.replace(homophonePattern, (word) => HOMOPHONES[word] ?? word),
+  );
 }
 
 function joinSpokenDigits(words: string): string {

@@ -71,11 +71,15 @@ export async function transcribeAudio(
   audioPath: string,
   onProgress: (positionSec: number) => void,
 ): Promise<TimedText[]> {
-  const enginePromises = [loadNodeSpeechEngine(GENERAL_DECODER_OPTIONS),
+  const enginePromises = [
+    loadNodeSpeechEngine(GENERAL_DECODER_OPTIONS),
     loadNodeSpeechEngine(DECODER_OPTIONS),
   ] as const;
   try {
-    const [generalEngine, domainEngine, utterances] = await Promise.all([...enginePromises, detectUtterances(audioPath)]);
+    const [generalEngine, domainEngine, utterances] = await Promise.all([
+      ...enginePromises,
+      detectUtterances(audioPath),
+    ]);
     const phrases = buildMaintenancePhrases();
     const decoders = {
       general: await generalEngine.createDecoder(),

@@ -9,11 +9,15 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useItemActions } from '../../hooks/knowledge/useItemActions';
+import { useTheme } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ChapterSheet } from './ChapterSheet';
 import { Thumbnail } from './Thumbnail';
 import { TimedRow } from './TimedRow';
+
+/** Above this scale, a chapter's title needs the thumbnail's width. */
+const MAX_TEXT_SCALE_WITH_THUMBNAIL = 1.3;
 
 interface ChapterListProps {
   item: KnowledgeItem;
@@ -23,6 +27,7 @@ interface ChapterListProps {
 
 export function ChapterList({ item, positionSec, onSeek }: ChapterListProps): ReactNode {
   const { t } = useTranslation();
+  const { textScale } = useTheme();
   const { canEdit } = useItemActions(item);
   const [editing, setEditing] = useState<{ chapter: ChapterDetails; isNew: boolean } | null>(null);
   const activeIndex = findActiveIndex(item.chapters, positionSec);
@@ -47,7 +52,9 @@ export function ChapterList({ item, positionSec, onSeek }: ChapterListProps): Re
             </AppText>
           )}
         </View>
-        <Thumbnail storageKey={chapter.thumbnailKey} kind="video" />
+        {textScale <= MAX_TEXT_SCALE_WITH_THUMBNAIL && (
+          <Thumbnail storageKey={chapter.thumbnailKey} kind="video" />
+        )}
       </TimedRow>
     );
   }

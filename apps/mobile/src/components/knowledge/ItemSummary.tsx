@@ -2,6 +2,7 @@ import type { KnowledgeSummary } from '@nearhand/shared/knowledge';
 import type { ReactNode } from 'react';
 import { useKnowledgeLabels } from '../../hooks/knowledge/useKnowledgeLabels';
 import { ListRow } from '../common/ListRow';
+import { Row } from '../common/Row';
 import { StateBadge } from './StateBadge';
 import { Thumbnail } from './Thumbnail';
 
@@ -14,12 +15,18 @@ interface ItemSummaryProps {
 export function ItemSummary({ item, showState, onPress }: ItemSummaryProps): ReactNode {
   const { describeItem } = useKnowledgeLabels();
   return (
-    <ListRow
-      leading={<Thumbnail storageKey={item.thumbnailKey} kind={item.kind} />}
-      title={item.title}
-      detail={describeItem(item)}
-      trailing={showState ? <StateBadge state={item.state} /> : undefined}
-      onPress={onPress}
-    />
+    <>
+      <ListRow
+        leading={<Thumbnail storageKey={item.thumbnailKey} kind={item.kind} />}
+        title={item.title}
+        detail={describeItem(item)}
+        onPress={onPress}
+      />
+      {showState && (
+        <Row>
+          <StateBadge state={item.state} />
+        </Row>
+      )}
+    </>
   );
 }

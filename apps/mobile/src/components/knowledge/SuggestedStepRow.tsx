@@ -54,7 +54,6 @@ export function SuggestedStepRow({ itemId, step, stepNumber }: SuggestedStepRowP
         </Row>
       </View>
       <Touchable
-        testID="step-source"
         aria-label={t('knowledge.suggestions.openSource', { location })}
         onPress={() => openKnowledge(itemId, step)}
         style={styles.source}

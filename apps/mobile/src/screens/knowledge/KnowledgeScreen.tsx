@@ -131,7 +131,8 @@ export function KnowledgeScreen(): ReactNode {
       actions={
         canEdit && (
           <Button
-            testID="upload-knowledge" variant={isWide ? 'filled' : 'text'}
+            testID="upload-knowledge"
+            variant={isWide ? 'filled' : 'text'}
             icon="upload"
             label={t('knowledge.upload.button')}
             busy={isUploading}
