@@ -48,7 +48,10 @@ export const openThreadHandler = defineHandler(openThread, async ({ userId }, { 
 });
 
 /** Recomputes the preview and unread counts from source documents, so triggers can repeat or run out of order. */
-export function syncThreadSummary({ db }: ReachContext, threadId: string): Promise<Thread | undefined> {
+export function syncThreadSummary(
+  { db }: Pick<ReachContext, 'db'>,
+  threadId: string,
+): Promise<Thread | undefined> {
   const reference = db.doc(`threads/${threadId}`);
   return db.runTransaction(async (transaction) => {
     const thread = (await transaction.get(reference)).data() as Thread | undefined;

@@ -31,11 +31,7 @@ export function AssetCalls({ assetId }: { assetId: string }): ReactNode {
           icon="video-outline"
           title={call.joinedIds.map((id) => call.names[id]).join(t('reach.listSeparator'))}
           detail={[formatCallTime(call, formatters), call.outcome].filter(Boolean).join('\n')}
-          onPress={
-            call.participantIds.includes(member.id)
-              ? () => navigation.navigate('CallSummary', { callId: call.id })
-              : undefined
-          }
+          onPress={() => navigation.navigate('CallSummary', { callId: call.id })}
         />
       ))}
       {loadMore && <Button variant="text" label={t('reach.history.showMore')} onPress={loadMore} />}

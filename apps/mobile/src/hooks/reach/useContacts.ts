@@ -43,16 +43,19 @@ export function useContacts({
   const firstExpertPage = useLive(createDirectorySource(member.orgId, {}, PAGE_SIZE)).data ?? [];
   // The directory is paged by name. These two queries add the experts who rank first, whatever their page.
   const matchingExperts = useLive(createMatchingExpertsSource(member.orgId, assetType)).data ?? [];
-  const onlineExperts = useLive(createOnlineExpertsSource(member.orgId)).data ?? [];
+  const { data: onlineExperts = [], status: onlineStatus } = useLive(createOnlineExpertsSource(member.orgId));
+  // The online experts load last. Waiting for them avoids reading everyone's presence twice.
+  const hasUsers = directory.data !== undefined && onlineStatus !== 'loading';
 
   const usersById = new Map(
     [...onlineExperts, ...matchingExperts, ...(directory.data ?? [])].map((user) => [user.id, user]),
   );
-  const users = directory.data
+  const users = hasUsers
     ? [...usersById.values()].filter((user) => user.id !== member.id && matchesFilter(user, filter))
     : [];
   // The query matches only one word of a search, so a page can hold few matches for all of its words.
   const isSearchIncomplete =
+    hasUsers &&
     Boolean(filter.search) &&
     users.length < PAGE_SIZE &&
     (directory.data?.length ?? 0) < MAX_SEARCH_CANDIDATE_COUNT;
@@ -68,7 +71,7 @@ export function useContacts({
     }),
   );
 
-  const isLoaded = directory.data !== undefined && (users.length === 0 || contacts.length > 0);
+  const isLoaded = hasUsers && (users.length === 0 || contacts.length > 0);
   return {
     ...directory,
     data: isLoaded ? contacts : undefined,

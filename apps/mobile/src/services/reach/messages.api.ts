@@ -1,6 +1,13 @@
 import type { User } from '@nearhand/shared/core';
 import type { ChatMessage } from '@nearhand/shared/reach';
-import { doc, onSnapshot, serverTimestamp, setDoc, type WithFieldValue } from 'firebase/firestore';
+import {
+  doc,
+  onSnapshot,
+  serverTimestamp,
+  setDoc,
+  type QueryDocumentSnapshot,
+  type WithFieldValue,
+} from 'firebase/firestore';
 import { getAppDependencies } from '../../config/dependencies';
 import {
   addPendingMessage,
@@ -23,16 +30,24 @@ export function createMessagesSource(path: string, limit: number): Source<Listed
     key: `${path} ${limit}`,
     subscribe(observer): () => void {
       let confirmed = false;
+      // An acknowledged message is immutable. Reusing its object lets the memoized bubble skip rendering.
+      const acknowledgedMessages = new Map<string, ListedMessage>();
+
+      function readMessage(snapshot: QueryDocumentSnapshot): ListedMessage {
+        const message = acknowledgedMessages.get(snapshot.id) ?? {
+          ...readPendingRecord<ChatMessage>(snapshot),
+          pending: snapshot.metadata.hasPendingWrites,
+        };
+        if (!message.pending) acknowledgedMessages.set(message.id, message);
+        return message;
+      }
+
       return onSnapshot(
         buildQuery({ path, where: [], orderBy: [['sentAt', 'desc']], limit }),
         { includeMetadataChanges: true },
         ({ docs, metadata }) => {
           confirmed ||= !metadata.fromCache;
-          const messages = docs.map((message) => ({
-            ...readPendingRecord<ChatMessage>(message),
-            pending: message.metadata.hasPendingWrites,
-          }));
-          observer.next(messages, confirmed);
+          observer.next(docs.map(readMessage), confirmed);
         },
         observer.error,
       );
