@@ -101,7 +101,7 @@ async function executeCommand(command: PdfCommand): Promise<void> {
 function reportFailure(error: unknown): void {
   if (error instanceof RenderingCancelledException) return;
   const isEncrypted = error instanceof Error && error.name === 'PasswordException';
-  postReport({ type: 'error', reason: isEncrypted ? 'password' : 'unreadable' });
+  postReport({ type: 'error', reason: isEncrypted ? 'encrypted' : 'unreadable' });
 }
 
 subscribeToApp((command: PdfCommand) => void executeCommand(command).catch(reportFailure));

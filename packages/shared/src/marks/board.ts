@@ -5,7 +5,7 @@ import { shapeSchema, type Mark } from './shape';
 
 /** Limits for a board embedded in a step or a run, which shares that document's 1 MiB. */
 export const MAX_EMBEDDED_BOARD_ITEMS = 200;
-export const MAX_EMBEDDED_BOARD_POINTS = 3000;
+const MAX_EMBEDDED_BOARD_POINTS = 3000;
 export const MAX_CALL_BOARD_ITEMS = 5000;
 
 /** One drawable page of a board: the blank sheet, an image, or one page of a PDF. */
@@ -30,7 +30,7 @@ const boardFileSchema = z.object({
 export type BoardFile = z.infer<typeof boardFileSchema>;
 export type BoardFileInput = Pick<BoardFile, 'kind'> & BoardFile['data'];
 
-export const boardItemSchema = z.discriminatedUnion('kind', [boardDrawingSchema, boardFileSchema]);
+const boardItemSchema = z.discriminatedUnion('kind', [boardDrawingSchema, boardFileSchema]);
 export type BoardItem = BoardDrawing | BoardFile;
 export type Authorship = Pick<BoardItem, 'authorId' | 'createdAt'>;
 
@@ -38,7 +38,7 @@ export type Authorship = Pick<BoardItem, 'authorId' | 'createdAt'>;
 export const whiteboardItemSchema = boardItemSchema.and(callRecordSchema);
 export type WhiteboardItem = BoardItem & CallRecord;
 
-export function isBoardDrawing(item: BoardItem): item is BoardDrawing {
+function isBoardDrawing(item: BoardItem): item is BoardDrawing {
   return item.kind === 'stroke' || item.kind === 'text';
 }
 

@@ -3,7 +3,7 @@ import type { Size } from './viewport';
 /** A browser page fetches `url` itself. A phone's web view cannot read files, so it requests byte ranges. */
 export type PdfSource = { url: string } | { byteLength: number };
 
-export type PdfErrorReason = 'password' | 'unreadable';
+export type PdfErrorReason = 'encrypted' | 'unreadable';
 
 export interface RenderedPdfPage extends Size {
   page: number;

@@ -6,10 +6,10 @@ import { useLive } from '../../hooks/useLive';
 import { createFrameSource, type CallScope } from '../../services/marks/marks.api';
 import { spacing } from '../../theme';
 import { AppText } from '../common/AppText';
+import { ViewerModal } from '../offline/ViewerModal';
 import { CanvasThumbnail } from './CanvasThumbnail';
 import { DrawingCanvas } from './DrawingCanvas';
 import { ShapeLayer } from './ShapeLayer';
-import { StageModal } from './StageModal';
 import { CanvasPlaceholder } from './CanvasPlaceholder';
 
 const THUMBNAIL_HEIGHT = 200;
@@ -65,9 +65,9 @@ export function AnnotatedFrame(props: AnnotatedFrameProps): ReactNode {
         {caption}
       </AppText>
       {isOpen && (
-        <StageModal title={caption} onClose={() => setIsOpen(false)}>
+        <ViewerModal title={caption} onClose={() => setIsOpen(false)}>
           <FrameCanvas {...props} zoomable />
-        </StageModal>
+        </ViewerModal>
       )}
     </View>
   );

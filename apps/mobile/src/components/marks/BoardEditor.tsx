@@ -23,9 +23,9 @@ import { pickBoardFile, type FileUploader } from '../../services/marks/pick-boar
 import { showError } from '../../services/toast';
 import { spacing } from '../../theme';
 import { Button } from '../common/Button';
+import { ViewerModal } from '../offline/ViewerModal';
 import { AddFileButton } from './AddFileButton';
 import { BoardThumbnail } from './BoardThumbnail';
-import { StageModal } from './StageModal';
 import { TextMarkSheet } from './TextMarkSheet';
 import { Whiteboard } from './Whiteboard';
 
@@ -83,10 +83,10 @@ function EditorModal({
   });
 
   return (
-    <StageModal
+    <ViewerModal
       title={t('marks.board.title')}
       onClose={onClose}
-      action={<Button testID="finish-board" label={t('common.done')} onPress={onClose} />}
+      actions={<Button testID="finish-board" label={t('common.done')} onPress={onClose} />}
     >
       <Whiteboard
         items={items}
@@ -100,7 +100,7 @@ function EditorModal({
         actions={uploadFile && <AddFileButton busy={addFile.busy} onPress={() => addFile.run(uploadFile)} />}
       />
       <TextMarkSheet recorder={recorder} />
-    </StageModal>
+    </ViewerModal>
   );
 }
 

@@ -1,8 +1,8 @@
 import type { BoardItem, BoardSheet } from '@nearhand/shared/marks';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ViewerModal } from '../offline/ViewerModal';
 import { BoardThumbnail } from './BoardThumbnail';
-import { StageModal } from './StageModal';
 import { Whiteboard } from './Whiteboard';
 
 /** A read-only board that opens full screen. Renders nothing when `value` is empty. */
@@ -13,9 +13,9 @@ export function BoardPreview({ value }: { value: readonly BoardItem[] }): ReactN
     <>
       <BoardThumbnail items={value} onOpen={setOpenSheet} />
       {openSheet && (
-        <StageModal title={t('marks.board.title')} onClose={() => setOpenSheet(null)}>
+        <ViewerModal title={t('marks.board.title')} onClose={() => setOpenSheet(null)}>
           <Whiteboard items={value} sheet={openSheet} onSheetChange={setOpenSheet} />
-        </StageModal>
+        </ViewerModal>
       )}
     </>
   );

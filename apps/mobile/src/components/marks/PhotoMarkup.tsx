@@ -13,13 +13,13 @@ import { spacing } from '../../theme';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Row } from '../common/Row';
+import { ViewerModal } from '../offline/ViewerModal';
 import { ClearMarksSheet } from './ClearMarksSheet';
 import { DraftLayer } from './DraftLayer';
 import { DrawingCanvas } from './DrawingCanvas';
 import { DrawingToolbar } from './DrawingToolbar';
 import { PhotoCompositor } from './PhotoCompositor';
 import { ShapeLayer } from './ShapeLayer';
-import { StageModal } from './StageModal';
 import { CanvasPlaceholder } from './CanvasPlaceholder';
 import { TextMarkSheet } from './TextMarkSheet';
 
@@ -56,10 +56,10 @@ export function PhotoMarkup({ uri, onSave, onClose }: PhotoMarkupProps): ReactNo
   }
 
   return (
-    <StageModal
+    <ViewerModal
       title={t('marks.photo.title')}
       onClose={shapes.length > 0 ? () => setMode('confirming-discard') : onClose}
-      action={
+      actions={
         <Button
           testID="save-markup"
           label={t('common.save')}
@@ -119,7 +119,7 @@ export function PhotoMarkup({ uri, onSave, onClose }: PhotoMarkupProps): ReactNo
         onConfirm={() => setShapes([])}
         onClose={resumeEditing}
       />
-    </StageModal>
+    </ViewerModal>
   );
 }
 

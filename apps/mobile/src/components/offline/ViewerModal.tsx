@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
+import { Modal, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, spacing, useTheme } from '../../theme';
 import { AppStatusBar } from '../common/AppStatusBar';
@@ -9,6 +9,9 @@ import { DirectionalView } from '../common/DirectionalView';
 import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Row';
 import { ToastHost } from '../common/ToastHost';
+
+/** react-native-web removes `role` from a modal under another one, which leaves its `aria-modal` invalid. */
+const PERSISTENT_ROLE_PROPS = Platform.select<object>({ web: { accessibilityRole: 'dialog' } });
 
 interface ViewerModalProps extends PropsWithChildren {
   title: string;
@@ -36,6 +39,7 @@ export function ViewerModal({ title, subtitle, actions, onClose, children }: Vie
       supportedOrientations={['portrait', 'landscape']}
       animationType={reducedMotion ? 'none' : 'fade'}
       aria-label={title}
+      {...PERSISTENT_ROLE_PROPS}
       onRequestClose={onClose}
     >
       <DirectionalView testID="media-viewer" style={[styles.page, safeAreaPadding]}>
