@@ -28,13 +28,8 @@ const BOARD_SHAPES: Shape[] = [
 
 /** Adds the expert's annotations and whiteboard sketch to the demo plant's answered call. */
 export async function seedMarks({ db, orgId, people }: Plant): Promise<void> {
-  const { docs } = await db
-    .collection('calls')
-    .where('orgId', '==', orgId)
-    .where('state', '==', 'ended')
-    .limit(1)
-    .get();
-  const call = docs[0]?.data() as Call | undefined;
+  const { docs } = await db.collection('calls').where('orgId', '==', orgId).get();
+  const call = docs.map((document) => document.data() as Call).find(({ state }) => state === 'ended');
   if (!call) throw new Error(`seedMarks requires an ended call in organisation ${orgId}`);
   const createRecord = (prefix: string, index: number): CallRecord => ({
     formatVersion: MARKS_FORMAT_VERSION,
