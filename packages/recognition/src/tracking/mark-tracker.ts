@@ -22,7 +22,7 @@ interface Track {
 }
 
 /** Full-frame searches are scheduled round-robin within these budgets, which bounds the time per frame. */
-const MAX_SEARCHES_PER_FRAME = { recovery: 3, verification: 1 };
+const MAX_SEARCHES_PER_FRAME = { recentLoss: 3, default: 1 };
 const CAMERA_FIELD_OF_VIEW_DEGREES = 65;
 const MIN_FRAMES_PER_SECOND = 8;
 /** The assumed delay from a camera frame to the arrival of a remote mark drawn on it: 0.5 s at 30 fps. */
@@ -82,8 +82,8 @@ export class MarkTracker {
     for (const track of [...this.tracks.values()].sort(
       (a, b) => a.lastSearchFrameIndex - b.lastSearchFrameIndex,
     )) {
-      const pose = track.tracker?.trackFrame(frame, (isLost) => {
-        if (searchCount >= MAX_SEARCHES_PER_FRAME[isLost ? 'recovery' : 'verification']) return false;
+      const pose = track.tracker?.trackFrame(frame, (isRecentLoss) => {
+        if (searchCount >= MAX_SEARCHES_PER_FRAME[isRecentLoss ? 'recentLoss' : 'default']) return false;
         searchCount += 1;
         track.lastSearchFrameIndex = this.frameIndex;
         return true;

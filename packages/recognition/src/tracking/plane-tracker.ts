@@ -85,7 +85,7 @@ export class PlaneTracker {
   }
 
   /** `tryReserveSearch` rations full-frame searches, which cost several times more than local alignment. */
-  trackFrame(frame: Pyramid, tryReserveSearch: (isLost: boolean) => boolean): Pose | null {
+  trackFrame(frame: Pyramid, tryReserveSearch: (isRecentLoss: boolean) => boolean): Pose | null {
     const tracked = this.lostFrameCount === 0 ? this.trackLocally(frame) : null;
     const isConfident =
       tracked !== null &&
@@ -93,7 +93,8 @@ export class PlaneTracker {
       tracked.localScore >= Math.max(MIN_DETECTION_SCORE, STRONG_SCORE * this.lastScore);
     if (isConfident) this.framesSinceSearch += 1;
     const needsSearch = !isConfident || this.framesSinceSearch >= VERIFICATION_INTERVAL_FRAMES;
-    const result = needsSearch && tryReserveSearch(!tracked) ? this.searchFrame(frame, tracked) : tracked;
+    const isRecentLoss = !tracked && this.lostFrameCount < RECENT_LOSS_FRAMES;
+    const result = needsSearch && tryReserveSearch(isRecentLoss) ? this.searchFrame(frame, tracked) : tracked;
     if (result) this.acceptCandidate(result);
     else this.lostFrameCount += 1;
     return result?.pose ?? null;
