@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { createTranslator } from '@nearhand/shared/i18n';
+import { createTranslator } from '@nearhand/shared/translator';
 import { importSteps } from '@nearhand/shared/instruction-import';
 import { readTable } from '@nearhand/shared/tables';
 

@@ -1,5 +1,5 @@
 import { INVITATION_TTL_DAYS, type Invitation } from '@nearhand/shared/accounts';
-import { createTranslator } from '@nearhand/shared/i18n';
+import { createTranslator } from '@nearhand/shared/translator';
 import type { CoreDependencies } from '../core/dependencies';
 import { buildAppUrl, type Settings } from '../core/settings';
 import type { Mail } from '../mail/mail.types';

@@ -5,7 +5,8 @@ import {
   SIGN_IN_CODE_TTL_MINUTES,
   verifyEmail,
 } from '@nearhand/shared/accounts';
-import { createTranslator, type Language } from '@nearhand/shared/i18n';
+import type { Language } from '@nearhand/shared/i18n';
+import { createTranslator } from '@nearhand/shared/translator';
 import type { Auth } from 'firebase-admin/auth';
 import type { CoreDependencies } from '../core/dependencies';
 import { defineHandler } from '../core/handler';

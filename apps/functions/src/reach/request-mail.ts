@@ -1,5 +1,5 @@
 import { AppError, type User } from '@nearhand/shared/core';
-import { createTranslator } from '@nearhand/shared/i18n';
+import { createTranslator } from '@nearhand/shared/translator';
 import {
   buildJoinPath,
   describeSubject,

@@ -2,6 +2,7 @@ import { clientsClaim } from 'workbox-core';
 import { createHandlerBoundToURL, precacheAndRoute, type PrecacheEntry } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
 import { NetworkFirst } from 'workbox-strategies';
+import { SPEECH_FILES } from '../../src/services/hands-free/speech-worker-protocol';
 import { registerPushHandlers, type PushScope } from '../../src/services/reach/push-worker';
 
 /** `finalizeWebExport` defines PRECACHE_MANIFEST. It is undefined when the app is served by Metro. */
@@ -29,8 +30,8 @@ registerRoute(
   ),
 );
 
-// Files outside the manifest, such as the speech model, are cached on first use.
-registerRoute(({ sameOrigin, url }) => sameOrigin && !RESERVED_PATHS.test(url.pathname), networkFirst);
+// Files outside the manifest are cached on first use. The speech engine stores its own model in IndexedDB.
+registerRoute(({ sameOrigin, url: { pathname } }) => sameOrigin && !RESERVED_PATHS.test(pathname) && pathname !== SPEECH_FILES.engineModel, networkFirst);
 
 // `skipWaiting` is deliberately not called: an open tab still needs the lazy chunks of its own version.
 clientsClaim();

@@ -2,7 +2,7 @@ import { LANGUAGES } from '@nearhand/shared/i18n';
 import { getLocales } from 'expo-localization';
 import { watchSession } from '../services/accounts/session.api';
 import { restoreClockOffset } from '../services/clock';
-import { i18n } from '../services/i18n';
+import { i18n, setLanguage } from '../services/i18n';
 import type { Preferences } from '../storage/preferences.types';
 import { createStoredValue } from '../storage/stored-value';
 import { preferencesChanged } from './preferences.slice';
@@ -15,8 +15,8 @@ startListening({
   predicate: (_action, now, before) => now.preferences !== before.preferences,
   effect: async (_action, { getState }) => {
     const { preferences } = getState();
-    if (i18n.language !== preferences.language) await i18n.changeLanguage(preferences.language);
     await storedPreferences.write(preferences);
+    if (i18n.language !== preferences.language) await setLanguage(preferences.language);
   },
 });
 

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { createTranslator } from '../i18n';
+import { createTranslator } from '../translator';
 import { linkSequentially, insertStep, createStep, moveStep, removeStep } from '../instructions';
 import { parseClauses, serializeClauses, summarizeCondition, computeFlowLayout, diffSteps } from '.';
 

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { LANGUAGES, createTranslator } from '../i18n';
+import { LANGUAGES } from '../i18n';
+import { createTranslator } from '../translator';
 import { isBlockingFinding, checkSteps, stepsSchema } from '../instructions';
 import { readTable, toCsv } from '../tables';
 import { buildTemplateRows, importSteps } from '.';

@@ -1,4 +1,5 @@
-import { createTranslator, getTextDirection, type Language } from '@nearhand/shared/i18n';
+import { getTextDirection, type Language } from '@nearhand/shared/i18n';
+import { createTranslator } from '@nearhand/shared/translator';
 import {
   describeAnswerContext,
   describeRun,

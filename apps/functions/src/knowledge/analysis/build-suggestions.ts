@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { extractSpokenProcedure, extractWrittenProcedures } from '@nearhand/recognition/procedures';
-import { createTranslator, type Language } from '@nearhand/shared/i18n';
+import type { Language } from '@nearhand/shared/i18n';
+import { createTranslator } from '@nearhand/shared/translator';
 import { countStoredBytes } from '@nearhand/shared/instructions';
 import {
   getChapterTitle,

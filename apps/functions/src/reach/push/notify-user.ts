@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import type { User } from '@nearhand/shared/core';
-import { createTranslator, type Translate } from '@nearhand/shared/i18n';
+import type { Translate } from '@nearhand/shared/i18n';
+import { createTranslator } from '@nearhand/shared/translator';
 import type { PushNotification } from '@nearhand/shared/reach';
 import { GrpcStatus, Timestamp, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import type { ReachContext } from '../reach-context.types';

@@ -11,18 +11,18 @@ export const accountsRoutes: Routes<AccountsParams> = {
   Settings: {
     path: 'settings',
     title: 'accounts.settings.title',
-    load: async () => (await import('../../screens/accounts/SettingsScreen')).SettingsScreen,
+    load: async () => (await import('../../screens')).SettingsScreen,
   },
   Users: {
     path: 'admin/people',
     title: 'accounts.users.title',
     roles: ADMIN_ROLES,
-    load: async () => (await import('../../screens/accounts/UsersScreen')).UsersScreen,
+    load: async () => (await import('../../screens')).UsersScreen,
   },
   AuditLog: {
     path: 'admin/audit-log',
     title: 'accounts.auditLog.title',
     roles: ADMIN_ROLES,
-    load: async () => (await import('../../screens/accounts/AuditLogScreen')).AuditLogScreen,
+    load: async () => (await import('../../screens')).AuditLogScreen,
   },
 };

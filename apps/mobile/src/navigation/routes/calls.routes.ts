@@ -10,12 +10,12 @@ export const callsRoutes: Routes<CallsParams> = {
     path: 'calls/:callId',
     title: 'calls.title',
     tab: 'Calls',
-    load: async () => (await import('../../screens/calls')).CallScreen,
+    load: async () => (await import('../../screens')).CallScreen,
   },
   CallSummary: {
     path: 'calls/:callId/summary',
     title: 'calls.summary.title',
     tab: 'Calls',
-    load: async () => (await import('../../screens/calls')).CallSummaryScreen,
+    load: async () => (await import('../../screens')).CallSummaryScreen,
   },
 };

@@ -16,6 +16,6 @@ const SCREEN_NAMES = [
 export const handsFreeScreens: Partial<Record<ScreenName, ScreenLoader>> = Object.fromEntries(
   SCREEN_NAMES.map((name) => [
     name,
-    async () => (await import('../../screens/hands-free')).HEADSET_SCREENS[name],
+    async () => (await import('../../screens')).HEADSET_SCREENS[name],
   ]),
 );

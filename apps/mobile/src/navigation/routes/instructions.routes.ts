@@ -29,7 +29,7 @@ export const instructionsRoutes: Routes<InstructionsParams> = {
     path: 'instructions',
     title: 'common.tabs.instructions',
     tab: 'Instructions',
-    load: async () => (await import('../../screens/instructions/InstructionsScreen')).InstructionsScreen,
+    load: async () => (await import('../../screens')).InstructionsScreen,
   },
   InstructionImport: {
     path: 'instructions/import',
@@ -37,14 +37,14 @@ export const instructionsRoutes: Routes<InstructionsParams> = {
     title: 'instructions.import.title',
     tab: 'Instructions',
     load: async () =>
-      (await import('../../screens/instructions/InstructionImportScreen')).InstructionImportScreen,
+      (await import('../../screens')).InstructionImportScreen,
   },
   InstructionDetail: {
     path: 'instructions/:instructionId',
     title: 'instructions.record.instruction',
     tab: 'Instructions',
     load: async () =>
-      (await import('../../screens/instructions/InstructionDetailScreen')).InstructionDetailScreen,
+      (await import('../../screens')).InstructionDetailScreen,
   },
   InstructionEditor: {
     path: 'instructions/:instructionId/edit',
@@ -52,7 +52,7 @@ export const instructionsRoutes: Routes<InstructionsParams> = {
     title: 'instructions.editor.title',
     tab: 'Instructions',
     load: async () =>
-      (await import('../../screens/instructions/InstructionEditorScreen')).InstructionEditorScreen,
+      (await import('../../screens')).InstructionEditorScreen,
   },
   InstructionChanges: {
     path: 'instructions/:instructionId/versions/:version',
@@ -60,7 +60,7 @@ export const instructionsRoutes: Routes<InstructionsParams> = {
     title: 'instructions.changes.title',
     tab: 'Instructions',
     load: async () =>
-      (await import('../../screens/instructions/InstructionChangesScreen')).InstructionChangesScreen,
+      (await import('../../screens')).InstructionChangesScreen,
   },
   InstructionPreview: {
     path: 'instructions/:instructionId/versions/:version/try',
@@ -68,7 +68,7 @@ export const instructionsRoutes: Routes<InstructionsParams> = {
     title: 'instructions.preview.title',
     tab: 'Instructions',
     load: async () =>
-      (await import('../../screens/instructions/InstructionPreviewScreen')).InstructionPreviewScreen,
+      (await import('../../screens')).InstructionPreviewScreen,
   },
   InstructionStatistics: {
     path: 'instructions/:instructionId/versions/:version/statistics',
@@ -76,25 +76,25 @@ export const instructionsRoutes: Routes<InstructionsParams> = {
     title: 'instructions.statistics.title',
     tab: 'Instructions',
     load: async () =>
-      (await import('../../screens/instructions/InstructionStatisticsScreen')).InstructionStatisticsScreen,
+      (await import('../../screens')).InstructionStatisticsScreen,
   },
   Runs: {
     path: 'runs',
     parse: { outOfRange: (text) => text === 'true' || undefined },
     title: 'instructions.runs.title',
     tab: 'Instructions',
-    load: async () => (await import('../../screens/instructions/RunsScreen')).RunsScreen,
+    load: async () => (await import('../../screens')).RunsScreen,
   },
   Runner: {
     path: 'runs/:runId',
     title: 'instructions.runner.title',
     tab: 'Instructions',
-    load: async () => (await import('../../screens/instructions/RunnerScreen')).RunnerScreen,
+    load: async () => (await import('../../screens')).RunnerScreen,
   },
   RunSummary: {
     path: 'runs/:runId/summary',
     title: 'instructions.summary.title',
     tab: 'Instructions',
-    load: async () => (await import('../../screens/instructions/RunSummaryScreen')).RunSummaryScreen,
+    load: async () => (await import('../../screens')).RunSummaryScreen,
   },
 };

@@ -13,7 +13,7 @@ export const knowledgeRoutes: Routes<KnowledgeParams> = {
     path: 'knowledge',
     title: 'common.tabs.knowledge',
     tab: 'Knowledge',
-    load: async () => (await import('../../screens/knowledge/KnowledgeScreen')).KnowledgeScreen,
+    load: async () => (await import('../../screens')).KnowledgeScreen,
   },
   KnowledgeItem: {
     path: 'knowledge/:itemId',
@@ -23,7 +23,7 @@ export const knowledgeRoutes: Routes<KnowledgeParams> = {
     },
     title: 'common.tabs.knowledge',
     tab: 'Knowledge',
-    load: async () => (await import('../../screens/knowledge/KnowledgeItemScreen')).KnowledgeItemScreen,
+    load: async () => (await import('../../screens')).KnowledgeItemScreen,
   },
   KnowledgeSuggestions: {
     path: 'knowledge/:itemId/suggestions',
@@ -31,11 +31,11 @@ export const knowledgeRoutes: Routes<KnowledgeParams> = {
     tab: 'Knowledge',
     roles: EDITOR_ROLES,
     load: async () =>
-      (await import('../../screens/knowledge/KnowledgeSuggestionsScreen')).KnowledgeSuggestionsScreen,
+      (await import('../../screens')).KnowledgeSuggestionsScreen,
   },
   Search: {
     path: 'search',
     title: 'common.search',
-    load: async () => (await import('../../screens/knowledge/SearchScreen')).SearchScreen,
+    load: async () => (await import('../../screens')).SearchScreen,
   },
 };

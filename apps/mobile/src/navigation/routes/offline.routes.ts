@@ -8,6 +8,6 @@ export const offlineRoutes: Routes<OfflineParams> = {
   Outbox: {
     path: 'outbox',
     title: 'offline.outbox.title',
-    load: async () => (await import('../../screens/offline/OutboxScreen')).OutboxScreen,
+    load: async () => (await import('../../screens')).OutboxScreen,
   },
 };

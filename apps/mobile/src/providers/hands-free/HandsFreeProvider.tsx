@@ -7,7 +7,7 @@ export function HandsFreeProvider({ children }: PropsWithChildren): ReactNode {
   const handsFree = useAppSelector((state) => state.preferences.handsFree);
   const [handsFreeModule, setHandsFreeModule] = useState<{ VoiceController: ComponentType }>();
   useEffect(() => {
-    if (handsFree) import('../../screens/hands-free').then(setHandsFreeModule, showError);
+    if (handsFree) import('../../screens').then(setHandsFreeModule, showError);
   }, [handsFree]);
 
   return (

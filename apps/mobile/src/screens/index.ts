@@ -1,0 +1,34 @@
+// The screens beyond Home, loaded as one chunk. With a chunk per screen, Metro would move every module that
+// two screens share into the start-up script.
+export { AuditLogScreen } from './accounts/AuditLogScreen';
+export { SettingsScreen } from './accounts/SettingsScreen';
+export { UsersScreen } from './accounts/UsersScreen';
+export { AssetDetailScreen } from './assets/AssetDetailScreen';
+export { AssetImportScreen } from './assets/AssetImportScreen';
+export { AssetLabelsScreen } from './assets/AssetLabelsScreen';
+export { AssetModelScreen } from './assets/AssetModelScreen';
+export { ScanScreen } from './assets/ScanScreen';
+export { SensorSettingsScreen } from './assets/SensorSettingsScreen';
+export { CallScreen } from './calls/CallScreen';
+export { CallSummaryScreen } from './calls/CallSummaryScreen';
+export { InstructionChangesScreen } from './instructions/InstructionChangesScreen';
+export { InstructionDetailScreen } from './instructions/InstructionDetailScreen';
+export { InstructionEditorScreen } from './instructions/InstructionEditorScreen';
+export { InstructionImportScreen } from './instructions/InstructionImportScreen';
+export { InstructionPreviewScreen } from './instructions/InstructionPreviewScreen';
+export { InstructionStatisticsScreen } from './instructions/InstructionStatisticsScreen';
+export { InstructionsScreen } from './instructions/InstructionsScreen';
+export { RunSummaryScreen } from './instructions/RunSummaryScreen';
+export { RunnerScreen } from './instructions/RunnerScreen';
+export { RunsScreen } from './instructions/RunsScreen';
+export { KnowledgeItemScreen } from './knowledge/KnowledgeItemScreen';
+export { KnowledgeScreen } from './knowledge/KnowledgeScreen';
+export { KnowledgeSuggestionsScreen } from './knowledge/KnowledgeSuggestionsScreen';
+export { SearchScreen } from './knowledge/SearchScreen';
+export { OutboxScreen } from './offline/OutboxScreen';
+export { CallsScreen } from './reach/CallsScreen';
+export { ContactsScreen } from './reach/ContactsScreen';
+export { JoinRequestScreen } from './reach/JoinRequestScreen';
+export { MessagesScreen } from './reach/MessagesScreen';
+export { ThreadScreen } from './reach/ThreadScreen';
+export * from './hands-free';
