@@ -21,7 +21,7 @@ const MISSING_INPUT_BY_PARSE_ERROR = {
 } as const;
 
 /** `min` and `max` are inclusive. */
-function getRangeSide({ min, max }: StepInput, value: number): RangeSide | null {
+export function getRangeSide({ min, max }: StepInput, value: number): RangeSide | null {
   if (min === null && max === null) return null;
   if (min !== null && value < min) return 'below';
   return max !== null && value > max ? 'above' : 'within';
