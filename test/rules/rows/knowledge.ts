@@ -45,7 +45,7 @@ export const rows: RuleRow[] = [
     allow: { get: EDITORS, list: EDITORS },
   },
   {
-    path: `knowledgeIndexes/${ORG}:published/knowledgeIndexEntries/one`,
+    path: `knowledgeIndexes/${ORG}/knowledgeIndexEntries/one`,
     data: { weights: { pump: 1 } },
     validUpdate: { weights: { pump: 9 } },
     where: [],

@@ -45,7 +45,7 @@ export const registerPushAddress = defineOperation()({
 
 /** Runs after sign-out, so it is unauthenticated: the unguessable address is the credential. */
 export const unregisterPushAddress = defineOperation()({
-  name: 'reach.dropPushAddress',
+  name: 'reach.unregisterPushAddress',
   access: 'anyone',
   input: z.strictObject({ address: pushAddressSchema }),
 });
