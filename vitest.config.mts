@@ -4,6 +4,8 @@ const longTimeouts = { testTimeout: 60_000, hookTimeout: 120_000 };
 
 export default defineConfig({
   test: {
+    // The default is one worker on two cores, and on many cores it overloads the shared emulators.
+    maxWorkers: 2,
     projects: [
       {
         test: {

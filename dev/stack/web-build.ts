@@ -25,8 +25,10 @@ export function getTestExportDirectory(entryPoint: EntryPoint, platform = 'web')
 }
 
 export function exportWebForTests(entryPoint: EntryPoint): Promise<void> {
-  const env = entryPoint === 'production' ? { ...PRODUCTION_BUILD_ENV, ...TREE_SHAKING_ENV } : OFFLINE_ENV;
-  return exportWebApp(PROJECT_DIRECTORIES[entryPoint], getTestExportDirectory(entryPoint), env);
+  const outputDirectory = getTestExportDirectory(entryPoint);
+  return entryPoint === 'production'
+    ? exportWebApp(PRODUCTION_APP_DIRECTORY, outputDirectory, { ...PRODUCTION_BUILD_ENV, ...TREE_SHAKING_ENV })
+    : exportWebApp(DEV_APP_DIRECTORY, outputDirectory, OFFLINE_ENV, ['--no-minify']);
 }
 
 export async function serveWeb(directory: string, port: number): Promise<void> {

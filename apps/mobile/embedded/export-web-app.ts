@@ -11,11 +11,12 @@ export async function exportWebApp(
   projectDirectory: string,
   outputDirectory: string,
   env: Record<string, string>,
+  expoArguments: string[] = [],
 ): Promise<void> {
   await buildEmbedded(projectDirectory);
   await promisify(execFile)(
     process.execPath,
-    [require.resolve('expo/bin/cli'), 'export', '--platform', 'web', '--output-dir', outputDirectory],
+    [require.resolve('expo/bin/cli'), 'export', '--platform', 'web', '--output-dir', outputDirectory, ...expoArguments],
     { cwd: projectDirectory, env: { ...process.env, ...env } },
   );
   await finalizeWebExport(outputDirectory);
