@@ -26,17 +26,17 @@ async function fetchRequiredIndexes(): Promise<CompositeIndex[]> {
     .filter(({ fields }) => fields.length > 1);
 }
 
-/** Asset search has only equality filters, on one map field per word. Firestore merges single-field indexes for it. */
-function isAssetSearch({ collectionGroup, fields }: CompositeIndex): boolean {
-  const isSorted = fields.at(-1)?.fieldPath === 'index.nameKey';
-  return collectionGroup === 'assets' && !isSorted;
+/** Text search has only equality filters, on one map field per word. Firestore merges single-field indexes for it. */
+function isTextSearch({ collectionGroup, fields }: CompositeIndex): boolean {
+  if (collectionGroup === 'knowledgeIndexEntries') return fields.every(({ fieldPath }) => fieldPath.includes('Keys.'));
+  return collectionGroup === 'assets' && fields.at(-1)?.fieldPath !== 'index.nameKey';
 }
 
 async function checkIndexes(): Promise<void> {
   const indexFile = await readFile(join(ROOT_DIRECTORY, 'firestore.indexes.json'), 'utf8');
   const { indexes: declared } = JSON.parse(indexFile) as { indexes: CompositeIndex[] };
   const required = await fetchRequiredIndexes();
-  const missing = required.filter((index) => !isAssetSearch(index) && !isIndexCovered(index, declared));
+  const missing = required.filter((index) => !isTextSearch(index) && !isIndexCovered(index, declared));
 
   console.log(
     `Composite indexes: ${required.length} used, ${missing.length} missing from firestore.indexes.json`,

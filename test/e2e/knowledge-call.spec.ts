@@ -114,7 +114,7 @@ test('a recorded call becomes a published instruction that a technician runs @kn
   await test.step("the technician runs it on the call's asset", async () => {
     await technician.goto(`/assets/${asset.id}`);
     await technician.getByTestId('start-instruction').click();
-    await expect(technician.getByTestId('step-source')).toContainText('Call about PMP-014');
+    await expect(technician.getByTestId('knowledge-link')).toContainText('Call about PMP-014');
     await checkScreen(technician, 'knowledge-generated-step');
     for (let stepNumber = 1; stepNumber <= stepCount; stepNumber++) await answerStep(technician, stepNumber);
     await expect(technician.getByTestId('run-summary')).toBeVisible();

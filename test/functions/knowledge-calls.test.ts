@@ -56,6 +56,13 @@ test('a saved frame has its annotations rendered onto it', async () => {
   expect(red!.max).toBeGreaterThan(200);
 });
 
+test('a saved call has its date in the title', async () => {
+  const callId = await createAnnotatedCall();
+  await plant.db.doc(`calls/${callId}`).update({ startedAt: new Date('2026-03-15T12:00:00') });
+  const { itemIds } = await plant.invokeAs('expert', saveCallAsKnowledge, { callId });
+  expect((await waitUntilProcessed(plant, itemIds[0]!)).title).toMatch(/\d+ Mar 2026$/);
+});
+
 test('both participants saving a call creates one item', async () => {
   const callId = await createAnnotatedCall();
   const expected = await plant.invokeAs('expert', saveCallAsKnowledge, { callId });

@@ -14,7 +14,7 @@ import { enforceRateLimit } from '../core/rate-limit';
 import { requireOrgRecord } from '../core/records';
 import { sendCallNotifications } from './call-notifications';
 import { loadCallView, syncCallState } from './call-sync';
-import { requireColleague } from './read-record';
+import { requireColleague } from './require-colleague';
 import { scheduleTask } from './schedule-task';
 
 const ADD_RATE_LIMIT = { maxCount: 30, windowMs: 3_600_000 };

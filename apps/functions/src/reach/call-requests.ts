@@ -15,7 +15,7 @@ import { enforceRateLimit } from '../core/rate-limit';
 import { requireOrgRecord } from '../core/records';
 import { notifyUser } from './push/notify-user';
 import type { ReachContext } from './reach-context.types';
-import { requireColleague } from './read-record';
+import { requireColleague } from './require-colleague';
 import { sendRequestEmailIfDue } from './request-mail';
 import { scheduleTask } from './schedule-task';
 

@@ -11,7 +11,7 @@ import {
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { sendCallNotifications } from './call-notifications';
 import type { ReachContext } from './reach-context.types';
-import { readRecord } from './read-record';
+import { readRecord } from '../core/records';
 import { scheduleTask, type TaskPayloads } from './schedule-task';
 
 const CHECK_INTERVAL_MS = 60_000;

@@ -5,7 +5,7 @@ import { callHandlers } from './call-handlers';
 import { checkRequest, requestCallHandler } from './call-requests';
 import { checkCall, handlePartyWrite } from './call-sync';
 import { addressHandlers } from './push/addresses';
-import { readRecord } from './read-record';
+import { readRecord } from '../core/records';
 import type { TaskPayloads } from './schedule-task';
 import { handleMessageCreated, openThreadHandler, syncThreadSummary } from './threads';
 

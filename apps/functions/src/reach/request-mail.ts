@@ -11,7 +11,7 @@ import { error as logError } from 'firebase-functions/logger';
 import { buildAppUrl, type Settings } from '../core/settings';
 import type { Mail } from '../mail/mail.types';
 import type { ReachContext } from './reach-context.types';
-import { requireColleague } from './read-record';
+import { requireColleague } from './require-colleague';
 import { scheduleTask } from './schedule-task';
 
 const RETRY_DELAYS_MS = [15_000, 60_000, 300_000, 900_000, 3_600_000];

@@ -12,7 +12,8 @@ import { Timestamp, type DocumentReference } from 'firebase-admin/firestore';
 import { defineHandler } from '../core/handler';
 import { NOTIFICATION_TTL_MS, notifyUser } from './push/notify-user';
 import type { ReachContext } from './reach-context.types';
-import { readRecord, requireColleague } from './read-record';
+import { readRecord } from '../core/records';
+import { requireColleague } from './require-colleague';
 
 const MAX_PREVIEW_LENGTH = 140;
 

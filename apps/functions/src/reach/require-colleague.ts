@@ -1,16 +1,5 @@
 import { AppError, type User } from '@nearhand/shared/core';
-import { Timestamp, type DocumentSnapshot, type Firestore } from 'firebase-admin/firestore';
-
-/** Reads a client-written document, converting its top-level server timestamps to milliseconds. */
-export function readRecord<Doc>(snapshot: DocumentSnapshot): Doc {
-  const fields = Object.entries<unknown>(snapshot.data() ?? {});
-  return {
-    ...Object.fromEntries(
-      fields.map(([name, value]) => [name, value instanceof Timestamp ? value.toMillis() : value]),
-    ),
-    id: snapshot.id,
-  } as Doc;
-}
+import type { Firestore } from 'firebase-admin/firestore';
 
 /** Rejects unless `userId` is another active user in the organisation of `member`. */
 export async function requireColleague(
