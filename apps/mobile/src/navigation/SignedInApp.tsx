@@ -1,7 +1,7 @@
 import { translateMessage } from '@nearhand/shared/i18n';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { WideHeader } from '../components/shell/WideHeader';
@@ -23,6 +23,16 @@ import { useHandsFreeScreen } from './useHandsFreeScreen';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
+const PRELOAD_DELAY_MS = 3000;
+
+/** Loads the other screens once Home has settled, so that the first navigation or call does not wait for them. */
+function useScreenPreload(): void {
+  useEffect(() => {
+    const timer = setTimeout(() => import('../screens').catch(console.warn), PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+}
+
 function Header(): ReactNode {
   const screen = useCurrentScreen();
   const handsFreeScreen = useHandsFreeScreen(screen);
@@ -32,6 +42,7 @@ function Header(): ReactNode {
 export function SignedInApp(): ReactNode {
   const { t } = useTranslation();
   const theme = useTheme();
+  useScreenPreload();
   return (
     <NavigationContainer
       ref={navigationRef}

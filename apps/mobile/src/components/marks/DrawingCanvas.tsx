@@ -1,10 +1,10 @@
 import type { ImageFit, Size, Viewport } from '@nearhand/shared/marks';
-import { Suspense, useEffect, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Image, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useViewport } from '../../hooks/marks/useViewport';
 import type { CanvasInput } from './canvas-input.types';
 import { CanvasControls } from './CanvasControls';
-import { GestureLayer } from './GestureLayer';
+import { CanvasGestures } from './CanvasGestures';
 
 export interface DrawingCanvasProps {
   /** The intrinsic size of the video, photo or page. */
@@ -58,14 +58,12 @@ export function DrawingCanvas({
         )}
         {viewport && renderLayers?.(viewport)}
         {viewport && (input || zoomable) && (
-          <Suspense>
-            <GestureLayer
-              viewport={viewport}
-              input={input}
-              onPan={zoomable ? panBy : undefined}
-              onZoom={zoomable ? zoomBy : undefined}
-            />
-          </Suspense>
+          <CanvasGestures
+            viewport={viewport}
+            input={input}
+            onPan={zoomable ? panBy : undefined}
+            onZoom={zoomable ? zoomBy : undefined}
+          />
         )}
       </View>
       {zoomable && (

@@ -14,8 +14,5 @@ const SCREEN_NAMES = [
 
 /** While hands-free mode is on, these replace the touch screens at the same URLs. */
 export const handsFreeScreens: Partial<Record<ScreenName, ScreenLoader>> = Object.fromEntries(
-  SCREEN_NAMES.map((name) => [
-    name,
-    async () => (await import('../../screens')).HEADSET_SCREENS[name],
-  ]),
+  SCREEN_NAMES.map((name) => [name, async () => (await import('../../screens')).HEADSET_SCREENS[name]]),
 );

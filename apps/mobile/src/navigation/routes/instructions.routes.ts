@@ -36,47 +36,41 @@ export const instructionsRoutes: Routes<InstructionsParams> = {
     roles: EDITOR_ROLES,
     title: 'instructions.import.title',
     tab: 'Instructions',
-    load: async () =>
-      (await import('../../screens')).InstructionImportScreen,
+    load: async () => (await import('../../screens')).InstructionImportScreen,
   },
   InstructionDetail: {
     path: 'instructions/:instructionId',
     title: 'instructions.record.instruction',
     tab: 'Instructions',
-    load: async () =>
-      (await import('../../screens')).InstructionDetailScreen,
+    load: async () => (await import('../../screens')).InstructionDetailScreen,
   },
   InstructionEditor: {
     path: 'instructions/:instructionId/edit',
     roles: EDITOR_ROLES,
     title: 'instructions.editor.title',
     tab: 'Instructions',
-    load: async () =>
-      (await import('../../screens')).InstructionEditorScreen,
+    load: async () => (await import('../../screens')).InstructionEditorScreen,
   },
   InstructionChanges: {
     path: 'instructions/:instructionId/versions/:version',
     parse: { version: Number },
     title: 'instructions.changes.title',
     tab: 'Instructions',
-    load: async () =>
-      (await import('../../screens')).InstructionChangesScreen,
+    load: async () => (await import('../../screens')).InstructionChangesScreen,
   },
   InstructionPreview: {
     path: 'instructions/:instructionId/versions/:version/try',
     parse: { version: Number },
     title: 'instructions.preview.title',
     tab: 'Instructions',
-    load: async () =>
-      (await import('../../screens')).InstructionPreviewScreen,
+    load: async () => (await import('../../screens')).InstructionPreviewScreen,
   },
   InstructionStatistics: {
     path: 'instructions/:instructionId/versions/:version/statistics',
     parse: { version: Number },
     title: 'instructions.statistics.title',
     tab: 'Instructions',
-    load: async () =>
-      (await import('../../screens')).InstructionStatisticsScreen,
+    load: async () => (await import('../../screens')).InstructionStatisticsScreen,
   },
   Runs: {
     path: 'runs',

@@ -30,8 +30,7 @@ export const knowledgeRoutes: Routes<KnowledgeParams> = {
     title: 'knowledge.suggestions.title',
     tab: 'Knowledge',
     roles: EDITOR_ROLES,
-    load: async () =>
-      (await import('../../screens')).KnowledgeSuggestionsScreen,
+    load: async () => (await import('../../screens')).KnowledgeSuggestionsScreen,
   },
   Search: {
     path: 'search',

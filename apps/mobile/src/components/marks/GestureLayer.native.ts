@@ -1,1 +1,0 @@
-export { CanvasGestures as GestureLayer } from './CanvasGestures';
