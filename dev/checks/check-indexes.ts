@@ -28,7 +28,8 @@ async function fetchRequiredIndexes(): Promise<CompositeIndex[]> {
 
 /** Text search has only equality filters, on one map field per word. Firestore merges single-field indexes for it. */
 function isTextSearch({ collectionGroup, fields }: CompositeIndex): boolean {
-  if (collectionGroup === 'knowledgeIndexEntries') return fields.every(({ fieldPath }) => fieldPath.includes('Keys.'));
+  if (collectionGroup === 'knowledgeIndexEntries')
+    return fields.every(({ fieldPath }) => fieldPath.includes('Keys.'));
   return collectionGroup === 'assets' && fields.at(-1)?.fieldPath !== 'index.nameKey';
 }
 

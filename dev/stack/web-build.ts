@@ -27,7 +27,10 @@ export function getTestExportDirectory(entryPoint: EntryPoint, platform = 'web')
 export function exportWebForTests(entryPoint: EntryPoint): Promise<void> {
   const outputDirectory = getTestExportDirectory(entryPoint);
   return entryPoint === 'production'
-    ? exportWebApp(PRODUCTION_APP_DIRECTORY, outputDirectory, { ...PRODUCTION_BUILD_ENV, ...TREE_SHAKING_ENV })
+    ? exportWebApp(PRODUCTION_APP_DIRECTORY, outputDirectory, {
+        ...PRODUCTION_BUILD_ENV,
+        ...TREE_SHAKING_ENV,
+      })
     : exportWebApp(DEV_APP_DIRECTORY, outputDirectory, OFFLINE_ENV, ['--no-minify']);
 }
 

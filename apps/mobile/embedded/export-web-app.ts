@@ -16,7 +16,15 @@ export async function exportWebApp(
   await buildEmbedded(projectDirectory);
   await promisify(execFile)(
     process.execPath,
-    [require.resolve('expo/bin/cli'), 'export', '--platform', 'web', '--output-dir', outputDirectory, ...expoArguments],
+    [
+      require.resolve('expo/bin/cli'),
+      'export',
+      '--platform',
+      'web',
+      '--output-dir',
+      outputDirectory,
+      ...expoArguments,
+    ],
     { cwd: projectDirectory, env: { ...process.env, ...env } },
   );
   await finalizeWebExport(outputDirectory);

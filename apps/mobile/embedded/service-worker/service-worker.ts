@@ -31,7 +31,11 @@ registerRoute(
 );
 
 // Files outside the manifest are cached on first use. The speech engine stores its own model in IndexedDB.
-registerRoute(({ sameOrigin, url: { pathname } }) => sameOrigin && !RESERVED_PATHS.test(pathname) && pathname !== SPEECH_FILES.engineModel, networkFirst);
+registerRoute(
+  ({ sameOrigin, url: { pathname } }) =>
+    sameOrigin && !RESERVED_PATHS.test(pathname) && pathname !== SPEECH_FILES.engineModel,
+  networkFirst,
+);
 
 // `skipWaiting` is deliberately not called: an open tab still needs the lazy chunks of its own version.
 clientsClaim();

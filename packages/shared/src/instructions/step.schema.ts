@@ -63,7 +63,6 @@ export const stepsSchema = z
 export type Step = z.infer<typeof stepSchema>;
 export type StepMedia = z.infer<typeof stepMediaSchema>;
 export type StepInput = z.infer<typeof stepInputSchema>;
-export type StepSource = z.infer<typeof stepSourceSchema>;
 export type Branch = z.infer<typeof branchSchema>;
 
 export const NO_INPUT: StepInput = { kind: 'none', unit: null, min: null, max: null };

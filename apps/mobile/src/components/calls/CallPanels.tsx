@@ -45,11 +45,19 @@ interface CallSidePanelProps {
   call: Call;
   panel: CallPanel;
   unreadCount: number;
+  /** Renders only the tabs. */
+  isDeferred: boolean;
   onChange: (panel: CallPanel) => void;
 }
 
 /** The panels as tabs beside the video, on a wide screen. */
-export function CallSidePanel({ call, panel, unreadCount, onChange }: CallSidePanelProps): ReactNode {
+export function CallSidePanel({
+  call,
+  panel,
+  unreadCount,
+  isDeferred,
+  onChange,
+}: CallSidePanelProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -58,7 +66,7 @@ export function CallSidePanel({ call, panel, unreadCount, onChange }: CallSidePa
     value,
     label: t(`calls.panels.${value}`) + (count > 0 ? ` (${count})` : ''),
   });
-  const content = <PanelContent call={call} panel={panel} />;
+  const content = isDeferred ? null : <PanelContent call={call} panel={panel} />;
 
   return (
     <KeyboardAvoidingView

@@ -14,6 +14,7 @@ import { invokeOperation } from '../../services/invoke-operation';
 import { updateParty, writeCall, writeReplies } from '../../services/reach/calls.api';
 import { createLiveCallsSource, type LiveCalls } from '../../services/reach/live-calls.api';
 import { showEmailStateToast } from '../../services/reach/request-toast';
+import { callAccepted } from '../../store/reach/call.actions';
 import { useConnection } from '../offline/useConnection';
 import { useMember } from '../useMember';
 import { useAppStore } from '../useStore';
@@ -62,6 +63,7 @@ export function useCallActions(): CallActions {
         assertOnline();
         const current = getCurrentCall();
         if (current?.phase !== 'incoming') return;
+        store.dispatch(callAccepted());
         try {
           await writeReplies(member, [{ to: current, status: 'joined' }]);
         } catch (error) {

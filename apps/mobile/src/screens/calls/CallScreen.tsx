@@ -17,6 +17,7 @@ import { AddParticipantSheet } from '../../components/reach/AddParticipantSheet'
 import { useUnreadChatCount } from '../../hooks/calls/useCallChat';
 import type { CallPanel } from '../../hooks/calls/useCallCommands';
 import { useCallMedia } from '../../hooks/calls/useCallMedia';
+import { useIsAwaitingFirstFrame } from '../../hooks/calls/useIsAwaitingFirstFrame';
 import { useCallWhiteboard } from '../../hooks/marks/useCallWhiteboard';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useGoBack } from '../../navigation/useGoBack';
@@ -37,7 +38,9 @@ function CallLayout(): ReactNode {
   const [isAnnotating, setIsAnnotating] = useState(false);
   const [isAddingParticipant, setIsAddingParticipant] = useState(false);
   const unreadCount = useUnreadChatCount(call.id, panel === 'chat', () => setPanel('chat'));
-  const canDraw = phase === 'active' && !whiteboard.isOpen && !remoteStill && (isWide || isAnnotating);
+  const isAwaitingFirstFrame = useIsAwaitingFirstFrame();
+  const isLive = phase === 'active' && !isAwaitingFirstFrame;
+  const canDraw = isLive && !whiteboard.isOpen && !remoteStill && (isWide || isAnnotating);
 
   const minimizeButton = (
     <IconButton
@@ -79,7 +82,13 @@ function CallLayout(): ReactNode {
         />
       </View>
       {isWide && (
-        <CallSidePanel call={call} panel={panel ?? 'job'} unreadCount={unreadCount} onChange={setPanel} />
+        <CallSidePanel
+          call={call}
+          panel={panel ?? 'job'}
+          unreadCount={unreadCount}
+          onChange={setPanel}
+          isDeferred={isAwaitingFirstFrame}
+        />
       )}
       {!isWide && panel && <CallPanelSheet call={call} panel={panel} onClose={() => setPanel(null)} />}
       <AddParticipantSheet visible={isAddingParticipant} onClose={() => setIsAddingParticipant(false)} />
