@@ -118,3 +118,11 @@ test('saved assets can be found offline @assets', async ({ plant, openApp }) => 
     await expect(page.getByTestId('scan-create')).toBeHidden();
   });
 });
+
+test('labels are prepared for every asset on request @assets', async ({ plant, openApp }) => {
+  await createAsset(plant);
+  await createAsset(plant, { tag: 'FAN-031', name: 'Extraction fan' });
+  const { page } = await openApp('author', { path: '/asset-labels' });
+  await page.getByTestId('prepare-labels').click();
+  await expect(page.getByTestId('label-summary')).toHaveText('Labels: 2 · Sheets: 1');
+});

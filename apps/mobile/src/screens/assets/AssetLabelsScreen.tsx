@@ -75,12 +75,28 @@ function PrintJobs({ assets, stock }: { assets: Asset[]; stock: LabelStock }): R
   );
 }
 
+interface LabelSheetsProps {
+  assetId: string | undefined;
+  filter: AssetFilter;
+  stock: LabelStock;
+}
+
+function LabelSheets({ assetId, filter, stock }: LabelSheetsProps): ReactNode {
+  const assets = useLabelAssets(assetId, filter);
+  return (
+    <AsyncContent live={assets} skeletonCards={1}>
+      {(loadedAssets) => <PrintJobs assets={loadedAssets} stock={stock} />}
+    </AsyncContent>
+  );
+}
+
 export function AssetLabelsScreen(): ReactNode {
   const { t } = useTranslation();
   const { assetId, site = null, type = null } = useParams<'AssetLabels'>();
   const [filter, setFilter] = useState<AssetFilter>({ site, type });
   const [stock, setStock] = useState<LabelStock>('a4Small');
-  const assets = useLabelAssets(assetId, filter);
+  // Preparing reads every matching asset, so it waits until the user has chosen the filter.
+  const [preparedFilter, setPreparedFilter] = useState<AssetFilter | null>(null);
   return (
     <Screen title={t(assetId ? 'assets.labels.printOne' : 'assets.labels.title')} maxWidth={640}>
       <Card>
@@ -93,9 +109,16 @@ export function AssetLabelsScreen(): ReactNode {
           onChange={setStock}
         />
       </Card>
-      <AsyncContent live={assets} skeletonCards={1}>
-        {(loadedAssets) => <PrintJobs assets={loadedAssets} stock={stock} />}
-      </AsyncContent>
+      {assetId || preparedFilter === filter ? (
+        <LabelSheets assetId={assetId} filter={filter} stock={stock} />
+      ) : (
+        <Button
+          testID="prepare-labels"
+          icon="qrcode"
+          label={t('assets.labels.prepare')}
+          onPress={() => setPreparedFilter(filter)}
+        />
+      )}
     </Screen>
   );
 }
