@@ -68,6 +68,7 @@ describe('notifyUser', () => {
     context = createMockContext(plant);
     event = {
       idempotencyKey: randomUUID(),
+      orgId: plant.orgId,
       userId: plant.people.technician2.id,
       expiresAt: Date.now() + 3_600_000,
       buildNotification: (t) => ({
@@ -78,7 +79,7 @@ describe('notifyUser', () => {
         tag: 'call-1',
       }),
     };
-    await updateUser({ active: true, language: 'en' });
+    await updateUser({ orgId: plant.orgId, active: true, language: 'en' });
     await registerDevice(plant, 'technician2', token);
   });
 
@@ -114,6 +115,7 @@ describe('notifyUser', () => {
       () => plant.invokeAs('technician2', unregisterPushAddress, { address: { platform: 'android', token } }),
     ],
     ['the user has been removed', () => updateUser({ active: false })],
+    ['the user has since joined another organisation', () => updateUser({ orgId: 'elsewhere' })],
     ['the event has expired', async () => context.now.mockReturnValue(event.expiresAt)],
   ])('sends nothing when %s', async (_title, arrange) => {
     await arrange();

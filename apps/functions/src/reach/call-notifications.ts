@@ -29,6 +29,7 @@ function buildCallEvent(
   const isRinging = kind === 'incoming-call';
   return {
     idempotencyKey: `${kind} ${call.id} ${rungAt}`,
+    orgId: call.orgId,
     userId,
     expiresAt: rungAt + (isRinging ? RING_TIMEOUT_MS : NOTIFICATION_TTL_MS),
     buildNotification: (t) => ({

@@ -108,6 +108,7 @@ function isReusable(request: CallRequest, now: number): boolean {
 function sendRequestNotification(context: ReachContext, request: CallRequest): Promise<void> {
   return notifyUser(context, {
     idempotencyKey: `call-request ${request.id}`,
+    orgId: request.orgId,
     userId: request.toId,
     expiresAt: request.expiresAt,
     buildNotification: (t) => ({

@@ -103,6 +103,7 @@ export async function handleMessageCreated(
   if (!thread) return;
   await notifyUser(context, {
     idempotencyKey: `message ${threadId} ${message.id}`,
+    orgId: thread.orgId,
     userId: getOtherMemberId(thread, message.senderId),
     expiresAt: message.sentAt + NOTIFICATION_TTL_MS,
     buildNotification: () => ({

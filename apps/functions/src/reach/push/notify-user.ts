@@ -15,6 +15,8 @@ export const NOTIFICATION_TTL_MS = 86_400_000;
 export interface NotificationEvent {
   /** Triggers run at least once; each device is notified once per key. */
   idempotencyKey: string;
+  /** The organisation of the event. A user who now belongs to another one is not notified. */
+  orgId: string;
   userId: string;
   /** After this time the notification is neither sent nor queued by the push service. */
   expiresAt: number;
@@ -33,7 +35,7 @@ export async function notifyUser(context: ReachContext, event: NotificationEvent
     .get();
   if (registrations.empty) return;
   const user = (await db.doc(`users/${event.userId}`).get()).data() as User | undefined;
-  if (!user?.active) return;
+  if (!user?.active || user.orgId !== event.orgId) return;
 
   const fullNotification = event.buildNotification(createTranslator(user.language));
   const notification = {
