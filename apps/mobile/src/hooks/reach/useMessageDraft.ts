@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { createStoredValue } from '../../storage/stored-value';
+import { getStoredDraft } from '../../storage/reach/message-drafts';
 import { useMember } from '../useMember';
 
 /** Unsent text, persisted per user and `draftKey` on every change. */
@@ -7,10 +7,7 @@ export function useMessageDraft(
   draftKey: string,
 ): [draft: string, updateDraft: (update: (draft: string) => string) => void] {
   const userId = useMember().id;
-  const storedDraft = useMemo(
-    () => createStoredValue<string>(`messageDraft.${userId}.${draftKey}`),
-    [userId, draftKey],
-  );
+  const storedDraft = useMemo(() => getStoredDraft(userId, draftKey), [userId, draftKey]);
   const [draft, setDraft] = useState('');
   // Lets an update that runs after unmount, such as restoring a failed message, still reach storage.
   const draftRef = useRef('');

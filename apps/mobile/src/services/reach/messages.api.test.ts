@@ -2,6 +2,7 @@ import type { User } from '@nearhand/shared/core';
 import fc from 'fast-check';
 import { setDoc } from 'firebase/firestore';
 import { beforeEach, expect, test, vi } from 'vitest';
+import { getStoredDraft } from '../../storage/reach/message-drafts';
 import { fetchDocument } from '../sources';
 import { resendPendingMessages, sendMessage } from './messages.api';
 
@@ -54,4 +55,16 @@ test('a denied write rejects when the server lacks the message', async () => {
   vi.mocked(setDoc).mockRejectedValue(new Error('permission-denied'));
   vi.mocked(fetchDocument).mockResolvedValue(null);
   await expect(sendMessage(member, target, 'Hello', 'm1')).rejects.toThrow('permission-denied');
+});
+
+test('a message that is denied on resending returns to the draft of its thread', async () => {
+  vi.mocked(setDoc).mockReturnValueOnce(new Promise(() => {}));
+  void sendMessage(member, target, 'Valve is shut', 'm1');
+  await new Promise(setImmediate);
+  await getStoredDraft(member.id, target.threadId).write('Typed later');
+
+  vi.mocked(setDoc).mockRejectedValue(new Error('permission-denied'));
+  await expect(resendPendingMessages(member)).rejects.toThrow('permission-denied');
+
+  expect(await getStoredDraft(member.id, target.threadId).read()).toBe('Valve is shut\nTyped later');
 });

@@ -9,11 +9,13 @@ import {
   type WithFieldValue,
 } from 'firebase/firestore';
 import { getAppDependencies } from '../../config/dependencies';
+import { restoreToDraft } from '../../storage/reach/message-drafts';
 import {
   addPendingMessage,
   readPendingMessages,
   removePendingMessage,
   type MessageTarget,
+  type PendingMessage,
 } from '../../storage/reach/pending-messages';
 import type { Source } from '../source.types';
 import { buildQuery, fetchDocument } from '../sources';
@@ -88,8 +90,17 @@ export async function sendMessage(
   }
 }
 
+async function resendMessage(member: User, { target, text, id }: PendingMessage): Promise<void> {
+  try {
+    await sendMessage(member, target, text, id);
+  } catch (error) {
+    if ('threadId' in target) await restoreToDraft(member.id, target.threadId, text);
+    throw error;
+  }
+}
+
 /** Sends the messages that were unacknowledged when the app last terminated. */
 export async function resendPendingMessages(member: User): Promise<void> {
   const messages = await readPendingMessages(member.id);
-  await Promise.all(messages.map(({ target, text, id }) => sendMessage(member, target, text, id)));
+  await Promise.all(messages.map((message) => resendMessage(member, message)));
 }

@@ -3,7 +3,7 @@ import { createStoredValue, type StoredValue } from '../stored-value';
 
 export type MessageTarget = { threadId: string } | { callId: string };
 
-interface PendingMessage {
+export interface PendingMessage {
   id: string;
   target: MessageTarget;
   text: string;
