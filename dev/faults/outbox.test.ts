@@ -183,6 +183,24 @@ describe('runs', () => {
     },
   );
 
+  testSimulation("the server's continuation of a run replaces the local copy", async ({ app }) => {
+    const run = addAnswer(buildRun('a'), 1);
+    await app.outbox.saveRun(run);
+    await app.outbox.applyServerRun(addAnswer(run, 2));
+    expect(app.outbox.snapshot.entries).toMatchObject([
+      { status: 'sent', run: { answers: [{ value: 1 }, { value: 2 }] } },
+    ]);
+  });
+
+  testSimulation("the server's copy of a run never replaces an unsent answer", async ({ app }) => {
+    const run = buildRun('a');
+    await app.outbox.saveRun(addAnswer(run, 1));
+    await app.outbox.applyServerRun(addAnswer(addAnswer(run, 2), 3));
+    expect(app.outbox.snapshot.entries).toMatchObject([
+      { status: 'pending', run: { answers: [{ value: 1 }] } },
+    ]);
+  });
+
   testSimulation('saving on a full disk rejects', async ({ device, app }) => {
     device.isDiskFull = true;
     await expect(app.outbox.saveRun(buildRun('a'))).rejects.toMatchObject({ kind: 'resource-exhausted' });

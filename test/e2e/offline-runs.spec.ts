@@ -11,6 +11,7 @@ import {
   takePhoto,
   waitForServiceWorker,
 } from '../../dev/harness/offline';
+import { navigateInApp } from '../../dev/harness/screens';
 import { createAsset } from '../../dev/seed/assets';
 import { buildSteps } from '../../dev/seed/demo-instructions';
 import { publishInstruction, seedRun } from '../../dev/seed/instructions';
@@ -179,5 +180,28 @@ test(
     expect(JSON.parse(await readFile(await download.path(), 'utf8'))).toMatchObject({
       run: { answers: [{ value: 10 }] },
     });
+  },
+);
+
+test(
+  'a run that was finished on another device is not resumed',
+  { tag: '@offline' },
+  async ({ plant, openApp }) => {
+    const run = await seedGaugeRun(plant);
+    const { page } = await openApp('technician', { path: `/runs/${run.id}` });
+    await answerStep(page, 1, { text: '10' });
+    await expect.poll(() => getAnswerValues(plant)).toEqual([10]);
+    await navigateInApp(page, '/runs?runState=in_progress');
+    const runRow = page.getByText('Gauge round').filter({ visible: true });
+    await expect(runRow).toBeVisible();
+
+    await plant.db
+      .doc(`runs/${run.id}`)
+      .update({ state: 'aborted', abortReason: 'Stopped on another device', finishedAt: Date.now() });
+    await expect(runRow).toBeHidden();
+
+    await navigateInApp(page, `/assets/${run.assetId}`);
+    await page.getByTestId('start-instruction').click();
+    await waitForStep(page, 1);
   },
 );

@@ -1,14 +1,14 @@
 import type { Run } from '@nearhand/shared/instructions';
 import { compareRuns } from '@nearhand/shared/offline';
 import { useMemo } from 'react';
-import { createDocumentSource } from '../../services/sources';
+import { createRunSource } from '../../services/instructions/runs.api';
 import { selectIsOutboxLoaded, selectLocalRuns } from '../../store/offline/offline.slice';
 import { useLive, type Live } from '../useLive';
 import { useAppSelector } from '../useStore';
 
 /** Returns the local copy of a run, unless the server's copy is a continuation of it. */
 export function useRun(runId: string | null): Live<Run | null> {
-  const remote = useLive(runId ? createDocumentSource<Run>(`runs/${runId}`, { persist: true }) : null);
+  const remote = useLive(runId ? createRunSource(runId) : null);
   const isOutboxLoaded = useAppSelector(selectIsOutboxLoaded);
   const local = useAppSelector((state) => selectLocalRuns(state).find(({ id }) => id === runId));
   return useMemo(() => {

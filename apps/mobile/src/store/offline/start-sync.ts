@@ -10,6 +10,7 @@ import { retrySource } from '../live';
 import type { AppThunk } from '../store';
 import { getOfflineSession } from './offline-session';
 import { connectionChanged, selectConnection } from './offline.slice';
+import { watchOpenRuns } from './open-runs';
 import { checkFreeSpace } from './outbox';
 import { refreshDeniedPermissions } from './permissions';
 
@@ -40,6 +41,7 @@ export function startSync(): AppThunk<() => void> {
       .then(({ intake }) => intake.recoverInterrupted())
       .catch(showError);
 
+    const stopWatchingRuns = dispatch(watchOpenRuns());
     const monitor = startConnectionMonitor({
       isReachable: isServerReachable,
       isForeground: () => AppState.currentState === 'active',
@@ -54,6 +56,7 @@ export function startSync(): AppThunk<() => void> {
     });
 
     return () => {
+      stopWatchingRuns();
       monitor.stop();
       unsubscribeFromNetwork();
       appStateSubscription.remove();

@@ -2,8 +2,8 @@ import { AppError } from '../../core';
 import type { Run } from '../../instructions/run.types';
 import type { Capture } from '../capture.types';
 import type { LocalFile } from '../media-store.types';
-import { resolveRunWrite } from './compare-runs';
-import { buildEntryId, isUnsent, PENDING_STATE } from './entries';
+import { compareRuns, resolveRunWrite } from './compare-runs';
+import { buildEntryId, isUnsent, PENDING_STATE, SENT_STATE } from './entries';
 import { EntryRepository } from './entry-repository';
 import { OUTBOX_FORMAT_VERSION, type OutboxDependencies, type OutboxSnapshot } from './outbox.types';
 import { Sender } from './sender';
@@ -51,6 +51,15 @@ export class Outbox {
       const sequence = current && isUnsent(current) ? current.sequence : this.repository.nextSequence;
       return { version: OUTBOX_FORMAT_VERSION, kind: 'run', id, sequence, run, ...PENDING_STATE };
     });
+  }
+
+  /** Replaces the local copy of `serverRun` if another device has continued or finished it. */
+  async applyServerRun(serverRun: Run): Promise<void> {
+    await this.repository.update(buildEntryId('run', serverRun.id), (current) =>
+      current?.kind === 'run' && compareRuns(serverRun, current.run) === 'newer'
+        ? { ...current, run: serverRun, ...SENT_STATE }
+        : current,
+    );
   }
 
   /** Resolves once the outbox has its own copy of `file`. Idempotent for the same `capture.id`. */
