@@ -33,9 +33,20 @@ export async function getFirestoreUsage(page: Page): Promise<FirestoreUsage> {
   const responses = await page.evaluate<string>('firestoreResponses');
   const countField = (name: string): number => responses.split(`"${name}"`).length - 1;
   // A document has both timestamps, and a write result has only `updateTime`.
-  const readCount = countField('createTime');
-  if (readCount === 0) throw new Error('The recorder saw no Firestore document, not even the user’s own.');
-  return { readCount, writeCount: countField('updateTime') - readCount };
+  const documentCount = countField('createTime');
+  if (documentCount === 0)
+    throw new Error('The recorder saw no Firestore document, not even the user’s own.');
+  // A count of up to 1,000 documents is billed as one read.
+  return {
+    readCount: documentCount + countField('aggregateFields'),
+    writeCount: countField('updateTime') - documentCount,
+  };
+}
+
+/** The path of each document that `page` has read since it loaded. */
+export async function listReadPaths(page: Page): Promise<string[]> {
+  const responses = await page.evaluate<string>('firestoreResponses');
+  return responses.match(/(?<="name": ?"projects\/[^"]*?\/documents\/)[^"]+/g) ?? [];
 }
 
 /** Waits until the counts stop changing, and returns them. */

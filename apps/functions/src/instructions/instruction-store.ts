@@ -1,4 +1,5 @@
 import {
+  buildChunkPath,
   buildVersionId,
   chunkSteps,
   joinChunks,
@@ -30,7 +31,7 @@ function getVersionReference(db: Firestore, versionId: string): DocumentReferenc
 }
 
 function getChunkReference(db: Firestore, versionId: string, index: number): DocumentReference {
-  return db.doc(`instructionSteps/${versionId}_${index}`);
+  return db.doc(buildChunkPath(versionId, index));
 }
 
 /** Returns null if the version does not exist. The caller checks the organisation. */

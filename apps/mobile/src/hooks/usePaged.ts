@@ -9,7 +9,10 @@ export interface Paged<Item> extends Live<Item[]> {
   loadMore?: () => void;
 }
 
-/** A live list whose limit grows by `pageSize`, and resets when the source key changes. */
+/**
+ * A live list whose limit starts at `pageSize`, and resets when the source key changes. A new limit reads the whole
+ * list again, so `loadMore` doubles it, which keeps the total reads linear in the number of rows.
+ */
 export function usePaged<Item>(
   createSource: (limit: number) => Source<Item[]> | null,
   pageSize = PAGE_SIZE,
@@ -28,5 +31,5 @@ export function usePaged<Item>(
   if (!data) return current ? { ...live, data: current.previousItems } : live;
   return data.length < limit
     ? live
-    : { ...live, loadMore: () => setPagination({ query, limit: limit + pageSize, previousItems: data }) };
+    : { ...live, loadMore: () => setPagination({ query, limit: 2 * limit, previousItems: data }) };
 }

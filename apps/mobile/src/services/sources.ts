@@ -27,7 +27,7 @@ export interface ListSpec {
   limit: number;
 }
 
-type SourceOptions = Pick<Source<unknown>, 'persist'>;
+export type SourceOptions = Pick<Source<unknown>, 'persist'>;
 
 /** Converts `snapshot` to a JSON-serializable record with its `id` and timestamps in milliseconds. */
 export function readRecord<Doc>(snapshot: DocumentSnapshot): Doc {

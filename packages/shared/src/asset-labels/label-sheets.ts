@@ -1,5 +1,6 @@
 import { encode } from 'uqr';
-import { splitIntoChunks, toNameKey, type Asset } from '../assets';
+import { toNameKey, type Asset } from '../assets';
+import { splitIntoChunks } from '../core';
 import { getLabelsPerSheet, LABEL_STOCKS, type LabelStock } from './label-stocks';
 
 /** Bounds the memory that a phone's print renderer needs. */

@@ -7,7 +7,6 @@ export * from './catalog';
 export * from './describe-asset';
 export * from './readings';
 export * from './search';
-export * from './split-into-chunks';
 export * from './storage-keys';
 export * from './tags';
 export * from './units';

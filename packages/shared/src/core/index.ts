@@ -5,4 +5,5 @@ export * from './operation';
 export * from './roles';
 export * from './search-tokens';
 export * from './server-time';
+export * from './split-into-chunks';
 export type * from './user.types';

@@ -26,11 +26,6 @@ export function buildSearchTokens(...texts: string[]): string[] {
   return [...new Set(prefixes)].slice(0, MAX_TOKEN_COUNT);
 }
 
-/** Firestore allows one `array-contains` filter, so this selects the longest word. `matchesSearch` checks the others. */
-export function selectQueryToken(query: string): string | null {
-  return splitSearchWords(query).sort((a, b) => b.length - a.length)[0] ?? null;
-}
-
 export function matchesSearch(tokens: readonly string[], query: string): boolean {
   return splitSearchWords(query).every((word) => tokens.includes(word));
 }

@@ -3,6 +3,10 @@ import type { StepChunk } from './instruction.types';
 import { INSTRUCTION_LIMITS, countStoredBytes } from './limits';
 import type { Step } from './step.schema';
 
+export function buildChunkPath(versionId: string, index: number): string {
+  return `instructionSteps/${versionId}_${index}`;
+}
+
 /** Splits steps into groups that each fit one document. There is always at least one group. */
 export function chunkSteps(steps: readonly Step[]): Step[][] {
   let chunk: Step[] = [];

@@ -1,16 +1,13 @@
-import { matchesSearch, selectQueryToken, type User } from '@nearhand/shared/core';
 import { describeScope, RUN_STATES, type RunFilter } from '@nearhand/shared/instructions';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useUsers } from '../../hooks/accounts/useUsers';
 import { useAsset } from '../../hooks/assets/useAsset';
 import { useInstructionSearch } from '../../hooks/instructions/useInstructionSearch';
-import { useDebounced } from '../../hooks/useDebounced';
 import { useLive } from '../../hooks/useLive';
-import { useMember } from '../../hooks/useMember';
-import { usePaged } from '../../hooks/usePaged';
 import { createInstructionSource } from '../../services/instructions/instructions.api';
-import { createDocumentSource, createListSource, type Filter } from '../../services/sources';
+import { createColleagueSource } from '../../services/reach/contacts.api';
 import { AssetPicker } from '../assets/AssetPicker';
 import { Chip } from '../common/Chip';
 import { ChipGroup } from '../common/ChipGroup';
@@ -42,22 +39,13 @@ function InstructionPicker(picker: PickerProps): ReactNode {
 function PersonPicker(picker: PickerProps): ReactNode {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const token = selectQueryToken(useDebounced(query));
-  const where: Filter[] = [['orgId', '==', useMember().orgId]];
-  if (token) where.push(['searchTokens', 'array-contains', token]);
-  const users = usePaged((limit) =>
-    createListSource<User>({ path: 'users', where, orderBy: [['name', 'asc']], limit }),
-  );
   return (
     <SearchPickerSheet
       {...picker}
       title={t('instructions.record.technician')}
       icon="account-outline"
       query={query}
-      results={{
-        ...users,
-        data: users.data?.filter(({ searchTokens }) => matchesSearch(searchTokens, query)),
-      }}
+      results={useUsers({ search: query, includeRemoved: true })}
       describeItem={({ name, role }) => ({ title: name, detail: t(`common.roles.${role}`) })}
       onQueryChange={setQuery}
     />
@@ -79,9 +67,7 @@ export function RunFilterChips({
   const instruction = useLive(
     filter.instructionId ? createInstructionSource(filter.instructionId) : null,
   ).data;
-  const technician = useLive(
-    filter.technicianId ? createDocumentSource<User>(`users/${filter.technicianId}`) : null,
-  ).data;
+  const technician = useLive(filter.technicianId ? createColleagueSource(filter.technicianId) : null).data;
 
   const picker: PickerProps = {
     onSelect({ id }) {

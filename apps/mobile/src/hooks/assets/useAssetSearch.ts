@@ -14,17 +14,26 @@ import { useConnection } from '../offline/useConnection';
 import { useDebounced } from '../useDebounced';
 import { useLive } from '../useLive';
 import { useMember } from '../useMember';
-import { usePaged, type Paged } from '../usePaged';
+import { PAGE_SIZE, usePaged, type Paged } from '../usePaged';
+
+/** Half a list page, because a search reads a page of whole-word matches and a page of prefix matches. */
+const SEARCH_PAGE_SIZE = 12;
 
 /** Searches by name, tag or serial number, debounced. An empty `query` lists by name. Offline it searches the cache. */
-export function useAssetSearch(query: string, { site, type }: AssetFilter = NO_FILTER): Paged<Asset> {
+export function useAssetSearch(
+  query: string,
+  { site, type }: AssetFilter = NO_FILTER,
+  pageSize?: number,
+): Paged<Asset> {
   const member = useMember();
   const { online } = useConnection();
   const debouncedQuery = useDebounced(splitSearchWords(query).length > 0 ? query.trim() : '');
-  const serverResults = usePaged((limit) =>
-    debouncedQuery
-      ? createAssetSearchSource(member.orgId, debouncedQuery, { site, type }, limit)
-      : createAssetListSource(member.orgId, { site, type }, limit),
+  const serverResults = usePaged(
+    (limit) =>
+      debouncedQuery
+        ? createAssetSearchSource(member.orgId, debouncedQuery, { site, type }, limit)
+        : createAssetListSource(member.orgId, { site, type }, limit),
+    pageSize ?? (debouncedQuery ? SEARCH_PAGE_SIZE : PAGE_SIZE),
   );
 
   const isOffline = !online || serverResults.status === 'offline';

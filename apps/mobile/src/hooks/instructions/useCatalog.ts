@@ -5,5 +5,5 @@ import { useMember } from '../useMember';
 
 /** Every published instruction. It shares the prefetcher's subscription, so it costs no reads and works offline. */
 export function useCatalog(): Live<Instruction[]> {
-  return useLive(createCatalogSource(useMember().orgId));
+  return useLive(createCatalogSource(useMember()));
 }

@@ -1,6 +1,4 @@
-import { matchesSearch } from '@nearhand/shared/core';
 import type { Instruction } from '@nearhand/shared/instructions';
-import { useEffect } from 'react';
 import {
   createInstructionListSource,
   type InstructionView,
@@ -9,10 +7,8 @@ import { useConnection } from '../offline/useConnection';
 import { useDebounced } from '../useDebounced';
 import { useMember } from '../useMember';
 import { usePaged, type Paged } from '../usePaged';
+import { useSearchMatches } from '../useSearchMatches';
 import { useCatalog } from './useCatalog';
-
-/** Enough rows to make a list scroll, after which scrolling requests the next page. */
-const MIN_VISIBLE_MATCHES = 12;
 
 export function useInstructionSearch(
   typedQuery: string,
@@ -26,11 +22,5 @@ export function useInstructionSearch(
   const serverList = usePaged((limit) =>
     usesCatalog ? null : createInstructionListSource(orgId, { view, query, limit }),
   );
-  const list: Paged<Instruction> = usesCatalog ? catalog : serverList;
-  const matches = list.data?.filter(({ searchTokens }) => matchesSearch(searchTokens, query));
-
-  // The server filters by one token only, so a full page can contain few matches for the whole query.
-  const loadNextPage = matches && matches.length < MIN_VISIBLE_MATCHES ? list.loadMore : undefined;
-  useEffect(() => loadNextPage?.(), [loadNextPage]);
-  return { ...list, data: matches };
+  return useSearchMatches(usesCatalog ? catalog : serverList, query);
 }

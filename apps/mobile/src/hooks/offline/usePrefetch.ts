@@ -14,17 +14,17 @@ const EXPIRY_DELAY_MS = 120_000;
 /** Keeps the published instructions and the saved sites up to date on the device. */
 export function usePrefetch(): void {
   const dispatch = useAppDispatch();
-  const { id: userId, orgId } = useMember();
+  const member = useMember();
   const isOnline = useAppSelector(selectConnection) === 'online';
   const hasFailed = useAppSelector((state) => Boolean(selectBundle(state, null)?.error));
-  const catalog = useLive(createCatalogSource(orgId));
+  const catalog = useLive(createCatalogSource(member));
   const confirmedCatalog = catalog.savedAt === undefined ? catalog.data : undefined;
 
   useEffect(() => {
     dispatch(loadBundles()).catch(console.warn);
     const timer = setTimeout(() => dispatch(expireCachedRecords()).catch(console.warn), EXPIRY_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [dispatch, userId]);
+  }, [dispatch, member.id]);
 
   useEffect(() => {
     if (isOnline) dispatch(refreshSites()).catch(console.warn);

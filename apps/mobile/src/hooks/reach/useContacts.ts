@@ -6,7 +6,6 @@ import {
   selectTopSkills,
   type Contact,
 } from '@nearhand/shared/reach';
-import { useEffect } from 'react';
 import {
   createDirectorySource,
   createMatchingExpertsSource,
@@ -15,11 +14,13 @@ import {
 } from '../../services/reach/contacts.api';
 import { useLive } from '../useLive';
 import { useMember } from '../useMember';
-import { PAGE_SIZE, usePaged, type Paged } from '../usePaged';
+import { usePaged, type Paged } from '../usePaged';
+import { useSearchMatches } from '../useSearchMatches';
 import { usePresence } from './usePresence';
 
 const MAX_SKILL_FILTER_COUNT = 6;
-const MAX_SEARCH_CANDIDATE_COUNT = 200;
+/** About one screen, because each row also receives the heartbeats of its user. */
+const PAGE_SIZE = 12;
 
 export interface Contacts extends Paged<Contact> {
   /** The best-ranked online experts, at most `MAX_CALLEES`. */
@@ -39,7 +40,8 @@ export function useContacts({
   ...filter
 }: DirectoryFilter & { assetType?: string } = {}): Contacts {
   const member = useMember();
-  const directory = usePaged((limit) => createDirectorySource(member.orgId, filter, limit));
+  const candidates = usePaged((limit) => createDirectorySource(member.orgId, filter, limit), PAGE_SIZE);
+  const directory = useSearchMatches(candidates, filter.search ?? '');
   const firstExpertPage = useLive(createDirectorySource(member.orgId, {}, PAGE_SIZE)).data ?? [];
   // The directory is paged by name. These two queries add the experts who rank first, whatever their page.
   const matchingExperts = useLive(createMatchingExpertsSource(member.orgId, assetType)).data ?? [];
@@ -53,14 +55,6 @@ export function useContacts({
   const users = hasUsers
     ? [...usersById.values()].filter((user) => user.id !== member.id && matchesFilter(user, filter))
     : [];
-  // The query matches only one word of a search, so a page can hold few matches for all of its words.
-  const isSearchIncomplete =
-    hasUsers &&
-    Boolean(filter.search) &&
-    users.length < PAGE_SIZE &&
-    (directory.data?.length ?? 0) < MAX_SEARCH_CANDIDATE_COUNT;
-  const loadMoreCandidates = isSearchIncomplete ? directory.loadMore : undefined;
-  useEffect(() => loadMoreCandidates?.(), [loadMoreCandidates]);
 
   const presenceById = usePresence(users.map(({ id }) => id));
   const contacts = rankContacts(

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { AsyncContent } from '../../components/common/AsyncContent';
+import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Row } from '../../components/common/Row';
@@ -18,8 +19,6 @@ import { usePublishedSteps } from '../../hooks/instructions/usePublishedSteps';
 import { useRunList } from '../../hooks/instructions/useRunList';
 import { useParams } from '../../navigation/useParams';
 import { makeStyles, spacing, useTheme, type Tone } from '../../theme';
-
-const MAX_SAMPLE_RUNS = 200;
 
 function ChartBar({ fraction, tone, label }: { fraction: number; tone: Tone; label: string }): ReactNode {
   const styles = useStyles();
@@ -36,7 +35,13 @@ function ChartBar({ fraction, tone, label }: { fraction: number; tone: Tone; lab
   );
 }
 
-function StepChart({ statistics, runCount }: { statistics: StepStatistics[]; runCount: number }): ReactNode {
+interface StepChartProps {
+  statistics: StepStatistics[];
+  runCount: number;
+  onIncludeOlder?: () => void;
+}
+
+function StepChart({ statistics, runCount, onIncludeOlder }: StepChartProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const maxMedianMs = Math.max(1, ...statistics.map(({ medianMs }) => medianMs));
@@ -81,6 +86,9 @@ function StepChart({ statistics, runCount }: { statistics: StepStatistics[]; run
           </View>
         )}
       />
+      {onIncludeOlder && (
+        <Button variant="text" label={t('instructions.statistics.includeOlder')} onPress={onIncludeOlder} />
+      )}
     </Card>
   );
 }
@@ -91,7 +99,7 @@ export function InstructionStatisticsScreen(): ReactNode {
   const { instructionId, version: latestVersion } = useParams<'InstructionStatistics'>();
   const [version, setVersion] = useState(latestVersion);
   const liveSteps = usePublishedSteps({ instructionId, version });
-  const liveRuns = useRunList({ instructionId, version }, MAX_SAMPLE_RUNS);
+  const liveRuns = useRunList({ instructionId, version });
   const versions = Array.from({ length: latestVersion }, (_, index) => latestVersion - index);
 
   return (
@@ -118,7 +126,13 @@ export function InstructionStatisticsScreen(): ReactNode {
         <AsyncContent live={liveSteps}>
           {(steps) => (
             <AsyncContent live={liveRuns}>
-              {(runs) => <StepChart statistics={computeStepStatistics(steps, runs)} runCount={runs.length} />}
+              {(runs) => (
+                <StepChart
+                  statistics={computeStepStatistics(steps, runs)}
+                  runCount={runs.length}
+                  onIncludeOlder={liveRuns.loadMore}
+                />
+              )}
             </AsyncContent>
           )}
         </AsyncContent>

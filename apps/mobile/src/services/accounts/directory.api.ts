@@ -1,33 +1,28 @@
 import { getEnrollmentOptions, type EnrollmentOptions, type Invitation } from '@nearhand/shared/accounts';
-import {
-  selectQueryToken,
-  type AuditEntry,
-  type Organisation,
-  type Role,
-  type User,
-} from '@nearhand/shared/core';
+import type { AuditEntry, Organisation, Role, User } from '@nearhand/shared/core';
 import { invokeOperation } from '../invoke-operation';
+import { createSearchSource } from '../search-source';
 import type { Source } from '../source.types';
 import { createAsyncSource, createDocumentSource, createListSource, type Filter } from '../sources';
 
 export interface UserFilter {
   search: string;
-  role: Role | null;
+  role?: Role | null;
+  /** Requires `role`, and an empty `search`. */
+  skill?: string;
+  includeRemoved?: boolean;
 }
 
 export function createUsersSource(
   orgId: string,
-  { search, role }: UserFilter,
+  { search, role, skill, includeRemoved }: UserFilter,
   limit: number,
 ): Source<User[]> {
-  const where: Filter[] = [
-    ['orgId', '==', orgId],
-    ['active', '==', true],
-  ];
-  const searchToken = selectQueryToken(search);
+  const where: Filter[] = [['orgId', '==', orgId]];
+  if (!includeRemoved) where.push(['active', '==', true]);
   if (role) where.push(['role', '==', role]);
-  if (searchToken) where.push(['searchTokens', 'array-contains', searchToken]);
-  return createListSource({ path: 'users', where, orderBy: [['name', 'asc']], limit });
+  if (skill) where.push(['skills', 'array-contains', skill]);
+  return createSearchSource({ path: 'users', where, orderBy: [['name', 'asc']], limit }, search);
 }
 
 export function createInvitationsSource(orgId: string, limit: number): Source<Invitation[]> {

@@ -9,10 +9,10 @@ import {
   importAssets,
   PREVIEW_CHUNK_TAGS,
   previewTags,
-  splitIntoChunks,
   type ImportedAsset,
   type ImportTotals,
 } from '@nearhand/shared/assets';
+import { splitIntoChunks } from '@nearhand/shared/core';
 import type { LocalFile } from '@nearhand/shared/offline';
 import { invokeOperation } from '../invoke-operation';
 import { readFileBytes } from '../offline/files';

@@ -1,7 +1,7 @@
-import { selectQueryToken } from '@nearhand/shared/core';
+import type { User } from '@nearhand/shared/core';
 import type { Instruction, InstructionVersion } from '@nearhand/shared/instructions';
-import { getAppDependencies } from '../../config/dependencies';
 import { readCachedRecord } from '../../storage/offline/record-cache';
+import { createSearchSource } from '../search-source';
 import type { Source } from '../source.types';
 import { createDocumentSource, createListSource, type Filter } from '../sources';
 import { CATALOG_PAGE_SIZE, subscribeToCatalog } from './catalog-source';
@@ -20,13 +20,10 @@ export function createInstructionListSource(
   orgId: string,
   { view, query, limit }: { view: InstructionView; query: string; limit: number },
 ): Source<Instruction[]> {
-  const token = selectQueryToken(query);
   const where: Filter[] = [['orgId', '==', orgId], VIEW_FILTERS[view]];
-  if (token) where.push(['searchTokens', 'array-contains', token]);
-  return createListSource(
-    { path: 'instructions', where, orderBy: [['updatedAt', 'desc']], limit },
-    { persist: !token },
-  );
+  return createSearchSource({ path: 'instructions', where, orderBy: [['updatedAt', 'desc']], limit }, query, {
+    persist: true,
+  });
 }
 
 function createCatalogChangesSource(orgId: string, cursor: number): Source<Instruction[]> {
@@ -39,12 +36,10 @@ function createCatalogChangesSource(orgId: string, cursor: number): Source<Instr
 }
 
 /** Every published instruction. A device with a cached catalog reads only the changes since then. */
-export function createCatalogSource(orgId: string): Source<Instruction[]> {
+export function createCatalogSource({ id: userId, orgId }: User): Source<Instruction[]> {
   const key = `instructionCatalog/${orgId}`;
   async function readCachedCatalog(): Promise<Instruction[]> {
-    const user = getAppDependencies().firebase.auth.currentUser;
-    const cached = user && (await readCachedRecord<Instruction[]>(user.uid, key));
-    return cached?.value ?? [];
+    return (await readCachedRecord<Instruction[]>(userId, key))?.value ?? [];
   }
   const feed = {
     readCachedCatalog,

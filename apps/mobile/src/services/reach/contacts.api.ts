@@ -1,5 +1,6 @@
-import { selectQueryToken, type User } from '@nearhand/shared/core';
+import { splitSearchWords, type User } from '@nearhand/shared/core';
 import { getWordStems } from '@nearhand/shared/reach';
+import { createUsersSource } from '../accounts/directory.api';
 import type { Source } from '../source.types';
 import {
   createAsyncSource,
@@ -13,7 +14,6 @@ import { fetchOnlineExpertIds } from './presence.api';
 
 const MAX_MATCHING_EXPERT_COUNT = 10;
 const MAX_STEM_COUNT = 10;
-const EXPERT_FILTER: Filter = ['role', '==', 'expert'];
 
 export interface DirectoryFilter {
   /** A search covers every role. */
@@ -31,35 +31,33 @@ function buildUserFilters(orgId: string): Filter[] {
   ];
 }
 
-function createSortedUsersSource(orgId: string, filters: Filter[], limit: number): Source<User[]> {
-  return createListSource({
-    path: 'users',
-    where: [...buildUserFilters(orgId), ...filters],
-    orderBy: [['name', 'asc']],
+export function createDirectorySource(
+  orgId: string,
+  { search = '', skill, allRoles }: DirectoryFilter,
+  limit: number,
+): Source<User[]> {
+  const isSearch = splitSearchWords(search).length > 0;
+  return createUsersSource(
+    orgId,
+    isSearch || allRoles ? { search } : { search, role: 'expert', skill },
     limit,
-  });
-}
-
-function buildDirectoryFilters({ search = '', skill, allRoles }: DirectoryFilter): Filter[] {
-  const token = selectQueryToken(search);
-  if (token) return [['searchTokens', 'array-contains', token]];
-  if (skill) return [EXPERT_FILTER, ['skills', 'array-contains', skill]];
-  return allRoles ? [] : [EXPERT_FILTER];
-}
-
-export function createDirectorySource(orgId: string, filter: DirectoryFilter, limit: number): Source<User[]> {
-  return createSortedUsersSource(orgId, buildDirectoryFilters(filter), limit);
+  );
 }
 
 /** Experts with a search token that matches `assetType`. Null when `assetType` has no usable word. */
 export function createMatchingExpertsSource(orgId: string, assetType: string): Source<User[]> | null {
   const stems = getWordStems(assetType).slice(0, MAX_STEM_COUNT);
   if (stems.length === 0) return null;
-  return createSortedUsersSource(
-    orgId,
-    [EXPERT_FILTER, ['searchTokens', 'array-contains-any', stems]],
-    MAX_MATCHING_EXPERT_COUNT,
-  );
+  return createListSource({
+    path: 'users',
+    where: [
+      ...buildUserFilters(orgId),
+      ['role', '==', 'expert'],
+      ['searchTokens', 'array-contains-any', stems],
+    ],
+    orderBy: [['name', 'asc']],
+    limit: MAX_MATCHING_EXPERT_COUNT,
+  });
 }
 
 /** Loaded once: a listener ordered by `lastSeen` would receive the heartbeat of every expert. */

@@ -1,4 +1,4 @@
-import type { User } from '@nearhand/shared/core';
+import { splitIntoChunks, type User } from '@nearhand/shared/core';
 import type { Presence, PresenceState } from '@nearhand/shared/reach';
 import { doc, serverTimestamp, setDoc } from 'firebase/firestore';
 import { getAppDependencies } from '../../config/dependencies';
@@ -52,9 +52,7 @@ export async function fetchOnlineExpertIds(orgId: string): Promise<string[]> {
 /** Subscribes to `userIds` only: a listener on the whole organisation would make total reads quadratic. */
 export function createPresenceSource(orgId: string, userIds: readonly string[]): Source<Presence[]> {
   const sortedIds = [...userIds].sort();
-  const chunks = Array.from({ length: Math.ceil(sortedIds.length / MAX_IDS_PER_QUERY) }, (_, index) =>
-    sortedIds.slice(index * MAX_IDS_PER_QUERY, (index + 1) * MAX_IDS_PER_QUERY),
-  );
+  const chunks = splitIntoChunks(sortedIds, MAX_IDS_PER_QUERY);
   return {
     key: `presence ${sortedIds.join()}`,
     subscribe(observer): () => void {

@@ -1,3 +1,4 @@
+import type { User } from '@nearhand/shared/core';
 import { createKeyedMutex } from '@nearhand/shared/offline';
 import { loadSiteAssets } from '../../services/assets/offline-content';
 import { getServerTime } from '../../services/clock';
@@ -22,7 +23,7 @@ const runExclusive = createKeyedMutex();
 
 /** A site includes the published instructions, because its assets cannot be worked on without them. */
 function loadBundleContent(
-  orgId: string,
+  member: User,
   site: string | null,
   loadSource: SourceLoader,
 ): AppThunk<Promise<string[]>> {
@@ -33,11 +34,11 @@ function loadBundleContent(
       options?: LoadOptions<Value>,
     ): Promise<Value> => {
       const live = getState().live[source.key] as LiveEntry<Value> | undefined;
-      const isLiveCatalog = source.key === createCatalogSource(orgId).key && live?.savedAt === undefined;
+      const isLiveCatalog = source.key === createCatalogSource(member).key && live?.savedAt === undefined;
       return loadSource(source, isLiveCatalog ? { ...options, value: live?.data } : options);
     };
-    const assetKeys = site === null ? [] : await loadSiteAssets(orgId, site, loadSource);
-    return [...(await loadPublishedInstructions(orgId, loadWithLiveCatalog)), ...assetKeys];
+    const assetKeys = site === null ? [] : await loadSiteAssets(member.orgId, site, loadSource);
+    return [...(await loadPublishedInstructions(member, loadWithLiveCatalog)), ...assetKeys];
   };
 }
 
@@ -64,7 +65,7 @@ export function saveBundle(site: string | null): AppThunk<Promise<void>> {
         userId: member.id,
         site,
         signal,
-        loadContent: (loadSource) => dispatch(loadBundleContent(member.orgId, site, loadSource)),
+        loadContent: (loadSource) => dispatch(loadBundleContent(member, site, loadSource)),
         onProgress: (progress) => updateStatus({ progress }),
       }).catch((error: unknown) => updateStatus({ error: describeError(error) }));
       if (!signal.aborted) await dispatch(loadBundles());

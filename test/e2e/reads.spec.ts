@@ -1,0 +1,40 @@
+import { buildSearchTokens } from '@nearhand/shared/core';
+import { installFirestoreRecorder, listReadPaths } from '../../dev/harness/firestore-usage';
+import { getContactRow } from '../../dev/harness/reach';
+import { publishInstruction } from '../../dev/seed/instructions';
+import { writeDocuments } from '../../dev/seed/write-documents';
+import { expect, test } from './fixtures';
+
+test('a restart reads only the instructions that changed @offline', async ({ plant, openApp }) => {
+  await publishInstruction(plant, { title: 'Already saved' });
+  const { page } = await openApp('technician', { path: '/outbox', beforeLoad: installFirestoreRecorder });
+  await expect(page.getByTestId('instructions-bundle')).toContainText('Ready offline');
+
+  // As on a slow link, the screens open before the SDK has restored the sign-in.
+  await page.route('**/accounts:lookup*', async (route) => {
+    await page.getByTestId('signed-in').waitFor();
+    await route.continue();
+  });
+  await page.goto('/instructions');
+  const { id } = await publishInstruction(plant, { title: 'Newly published' });
+  await page.getByText('Newly published').waitFor();
+
+  const instructionPaths = (await listReadPaths(page)).filter((path) => path.startsWith('instructions/'));
+  expect(new Set(instructionPaths)).toEqual(new Set([`instructions/${id}`]));
+});
+
+test('a search finds a colleague whose first name hundreds share @reach', async ({ plant, openApp }) => {
+  const names = [...Array.from({ length: 250 }, (_, index) => `Mohammed Abbas ${index}`), 'Mohammed Zaid'];
+  await writeDocuments(
+    plant.db,
+    names.map((name, index) => {
+      const id = `${plant.orgId}-${index}`;
+      return [`users/${id}`, { ...plant.people.technician, id, name, searchTokens: buildSearchTokens(name) }];
+    }),
+  );
+  const { page } = await openApp('technician', { path: '/contacts' });
+
+  await page.getByTestId('contact-search').fill('mohammed zaid');
+
+  await expect(getContactRow(page, 'Mohammed Zaid')).toBeVisible();
+});
