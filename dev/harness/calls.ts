@@ -5,8 +5,8 @@ import { ROOT_DIRECTORY } from '../stack/environment';
 import type { Device } from './device';
 import type { InboundStats, ResourceCounts } from './media-inspector';
 
-/** A 5 fps camera and no emulated GPU, so that several call screens fit on two cores. */
-export const LOW_CPU_FLAGS = ['--use-fake-device-for-media-stream=fps=5', '--disable-gpu'];
+/** Two 5 fps cameras and no emulated GPU, so that several call screens fit on two cores. */
+export const LOW_CPU_FLAGS = ['--use-fake-device-for-media-stream=fps=5,device-count=2', '--disable-gpu'];
 /** Answers the screen picker, and also grants every camera and microphone request. */
 export const SCREEN_SHARE_FLAG = '--use-fake-ui-for-media-stream';
 const UNTHROTTLED_KBPS = 50_000;

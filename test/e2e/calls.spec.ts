@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { getLaunchOptions } from '../../dev/harness/browser';
 import {
+  getFeedVideo,
   getInboundStats,
   getResourceCounts,
   installMediaInspector,
@@ -101,6 +102,28 @@ test('a call carries video, chat, captures and a shared screen, and ends in a su
     await checkScreen(technician, 'call-minimized');
     await expectAudibleSpeech(expert);
     await technician.getByTestId('minimized-call').click();
+  });
+
+  await test.step('messages that were read stay read after minimising', async () => {
+    await expect(technician.getByTestId('call-timer')).toBeVisible();
+    await expect(technician.getByTestId('call-more')).not.toContainText('1');
+  });
+
+  await test.step('the video continues after flipping the camera and back', async () => {
+    const getCameraLabel = () =>
+      getFeedVideo(technician, technicianUser.id).evaluate(
+        (video: HTMLVideoElement) => (video.srcObject as MediaStream | null)?.getTracks()[0]?.label,
+      );
+    await expect.poll(getCameraLabel).toBe('fake_device_0');
+    await pressCallCommand(technician, 'flip');
+    await expect.poll(getCameraLabel).toBe('fake_device_1');
+    // Chromium's second fake device is a depth camera, whose frames WebRTC cannot encode.
+    await pressCallCommand(technician, 'flip');
+    await expect.poll(getCameraLabel).toBe('fake_device_0');
+    const { framesDecoded } = await getInboundStats(expert);
+    await expect
+      .poll(async () => (await getInboundStats(expert)).framesDecoded)
+      .toBeGreaterThan(framesDecoded + 2);
   });
 
   await test.step('ending releases every track and connection', async () => {

@@ -31,7 +31,7 @@ export class LoopbackSession extends DeviceSession {
     const { audioTrack, videoTrack } = this.devices;
     return {
       remoteFeeds: this.remoteIds.map((userId) => ({
-        feed: { ...this.echoedStatus, userId, connectionState: 'connected', speaking: false },
+        feed: { ...this.echoedStatus, userId, connectionState: 'connected' },
         audioTrack,
         videoTrack,
       })),

@@ -1,6 +1,6 @@
 import { translateMessage } from '@nearhand/shared/i18n';
 import { useRoute } from '@react-navigation/native';
-import { createElement, useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { createElement, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../components/common/Button';
 import { EmptyState } from '../components/common/EmptyState';
@@ -11,27 +11,24 @@ import { useMember } from '../hooks/useMember';
 import { ROUTES } from './all-routes';
 import type { ScreenName } from './params.types';
 import type { ScreenLoader } from './route.types';
+import { getLoadedScreen, loadScreen } from './screen-cache';
 import { isTab } from './tabs';
 import { useHandsFreeScreen } from './useHandsFreeScreen';
-
-const loadedScreens = new Map<ScreenLoader, ComponentType>();
 
 /** Avoids `React.lazy`, which shows its fallback for at least 300 ms and caches a failed import. */
 function LazyScreen({ load, fallback }: { load: ScreenLoader; fallback: ReactNode }): ReactNode {
   const [outcome, setOutcome] = useState<{ error?: unknown }>({});
+  const screen = getLoadedScreen(load);
+  const isLoaded = screen !== undefined;
   useEffect(() => {
-    if (loadedScreens.has(load)) return;
-    load().then(
-      (screen) => {
-        loadedScreens.set(load, screen);
-        setOutcome({});
-      },
+    if (isLoaded) return;
+    loadScreen(load).then(
+      () => setOutcome({}),
       (error: unknown) => setOutcome({ error }),
     );
-  }, [load]);
+  }, [load, isLoaded]);
 
   if (outcome.error) throw outcome.error;
-  const screen = loadedScreens.get(load);
   return screen ? createElement(screen) : fallback;
 }
 

@@ -18,6 +18,7 @@ import { linking } from './linking';
 import { navigationRef } from './navigation-ref';
 import type { StackParams } from './params.types';
 import { RoutedScreen } from './RoutedScreen';
+import { preloadScreens } from './screen-cache';
 import { useCurrentScreen } from './useCurrentScreen';
 import { useHandsFreeScreen } from './useHandsFreeScreen';
 
@@ -28,7 +29,7 @@ const PRELOAD_DELAY_MS = 3000;
 /** Loads the other screens once Home has settled, so that the first navigation or call does not wait for them. */
 function useScreenPreload(): void {
   useEffect(() => {
-    const timer = setTimeout(() => import('../screens').catch(console.warn), PRELOAD_DELAY_MS);
+    const timer = setTimeout(preloadScreens, PRELOAD_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);
 }
@@ -59,16 +60,17 @@ export function SignedInApp(): ReactNode {
             <HandsFreeProvider>
               <Header />
               <View role="main" testID="signed-in" style={styles.screens}>
-                <Stack.Navigator
-                  screenOptions={{ headerShown: false, animation: theme.reducedMotion ? 'none' : 'default' }}
-                >
+                <Stack.Navigator screenOptions={{ headerShown: false }}>
                   <Stack.Screen name="Home" component={HomeTabs} />
                   {STACK_SCREEN_NAMES.map((name) => (
                     <Stack.Screen
                       key={name}
                       name={name}
                       component={RoutedScreen}
-                      options={{ title: translateMessage(t, ROUTES[name].title) }}
+                      options={{
+                        title: translateMessage(t, ROUTES[name].title),
+                        animation: theme.reducedMotion || ROUTES[name].isInstant ? 'none' : 'default',
+                      }}
                     />
                   ))}
                 </Stack.Navigator>

@@ -16,6 +16,8 @@ export interface RouteSpec {
   tab?: TabName;
   /** Defaults to all roles. */
   roles?: readonly Role[];
+  /** Opens without a transition. */
+  isInstant?: boolean;
   load: ScreenLoader;
 }
 

@@ -4,7 +4,14 @@ import { toDataUrl } from '../device-session';
 import { WebRtcSession } from '../webrtc';
 import { RelayedScreen } from './relayed-screen';
 
-const FORWARDED_EVENTS: (keyof MediaEvents)[] = ['state', 'message', 'preview', 'worker', 'keepalive'];
+const FORWARDED_EVENTS: (keyof MediaEvents)[] = [
+  'state',
+  'speakers',
+  'message',
+  'preview',
+  'worker',
+  'keepalive',
+];
 const RECORDING_CHUNK_BYTES = 512 * 1024;
 /** Larger than the transmitted video, so that stills show small print. */
 const PHONE_CAMERA_SIZE = { width: 1920, height: 1080 };

@@ -10,7 +10,7 @@ function getCongestedTimesMs(getRoundTripMs: (pingTimeMs: number, pingIndex: num
   );
   const congestedTimesMs: number[] = [];
   for (let timeMs = CONGESTION_POLL_INTERVAL_MS; timeMs <= 40_000; timeMs += CONGESTION_POLL_INTERVAL_MS) {
-    detector.poll(200);
+    detector.poll(100);
     for (const { pingTimeMs, arrivalTimeMs } of pongs) {
       if (arrivalTimeMs >= timeMs && arrivalTimeMs < timeMs + CONGESTION_POLL_INTERVAL_MS)
         detector.handlePong(pingTimeMs);
@@ -23,8 +23,8 @@ function getCongestedTimesMs(getRoundTripMs: (pingTimeMs: number, pingIndex: num
 /** A queue that holds every ping sent between 5 s and 10 s. */
 const getQueuedRoundTripMs = (timeMs: number) => (timeMs >= 5000 ? Math.max(100, 10_000 - timeMs) : 100);
 
-test('congestion is detected within a second', () => {
-  expect(getCongestedTimesMs(getQueuedRoundTripMs)[0]).toBeLessThanOrEqual(6000);
+test('congestion is detected within 600 ms', () => {
+  expect(getCongestedTimesMs(getQueuedRoundTripMs)[0]).toBeLessThanOrEqual(5600);
 });
 
 test('congestion lasts until the queue has drained', () => {

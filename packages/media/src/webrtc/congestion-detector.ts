@@ -1,6 +1,6 @@
 export const CONGESTION_POLL_INTERVAL_MS = 100;
 /** Queueing delays, above the link's minimum round trip, at which congestion starts and ends. */
-const QUEUEING_DELAY_MS = { start: 600, end: 300 };
+const QUEUEING_DELAY_MS = { start: 500, end: 300 };
 /** Assumed until a faster pong returns. */
 const INITIAL_MIN_ROUND_TRIP_MS = 1000;
 /** Added to the minimum on each pong, so that a lasting rise in latency stops counting as congestion. */

@@ -1,4 +1,4 @@
-import { MAX_CANDIDATE_COUNT, type Handshake } from '@nearhand/shared/calls';
+import { MAX_CANDIDATE_COUNT, type Handshake, type Size } from '@nearhand/shared/calls';
 import pLimit from 'p-limit';
 import { BulkChannel } from './bulk-channel';
 import { CongestionDetector } from './congestion-detector';
@@ -9,6 +9,8 @@ type TrackKind = 'audio' | 'video';
 
 export interface OutgoingMedia extends Record<TrackKind, MediaStreamTrack | null> {
   profile: SendProfile;
+  /** Known before `video` may be sent, so that the encoder is configured while the call rings. */
+  captureSize: Partial<Size>;
 }
 
 export interface ConnectionListener {
@@ -108,9 +110,9 @@ export class PeerConnection {
     sendIfOpen(this.controlChannel, message);
   }
 
-  setOutgoingMedia({ audio, video, profile }: OutgoingMedia): void {
+  setOutgoingMedia({ audio, video, profile, captureSize }: OutgoingMedia): void {
     this.enqueueTask('video', () => {
-      const { width = profile.maxLongSide, height = profile.maxShortSide } = video?.getSettings() ?? {};
+      const { width = profile.maxLongSide, height = profile.maxShortSide } = captureSize;
       const encoding = buildVideoEncoding(profile, { width, height });
       return this.configureSender('video', video, encoding, profile.degradation);
     });
@@ -172,8 +174,9 @@ export class PeerConnection {
   ): Promise<void> {
     const sender = this.getTransceiver(kind)?.sender;
     if (!sender) return;
+    if (!track && sender.track) await sender.replaceTrack(null);
     const serialized = JSON.stringify([encoding, degradationPreference]);
-    if (track && serialized !== this.appliedParameters[kind]) {
+    if (serialized !== this.appliedParameters[kind]) {
       const parameters = sender.getParameters();
       const encodings = parameters.encodings.map((current) => ({ ...current, ...encoding }));
       await sender.setParameters({ ...parameters, encodings, degradationPreference });

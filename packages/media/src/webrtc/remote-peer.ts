@@ -14,7 +14,7 @@ import { encodeBulkMessage, type Bytes, type WireMessage } from './wire-format';
 const MAX_CONTROL_MESSAGE_LENGTH = 8000;
 const STARTUP_PROFILE_DURATION_MS = 700;
 /** A slow link fills its queue slowly, and has little capacity to spare for pings. */
-const PING_INTERVAL_MS = { fastLink: 200, slowLink: 2000 };
+const PING_INTERVAL_MS = { fastLink: 100, slowLink: 2000 };
 const SPEECH_LEVEL_THRESHOLD = 0.02;
 const SPEECH_HOLD_MS = 700;
 /** Absorbs the delay of audio packets that queue behind image chunks. */
@@ -35,6 +35,7 @@ export interface RemotePeerOptions extends Pick<
   configuration: RTCConfiguration;
   onHandshakeChange(): void;
   onChange(): void;
+  onSpeakingChange(): void;
   onMessage(message: PeerMessage): void;
 }
 
@@ -78,10 +79,14 @@ export class RemotePeer {
   get remoteFeed(): RemoteFeed {
     const { connection, state } = this.link;
     return {
-      feed: { ...this.remote.status, userId: this.userId, connectionState: state, speaking: this.speaking },
+      feed: { ...this.remote.status, userId: this.userId, connectionState: state },
       audioTrack: connection?.getReceiver('audio')?.track ?? null,
       videoTrack: connection?.getReceiver('video')?.track ?? null,
     };
+  }
+
+  get isSpeaking(): boolean {
+    return this.speaking;
   }
 
   /** Until both endpoints have joined, they exchange only status messages. */
@@ -131,7 +136,8 @@ export class RemotePeer {
     const video = this.outgoingVideoTrack;
     if (video) this.videoStartTimeMs ??= performance.now();
     const audio = this.isMediaAllowed ? local.audioTrack : null;
-    connection.setOutgoingMedia({ audio, video, profile: this.selectSendProfile() });
+    const captureSize = local.videoTrack?.getSettings() ?? {};
+    connection.setOutgoingMedia({ audio, video, captureSize, profile: this.selectSendProfile() });
     const audioReceiver = connection.getReceiver('audio');
     if (audioReceiver)
       audioReceiver.jitterBufferTarget = this.isBandwidthCritical ? CRITICAL_JITTER_BUFFER_MS : null;
@@ -156,7 +162,7 @@ export class RemotePeer {
     const speaking = performance.now() - this.lastSpeechTimeMs < SPEECH_HOLD_MS;
     if (speaking === this.speaking) return;
     this.speaking = speaking;
-    this.options.onChange();
+    this.options.onSpeakingChange();
   }
 
   /** Reconnects, sends a periodic still and samples the bandwidth, each when due. */
@@ -246,7 +252,9 @@ export class RemotePeer {
   private async handleMessage(message: WireMessage, body?: Bytes): Promise<void> {
     if (message.kind === 'status') {
       this.remote = message;
-      return this.options.onChange();
+      this.syncOutgoingMedia();
+      // In a later task, so that the tracks are attached before the app renders the change.
+      return void setTimeout(this.options.onChange);
     }
     if (message.kind === 'still-request') return this.stills.handleRequest();
     if (message.kind === 'still-unavailable') return this.stills.cancelRequest();

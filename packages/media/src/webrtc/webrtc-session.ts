@@ -132,6 +132,7 @@ export class WebRtcSession extends DeviceSession {
       if (remoteSignals.some((signal) => signal.endpointId === endpointId)) continue;
       peer.close();
       this.peers.delete(endpointId);
+      this.emitSpeakers();
     }
     for (const signal of remoteSignals) {
       const peer = this.peers.get(signal.endpointId) ?? this.addPeer(signal);
@@ -149,6 +150,7 @@ export class WebRtcSession extends DeviceSession {
       configuration: { iceServers, iceTransportPolicy: relayOnly ? 'relay' : 'all' },
       onHandshakeChange: () => this.schedulePublish(),
       onChange: () => this.syncState(),
+      onSpeakingChange: () => this.emitSpeakers(),
       onMessage: (message) => this.events.emit('message', message),
       onPreview: (preview) => this.events.emit('preview', preview),
       onPeriodicStill: (still) => this.players.get(userId)?.showStill(still),
@@ -156,6 +158,14 @@ export class WebRtcSession extends DeviceSession {
     });
     this.peers.set(endpointId, peer);
     return peer;
+  }
+
+  private emitSpeakers(): void {
+    const speakers = [...this.peers.values()].filter((peer) => peer.isSpeaking);
+    this.events.emit(
+      'speakers',
+      speakers.map(({ userId }) => userId),
+    );
   }
 
   private schedulePublish(): void {

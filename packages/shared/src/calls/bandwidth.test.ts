@@ -99,3 +99,13 @@ test('one fast probe clears the effect of congestion', () => {
   monitor.recordProbe(1000, 5000);
   expect(monitor.hasLowEstimate).toBe(false);
 });
+
+test.each([
+  [9900, false],
+  [10_000, true],
+])('after %i ms of congestion, the link is low and critical: %s', (durationMs, expected) => {
+  const monitor = new BandwidthMonitor();
+  monitor.recordCongestion(0);
+  monitor.recordCongestion(durationMs);
+  expect([monitor.isLow, monitor.isCritical]).toEqual([expected, expected]);
+});

@@ -26,7 +26,7 @@ export class BandwidthMonitor {
   /** The last two results, newest first. */
   private probeResultsKbps: number[] = [];
   private low = false;
-  private awaitingProbe = false;
+  private congestedSinceMs: number | null = null;
 
   get isLow(): boolean {
     return this.low;
@@ -43,7 +43,7 @@ export class BandwidthMonitor {
 
   /** True from congestion until the next probe result, while the capacity is unknown. */
   get isAwaitingProbe(): boolean {
-    return this.awaitingProbe;
+    return this.congestedSinceMs !== null;
   }
 
   /** The latest probe result, if it is under `LOW_BANDWIDTH_KBPS`. */
@@ -55,14 +55,18 @@ export class BandwidthMonitor {
   /** Counts as a low estimate, which itself falls only several seconds after a sudden drop in capacity. */
   recordCongestion(timeMs: number): void {
     this.lowEstimateSinceMs ??= timeMs;
-    this.awaitingProbe = true;
+    this.congestedSinceMs ??= timeMs;
+    if (timeMs - this.congestedSinceMs < LOW_BANDWIDTH_DELAY_MS) return;
+    // Video pauses within a second, so only a critically slow link takes this long to drain its queue.
+    this.low = true;
+    this.probeResultsKbps = [0, 0];
   }
 
   recordEstimate({ timeMs, estimateKbps, manuallyCapped }: BandwidthSample): void {
     if (this.low) return;
     const thresholdKbps = manuallyCapped ? CAPPED_ESTIMATE_THRESHOLD_KBPS : LOW_BANDWIDTH_KBPS;
     const isEstimateLow = estimateKbps !== null && estimateKbps < thresholdKbps;
-    if (!isEstimateLow && !this.awaitingProbe && this.slowCapacityKbps === null) return this.reset();
+    if (!isEstimateLow && !this.isAwaitingProbe && this.slowCapacityKbps === null) return this.reset();
     this.lowEstimateSinceMs ??= timeMs;
     this.low =
       timeMs - this.lowEstimateSinceMs >= LOW_BANDWIDTH_DELAY_MS &&
@@ -70,7 +74,7 @@ export class BandwidthMonitor {
   }
 
   isProbeDue(timeMs: number): boolean {
-    if (this.awaitingProbe) return true;
+    if (this.isAwaitingProbe) return true;
     if (this.lowEstimateSinceMs === null) return false;
     if (timeMs - this.lowEstimateSinceMs < FIRST_PROBE_DELAY_MS) return false;
     const [latestKbps = 0] = this.probeResultsKbps;
@@ -82,7 +86,7 @@ export class BandwidthMonitor {
 
   recordProbe(timeMs: number, kbps: number): void {
     this.lastProbeTimeMs = timeMs;
-    this.awaitingProbe = false;
+    this.congestedSinceMs = null;
     if (!this.hasLowEstimate) return;
     this.probeResultsKbps = [kbps, ...this.probeResultsKbps].slice(0, 2);
     const isRecovered = (result: number): boolean => result >= RECOVERED_BANDWIDTH_KBPS;
@@ -91,7 +95,7 @@ export class BandwidthMonitor {
 
   reset(): void {
     this.low = false;
-    this.awaitingProbe = false;
+    this.congestedSinceMs = null;
     this.lowEstimateSinceMs = null;
     this.probeResultsKbps = [];
   }

@@ -32,6 +32,28 @@ export function getJoinedFeeds({ self, peers }: MediaState): Feed[] {
   return [self, ...peers.filter((peer) => peer.joined)];
 }
 
+/** Resolves once `userId`'s video has a frame, or after `timeoutMs`. Resolves at once if no video is expected. */
+export function waitForFirstFrame(
+  session: Pick<MediaSession, 'on' | 'getState'>,
+  userId: string,
+  timeoutMs: number,
+): Promise<void> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(finishWaiting, timeoutMs);
+    const unsubscribe = session.on('state', checkState);
+    function finishWaiting(): void {
+      clearTimeout(timer);
+      unsubscribe();
+      resolve();
+    }
+    function checkState({ peers }: MediaState): void {
+      const feed = peers.find((peer) => peer.userId === userId);
+      if (!feed || feed.video === 'off' || feed.frameSize) finishWaiting();
+    }
+    checkState(session.getState());
+  });
+}
+
 /** Subscribes to one topic of `session.send`. Returns the unsubscribe function. */
 export function subscribeToTopic(
   session: Pick<MediaSession, 'on'>,

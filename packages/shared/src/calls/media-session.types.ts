@@ -71,6 +71,8 @@ export interface MediaCommands {
 
 export interface MediaEvents {
   state(state: MediaState): void;
+  /** The other participants who are speaking. It changes too often to be part of `state`. */
+  speakers(userIds: string[]): void;
   message(message: PeerMessage): void;
   preview(picture: StillImage): void;
   worker(workerId: number, message: unknown): void;

@@ -45,7 +45,6 @@ export interface Feed extends DeviceStatus {
 
 export interface PeerFeed extends Feed {
   connectionState: 'connecting' | 'connected' | 'reconnecting';
-  speaking: boolean;
 }
 
 export interface MediaState {

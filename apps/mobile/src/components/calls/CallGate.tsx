@@ -3,17 +3,15 @@ import { CommonActions, StackActions, useIsFocused, useNavigation } from '@react
 import { useEffect, useEffectEvent, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOptionalCallMedia } from '../../hooks/calls/useCallMedia';
-import { useCallActions } from '../../hooks/reach/useCallActions';
 import { useCallView } from '../../hooks/reach/useCallView';
 import { useCurrentCall } from '../../hooks/reach/useCurrentCall';
-import { useAction } from '../../hooks/useAction';
 import { useMember } from '../../hooks/useMember';
 import { useGoBack } from '../../navigation/useGoBack';
 import { CallMarksProvider } from '../../providers/marks/CallMarksProvider';
 import { AsyncContent } from '../common/AsyncContent';
-import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { Screen } from '../common/Screen';
+import { ConnectingPlaceholder } from './ConnectingPlaceholder';
 import { StagePlaceholder } from './StagePlaceholder';
 
 /** Screens that only led to this call. Leaving the call returns to the work underneath them. */
@@ -43,7 +41,6 @@ export function CallGate({ callId, children }: PropsWithChildren<{ callId: strin
   const currentCall = useCurrentCall();
   const media = useOptionalCallMedia();
   const liveView = useCallView(callId);
-  const leave = useAction(useCallActions().leaveCall);
 
   const view = liveView.data;
   const isCurrent = currentCall?.call.id === callId;
@@ -70,20 +67,7 @@ export function CallGate({ callId, children }: PropsWithChildren<{ callId: strin
     );
   }
   if (hasEnded) return <StagePlaceholder message={t('calls.ended')} />;
-  if (isCurrent && !media) {
-    return (
-      <StagePlaceholder name={currentCall.others[0]?.name} message={t('calls.status.connecting')}>
-        <Button
-          large
-          tone="error"
-          icon="phone-hangup"
-          testID="call-end"
-          label={t('calls.actions.end')}
-          onPress={leave.run}
-        />
-      </StagePlaceholder>
-    );
-  }
+  if (isCurrent && !media) return <ConnectingPlaceholder call={currentCall} />;
   return (
     <Screen title={t('calls.title')}>
       <AsyncContent live={liveView}>

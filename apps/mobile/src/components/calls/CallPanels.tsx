@@ -1,5 +1,5 @@
 import type { Call } from '@nearhand/shared/reach';
-import { memo, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -45,19 +45,11 @@ interface CallSidePanelProps {
   call: Call;
   panel: CallPanel;
   unreadCount: number;
-  /** Renders only the tabs. */
-  isDeferred: boolean;
   onChange: (panel: CallPanel) => void;
 }
 
 /** The panels as tabs beside the video, on a wide screen. */
-export function CallSidePanel({
-  call,
-  panel,
-  unreadCount,
-  isDeferred,
-  onChange,
-}: CallSidePanelProps): ReactNode {
+export function CallSidePanel({ call, panel, unreadCount, onChange }: CallSidePanelProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -66,7 +58,9 @@ export function CallSidePanel({
     value,
     label: t(`calls.panels.${value}`) + (count > 0 ? ` (${count})` : ''),
   });
-  const content = isDeferred ? null : <PanelContent call={call} panel={panel} />;
+  // False on the first render, so that the video and its controls appear before the panel's content.
+  const isMounted = useDeferredValue(true, false);
+  const content = isMounted && <PanelContent call={call} panel={panel} />;
 
   return (
     <KeyboardAvoidingView

@@ -35,7 +35,7 @@ export function CallStage({
   const { direction } = useTheme();
   const styles = useStyles();
   const isFocused = useIsFocused();
-  const { call, state, mainFeedId } = useCallMedia();
+  const { call, session, state, mainFeedId } = useCallMedia();
   const [{ width, height }, setSize] = useState<Size>(useWindowDimensions());
   const [headerHeight, setHeaderHeight] = useState(INITIAL_HEADER_HEIGHT);
 
@@ -62,7 +62,7 @@ export function CallStage({
       style={styles.stage}
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
     >
-      {isFocused && <MediaSurfaceOutlet tiles={tiles} />}
+      {isFocused && <MediaSurfaceOutlet session={session} tiles={tiles} />}
       {placeholderMessage !== null && (
         <StagePlaceholder name={name} message={placeholderMessage} isTransparent={!mainFeed?.frameSize} />
       )}

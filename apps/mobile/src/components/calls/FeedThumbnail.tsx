@@ -2,6 +2,7 @@ import { THUMBNAIL_GAP, type Tile } from '@nearhand/shared/calls';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCallMedia } from '../../hooks/calls/useCallMedia';
+import { useSpeakerIds } from '../../hooks/calls/useSpeakerIds';
 import { makeStyles, spacing } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
@@ -16,6 +17,7 @@ export function FeedThumbnail({ tile }: { tile: Tile }): ReactNode {
   const { call, state, pinFeed } = useCallMedia();
   const peer = state.peers.find(({ userId }) => userId === tile.userId);
   const feed = peer ?? state.self;
+  const isSpeaking = useSpeakerIds().includes(tile.userId);
   const name = call.call.names[tile.userId] ?? '';
   const label = peer ? name : t('calls.you');
 
@@ -28,7 +30,7 @@ export function FeedThumbnail({ tile }: { tile: Tile }): ReactNode {
         styles.thumbnail,
         { top: tile.y, width: tile.width, height: tile.height, borderRadius: tile.radius },
         !feed.frameSize && styles.withoutVideo,
-        peer?.speaking && styles.speaking,
+        isSpeaking && styles.speaking,
       ]}
     >
       {!feed.frameSize && <Avatar name={name} />}

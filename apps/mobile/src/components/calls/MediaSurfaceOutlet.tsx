@@ -1,12 +1,10 @@
-import type { Tile } from '@nearhand/shared/calls';
+import type { MediaSession, Tile } from '@nearhand/shared/calls';
 import { useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCallMedia } from '../../hooks/calls/useCallMedia';
 import { SurfaceHost } from './SurfacePortal';
 
 /** Fills its parent with the call's video, laid out as `tiles`. The most recently mounted outlet gets the video. */
-export function MediaSurfaceOutlet({ tiles }: { tiles: Tile[] }): ReactNode {
-  const { session } = useCallMedia();
+export function MediaSurfaceOutlet({ session, tiles }: { session: MediaSession; tiles: Tile[] }): ReactNode {
   const tilesJson = JSON.stringify(tiles);
   useLayoutEffect(
     () => void session.setTiles(JSON.parse(tilesJson) as Tile[]).catch(console.warn),

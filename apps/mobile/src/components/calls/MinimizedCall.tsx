@@ -24,7 +24,7 @@ function CallWindow(): ReactNode {
   const { t } = useTranslation();
   const { direction } = useTheme();
   const styles = useStyles();
-  const { call, state, mainFeedId } = useCallMedia();
+  const { call, session, state, mainFeedId } = useCallMedia();
   const feeds = getJoinedFeeds(state);
   const { tiles } = computeStageLayout(
     { ...VIDEO_SIZE, thumbnailsTop: null, direction },
@@ -42,7 +42,7 @@ function CallWindow(): ReactNode {
       onPress={() => navigationRef.navigate('Call', { callId: call.call.id }, { pop: true })}
     >
       <View style={styles.video}>
-        <MediaSurfaceOutlet tiles={tiles} />
+        <MediaSurfaceOutlet session={session} tiles={tiles} />
         {!hasVideo && <Avatar name={call.call.names[mainFeedId]} />}
       </View>
       <Row gap="xs" style={styles.caption}>

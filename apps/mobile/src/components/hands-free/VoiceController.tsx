@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { useOptionalCallMedia } from '../../hooks/calls/useCallMedia';
+import { useSpeakerIds } from '../../hooks/calls/useSpeakerIds';
 import { useScreenAwake } from '../../hooks/calls/useScreenAwake';
 import { useLandscapeLock } from '../../hooks/hands-free/useLandscapeLock';
 import { usePreferences } from '../../hooks/usePreferences';
@@ -35,7 +35,7 @@ function VoiceBar(): ReactNode {
 export function VoiceController(): ReactNode {
   const [{ language }] = usePreferences();
   const hasHeadsetLayout = useHandsFreeScreen(useCurrentScreen()) !== undefined;
-  const isRemoteSpeaking = useOptionalCallMedia()?.state.peers.some(({ speaking }) => speaking) ?? false;
+  const isRemoteSpeaking = useSpeakerIds().length > 0;
   useScreenAwake();
   useLandscapeLock(hasHeadsetLayout);
 

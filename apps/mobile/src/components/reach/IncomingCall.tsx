@@ -28,6 +28,8 @@ export function IncomingCall({ current: { call, others } }: { current: CurrentCa
 
   useEffect(() => Keyboard.dismiss(), []);
 
+  // `AcceptedCall` takes over while the acceptance is in progress.
+  if (accept.busy) return null;
   return (
     <TopmostOverlay label={t('reach.incoming.title')}>
       <AppStatusBar style="light" />
@@ -81,7 +83,6 @@ export function IncomingCall({ current: { call, others } }: { current: CurrentCa
               tone="error"
               icon="phone-hangup"
               label={t('reach.incoming.decline')}
-              disabled={accept.busy}
               onPress={declineCall}
               style={styles.action}
             />
@@ -92,7 +93,6 @@ export function IncomingCall({ current: { call, others } }: { current: CurrentCa
               tone="success"
               icon="video"
               label={t('reach.incoming.accept')}
-              busy={accept.busy}
               onPress={accept.run}
               style={styles.action}
             />

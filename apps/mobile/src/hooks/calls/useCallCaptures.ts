@@ -1,37 +1,20 @@
-import { MAX_RECORDING_DURATION_MS, subscribeToTopic, type MediaSession } from '@nearhand/shared/calls';
+import { MAX_RECORDING_DURATION_MS, subscribeToTopic } from '@nearhand/shared/calls';
 import { AppError } from '@nearhand/shared/core';
-import type { CaptureContext } from '@nearhand/shared/offline';
-import type { Call } from '@nearhand/shared/reach';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { buildCaptureContext } from '../../services/calls/capture-context';
 import { i18n } from '../../services/i18n';
-import { deleteTemporaryFile } from '../../services/offline/local-files';
 import { showError, showToast } from '../../services/toast';
+import { useBeforeSignOut } from '../accounts/useSignOut';
 import { useCapture } from '../offline/useCapture';
 import { useAction } from '../useAction';
 import type { CallControls, CallMedia, RemoteStill } from './useCallMedia';
+import { useSaveRecording } from './useSaveRecording';
 
 const CAPTURE_TOPIC = 'capture';
 
 export type CaptureSource = Pick<CallMedia, 'call' | 'session' | 'state' | 'mainFeedId'>;
 type CallCaptures = Pick<CallControls, 'takePhoto' | 'setRecording'> &
   Pick<CallMedia, 'remoteStill' | 'dismissRemoteStill'>;
-
-function buildCaptureContext({ id, assetId, assetTag, runId }: Call): CaptureContext {
-  return { callId: id, assetId, runId, label: [i18n.t('calls.title'), assetTag].filter(Boolean).join(' · ') };
-}
-
-/** Returns a function that stops `session`'s recording, if there is one, and queues it as a capture of `call`. */
-export function useSaveRecording(): (session: MediaSession, call: Call) => Promise<void> {
-  const { addCapture } = useCapture();
-  return async (session, call) => {
-    if (!session.getState().self.recording) return;
-    const recording = await session.stopRecording();
-    if (!recording) throw new AppError('aborted', 'calls.capture.emptyRecording');
-    await addCapture(recording, buildCaptureContext(call));
-    deleteTemporaryFile(recording);
-    showToast('success', i18n.t('calls.capture.recordingSaved'));
-  };
-}
 
 /** Takes the call's photos and recordings, and announces each to the other participants. */
 export function useCallCaptures(source: CaptureSource | null): CallCaptures {
@@ -69,6 +52,8 @@ export function useCallCaptures(source: CaptureSource | null): CallCaptures {
     await source.session.startRecording();
     await source.session.send(CAPTURE_TOPIC, 'recording');
   }
+
+  useBeforeSignOut(() => setRecording(false));
 
   const handleCaptureNotice = useEffectEvent((type: unknown, senderId: string) => {
     if (type !== 'photo' && type !== 'recording') return;

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect } from 'react';
 import { createMessagesSource, sendMessage, type ListedMessage } from '../../services/reach/messages.api';
 import { showToast } from '../../services/toast';
 import { useOnNewItem } from '../reach/useOnNewItem';
@@ -6,6 +6,9 @@ import { useMember } from '../useMember';
 import { usePaged, type Paged } from '../usePaged';
 
 const MESSAGE_PAGE_SIZE = 50;
+
+/** By call ID. Outside React, because minimising the call unmounts its screen. */
+const lastReadTimes = new Map<string, number>();
 
 interface CallChat {
   /** Newest first. */
@@ -25,9 +28,10 @@ export function useCallChat(callId: string): CallChat {
 export function useUnreadChatCount(callId: string, isChatOpen: boolean, openChat: () => void): number {
   const member = useMember();
   const received = useCallChat(callId).messages.data?.filter(({ senderId }) => senderId !== member.id);
-  const latest = received?.[0];
-  const [readUpTo, setReadUpTo] = useState(0);
-  if (isChatOpen && latest && latest.sentAt > readUpTo) setReadUpTo(latest.sentAt);
+  const latestSentAt = received?.[0]?.sentAt;
+  useEffect(() => {
+    if (isChatOpen && latestSentAt) lastReadTimes.set(callId, latestSentAt);
+  }, [callId, isChatOpen, latestSentAt]);
 
   useOnNewItem(
     received,
@@ -37,5 +41,6 @@ export function useUnreadChatCount(callId: string, isChatOpen: boolean, openChat
     },
   );
 
-  return received?.filter(({ sentAt }) => sentAt > readUpTo).length ?? 0;
+  if (isChatOpen) return 0;
+  return received?.filter(({ sentAt }) => sentAt > (lastReadTimes.get(callId) ?? 0)).length ?? 0;
 }

@@ -4,10 +4,8 @@ import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 import type { CallSession } from '../../services/calls/open-call-session';
 import { showError } from '../../services/toast';
-import { callAccepted } from '../../store/reach/call.actions';
-import { startListening } from '../../store/store';
 import { useCallActions } from '../reach/useCallActions';
-import { usePreferences } from '../usePreferences';
+import { useJoinSession } from './useJoinSession';
 
 /** Connects the call's state to its media session: the roster, joining, and the low-bandwidth flag. */
 export function useCallParticipation(
@@ -15,7 +13,6 @@ export function useCallParticipation(
   callSession: CallSession | null,
   state: MediaState | null,
 ): void {
-  const [preferences] = usePreferences();
   const { reportLowBandwidth } = useCallActions();
   const session = callSession?.session;
 
@@ -26,21 +23,11 @@ export function useCallParticipation(
     : '';
   useEffect(() => void session?.setRoster(rosterKey.split(',')).catch(showError), [session, rosterKey]);
 
-  const joinSession = useEffectEvent(({ session: joiningSession, initialDevices }: CallSession) => {
-    if (joiningSession.getState().self.joined) return;
-    const facing = call?.call.fieldId === call?.me.id ? 'environment' : 'user';
-    joiningSession.setLowBandwidth(preferences.lowBandwidth).catch(showError);
-    joiningSession.join({ ...initialDevices, facing }).catch(showError);
-  });
+  const joinSession = useEffectEvent(useJoinSession(call));
   const hasJoined = call !== null && call.phase !== 'incoming';
   useEffect(() => {
-    if (callSession && hasJoined) joinSession(callSession);
+    if (callSession && hasJoined) joinSession(callSession.session, callSession.initialDevices);
   }, [callSession, hasJoined]);
-  // Joining on the press lets the peers start sending while the reply is written and the call screen renders.
-  useEffect(() => {
-    if (!callSession) return undefined;
-    return startListening({ actionCreator: callAccepted, effect: () => joinSession(callSession) });
-  }, [callSession]);
 
   const isActive = call?.phase === 'active';
   const isLowBandwidth = state !== null && state.self.lowBandwidth !== 'off';

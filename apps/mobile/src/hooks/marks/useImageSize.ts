@@ -21,6 +21,7 @@ export function useImageSize(uri: string | null): ImageSizeResult {
     );
     return () => {
       isCurrent = false;
+      setResult(PENDING);
     };
   }, [uri]);
   return result;

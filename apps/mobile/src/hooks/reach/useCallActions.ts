@@ -14,10 +14,10 @@ import { invokeOperation } from '../../services/invoke-operation';
 import { updateParty, writeCall, writeReplies } from '../../services/reach/calls.api';
 import { createLiveCallsSource, type LiveCalls } from '../../services/reach/live-calls.api';
 import { showEmailStateToast } from '../../services/reach/request-toast';
-import { callAccepted } from '../../store/reach/call.actions';
 import { useConnection } from '../offline/useConnection';
 import { useMember } from '../useMember';
 import { useAppStore } from '../useStore';
+import { runBeforeAcceptCallbacks } from './useBeforeAccept';
 
 export interface CallActions {
   placeCall(plan: CallPlan): Promise<void>;
@@ -63,7 +63,9 @@ export function useCallActions(): CallActions {
         assertOnline();
         const current = getCurrentCall();
         if (current?.phase !== 'incoming') return;
-        store.dispatch(callAccepted());
+        await runBeforeAcceptCallbacks();
+        // The user can hang up, or the ring can end, while the callbacks run.
+        if (getCurrentCall()?.call.id !== current.call.id) return;
         try {
           await writeReplies(member, [{ to: current, status: 'joined' }]);
         } catch (error) {

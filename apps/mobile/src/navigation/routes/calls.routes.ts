@@ -10,6 +10,8 @@ export const callsRoutes: Routes<CallsParams> = {
     path: 'calls/:callId',
     title: 'calls.title',
     tab: 'Calls',
+    // The video is already on screen when an accepted call opens.
+    isInstant: true,
     load: async () => (await import('../../screens')).CallScreen,
   },
   CallSummary: {

@@ -1,11 +1,20 @@
 import { useForegroundService } from '@fishjam-cloud/react-native-webrtc';
-import { createIdleMediaState, type MediaEvents, type MediaState } from '@nearhand/shared/calls';
+import {
+  createIdleMediaState,
+  type MediaEvents,
+  type MediaState,
+  type PeerFeed,
+} from '@nearhand/shared/calls';
 import type { CurrentCall } from '@nearhand/shared/reach';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { createNanoEvents } from 'nanoevents';
 import { AppState, View } from 'react-native';
 import { renderSignedIn } from '../../__tests__/render-signed-in';
+import { useSignOut } from '../../hooks/accounts/useSignOut';
+import { useOptionalCallMedia, type CallMedia } from '../../hooks/calls/useCallMedia';
+import { runBeforeAcceptCallbacks } from '../../hooks/reach/useBeforeAccept';
 import { useCurrentCall } from '../../hooks/reach/useCurrentCall';
+import { signOut } from '../../services/accounts/session.api';
 import { openCallSession } from '../../services/calls/open-call-session';
 import { CallProvider } from './CallProvider';
 
@@ -29,13 +38,18 @@ jest.mock('../../hooks/useLive', () => ({
     data: source?.key.includes('remoteControlGrants') ? mockGrants : [],
   }),
 }));
-jest.mock('../../navigation/routes/calls.routes', () => ({
-  callsRoutes: { Call: { load: async () => null } },
-}));
+jest.mock('../../navigation/screen-cache', () => ({ preloadScreens: jest.fn() }));
+jest.mock('../../services/accounts/session.api', () => ({ signOut: jest.fn() }));
 jest.mock('../../services/calls/ice-settings.api', () => ({ getIceSettings: async () => ({}) }));
 jest.mock('../../services/calls/open-call-session', () => ({ openCallSession: jest.fn() }));
 jest.mock('../../services/offline/local-files', () => ({ deleteTemporaryFile: jest.fn() }));
 jest.mock('../../services/toast');
+
+let callMedia: CallMedia | null = null;
+function MediaProbe() {
+  callMedia = useOptionalCallMedia();
+  return null;
+}
 
 function buildCurrentCall(phase: CurrentCall['phase']) {
   const members = [
@@ -48,18 +62,30 @@ function buildCurrentCall(phase: CurrentCall['phase']) {
     fieldId: 'tech',
     names: { tech: 'Technician', expert: 'Expert' },
   };
-  return { phase, call, members, me: members[0], answeredAt: 0 } as unknown as CurrentCall;
+  return {
+    phase,
+    call,
+    members,
+    me: members[0],
+    others: members.slice(1),
+    answeredAt: 0,
+  } as unknown as CurrentCall;
 }
 
-async function renderCall(phase: CurrentCall['phase'], self: Partial<MediaState['self']> = {}) {
+async function renderCall(
+  phase: CurrentCall['phase'],
+  self: Partial<MediaState['self']> = {},
+  peers: Partial<PeerFeed>[] = [],
+) {
   const events = createNanoEvents<MediaEvents>();
   const idleState = createIdleMediaState('tech');
-  const state = { ...idleState, self: { ...idleState.self, ...self } };
+  const state = { ...idleState, self: { ...idleState.self, ...self }, peers };
   const createCommand = () => jest.fn().mockResolvedValue(undefined);
   const session = {
     getState: () => state,
     on: events.on.bind(events),
     join: createCommand(),
+    setCamera: createCommand(),
     setRoster: createCommand(),
     setTiles: createCommand(),
     setLowBandwidth: createCommand(),
@@ -78,10 +104,20 @@ async function renderCall(phase: CurrentCall['phase'], self: Partial<MediaState[
       }) as never,
   );
   jest.mocked(useCurrentCall).mockReturnValue(null);
-  renderSignedIn(<CallProvider />);
+  renderSignedIn(
+    <CallProvider>
+      <MediaProbe />
+    </CallProvider>,
+  );
   async function setPhase(newPhase: CurrentCall['phase'] | null) {
     jest.mocked(useCurrentCall).mockReturnValue(newPhase && buildCurrentCall(newPhase));
-    await act(async () => screen.rerender(<CallProvider />));
+    await act(async () =>
+      screen.rerender(
+        <CallProvider>
+          <MediaProbe />
+        </CallProvider>,
+      ),
+    );
   }
   await setPhase(phase);
   return { session, events, setPhase };
@@ -102,6 +138,30 @@ test('the technician joins with the rear camera on accepting', async () => {
   const { session, setPhase } = await renderCall('incoming');
   await setPhase('active');
   expect(session.join.mock.calls).toEqual([[{ facing: 'environment', camera: true, microphone: true }]]);
+});
+
+test('on Accept the camera opens only after the first frame', async () => {
+  const { session, events } = await renderCall('incoming', {}, [
+    { userId: 'expert', joined: true, video: 'screen', frameSize: null },
+  ]);
+  await act(async () => void runBeforeAcceptCallbacks());
+  expect(session.join).toHaveBeenCalledWith(expect.objectContaining({ camera: false, microphone: true }));
+  expect(session.setCamera).not.toHaveBeenCalled();
+
+  await act(async () =>
+    events.emit('state', {
+      peers: [{ userId: 'expert', frameSize: { width: 320, height: 180 } }],
+    } as MediaState),
+  );
+  expect(session.setCamera).toHaveBeenCalledWith(true);
+});
+
+test('a running recording is saved before signing out', async () => {
+  await renderCall('active', { recording: true });
+  await act(renderHook(useSignOut).result.current);
+  expect(mockAddCapture.mock.invocationCallOrder[0]).toBeLessThan(
+    jest.mocked(signOut).mock.invocationCallOrder[0]!,
+  );
 });
 
 test('the foreground service covers only the devices that opened', async () => {
@@ -127,6 +187,14 @@ test('a running recording is saved before the session closes', async () => {
     expect.objectContaining({ callId: 'call' }),
   );
   expect(mockAddCapture.mock.invocationCallOrder[0]).toBeLessThan(session.close.mock.invocationCallOrder[0]!);
+});
+
+test('the session stays open until a recording that is being saved has been queued', async () => {
+  const { session, setPhase } = await renderCall('active', { recording: true });
+  session.stopRecording.mockReturnValueOnce(new Promise(() => undefined));
+  await act(async () => void callMedia?.controls.setRecording(false));
+  await setPhase(null);
+  expect(session.close).not.toHaveBeenCalled();
 });
 
 test('a crashed web view is replaced and rejoins', async () => {

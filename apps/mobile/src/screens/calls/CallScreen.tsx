@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,7 +17,6 @@ import { AddParticipantSheet } from '../../components/reach/AddParticipantSheet'
 import { useUnreadChatCount } from '../../hooks/calls/useCallChat';
 import type { CallPanel } from '../../hooks/calls/useCallCommands';
 import { useCallMedia } from '../../hooks/calls/useCallMedia';
-import { useIsAwaitingFirstFrame } from '../../hooks/calls/useIsAwaitingFirstFrame';
 import { useCallWhiteboard } from '../../hooks/marks/useCallWhiteboard';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useGoBack } from '../../navigation/useGoBack';
@@ -38,8 +37,8 @@ function CallLayout(): ReactNode {
   const [isAnnotating, setIsAnnotating] = useState(false);
   const [isAddingParticipant, setIsAddingParticipant] = useState(false);
   const unreadCount = useUnreadChatCount(call.id, panel === 'chat', () => setPanel('chat'));
-  const isAwaitingFirstFrame = useIsAwaitingFirstFrame();
-  const isLive = phase === 'active' && !isAwaitingFirstFrame;
+  // Deferred, so that the video and its controls appear before the drawing tools.
+  const isLive = useDeferredValue(phase === 'active', false);
   const canDraw = isLive && !whiteboard.isOpen && !remoteStill && (isWide || isAnnotating);
 
   const minimizeButton = (
@@ -82,13 +81,7 @@ function CallLayout(): ReactNode {
         />
       </View>
       {isWide && (
-        <CallSidePanel
-          call={call}
-          panel={panel ?? 'job'}
-          unreadCount={unreadCount}
-          onChange={setPanel}
-          isDeferred={isAwaitingFirstFrame}
-        />
+        <CallSidePanel call={call} panel={panel ?? 'job'} unreadCount={unreadCount} onChange={setPanel} />
       )}
       {!isWide && panel && <CallPanelSheet call={call} panel={panel} onClose={() => setPanel(null)} />}
       <AddParticipantSheet visible={isAddingParticipant} onClose={() => setIsAddingParticipant(false)} />

@@ -67,7 +67,7 @@ function SummaryContent({ view, outcome }: { view: CallView; outcome: OutcomeDra
       <OutcomeCard outcome={outcome} canEdit={hasJoined} />
       <Card testID="call-summary-captures" title={t('calls.panels.captures')}>
         <CallCaptures callId={callId} emptyText={t('calls.summary.noCaptures')} />
-        <SaveAsKnowledgeButton callId={callId} />
+        {hasJoined && <SaveAsKnowledgeButton callId={callId} />}
       </Card>
       {hasJoined && <CallMarksSummary callId={callId} />}
       {hasJoined && (

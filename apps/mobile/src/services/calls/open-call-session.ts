@@ -1,5 +1,4 @@
 import type { User } from '@nearhand/shared/core';
-import { waitForPendingWrites } from 'firebase/firestore';
 import { getAppDependencies } from '../../config/dependencies';
 import { readDeviceChoices, type DeviceChoices } from '../../storage/calls/device-choices';
 import { generateId } from '../ids';
@@ -18,12 +17,10 @@ export async function openCallSession(
   member: Pick<User, 'id' | 'orgId'>,
   callId: string,
 ): Promise<CallSession> {
-  const { firebase, openMediaSession } = getAppDependencies();
+  const { openMediaSession } = getAppDependencies();
   const [iceSettings, initialDevices] = await Promise.all([
     getIceSettings(member.id),
     readDeviceChoices(callId),
-    // The rules deny every listener of a call until the host's call document has reached the server.
-    waitForPendingWrites(firebase.db),
   ]);
   const endpointId = generateId();
   const signalling = createSignalling(member.orgId, callId, endpointId);

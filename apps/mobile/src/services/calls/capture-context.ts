@@ -1,0 +1,7 @@
+import type { CaptureContext } from '@nearhand/shared/offline';
+import type { Call } from '@nearhand/shared/reach';
+import { i18n } from '../i18n';
+
+export function buildCaptureContext({ id, assetId, assetTag, runId }: Call): CaptureContext {
+  return { callId: id, assetId, runId, label: [i18n.t('calls.title'), assetTag].filter(Boolean).join(' · ') };
+}
