@@ -7,9 +7,9 @@ import { useAction } from '../../hooks/useAction';
 import { usePreferences } from '../../hooks/usePreferences';
 import { invokeOperation } from '../../services/invoke-operation';
 import { Button } from '../common/Button';
-import { FormField } from '../common/FormField';
 import { Notice } from '../common/Notice';
 import { AuthError } from './AuthError';
+import { OwnNameField } from './UserFields';
 
 const formSchema = acceptInvitation.input.pick({ name: true });
 
@@ -36,14 +36,7 @@ export function AcceptInvitationForm({ invitation }: AcceptInvitationFormProps):
         title={organisationName}
         text={t('accounts.enrollment.invitedAs', { inviterName, role: t(`common.roles.${role}`) })}
       />
-      <FormField
-        testID="member-name"
-        control={control}
-        name="name"
-        label={t('accounts.enrollment.yourName')}
-        autoComplete="name"
-        onSubmitEditing={() => accept.run()}
-      />
+      <OwnNameField control={control} name="name" onSubmitEditing={() => accept.run()} />
       <AuthError message={accept.error} />
       <Button
         testID="accept-invitation"

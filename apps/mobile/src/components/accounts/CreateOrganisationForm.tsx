@@ -10,6 +10,7 @@ import { Button } from '../common/Button';
 import { FormField } from '../common/FormField';
 import { Notice } from '../common/Notice';
 import { AuthError } from './AuthError';
+import { OwnNameField } from './UserFields';
 
 const formSchema = createOrganisation.input.omit({ language: true });
 
@@ -35,14 +36,7 @@ export function CreateOrganisationForm(): ReactNode {
         enterKeyHint="next"
         onSubmitEditing={() => setFocus('name')}
       />
-      <FormField
-        testID="member-name"
-        control={control}
-        name="name"
-        label={t('accounts.enrollment.yourName')}
-        autoComplete="name"
-        onSubmitEditing={() => create.run()}
-      />
+      <OwnNameField control={control} name="name" onSubmitEditing={() => create.run()} />
       <AuthError message={create.error} />
       <Button
         testID="create-organisation"

@@ -21,6 +21,7 @@ import { FormField } from '../common/FormField';
 import { Sheet } from '../common/Sheet';
 import { LanguageChips } from './LanguageChips';
 import { RoleField } from './RoleField';
+import { SkillsField } from './UserFields';
 
 const formSchema = inviteUsers.input
   .pick({ role: true, language: true })
@@ -103,13 +104,7 @@ export function InviteSheet({ onInvited, onClose }: InviteSheetProps): ReactNode
         name="role"
         render={({ field }) => <RoleField value={field.value} onChange={field.onChange} />}
       />
-      <FormField
-        testID="user-skills"
-        control={control}
-        name="skills"
-        label={t('accounts.skills')}
-        hint={t('accounts.skillsHint')}
-      />
+      <SkillsField control={control} name="skills" />
       <Field label={t('accounts.invite.language')}>
         <Controller
           control={control}

@@ -13,6 +13,7 @@ import { FormField } from '../common/FormField';
 import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
 import { RoleField } from './RoleField';
+import { SkillsField } from './UserFields';
 
 const formSchema = z.object({ name: nameSchema, skills: skillsTextSchema, role: roleSchema });
 
@@ -62,13 +63,7 @@ export function UserFormSheet({
           render={({ field }) => <RoleField value={field.value} onChange={field.onChange} />}
         />
       )}
-      <FormField
-        testID="user-skills"
-        control={control}
-        name="skills"
-        label={t('accounts.skills')}
-        hint={t('accounts.skillsHint')}
-      />
+      <SkillsField control={control} name="skills" />
       {children}
     </Sheet>
   );
