@@ -31,6 +31,10 @@ jest.mock('expo-camera', () => ({
 }));
 jest.mock('expo-image-picker');
 jest.mock('expo-location');
+jest.mock('../marks/PhotoMarkup', () => {
+  const { View } = require('react-native');
+  return { PhotoMarkup: (props: object) => <View testID="photo-markup" {...props} /> };
+});
 jest.mock('expo-image-manipulator', () => {
   const image = {
     width: 4000,
@@ -117,6 +121,18 @@ test('a photo that Android delivers after killing the app is queued with its ste
   jest.mocked(getPendingResultAsync).mockResolvedValue(createCameraResult('original'));
   await act(() => session.intake.recoverInterrupted());
   expect(getCaptures()).toMatchObject([{ ...CONTEXT, id: 'interrupted', uploadState: 'queued' }]);
+});
+
+// The rules accept a capture with a `callId` only from a participant of that call.
+test("a marked-up copy does not inherit the original's call", async () => {
+  const { session, getCaptures } = await renderStrip();
+  const createPhoto = () => createTemporaryFile('photo', 'photo.jpg', 'image/jpeg');
+  await act(() => session.intake.addCapture(createPhoto(), { ...CONTEXT, callId: 'call' }));
+  fireEvent.press(screen.getByTestId('capture-queued'));
+  await waitFor(() => expect(screen.getByTestId('mark-up-photo')).toBeEnabled());
+  fireEvent.press(screen.getByTestId('mark-up-photo'));
+  await act(() => screen.getByTestId('photo-markup').props.onSave(createPhoto()));
+  expect(getCaptures()).toMatchObject([{ callId: 'call' }, { ...CONTEXT, callId: null }]);
 });
 
 test('pressing "Failed, retry" uploads the capture again', async () => {

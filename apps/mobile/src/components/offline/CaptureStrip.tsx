@@ -79,7 +79,7 @@ export function CaptureStrip({ filter, context, types = ALL_CAPTURE_TYPES }: Cap
         <CaptureViewer
           captures={captures}
           capture={selected}
-          canMarkUp={context !== undefined}
+          markUpContext={context}
           onSelect={setSelectedId}
         />
       )}

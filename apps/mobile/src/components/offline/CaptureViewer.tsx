@@ -1,4 +1,4 @@
-import type { Capture } from '@nearhand/shared/offline';
+import type { Capture, CaptureContext } from '@nearhand/shared/offline';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -18,12 +18,13 @@ interface CaptureViewerProps {
   captures: Capture[];
   /** The element of `captures` to display. */
   capture: Capture;
-  canMarkUp: boolean;
+  /** The context of a marked-up copy. Without it a photo cannot be marked up. */
+  markUpContext?: CaptureContext;
   /** Called with null to close the viewer. */
   onSelect: (captureId: string | null) => void;
 }
 
-export function CaptureViewer({ captures, capture, canMarkUp, onSelect }: CaptureViewerProps): ReactNode {
+export function CaptureViewer({ captures, capture, markUpContext, onSelect }: CaptureViewerProps): ReactNode {
   const { t } = useTranslation();
   const iconColor = useTheme().colors.stage.text;
   const { formatDateTime } = useFormatters();
@@ -46,7 +47,9 @@ export function CaptureViewer({ captures, capture, canMarkUp, onSelect }: Captur
       actions={
         isFileAvailable && (
           <>
-            {canMarkUp && capture.type === 'photo' && <MarkUpButton photo={capture} />}
+            {markUpContext && capture.type === 'photo' && (
+              <MarkUpButton photo={capture} context={markUpContext} />
+            )}
             <IconButton
               icon="download"
               color={iconColor}

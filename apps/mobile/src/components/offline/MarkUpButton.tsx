@@ -1,4 +1,4 @@
-import type { Capture } from '@nearhand/shared/offline';
+import type { Capture, CaptureContext } from '@nearhand/shared/offline';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCapture } from '../../hooks/offline/useCapture';
@@ -7,8 +7,8 @@ import { useTheme } from '../../theme';
 import { IconButton } from '../common/IconButton';
 import { PhotoMarkup } from '../marks/PhotoMarkup';
 
-/** Saves a marked-up copy of `photo` as a new capture with the same context. The original is unchanged. */
-export function MarkUpButton({ photo }: { photo: Capture }): ReactNode {
+/** Saves a marked-up copy of `photo` as a new capture in `context`. The original is unchanged. */
+export function MarkUpButton({ photo, context }: { photo: Capture; context: CaptureContext }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { addCapture } = useCapture();
@@ -28,7 +28,7 @@ export function MarkUpButton({ photo }: { photo: Capture }): ReactNode {
       {openedUri !== undefined && (
         <PhotoMarkup
           uri={uri ?? openedUri}
-          onSave={(file) => addCapture(file, photo)}
+          onSave={(file) => addCapture(file, context)}
           onClose={() => setOpenedUri(undefined)}
         />
       )}
