@@ -6,28 +6,46 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
-const TESTS = ['**/*.test.*', '**/__tests__/**', 'test/**'];
+const TESTS = ['**/*.test.{ts,tsx}', '**/__tests__/**', 'test/**'];
 
-const above = (message, ...names) => ({
-  regex: `^(@nearhand/|(\\.\\./)+(apps/|packages/)?)(${names.join('|')})(/|$)`,
-  message,
+const APP_SOURCE = 'apps/mobile/src';
+
+/** No file in `target` may import a file in `from`. Imports run dev, test → apps → media, recognition → shared. */
+const IMPORT_ZONES = [
+  {
+    target: ['apps', 'packages'],
+    from: ['dev', 'test'],
+    message: 'Shipped code never imports dev/ or test/.',
+  },
+  { target: 'packages', from: 'apps', message: 'Packages know nothing of the apps.' },
+  { target: ['packages/shared', 'packages/recognition'], from: 'packages/media' },
+  { target: ['packages/shared', 'packages/media'], from: 'packages/recognition' },
+  { target: 'apps/mobile', from: 'apps/functions' },
+  { target: 'apps/functions', from: 'apps/mobile' },
+  {
+    target: [APP_SOURCE, 'apps/functions/src'],
+    from: 'packages/media',
+    message: 'An app knows only the interfaces; its entry point passes in an implementation.',
+  },
+  {
+    target: ['services', 'storage', 'store'].map((name) => `${APP_SOURCE}/${name}`),
+    from: ['components', 'hooks', 'navigation', 'providers', 'screens'].map(
+      (name) => `${APP_SOURCE}/${name}`,
+    ),
+    message: 'The data layers know nothing of the user interface.',
+  },
+];
+
+const restrictPackages = (regex, message) => ({
+  'no-restricted-imports': ['error', { patterns: [{ regex, message }] }],
 });
-const NO_DEV = above('Shipped code never imports dev/ or test/.', 'dev', 'test');
-const NO_APPS = above('Packages know nothing of the apps.', 'mobile', 'functions');
-const NO_REACT = {
-  regex: '^(react|react-native|expo|firebase)($|[-/])',
-  message: 'Shared code runs on the phone, in the browser and on the server.',
-};
-const NO_FIREBASE = { regex: '^firebase($|/)', message: 'Only services/ talks to Firebase.' };
-const NO_MEDIA = {
-  regex: '^@nearhand/media',
-  message: 'The app knows only the interfaces; an entry point hands a version in.',
-};
 
-const importsOf = (files, ...patterns) => ({
-  files,
-  ignores: TESTS,
-  rules: { 'no-restricted-imports': ['error', { patterns: [NO_DEV, ...patterns] }] },
+const createResolverSettings = (platform) => ({
+  'import-x/resolver-next': [
+    createTypeScriptImportResolver({ extensions: ['.ts', '.tsx', `.${platform}.ts`, `.${platform}.tsx`] }),
+  ],
+  // The plugin caches resolved imports by its serializable settings, which do not include the resolver.
+  platform,
 });
 
 export default defineConfig(
@@ -44,12 +62,7 @@ export default defineConfig(
   {
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
     plugins: { 'import-x': importX },
-    settings: {
-      'import-x/extensions': ['.ts', '.tsx'],
-      'import-x/resolver-next': [
-        createTypeScriptImportResolver({ extensions: ['.ts', '.tsx', '.web.ts', '.web.tsx'] }),
-      ],
-    },
+    settings: { 'import-x/extensions': ['.ts', '.tsx'], ...createResolverSettings('web') },
     rules: {
       eqeqeq: ['error', 'smart'],
       'max-lines': ['error', 450],
@@ -76,14 +89,25 @@ export default defineConfig(
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
-
-  // Imports run one way: dev, test → apps → media, recognition → shared.
-  importsOf(['apps/**']),
-  importsOf(['apps/functions/src/**', 'apps/mobile/src/**'], NO_MEDIA, NO_FIREBASE),
-  importsOf(['apps/mobile/src/services/**'], NO_MEDIA),
-  importsOf(['packages/**'], NO_APPS),
-  importsOf(['packages/shared/**'], NO_APPS, NO_REACT, {
-    regex: '^@nearhand/(media|recognition)',
-    message: 'Shared code is the bottom layer.',
-  }),
+  { files: ['**/*.native.{ts,tsx}'], settings: createResolverSettings('native') },
+  {
+    files: ['apps/**', 'packages/**'],
+    ignores: TESTS,
+    rules: {
+      'import-x/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: IMPORT_ZONES }],
+    },
+  },
+  {
+    files: [`${APP_SOURCE}/**`, 'apps/functions/src/**'],
+    ignores: [...TESTS, `${APP_SOURCE}/services/**`],
+    rules: restrictPackages('^@?firebase($|/)', "Only the app's services/ uses the Firebase client SDK."),
+  },
+  {
+    files: ['packages/shared/**'],
+    ignores: TESTS,
+    rules: restrictPackages(
+      '^(node:|@?(react|expo|firebase)($|[-/]))',
+      'Shared code runs on the phone, in the browser and on the server.',
+    ),
+  },
 );
