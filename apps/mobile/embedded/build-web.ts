@@ -6,6 +6,7 @@ const projectDirectory = join(__dirname, '..');
 const outputDirectory = join(projectDirectory, 'dist/web');
 
 console.log('Building the web app…');
-void exportWebApp(projectDirectory, outputDirectory, TREE_SHAKING_ENV).then(() =>
+// Metro caches modules with the `EXPO_PUBLIC_` settings inlined, so its cache may hold an earlier build's settings.
+void exportWebApp(projectDirectory, outputDirectory, TREE_SHAKING_ENV, ['--clear']).then(() =>
   console.log(`Built ${outputDirectory}`),
 );
