@@ -1,5 +1,10 @@
 import { COMMAND_DECODER_OPTIONS, createCommandListener } from '@nearhand/recognition/speech';
-import { loadNodeSpeechEngine, loadNodeVoiceDetector, readAudio } from '@nearhand/recognition/speech-node';
+import {
+  buildModelArchive,
+  loadNodeSpeechEngine,
+  loadNodeVoiceDetector,
+  readAudio,
+} from '@nearhand/recognition/speech-node';
 import { interpretTranscript, listCommandPhrases, type Vocabulary } from '@nearhand/shared/hands-free';
 
 /** Every command of every screen at once, which is stricter than any single screen. */
@@ -10,7 +15,7 @@ const VOCABULARY: Vocabulary = {
 };
 
 export async function probeFile(file: string): Promise<{ heard: string[] }> {
-  const engine = await loadNodeSpeechEngine(COMMAND_DECODER_OPTIONS);
+  const engine = await loadNodeSpeechEngine(await buildModelArchive(COMMAND_DECODER_OPTIONS));
   try {
     const listener = await createCommandListener(engine, await loadNodeVoiceDetector());
     const heard: string[] = [];

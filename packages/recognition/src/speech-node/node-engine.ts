@@ -4,7 +4,7 @@ import { createRequire } from 'node:module';
 import { pathToFileURL } from 'node:url';
 import { Worker } from 'node:worker_threads';
 import { loadSpeechEngine, type EngineWorker, type SpeechEngine } from '../speech';
-import { buildModelArchive, getSpeechFilePaths } from './model-files';
+import { getSpeechFilePaths } from './model-files';
 
 /**
  * Provides the web worker globals that the Vosk worker uses, then posts blob URLs for its two files.
@@ -28,14 +28,14 @@ parentPort.postMessage({
 });`;
 
 /** Starts the engine in a worker thread, which keeps the process alive until `close()` is called. */
-export async function loadNodeSpeechEngine(decoderOptions?: readonly string[]): Promise<SpeechEngine> {
+export async function loadNodeSpeechEngine(modelArchive: Uint8Array): Promise<SpeechEngine> {
   const { engineWorker, engineWasm } = getSpeechFilePaths();
   const thread = new Worker(new URL(`data:text/javascript,${encodeURIComponent(WORKER_SOURCE)}`), {
     execArgv: [],
     workerData: {
       engineWorkerUrl: pathToFileURL(engineWorker).href,
       indexedDbUrl: pathToFileURL(createRequire(import.meta.url).resolve('fake-indexeddb/auto')).href,
-      model: new Blob([Buffer.from(await buildModelArchive(decoderOptions))]),
+      model: new Blob([Buffer.from(modelArchive)]),
       wasm: new Blob([await readFile(engineWasm)], { type: 'application/wasm' }),
     },
   });

@@ -17,10 +17,7 @@ async function transcribeVideo(video: VideoFile, onProgress: ProgressListener): 
   return withTemporaryDirectory(async (directory) => {
     const audioPath = join(directory, 'audio.wav');
     await extractAudio(video, audioPath, SAMPLE_RATE);
-    const words = await transcribeAudio(audioPath, (positionSec) =>
-      onProgress(Math.min(1, positionSec / video.durationSec)),
-    );
-    return buildTranscriptLines(words);
+    return buildTranscriptLines(await transcribeAudio(audioPath, onProgress));
   });
 }
 
