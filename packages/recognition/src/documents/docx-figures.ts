@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { getNodeText, parseDocumentTree, type WordNode } from './docx-tree';
 import { resizeToJpeg } from './images';
+import { locateSteps } from './locate-steps';
 
 /** A figure belongs to a step if it is at most this many paragraphs after it. */
 const MAX_FIGURE_DISTANCE = 3;
@@ -9,13 +10,6 @@ function findDescendants(nodes: readonly WordNode[], types: string[]): WordNode[
   return nodes.flatMap((node) =>
     types.includes(node.type) ? [node] : findDescendants(node.children ?? [], types),
   );
-}
-
-function toComparableText(text: string): string {
-  return text
-    .normalize()
-    .toLowerCase()
-    .replace(/[^\p{L}\p{N}]/gu, '');
 }
 
 /** Returns null for a vector, linked or corrupt image, since a step is still useful without its figure. */
@@ -27,21 +21,6 @@ async function renderFigure(image: WordNode | undefined, maxSidePixels: number):
   }
 }
 
-/** The paragraph index of each title. Procedures often share their first steps, so the tightest run is chosen. */
-function locateSteps(paragraphTexts: readonly string[], titles: readonly string[]): number[] {
-  let endIndex = -1;
-  for (const title of titles) {
-    const startIndex = endIndex;
-    endIndex = paragraphTexts.findIndex((text, index) => index >= startIndex && text.includes(title));
-  }
-  const indexes: number[] = [];
-  for (const title of titles.toReversed()) {
-    const maxIndex = indexes[0] ?? endIndex;
-    indexes.unshift(paragraphTexts.findLastIndex((text, index) => index <= maxIndex && text.includes(title)));
-  }
-  return indexes;
-}
-
 /** For each of `stepTitles`, a JPEG of the figure that follows that step in the DOCX file, or null. */
 export async function renderDocxFigures(
   path: string,
@@ -50,10 +29,7 @@ export async function renderDocxFigures(
 ): Promise<(Uint8Array | null)[]> {
   // mammoth lifts a legacy (VML) image out of its paragraph.
   const paragraphs = findDescendants(await parseDocumentTree(await readFile(path)), ['paragraph', 'image']);
-  const stepIndexes = locateSteps(
-    paragraphs.map(getNodeText).map(toComparableText),
-    stepTitles.map(toComparableText),
-  );
+  const stepIndexes = locateSteps(paragraphs.map(getNodeText), stepTitles);
   const figures: (Uint8Array | null)[] = [];
   for (const [stepIndex, startIndex] of stepIndexes.entries()) {
     const endIndex = Math.min(stepIndexes[stepIndex + 1] ?? Infinity, startIndex + MAX_FIGURE_DISTANCE + 1);

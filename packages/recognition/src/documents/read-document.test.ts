@@ -5,10 +5,10 @@ import { PDFDocument, PDFHexString } from 'pdf-lib';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { withTemporaryDirectory } from '../uploads';
-import { readDocument, renderDocxFigures, renderPages } from '.';
+import { readDocument, renderDocxFigures, renderExcerpts, renderPages } from '.';
 
 type Format = Parameters<typeof readDocument>[1];
-type PositionedText = [text: string, x: number, y: number];
+type PositionedText = [text: string, x: number, y: number, size?: number];
 
 function withFile<Result>(content: Uint8Array | string, action: (path: string) => Promise<Result>) {
   return withTemporaryDirectory(async (directory) => {
@@ -26,7 +26,7 @@ async function buildPdf(...pages: PositionedText[][]) {
   const pdf = await PDFDocument.create();
   for (const texts of pages) {
     const page = pdf.addPage([600, 800]);
-    for (const [text, x, y] of texts) page.drawText(text, { x, y, size: 12 });
+    for (const [text, x, y, size = 12] of texts) page.drawText(text, { x, y, size });
   }
   return pdf.save();
 }
@@ -101,6 +101,14 @@ describe('PDF', () => {
     expect(await readTexts(pdf, 'pdf')).toEqual(['If it is worn, go to step 6.']);
   });
 
+  test('a footnote mark does not become a digit of the number before it', async () => {
+    const pdf = await buildPdf([
+      ['150', 50, 700],
+      ['1', 70, 704, 8],
+    ]);
+    expect(await readTexts(pdf, 'pdf')).toEqual(['150¹']);
+  });
+
   test('a page without a text layer is read by OCR', async () => {
     const images = await withFile(await buildPdf([['Remove the coupling guard.', 50, 700]]), (path) =>
       renderPages(path, 'pdf', [1], 1600),
@@ -120,6 +128,53 @@ test('a DOCX list gets the numbers that Word displays', async () => {
     '1. Stop the pump.',
     '2. Close the valve.',
   ]);
+});
+
+const buildRun = (text: string, properties = '') =>
+  `<w:r><w:rPr>${properties}</w:rPr><w:t>${text}</w:t></w:r>`;
+const SUPERSCRIPT = '<w:vertAlign w:val="superscript"/>';
+
+test.each([
+  ['struck-out text is omitted', buildRun('180', '<w:strike/>') + buildRun('150'), '150'],
+  ['a footnote mark stays raised', buildRun('150') + buildRun('1', SUPERSCRIPT), '150¹'],
+  [
+    'a raised zero before C is a degree sign',
+    buildRun('70') + buildRun('0', SUPERSCRIPT) + buildRun('C'),
+    '70°C',
+  ],
+  [
+    'a cross-reference keeps its number',
+    `<w:fldSimple w:instr="REF a">${buildRun('\u200e5')}</w:fldSimple>`,
+    '5',
+  ],
+  [
+    'a non-breaking hyphen is a hyphen',
+    `${buildRun('6205')}<w:r><w:noBreakHyphen/></w:r>${buildRun('2RS')}`,
+    '6205-2RS',
+  ],
+])('in a DOCX file, %s', async (_name, runs, expected) => {
+  const docx = buildDocx([`</w:t></w:r>${runs}<w:r><w:t>`]);
+  expect(await readTexts(docx, 'docx')).toEqual([`1. ${expected}`]);
+});
+
+test('an excerpt is rendered for each step that occurs in the text', async () => {
+  const passages = [{ text: '1. Stop the pump.', isHeading: false, page: 1, startSec: null }];
+  expect(await renderExcerpts(passages, ['Stop the pump', 'Close the valve'])).toEqual([
+    expect.any(Uint8Array),
+    null,
+  ]);
+});
+
+test.each([
+  ['before a unit', '1. Tighten to 45\nNm.'],
+  ['before a tolerance', '1. Set 2.5\n± 0.2 bar.'],
+  ['before a step number', '1. If it is dry, go to step\n5. Otherwise wipe it.'],
+])('a text line that is wrapped %s is joined', async (_name, text) => {
+  expect(await readTexts(text, 'text')).toEqual([text.replace('\n', ' ')]);
+});
+
+test('equally indented text lines stay separate', async () => {
+  expect(await readTexts('  Model: GX 90\n  OIL CHANGE', 'text')).toEqual(['Model: GX 90', 'OIL CHANGE']);
 });
 
 test('a DOCX figure is assigned to the step before it', async () => {

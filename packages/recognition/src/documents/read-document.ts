@@ -6,6 +6,7 @@ import {
   type FileFormat,
   type Passage,
 } from '@nearhand/shared/knowledge';
+import { normalizeTypography } from '../procedures/typography';
 import { validateUpload } from '../uploads';
 import { buildPassages } from './paragraphs';
 import { readDocx } from './read-docx';
@@ -68,7 +69,7 @@ export async function readDocument(
     throw new UnreadableFileError('tooMuchText');
   }
   const passages = content.passages.flatMap((passage) =>
-    (passage.text.normalize().match(PASSAGE_SEGMENT) ?? []).map((text) => ({
+    (normalizeTypography(passage.text).match(PASSAGE_SEGMENT) ?? []).map((text) => ({
       ...passage,
       text: text.trim(),
     })),

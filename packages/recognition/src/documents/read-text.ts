@@ -1,9 +1,12 @@
 import { UnreadableFileError, type Passage } from '@nearhand/shared/knowledge';
 import { decodeText } from '@nearhand/shared/tables';
 import { isWarning, parseListMarker } from '../procedures/markers';
+import { UNIT } from '../procedures/quantities';
 import { paginateBlocks, type Block } from './paginate';
 
 const MARKDOWN_HEADING = /^#+\s/;
+const MARKDOWN_BOLD = /\*\*([^*]+)\*\*/g;
+const LEADING_UNIT = new RegExp(`^${UNIT}`, 'iu');
 
 function decodeTextFile(bytes: Uint8Array): string {
   try {
@@ -13,9 +16,11 @@ function decodeTextFile(bytes: Uint8Array): string {
   }
 }
 
-/** Whether `line` continues a hard-wrapped paragraph. */
-function isWrappedLine(line: string): boolean {
-  return /^\s|^[\p{Ll}\d(]/u.test(line) && !parseListMarker(line) && !isWarning(line.trim());
+/** Whether the trimmed `line` continues the hard-wrapped `paragraph`. */
+function isWrappedLine(line: string, paragraph: string, isIndented: boolean): boolean {
+  if (/\b(?:to|with|at|from) step$/i.test(paragraph) && /^\d/.test(line)) return true;
+  if (parseListMarker(line) || isWarning(line)) return false;
+  return isIndented || /^[\p{Ll}\d(±+−-]/u.test(line) || (/\d$/.test(paragraph) && LEADING_UNIT.test(line));
 }
 
 export function readText(bytes: Uint8Array): Passage[] {
@@ -23,15 +28,22 @@ export function readText(bytes: Uint8Array): Passage[] {
   if (content.includes('\0')) throw new UnreadableFileError('mislabelled');
   const blocks: Block[] = [];
   let currentBlock: Block | null = null;
+  let blockIndent = 0;
   for (const line of content.split(/\r\n?|\n/)) {
-    const text = line.trim();
+    const text = line.trim().replace(MARKDOWN_BOLD, '$1');
+    const indent = line.search(/\S/);
     const isPageStart = line.includes('\f');
     const isUnderline = /^[=-]{3,}$/.test(text);
     if (currentBlock && isUnderline) currentBlock.isHeading = true;
 
     if (isUnderline || (!text && !isPageStart)) {
       currentBlock = null;
-    } else if (currentBlock && !currentBlock.isHeading && !isPageStart && isWrappedLine(line)) {
+    } else if (
+      currentBlock &&
+      !currentBlock.isHeading &&
+      !isPageStart &&
+      isWrappedLine(text, currentBlock.text, indent > blockIndent)
+    ) {
       currentBlock.text += ` ${text}`;
     } else {
       currentBlock = {
@@ -39,6 +51,7 @@ export function readText(bytes: Uint8Array): Passage[] {
         isHeading: MARKDOWN_HEADING.test(text),
         isPageStart,
       };
+      blockIndent = indent;
       blocks.push(currentBlock);
     }
   }

@@ -1,4 +1,5 @@
 import { parseListMarker } from '../procedures/markers';
+import { toSuperscript } from '../procedures/typography';
 import type { Line, Span } from './layout.types';
 
 const MIN_PROSE_LENGTH = 22;
@@ -20,10 +21,19 @@ function isRightToLeft(spans: readonly Span[]): boolean {
   return (text.match(/[\p{sc=Arabic}\p{sc=Hebrew}]/gu)?.length ?? 0) > (text.match(/[a-z]/gi)?.length ?? 0);
 }
 
+function isSuperscript(span: Span, base: Span): boolean {
+  return (
+    /^(?:\d{1,2}|o)$/i.test(span.text) &&
+    span.size < 0.8 * base.size &&
+    span.middle < base.middle - 0.1 * base.size
+  );
+}
+
 function joinSpans(left: Span, right: Span, isReversed: boolean): Span {
   const separator = right.left - left.right > 0.12 * right.size ? ' ' : '';
   const longer = left.text.length >= right.text.length ? left : right;
-  const text = isReversed ? right.text + separator + left.text : left.text + separator + right.text;
+  const rightText = !separator && isSuperscript(right, left) ? toSuperscript(right.text) : right.text;
+  const text = isReversed ? right.text + separator + left.text : left.text + separator + rightText;
   return { ...longer, text, left: left.left, right: Math.max(left.right, right.right) };
 }
 

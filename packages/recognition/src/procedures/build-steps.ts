@@ -11,6 +11,7 @@ import { findBounds, findLimit, type Limit } from './limits';
 import { isWarning } from './markers';
 import { UNIT, parseUnit } from './quantities';
 import { splitSentences, truncateAtWord, truncateToTitle } from './sentences';
+import { normalizeTypography } from './typography';
 
 /** The unparsed text of a step. */
 export interface SourceStep extends SourceLocation {
@@ -108,7 +109,11 @@ function buildStep(
   sources: readonly SourceStep[],
   mark: DecimalMark | null,
 ): SuggestedStep {
-  const sentences = source.paragraphs.flatMap(splitSentences).filter((sentence) => !isWarning(sentence));
+  // An author's corrections have not been normalised by the importer.
+  const sentences = source.paragraphs
+    .map(normalizeTypography)
+    .flatMap(splitSentences)
+    .filter((sentence) => !isWarning(sentence));
   const limit = findStepLimit(sentences, mark);
   let logic: StepLogic = { input: inferInput(sentences, limit, mark), branches: [], question: '' };
   let next = index + 1 < sources.length ? index + 2 : null;

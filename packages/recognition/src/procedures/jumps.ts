@@ -1,5 +1,6 @@
 import type { Condition, DecimalMark } from '@nearhand/shared/instructions';
 import { findBounds, findRange, type Limit } from './limits';
+import { normalizeLabel } from './markers';
 import { NUMBER, UNIT, parseUnit, parseValue } from './quantities';
 
 /** An unparsed "If … go to step 6". */
@@ -28,7 +29,7 @@ export function findJumps(sentence: string): Jump[] {
     // "Unless" negates the clause. No branch is generated; the sentence remains in the body for the author.
     if (conjunction?.toLowerCase() === 'unless') return [];
     const target = match.groups?.label ?? match.groups?.number;
-    return [{ clause: clause?.trim() ?? null, target: target?.toLowerCase() ?? null }];
+    return [{ clause: clause?.trim() ?? null, target: target ? normalizeLabel(target) : null }];
   });
 }
 

@@ -45,7 +45,7 @@ const TRAILING_BOUND = compilePattern(
   String.raw`(?<digits>${NUMBER})\s*(?<unit>${UNIT})\s*\(?(?:(?<atMost>or (?:less|lower|below|under)|max(?:imum)?)|(?<atLeast>or (?:more|higher|greater|above|over)|min(?:imum)?))\b(?! than|[\s.:]*\d)`,
 );
 const OPERATORS_BY_GROUP = Object.entries<Operator>({ atMost: '≤', atLeast: '≥', below: '<', above: '>' });
-const NEGATION = /(?:\b(?:not|no|never|cannot)|n't)\s+(?:\p{L}+\s+){0,5}$/iu;
+const NEGATION = /(?:\b(?:not|no|never|cannot)|\b\w+n't)\s+(?:\p{L}+\s+){0,5}$/iu;
 const NEGATED_OPERATORS: Record<Operator, Operator> = {
   '<': '≥',
   '≤': '>',

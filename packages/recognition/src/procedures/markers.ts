@@ -24,6 +24,11 @@ const STYLES = [
   { style: 'bullet', isUnambiguous: true, pattern: /^(?:[•●▪■◦►☐]\s*|[*–-]\s+)()(?=\p{L})/u },
 ];
 
+/** "Step 05" and "step 5" are the same step, as are "step B" and "step b". */
+export function normalizeLabel(label: string): string {
+  return label.toLowerCase().replace(/^0+(?=\d)/, '');
+}
+
 export function parseListMarker(line: string): ListMarker | null {
   const text = line.trim();
   for (const { style, isUnambiguous, pattern } of STYLES) {
@@ -35,7 +40,7 @@ export function parseListMarker(line: string): ListMarker | null {
     return {
       style: section + style,
       number: label ? number : null,
-      label: label.toLowerCase(),
+      label: normalizeLabel(label),
       isUnambiguous,
       rest: text.slice(prefix.length),
     };

@@ -25,6 +25,10 @@ describe('inputs', () => {
     ['Measure the pad. It must be at least 3 mm.', 'mm', 3, null],
     ['Measure the speed. It must be between 1,450 and 1,500 rpm.', 'rpm', 1450, 1500],
     ['Measure the brine. It must be between -10 and -5 °C.', '°C', -10, -5],
+    ['Measure the speed. It mustn’t exceed 1500 rpm.', 'rpm', null, 1500],
+    ['Measure the brine (–20 to 5 °C).', '°C', -20, 5],
+    ['Tighten the bolts to 40\u201145 Nm.', 'Nm', 40, 45],
+    ['Measure the vacuum. It must be between 5 and 10³ Pa.', null, null, null],
     ['Measure the current in A.', 'A', null, null],
   ])('"%s" is a number in %s from %s to %s', (text, unit, min, max) => {
     expect(extractFirstStep(text).input).toEqual({ kind: 'number', unit, min, max });
@@ -191,4 +195,13 @@ test.each([
   ['The oil temperature must not exceed 90 °C.', 'limit', 'not exceed 90 °C'],
 ])('"%s" has the field %s = %s', (text, name, value) => {
   expect(extractFields(toPassages([text]))).toContainEqual(expect.objectContaining({ name, value }));
+});
+
+test('"step 3" refers to the item numbered 03', () => {
+  const [step] = extractSteps(
+    '01. Measure the gap. If it is below 2 mm, go to step 3.',
+    '02. Add a shim.',
+    '03. Refit the guard.',
+  );
+  expect(step!.branches).toEqual([{ condition: 'answer < 2', goto: 3 }]);
 });

@@ -1,4 +1,5 @@
 import { parseTypedNumber, type DecimalMark } from '@nearhand/shared/instructions';
+import { SUPERSCRIPT_DIGITS } from './typography';
 
 const METRES = 'met(?:re|er)s?';
 
@@ -54,8 +55,8 @@ const UNITS = Object.entries({
   m: `${METRES}|m`,
 }).map(([symbol, spellings]) => ({ symbol, spellings, pattern: new RegExp(`^(?:${spellings})$`, 'iu') }));
 
-/** Pattern sources, for the `iu` flags. A number inside a code, such as 6205-2RS, is not a quantity. */
-export const DIGITS = String.raw`[-−+]?(?:\d{1,3}(?: \d{3})+(?![\d.,])|\d+(?:[.,]\d+)*|\.\d+)`;
+/** Pattern sources, for the `iu` flags. A number inside a code, such as 6205-2RS, or with an exponent is not a quantity. */
+export const DIGITS = String.raw`[-−+]?(?:\d{1,3}(?: \d{3})+(?![\d.,])|\d+(?:[.,]\d+)*|\.\d+)(?![\d.,]*[${SUPERSCRIPT_DIGITS}])`;
 export const NUMBER = String.raw`(?<![\d.,/]|[\p{L}\d][-−]|\p{L}(?=[-−])|\b\p{L})${DIGITS}`;
 export const UNIT = String.raw`(?:${UNITS.map(({ spellings }) => spellings).join('|')})(?![\p{L}\d])`;
 

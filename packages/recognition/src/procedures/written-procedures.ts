@@ -124,7 +124,7 @@ function findProseProcedure(passages: readonly Passage[], { title, start, end }:
       pendingWarnings.push(text);
       continue;
     }
-    for (const sentence of splitSentences(text)) {
+    for (const sentence of splitSentences(parseListMarker(text)?.rest ?? text)) {
       if (isImperative(sentence) && !STEP_CONTINUATION.test(sentence)) {
         const label = String(steps.length + 1);
         steps.push({
