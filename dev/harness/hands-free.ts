@@ -12,7 +12,7 @@ export function getVoiceClipPath(text: string): string {
   return join(ROOT_DIRECTORY, 'dev/harness/voice-clips', `${text.replaceAll(' ', '-')}.opus`);
 }
 
-/** A `beforeLoad` hook that enables `playVoiceClip` and `loopVoiceClip`. */
+/** A `beforeLoad` hook that enables `playVoiceClip`, `playToCall` and `loopVoiceClip`. */
 export async function installScriptedMicrophone({ context }: Pick<Device, 'context'>): Promise<void> {
   const script = await bundleBrowserScript('dev/harness/scripted-microphone.ts');
   await context.addInitScript(`if (isSecureContext) { ${script} }`);
@@ -26,6 +26,11 @@ export async function playVoiceClip(page: Page, text: string): Promise<number> {
     (audio) => scriptedMicrophone.playToRecognizer(audio),
     await readFile(getVoiceClipPath(text), 'base64'),
   );
+}
+
+/** Plays the audio file at `path` once into the page's outgoing call audio. */
+export async function playToCall(page: Page, path: string): Promise<void> {
+  await page.evaluate((audio) => scriptedMicrophone.playToCall(audio), await readFile(path, 'base64'));
 }
 
 /** Repeats the clip into the page's outgoing call audio. Resolves with the function that stops it. */

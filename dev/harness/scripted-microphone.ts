@@ -1,4 +1,6 @@
 // Runs in the page. Replaces the microphone with silence that a test plays recordings into.
+import { SAMPLE_RATE } from '@nearhand/recognition/speech';
+
 const SPEECH_AMPLITUDE_THRESHOLD = 0.02;
 /** Separates consecutive recordings into distinct utterances. */
 const LEADING_SILENCE_SEC = 0.3;
@@ -25,6 +27,10 @@ async function connectRecording(
   return { source, buffer };
 }
 
+function waitUntilEnded(source: AudioBufferSourceNode): Promise<Event> {
+  return new Promise((resolve) => source.addEventListener('ended', resolve));
+}
+
 const { getUserMedia } = MediaDevices.prototype;
 MediaDevices.prototype.getUserMedia = async function getScriptedMedia({ audio, video } = {}) {
   const stream = video ? await getUserMedia.call(this, { video }) : new MediaStream();
@@ -36,7 +42,10 @@ MediaDevices.prototype.getUserMedia = async function getScriptedMedia({ audio, v
 
 // Recordings play inside the recognizer's own audio context, because a stream between two contexts drops
 // samples under CPU load.
-AudioContext.prototype.createMediaStreamSource = function createScriptedSource() {
+const { createMediaStreamSource } = AudioContext.prototype;
+AudioContext.prototype.createMediaStreamSource = function createScriptedSource(stream) {
+  // Only the recognizer's context has this rate. Others, such as the call recorder's, need the real stream.
+  if (this.sampleRate !== SAMPLE_RATE) return createMediaStreamSource.call(this, stream);
   recognizerInput = new GainNode(this);
   connectSilence(recognizerInput);
   return recognizerInput as MediaStreamAudioSourceNode;
@@ -48,11 +57,17 @@ const microphone = {
     const { source, buffer } = await connectRecording(recognizerInput, base64Audio);
     const startTime = performance.now() + 1000 * LEADING_SILENCE_SEC;
     source.start(source.context.currentTime + LEADING_SILENCE_SEC);
-    await new Promise((resolve) => source.addEventListener('ended', resolve));
+    await waitUntilEnded(source);
     const lastSpeechIndex = buffer
       .getChannelData(0)
       .findLastIndex((sample) => Math.abs(sample) > SPEECH_AMPLITUDE_THRESHOLD);
     return startTime + (1000 * lastSpeechIndex) / buffer.sampleRate;
+  },
+
+  async playToCall(base64Audio: string): Promise<void> {
+    const { source } = await connectRecording(callInput, base64Audio);
+    source.start();
+    await waitUntilEnded(source);
   },
 
   async loopToCall(base64Audio: string): Promise<AudioBufferSourceNode> {

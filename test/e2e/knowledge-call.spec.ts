@@ -1,10 +1,8 @@
-import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import type { Page } from '@playwright/test';
 import { getLaunchOptions } from '../../dev/harness/browser';
 import { pressCallCommand, waitForVideo } from '../../dev/harness/calls';
-import type { Device } from '../../dev/harness/device';
 import { getEquipmentCameraFlag } from '../../dev/harness/equipment-scene';
+import { installScriptedMicrophone, playToCall } from '../../dev/harness/hands-free';
 import { answerStep } from '../../dev/harness/instructions';
 import { drawStroke, getVideoCanvas } from '../../dev/harness/marks';
 import { startCall } from '../../dev/harness/reach';
@@ -13,50 +11,12 @@ import { ROOT_DIRECTORY } from '../../dev/stack/environment';
 import { checkScreen, expect, test } from './fixtures';
 
 const PROCESSING_TIMEOUT = { timeout: 120_000 };
+const MEDIA_DIRECTORY = join(ROOT_DIRECTORY, 'test/e2e/media');
 
 test.use({
   // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
   launchOptions: async ({}, provide) => provide(getLaunchOptions([await getEquipmentCameraFlag()])),
 });
-
-/** Defined in the page by `installScriptedMicrophone`. */
-declare function playIntoMicrophone(bytes: Uint8Array): Promise<void>;
-
-/** Replaces the microphone with a Web Audio track, so that each participant speaks in turn. */
-async function installScriptedMicrophone({ context }: Device) {
-  await context.addInitScript(() => {
-    const { mediaDevices } = navigator;
-    if (window !== top || !mediaDevices) return;
-    const audioContext = new AudioContext();
-    const microphone = audioContext.createMediaStreamDestination();
-    // A destination without a running source emits no samples, not even silence.
-    const silence = new ConstantSourceNode(audioContext, { offset: 0 });
-    silence.connect(microphone);
-    silence.start();
-
-    // A small picture leaves enough CPU for uninterrupted audio.
-    const smallVideo = { width: 320, height: 240, frameRate: 5 };
-    const getUserMedia = mediaDevices.getUserMedia.bind(mediaDevices);
-    mediaDevices.getUserMedia = async ({ audio, video } = {}) => {
-      const videoTracks = video ? (await getUserMedia({ video: smallVideo })).getTracks() : [];
-      return new MediaStream([...videoTracks, ...(audio ? microphone.stream.clone().getTracks() : [])]);
-    };
-    Object.assign(window, {
-      async playIntoMicrophone(bytes: Uint8Array) {
-        const buffer = await audioContext.decodeAudioData(Uint8Array.from(bytes).buffer);
-        const source = new AudioBufferSourceNode(audioContext, { buffer });
-        source.connect(microphone);
-        source.start();
-        await new Promise((resolve) => source.addEventListener('ended', resolve));
-      },
-    });
-  });
-}
-
-async function playSpeech(page: Page, fileName: string) {
-  const audio = await readFile(join(ROOT_DIRECTORY, 'test/e2e/media', fileName));
-  await page.evaluate((bytes) => playIntoMicrophone(bytes), new Uint8Array(audio));
-}
 
 test('a recorded call becomes a published instruction that a technician runs @knowledge @a11y', async ({
   plant,
@@ -73,8 +33,8 @@ test('a recorded call becomes a published instruction that a technician runs @kn
     await waitForVideo(expert, plant.people.technician.id);
     await pressCallCommand(expert, 'record');
     await expect(technician.getByTestId('recording-indicator')).toBeVisible();
-    await playSpeech(technician, 'technician-speech.opus');
-    await playSpeech(expert, 'expert-speech.opus');
+    await playToCall(technician, join(MEDIA_DIRECTORY, 'technician-speech.opus'));
+    await playToCall(expert, join(MEDIA_DIRECTORY, 'expert-speech.opus'));
     await drawStroke(getVideoCanvas(expert), { x: 0.3, y: 0.3 }, { x: 0.5, y: 0.5 });
     const annotations = plant.db.collection('annotations').where('callId', '==', callId);
     await expect.poll(async () => (await annotations.get()).size).toBe(1);
