@@ -1,3 +1,4 @@
+import { NO_FILTER } from '@nearhand/shared/assets';
 import { splitSearchWords } from '@nearhand/shared/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
@@ -58,7 +59,8 @@ function ResultSection<Item>({ title, results, renderRow, testID }: ResultSectio
 function SearchResults({ query }: { query: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const assets = useAssetSearch(query);
+  // One more than is shown tells whether there are more.
+  const assets = useAssetSearch(query, NO_FILTER, COLLAPSED_ROW_COUNT + 1);
   const instructions = useInstructionSearch(query);
   return (
     <>
