@@ -56,11 +56,17 @@ test('a saved frame has its annotations rendered onto it', async () => {
   expect(red!.max).toBeGreaterThan(200);
 });
 
-test('a saved call has its date in the title', async () => {
+test("the title has the date in the caller's time zone", async () => {
   const callId = await createAnnotatedCall();
-  await plant.db.doc(`calls/${callId}`).update({ startedAt: new Date('2026-03-15T12:00:00') });
-  const { itemIds } = await plant.invokeAs('expert', saveCallAsKnowledge, { callId });
-  expect((await waitUntilProcessed(plant, itemIds[0]!)).title).toMatch(/\d+ Mar 2026$/);
+  await plant.db.doc(`calls/${callId}`).update({ startedAt: new Date('2026-03-15T23:00:00Z') });
+  const { itemIds } = await plant.invokeAs('expert', saveCallAsKnowledge, { callId, utcOffsetMinutes: 180 });
+  expect((await waitUntilProcessed(plant, itemIds[0]!)).title).toMatch(/16 Mar 2026$/);
+});
+
+test('someone who missed a call cannot save it', async () => {
+  const { id: callId } = await seedCall(plant, { state: 'missed' });
+  const request = plant.invokeAs('expert', saveCallAsKnowledge, { callId });
+  await expect(request).rejects.toMatchObject({ kind: 'permission-denied' });
 });
 
 test('both participants saving a call creates one item', async () => {

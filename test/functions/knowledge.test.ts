@@ -1,4 +1,4 @@
-import { checkSteps, type Instruction, type StepChunk } from '@nearhand/shared/instructions';
+import { checkSteps, discardDraft, type Instruction, type StepChunk } from '@nearhand/shared/instructions';
 import {
   acceptSuggestion,
   createKnowledgeItem,
@@ -230,6 +230,22 @@ describe('an accepted suggestion', () => {
       instructionId: instruction.id,
     });
   });
+});
+
+test('a suggestion whose draft was discarded can be accepted again', async () => {
+  const { id: suggestionId } = await createSuggestion(plant, (await createReviewItem(plant)).id);
+  const firstDraft = await plant.invokeAs('author', acceptSuggestion, { suggestionId });
+  await plant.invokeAs('author', discardDraft, { ...firstDraft, version: 1, revision: 1 });
+  const { instructionId } = await plant.invokeAs('author', acceptSuggestion, { suggestionId });
+  expect((await plant.db.doc(`instructions/${instructionId}`).get()).get('state')).toBe('draft');
+});
+
+test('each step from a text file has a still of its own', async () => {
+  const { steps } = await createSuggestion(plant, (await createReviewItem(plant)).id);
+  expect([...new Set(steps.map(({ stillKey }) => stillKey))]).toEqual([
+    expect.any(String),
+    expect.any(String),
+  ]);
 });
 
 test('discarding deletes the suggestion', async () => {

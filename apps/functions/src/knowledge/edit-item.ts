@@ -14,6 +14,7 @@ import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { getAssetRef } from '../assets/asset-documents';
 import { defineHandler } from '../core/handler';
 import { requireOrgRecord } from '../core/records';
+import { toAssetLink } from './asset-links';
 import { listItemKeys, removeFiles } from './item-files';
 import { readChunks, requireProcessedItem, writeChunk, writeIndexedItem } from './item-records';
 import { getItemRef } from './references';
@@ -26,11 +27,8 @@ async function applyAssetEdit(
 ): Promise<AssetRef[]> {
   const assets = item.assets.filter(({ id }) => id !== assetId);
   if (isLinked) {
-    const { id, tag, name } = requireOrgRecord<Asset>(
-      await transaction.get(getAssetRef(db, assetId)),
-      item.orgId,
-    );
-    assets.push({ id, tag, name });
+    const asset = requireOrgRecord<Asset>(await transaction.get(getAssetRef(db, assetId)), item.orgId);
+    assets.push(toAssetLink(asset));
   }
   assertMaxCount(assets, KNOWLEDGE_LIMITS.assetCount);
   return assets;

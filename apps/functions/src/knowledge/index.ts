@@ -1,6 +1,10 @@
+import type { Asset } from '@nearhand/shared/assets';
+import { onDocumentDeleted, onDocumentUpdated } from 'firebase-functions/firestore';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { onTaskDispatched } from 'firebase-functions/tasks';
 import type { FeatureModule } from '../core/handler';
+import { readRecord } from '../core/records';
+import { syncAssetLinks } from './asset-links';
 import { editItemHandler } from './edit-item';
 import { createItemHandler, deleteItemHandler, retryItemHandler, setStateHandler } from './item-lifecycle';
 import { failStalledJobs, PROCESSING_QUEUE, type JobReference } from './job-state';
@@ -8,6 +12,8 @@ import { MAX_ATTEMPT_COUNT, processItem } from './process-item';
 import { saveCallHandler } from './save-call';
 import { searchHandler } from './search';
 import { acceptSuggestionHandler, discardSuggestionHandler, generateSuggestionsHandler } from './suggestions';
+
+const ASSET_TRIGGER = { document: 'assets/{assetId}', retry: true };
 
 export const knowledgeModule: FeatureModule = {
   handlers: [
@@ -36,5 +42,12 @@ export const knowledgeModule: FeatureModule = {
       ({ data }) => processItem(dependencies, data),
     ),
     failStalledKnowledge: onSchedule('every 10 minutes', () => failStalledJobs(dependencies)),
+    // Two triggers instead of `onDocumentWritten`, so that an import of new assets invokes neither.
+    updateAssetLinks: onDocumentUpdated(ASSET_TRIGGER, async ({ data }) => {
+      if (data) await syncAssetLinks(dependencies.db, readRecord(data.before), readRecord<Asset>(data.after));
+    }),
+    removeAssetLinks: onDocumentDeleted(ASSET_TRIGGER, async ({ data }) => {
+      if (data) await syncAssetLinks(dependencies.db, readRecord(data), null);
+    }),
   }),
 };

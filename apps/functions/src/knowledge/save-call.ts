@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { extname } from 'node:path/posix';
 import type { Asset } from '@nearhand/shared/assets';
 import { AppError, createPermissionDeniedError, type User } from '@nearhand/shared/core';
@@ -12,6 +12,7 @@ import type { Firestore, Query } from 'firebase-admin/firestore';
 import { getAssetRef } from '../assets/asset-documents';
 import { defineHandler } from '../core/handler';
 import { requireOrgRecord } from '../core/records';
+import { toAssetLink } from './asset-links';
 import { buildItemKey } from './item-files';
 import { createItemOnce } from './item-lifecycle';
 
@@ -70,18 +71,26 @@ function buildOrigins(
   }));
 }
 
-function buildCallTitle(call: Call, asset: Asset | undefined, { language }: User): string {
+function buildCallTitle(
+  call: Call,
+  asset: Asset | undefined,
+  { language }: User,
+  utcOffsetMinutes: number,
+): string {
   const t = createTranslator(language);
-  const date = createFormatters(language, Date.now).formatDate(call.startedAt);
+  // `formatDate` uses the server's time zone, so the time is shifted by its difference from the caller's.
+  const shiftMinutes = utcOffsetMinutes + new Date(call.startedAt).getTimezoneOffset();
+  const date = createFormatters(language, Date.now).formatDate(call.startedAt + shiftMinutes * 60_000);
   return asset
     ? t('knowledge.call.titleWithAsset', { tag: asset.tag, date })
     : t('knowledge.call.title', { date });
 }
 
-export const saveCallHandler = defineHandler(saveCallAsKnowledge, async ({ callId }, context) => {
+export const saveCallHandler = defineHandler(saveCallAsKnowledge, async (input, context) => {
+  const { callId, utcOffsetMinutes = 0 } = input;
   const { db, member } = context;
   const call = requireOrgRecord<Call>(await db.doc(`calls/${callId}`).get(), member.orgId);
-  if (!call.participantIds.includes(member.id)) throw createPermissionDeniedError();
+  if (!call.joinedIds.includes(member.id)) throw createPermissionDeniedError();
 
   const [recordings, annotations] = await Promise.all([
     fetchRecordings(db, call),
@@ -97,12 +106,12 @@ export const saveCallHandler = defineHandler(saveCallAsKnowledge, async ({ callI
     ? ((await getAssetRef(db, call.assetId).get()).data() as Asset | undefined)
     : undefined;
   const asset = storedAsset?.orgId === member.orgId ? storedAsset : undefined;
-  const assets = asset ? [{ id: asset.id, tag: asset.tag, name: asset.name }] : [];
-  const title = buildCallTitle(call, asset, member);
+  const assets = asset ? [toAssetLink(asset)] : [];
+  const title = buildCallTitle(call, asset, member, utcOffsetMinutes);
   const itemIds: string[] = [];
   for (const [index, origin] of buildOrigins(callId, recordings, annotations).entries()) {
     // A deterministic id makes saving idempotent across participants.
-    const id = createHash('sha256').update(`${callId}/${origin.recordingKey}`).digest('hex').slice(0, 32);
+    const id = hash('sha256', `${callId}/${origin.recordingKey}`).slice(0, 32);
     const fileName = `call${origin.recordingKey ? extname(origin.recordingKey) : '.jpg'}`;
     await createItemOnce(context, {
       id,

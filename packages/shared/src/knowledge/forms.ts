@@ -9,7 +9,7 @@ import {
 } from './knowledge.schema';
 
 /** Parses "1:05", "1:02:05" or a plain number of seconds. Returns null for any other text. */
-export function parseTimecode(text: string): number | null {
+function parseTimecode(text: string): number | null {
   const timecode = toWesternDigits(text).trim();
   if (!/^\d{1,4}(?::[0-5]\d){0,2}$/.test(timecode)) return null;
   return timecode.split(':').reduce((seconds, part) => seconds * 60 + Number(part), 0);

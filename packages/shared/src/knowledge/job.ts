@@ -1,7 +1,7 @@
 import type { KnowledgeItem, ProcessingJob } from './knowledge.types';
 
 /** A running worker writes a heartbeat every few seconds. */
-export const HEARTBEAT_TIMEOUT_MS = 5 * 60_000;
+const HEARTBEAT_TIMEOUT_MS = 5 * 60_000;
 const QUEUE_TIMEOUT_MS = 60 * 60_000;
 
 export function isJobStalled(job: ProcessingJob, now: number): boolean {

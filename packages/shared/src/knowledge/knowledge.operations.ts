@@ -21,7 +21,7 @@ export const createKnowledgeItem = defineOperation()({
 export const saveCallAsKnowledge = defineOperation<{ itemIds: string[] }>()({
   name: 'knowledge.saveCall',
   access: ROLES,
-  input: z.strictObject({ callId: idSchema }),
+  input: z.strictObject({ callId: idSchema, utcOffsetMinutes: z.int().min(-840).max(840).optional() }),
 });
 
 export const retryKnowledgeItem = defineOperation()({

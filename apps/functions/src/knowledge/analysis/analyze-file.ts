@@ -11,7 +11,7 @@ const THUMBNAIL_OFFSET_SEC = 1.5;
 /** The fraction of a job's progress that text extraction or transcription accounts for. */
 const RECOGNITION_FRACTION = 0.85;
 
-// Derived files have deterministic names, so a repeated attempt overwrites them instead of leaving orphans.
+// Derived files have deterministic names, so a repeated attempt leaves no orphans.
 
 async function analyzeVideo(
   files: FileStore,

@@ -16,7 +16,7 @@ import {
 import type { FileStore } from '@nearhand/shared/offline';
 import { writeItemFile } from '../item-files';
 import { withLocalCopy } from './local-copy';
-import { renderStepStills } from './step-stills';
+import { renderStepStills, type StillSource } from './step-stills';
 
 /** A suggestion is one Firestore document, which is limited to 1 MiB. */
 const MAX_PROCEDURE_BYTES = 900_000;
@@ -38,15 +38,13 @@ function extractProcedures(
 }
 
 async function illustrateSteps(
-  files: FileStore,
-  item: KnowledgeItem,
-  path: string,
+  source: StillSource,
   steps: readonly SuggestedStep[],
 ): Promise<IllustratedStep[]> {
-  const stills = await renderStepStills(files, item, path, steps);
+  const stills = await renderStepStills(source, steps);
   const keysByStill = new Map<Uint8Array | null | undefined, string | null>();
   for (const still of new Set(stills))
-    keysByStill.set(still, await writeItemFile(files, item, `${randomUUID()}.jpg`, still));
+    keysByStill.set(still, await writeItemFile(source.files, source.item, `${randomUUID()}.jpg`, still));
   return steps.map((step, index) => ({ ...step, stillKey: keysByStill.get(stills[index]) ?? null }));
 }
 
@@ -71,7 +69,7 @@ export async function buildSuggestions(
         itemRevision: item.revision,
         rank,
         title: title?.slice(0, KNOWLEDGE_LIMITS.titleLength) ?? item.title,
-        steps: await illustrateSteps(files, item, path, steps),
+        steps: await illustrateSteps({ files, item, passages, path }, steps),
         instructionId: null,
       });
     }

@@ -3,6 +3,7 @@ import { toTagKey, type AssetRef } from '@nearhand/shared/assets';
 import { KNOWLEDGE_LIMITS, type ExtractedField, type Passage } from '@nearhand/shared/knowledge';
 import type { Firestore } from 'firebase-admin/firestore';
 import { findAssetsByTags } from '../../assets/asset-documents';
+import { toAssetLink } from '../asset-links';
 
 const MAX_CANDIDATE_COUNT = 500;
 
@@ -25,8 +26,8 @@ export async function findMentionedAssets(
 ): Promise<AssetMention[]> {
   const candidates = findTagCandidates(passages).slice(0, MAX_CANDIDATE_COUNT);
   const assets = await findAssetsByTags(db, orgId, candidates.flatMap(listTagKeys));
-  return assets.slice(0, KNOWLEDGE_LIMITS.assetCount).flatMap(({ id, tag, name }) => {
-    const field = candidates.find((candidate) => listTagKeys(candidate).includes(toTagKey(tag)));
-    return field ? [{ asset: { id, tag, name }, field }] : [];
+  return assets.slice(0, KNOWLEDGE_LIMITS.assetCount).flatMap((asset) => {
+    const field = candidates.find((candidate) => listTagKeys(candidate).includes(toTagKey(asset.tag)));
+    return field ? [{ asset: toAssetLink(asset), field }] : [];
   });
 }
