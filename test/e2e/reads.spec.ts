@@ -2,6 +2,7 @@ import { buildSearchTokens } from '@nearhand/shared/core';
 import { installFirestoreRecorder, listReadPaths } from '../../dev/harness/firestore-usage';
 import { getContactRow } from '../../dev/harness/reach';
 import { publishInstruction } from '../../dev/seed/instructions';
+import { seedThread } from '../../dev/seed/reach';
 import { writeDocuments } from '../../dev/seed/write-documents';
 import { expect, test } from './fixtures';
 
@@ -37,4 +38,18 @@ test('a search finds a colleague whose first name hundreds share @reach', async 
   await page.getByTestId('contact-search').fill('mohammed zaid');
 
   await expect(getContactRow(page, 'Mohammed Zaid')).toBeVisible();
+});
+
+test('a thread that was read before opens without waiting for the server @reach', async ({ plant, openApp }) => {
+  const message = { sender: 'expert', text: 'Check the coupling', sentAt: Date.now() } as const;
+  const threadId = await seedThread(plant, ['technician', 'expert'], [message]);
+  const { page } = await openApp('technician', { path: `/messages/${threadId}` });
+  await expect(page.getByTestId('message-bubble')).toContainText(message.text);
+  const receipt = plant.db.doc(`threads/${threadId}/receipts/${plant.people.technician.id}`);
+  await expect.poll(async () => (await receipt.get()).get('readUpTo')).toBe(message.sentAt);
+
+  await page.route('**/Listen/channel*', () => undefined);
+  await page.reload();
+
+  await expect(page.getByTestId('message-bubble')).toContainText(message.text);
 });

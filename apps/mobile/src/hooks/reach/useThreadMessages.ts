@@ -1,7 +1,7 @@
 import type { Receipt } from '@nearhand/shared/reach';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { createMessagesSource, type ListedMessage } from '../../services/reach/messages.api';
+import { createThreadMessagesSource, type ListedMessage } from '../../services/reach/messages.api';
 import { createReceiptsSource, writeReceipt } from '../../services/reach/threads.api';
 import { useLive } from '../useLive';
 import { useMember } from '../useMember';
@@ -20,7 +20,7 @@ export function useThreadMessages(threadId: string): ThreadMessages {
   const member = useMember();
   const isFocused = useIsFocused();
   const isVisible = useIsAppActive() && isFocused;
-  const messages = usePaged((limit) => createMessagesSource(`threads/${threadId}/messages`, limit));
+  const messages = usePaged((limit) => createThreadMessagesSource(threadId, limit));
   const receipts = useLive(createReceiptsSource(threadId)).data;
   const writtenUpToRef = useRef(0);
 

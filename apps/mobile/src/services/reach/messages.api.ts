@@ -57,6 +57,11 @@ export function createMessagesSource(path: string, limit: number): Source<Listed
   };
 }
 
+/** Cached, because after a start the query waits for the sign-in, the connection and the start-up queries. */
+export function createThreadMessagesSource(threadId: string, limit: number): Source<ListedMessage[]> {
+  return { ...createMessagesSource(`threads/${threadId}/messages`, limit), persist: true };
+}
+
 /** Resolves on server acknowledgement. Until then the message is also on disk, since the SDK queues only in memory. */
 export async function sendMessage(
   member: User,
