@@ -1,32 +1,17 @@
 import { AppError } from '@nearhand/shared/core';
 import { CameraView, type BarcodeSettings } from 'expo-camera';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { useImperativeHandle, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { OCR_PHOTO_OPTIONS } from '../../services/offline/image-sizes';
 import { deleteTemporaryFile } from '../../services/offline/local-files';
-import { OCR_PHOTO_MAX_SIDE, OCR_PHOTO_QUALITY, type ScannerViewProps } from './scanner.types';
+import { encodeBase64Jpeg, renderImage } from '../../services/offline/render-image.native';
+import type { ScannerViewProps } from './scanner.types';
 
 const BARCODE_SETTINGS: BarcodeSettings = { barcodeTypes: ['qr', 'datamatrix', 'code128'] };
 
 async function encodePhoto(uri: string): Promise<string> {
-  // Rendering applies the EXIF orientation, so the dimensions are known only afterwards.
-  const original = await ImageManipulator.manipulate(uri).renderAsync();
-  const scale = Math.min(1, OCR_PHOTO_MAX_SIDE / Math.max(original.width, original.height));
-  const resized = await ImageManipulator.manipulate(original)
-    .resize({ width: Math.round(original.width * scale) })
-    .renderAsync();
-  try {
-    const saved = await resized.saveAsync({
-      format: SaveFormat.JPEG,
-      compress: OCR_PHOTO_QUALITY,
-      base64: true,
-    });
-    deleteTemporaryFile(saved);
-    return saved.base64 ?? '';
-  } finally {
-    original.release();
-    resized.release();
-  }
+  const upright = await renderImage(uri);
+  return encodeBase64Jpeg(upright, OCR_PHOTO_OPTIONS).finally(() => upright.release());
 }
 
 export function ScannerView({

@@ -9,7 +9,9 @@ import {
   type ReactNode,
 } from 'react';
 import { startBarcodeDecoder } from '../../services/assets/barcode-decoder.web';
-import { OCR_PHOTO_MAX_SIDE, OCR_PHOTO_QUALITY, type ScannerViewProps } from './scanner.types';
+import { OCR_PHOTO_OPTIONS } from '../../services/offline/image-sizes';
+import { encodeBase64Jpeg } from '../../services/offline/render-image.web';
+import type { ScannerViewProps } from './scanner.types';
 
 const CAMERA_CONSTRAINTS: MediaStreamConstraints = {
   video: { facingMode: 'environment', width: 1280, height: 720 },
@@ -23,12 +25,7 @@ const VIDEO_STYLE: CSSProperties = {
 
 function encodeFrame(video: HTMLVideoElement | null): string {
   if (!video?.videoWidth) throw new AppError('unavailable', 'assets.scan.cameraFailed');
-  const scale = Math.min(1, OCR_PHOTO_MAX_SIDE / Math.max(video.videoWidth, video.videoHeight));
-  const canvas = document.createElement('canvas');
-  canvas.width = video.videoWidth * scale;
-  canvas.height = video.videoHeight * scale;
-  canvas.getContext('2d')?.drawImage(video, 0, 0, canvas.width, canvas.height);
-  return canvas.toDataURL('image/jpeg', OCR_PHOTO_QUALITY).replace(/^data:.*?,/, '');
+  return encodeBase64Jpeg(video, { width: video.videoWidth, height: video.videoHeight }, OCR_PHOTO_OPTIONS);
 }
 
 function stopStream(stream: MediaStream): void {

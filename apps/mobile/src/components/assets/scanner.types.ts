@@ -1,9 +1,5 @@
 import type { Ref } from 'react';
 
-/** Length of the longer side of a photo sent for OCR, in pixels. */
-export const OCR_PHOTO_MAX_SIDE = 1600;
-export const OCR_PHOTO_QUALITY = 0.85;
-
 export interface ScannerHandle {
   /** Resolves with a base64 JPEG of the current camera image. */
   takePhoto: () => Promise<string>;

@@ -1,38 +1,13 @@
 import type { LocalFile } from '@nearhand/shared/offline';
-import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+import { SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import { createVideoPlayer, type VideoThumbnail } from 'expo-video';
-import {
-  getPhotoSize,
-  getThumbnailSize,
-  MAX_THUMBNAIL_SIDE,
-  PHOTO_QUALITY,
-  THUMBNAIL_QUALITY,
-  type EncodedPhoto,
-  type ImageFormat,
-  type ImageSize,
-  type MediaPreview,
-} from './image-sizes';
-import { deleteTemporaryFile, getFileSize } from './local-files';
-
-/** The context holds a full bitmap, so it is released without waiting for garbage collection. */
-async function renderImage(source: string | ImageRef | VideoThumbnail, size?: ImageSize): Promise<ImageRef> {
-  const context = ImageManipulator.manipulate(source);
-  try {
-    return await (size ? context.resize(size) : context).renderAsync();
-  } finally {
-    context.release();
-  }
-}
+import type { EncodedPhoto, ImageFormat, MediaPreview } from './image-processing.types';
+import { getPhotoSize, PHOTO_QUALITY, THUMBNAIL_OPTIONS } from './image-sizes';
+import { getFileSize } from './local-files';
+import { encodeBase64Jpeg, renderImage } from './render-image.native';
 
 async function createThumbnail(image: ImageRef | VideoThumbnail): Promise<string> {
-  const thumbnail = await renderImage(image, getThumbnailSize(image));
-  const saved = await thumbnail.saveAsync({
-    format: SaveFormat.JPEG,
-    compress: THUMBNAIL_QUALITY,
-    base64: true,
-  });
-  deleteTemporaryFile(saved);
-  return `data:image/jpeg;base64,${saved.base64}`;
+  return `data:image/jpeg;base64,${await encodeBase64Jpeg(image, THUMBNAIL_OPTIONS)}`;
 }
 
 /** Applies the EXIF orientation, limits the width and drops all metadata. */
@@ -65,8 +40,8 @@ export async function createVideoPreview(video: LocalFile): Promise<MediaPreview
   try {
     await player.replaceAsync(video.uri);
     const [frame] = await player.generateThumbnailsAsync([0], {
-      maxWidth: MAX_THUMBNAIL_SIDE,
-      maxHeight: MAX_THUMBNAIL_SIDE,
+      maxWidth: THUMBNAIL_OPTIONS.maxSide,
+      maxHeight: THUMBNAIL_OPTIONS.maxSide,
     });
     return { thumbnail: frame ? await createThumbnail(frame) : null, durationSec: player.duration || null };
   } finally {

@@ -1,27 +1,10 @@
 import type { LocalFile } from '@nearhand/shared/offline';
-import {
-  getPhotoSize,
-  getThumbnailSize,
-  PHOTO_QUALITY,
-  THUMBNAIL_QUALITY,
-  type EncodedPhoto,
-  type ImageFormat,
-  type ImageSize,
-  type MediaPreview,
-} from './image-sizes';
-
-// The web version of expo-image-manipulator resamples in JavaScript, which blocks the page for seconds.
-function drawToCanvas(source: CanvasImageSource, size: ImageSize): HTMLCanvasElement {
-  const canvas = Object.assign(document.createElement('canvas'), size);
-  const context = canvas.getContext('2d');
-  if (!context) throw new Error(`Could not create a ${size.width}x${size.height} 2D canvas context.`);
-  context.imageSmoothingQuality = 'high';
-  context.drawImage(source, 0, 0, size.width, size.height);
-  return canvas;
-}
+import type { EncodedPhoto, ImageFormat, MediaPreview } from './image-processing.types';
+import { getPhotoSize, PHOTO_QUALITY, THUMBNAIL_OPTIONS, type ImageSize } from './image-sizes';
+import { drawToCanvas, encodeBase64Jpeg } from './render-image.web';
 
 function createThumbnail(source: CanvasImageSource, sourceSize: ImageSize): string {
-  return drawToCanvas(source, getThumbnailSize(sourceSize)).toDataURL('image/jpeg', THUMBNAIL_QUALITY);
+  return `data:image/jpeg;base64,${encodeBase64Jpeg(source, sourceSize, THUMBNAIL_OPTIONS)}`;
 }
 
 /** Applies the EXIF orientation, limits the width and drops all metadata. */

@@ -1,20 +1,12 @@
-import type { LocalFile } from '@nearhand/shared/offline';
-
 const MAX_PHOTO_WIDTH = 1920;
-export const MAX_THUMBNAIL_SIDE = 200;
 export const PHOTO_QUALITY = 0.8;
-export const THUMBNAIL_QUALITY = 0.55;
+export const THUMBNAIL_OPTIONS: JpegOptions = { maxSide: 200, quality: 0.55 };
+export const OCR_PHOTO_OPTIONS: JpegOptions = { maxSide: 1600, quality: 0.85 };
 
-export type ImageFormat = 'jpeg' | 'png';
-
-export interface EncodedPhoto {
-  file: LocalFile;
-  thumbnail: string;
-}
-
-export interface MediaPreview {
-  thumbnail: string | null;
-  durationSec: number | null;
+export interface JpegOptions {
+  /** The limit of the longer side, in pixels. */
+  maxSide: number;
+  quality: number;
 }
 
 export interface ImageSize {
@@ -32,6 +24,6 @@ export function getPhotoSize(size: ImageSize): ImageSize {
   return scaleDown(size, MAX_PHOTO_WIDTH / size.width);
 }
 
-export function getThumbnailSize(size: ImageSize): ImageSize {
-  return scaleDown(size, MAX_THUMBNAIL_SIDE / Math.max(size.width, size.height));
+export function limitLongerSide(size: ImageSize, maxSide: number): ImageSize {
+  return scaleDown(size, maxSide / Math.max(size.width, size.height));
 }

@@ -2,7 +2,7 @@ import { AppError } from '@nearhand/shared/core';
 import type { MessageKey } from '@nearhand/shared/i18n';
 import { assertStorable, getFileType, getStoredExtension, type LocalFile } from '@nearhand/shared/offline';
 import { createVideoPreview, reencodePhoto } from './image-processing';
-import type { EncodedPhoto, ImageFormat, MediaPreview } from './image-sizes';
+import type { EncodedPhoto, ImageFormat, MediaPreview } from './image-processing.types';
 import { copyWithoutLocation, deleteTemporaryFile } from './local-files';
 import { resolveOrNull } from './resolve-or-null';
 
