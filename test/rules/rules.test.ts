@@ -18,6 +18,7 @@ import {
   type Firestore,
 } from 'firebase/firestore/lite';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { findInSources } from '../../dev/checks/find-in-sources';
 import { LOOPBACK, TEST_PORTS } from '../../dev/stack/addresses';
 import { ACTORS, ORG, VERBS, type Actor, type RuleRow, type Verb, type WriteCase } from './table';
 
@@ -131,11 +132,13 @@ afterAll(async () => {
   await environment.cleanup();
 });
 
-test('every collection that has rules has a row', () => {
-  const collectionsWithRules = [...rules.matchAll(/match \S*\/(\w+)\/\{\w+\} \{/g)].map(([, name]) => name);
-  const covered = rows.map(({ path }) => path.split('/').at(-2));
-  expect(collectionsWithRules).toContain('users');
-  expect(collectionsWithRules.filter((name) => !covered.includes(name))).toEqual([]);
+test.each([
+  ['has rules', rules.match(/(?<=match \S*\/)\w+(?=\/\{\w+\} \{)/g) ?? []],
+  ['the server uses', findInSources(['apps/functions/src'], /(?<=\.(collection|doc)\(\s*['`])\w+/g)],
+])('every collection that %s has a row', (_description, collections: string[]) => {
+  const covered = rows.flatMap(({ path }) => path.split('/').filter((_, index) => index % 2 === 0));
+  expect(collections).toContain('users');
+  expect(collections.filter((name) => !covered.includes(name))).toEqual([]);
 });
 
 describe.each(rows.map((row) => [`${row.path} ${row.name ?? ''}`.trim(), row] as const))(
