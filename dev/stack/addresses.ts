@@ -6,7 +6,7 @@ export const LOOPBACK = '127.0.0.1';
 
 /** Tests use separate ports, so they can run concurrently with `npm run dev`. */
 export const DEV_WEB_PORT = 8100;
-export const TEST_WEB_PORT = 8200;
+const TEST_WEB_PORT = 8200;
 
 const SERVICES = [
   'web',

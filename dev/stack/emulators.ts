@@ -7,7 +7,7 @@ import { LOOPBACK, PROJECT_ID } from './addresses';
 import { OFFLINE_ENV, ROOT_DIRECTORY, SetupError } from './environment';
 import { shutDown, isShuttingDown, registerCleanup } from './lifetime';
 
-/** Starts Auth, Firestore and Functions. With `keepData`, they are saved on exit and loaded on the next start. */
+/** Starts Auth, Firestore and Functions. With `persistData`, they are saved on exit and loaded on the next start. */
 export async function startEmulators(
   stackConfig: StackConfig,
   functionsDirectory: string,

@@ -1,4 +1,4 @@
-import { hashText } from '@nearhand/functions/core/hash';
+import { hash } from 'node:crypto';
 import { redeemSignInCode, requestSignInCode, verifyEmail } from '@nearhand/shared/accounts';
 import { beforeEach, expect, test } from 'vitest';
 import { fetchMailsTo, waitForSignInCode } from '../../dev/harness/inbox';
@@ -18,7 +18,7 @@ beforeEach(async () => {
 const requestCode = (email: string) => callOperation(requestSignInCode, { email, language: 'en' });
 const redeemCode = (email: string, code: string, newPassword?: string) =>
   callOperation(redeemSignInCode, { email, code, newPassword });
-const getCodeDocument = (email: string) => plant.db.doc(`signInCodes/${hashText(email)}`);
+const getCodeDocument = (email: string) => plant.db.doc(`signInCodes/${hash('sha256', email)}`);
 
 async function receiveCode(email: string) {
   await requestCode(email);

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import {
   INVITATION_TTL_DAYS,
   inviteUsers,
@@ -10,7 +11,6 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../core/audit';
 import type { CoreDependencies } from '../core/dependencies';
 import { defineHandler } from '../core/handler';
-import { hashText } from '../core/hash';
 import { enforceRateLimit, type RateLimit } from '../core/rate-limit';
 import { requireOrgRecord } from '../core/records';
 import { requireSetting } from '../core/settings';
@@ -60,7 +60,7 @@ export const invitationHandlers = [
       .map(([email, name]): Invitation => ({
         ...sharedFields,
         // A deterministic id makes a second invitation to the same address replace the first.
-        id: hashText(`${orgId}:${email}`),
+        id: hash('sha256', `${orgId}:${email}`),
         orgId,
         organisationName: organisation.name,
         email,

@@ -1,9 +1,8 @@
-import { randomBytes, randomInt, scryptSync, timingSafeEqual } from 'node:crypto';
+import { hash, randomBytes, randomInt, scryptSync, timingSafeEqual } from 'node:crypto';
 import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_TTL_MINUTES } from '@nearhand/shared/accounts';
 import { AppError } from '@nearhand/shared/core';
 import { Timestamp, type DocumentReference, type Firestore } from 'firebase-admin/firestore';
 import type { CoreDependencies } from '../core/dependencies';
-import { hashText } from '../core/hash';
 
 const MAX_FAILED_ATTEMPTS = 5;
 
@@ -19,7 +18,7 @@ interface StoredCode {
 }
 
 function getCodeReference(db: Firestore, email: string): DocumentReference {
-  return db.doc(`signInCodes/${hashText(email)}`);
+  return db.doc(`signInCodes/${hash('sha256', email)}`);
 }
 
 function hashCode(code: string, salt: Buffer): Buffer {

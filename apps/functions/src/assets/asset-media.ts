@@ -1,18 +1,9 @@
 import { ASSET_FILE_FIELDS, setAssetFile } from '@nearhand/shared/assets';
 import { AppError, createPermissionDeniedError } from '@nearhand/shared/core';
-import { getFileType, parseStorageKey, type FileStore } from '@nearhand/shared/offline';
-import { warn } from 'firebase-functions/logger';
+import { getFileType, parseStorageKey } from '@nearhand/shared/offline';
 import { defineHandler } from '../core/handler';
+import { removeFiles } from '../offline/remove-files';
 import { getAssetRef, requireOrgAsset } from './asset-documents';
-
-/** Best effort: it runs after the commit, so a file store failure is logged and leaves orphaned files. */
-export async function removeFiles(files: FileStore, storageKeys: string[]): Promise<void> {
-  try {
-    await Promise.all(storageKeys.map((key) => files.remove(key)));
-  } catch (error) {
-    warn('Failed to remove asset files', { storageKeys }, error);
-  }
-}
 
 export const handleSetAssetFile = defineHandler(
   setAssetFile,

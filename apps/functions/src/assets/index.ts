@@ -1,7 +1,8 @@
 import type { FeatureModule } from '../core/handler';
 import { handleSetAssetFile } from './asset-media';
+import { handleListBlockingRuns, handleWriteOffRun } from './blocking-runs';
 import { handleReadBrokerSetup, handleRequestBrokerAccess, handleSetBrokerAccount } from './broker-access';
-import { handleDeleteAsset, handleListBlockingRuns, handleWriteOffRun } from './delete-assets';
+import { handleDeleteAsset } from './delete-assets';
 import { handleCreateAsset, handleUpdateAsset } from './edit-assets';
 import { handleImportAssets, handlePreviewTags } from './import-assets';
 import { handleReadPlate } from './read-plate';

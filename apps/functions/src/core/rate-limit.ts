@@ -1,7 +1,7 @@
+import { hash } from 'node:crypto';
 import { AppError } from '@nearhand/shared/core';
 import { Timestamp } from 'firebase-admin/firestore';
 import type { CoreDependencies } from './dependencies';
-import { hashText } from './hash';
 
 export interface RateLimit {
   maxCount: number;
@@ -20,7 +20,7 @@ export async function enforceRateLimit(
   key: string,
   limit: RateLimit,
 ): Promise<void> {
-  const reference = db.doc(`rateLimits/${hashText(key)}`);
+  const reference = db.doc(`rateLimits/${hash('sha256', key)}`);
   await db.runTransaction(async (transaction) => {
     const stored = (await transaction.get(reference)).data() as RateCounter | undefined;
     const { count, deleteAt } =

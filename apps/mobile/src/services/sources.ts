@@ -1,3 +1,4 @@
+import { toRecord } from '@nearhand/shared/core';
 import {
   collection,
   doc,
@@ -7,7 +8,6 @@ import {
   onSnapshot,
   orderBy,
   query,
-  Timestamp,
   where,
   type DocumentSnapshot,
   type OrderByDirection,
@@ -29,14 +29,8 @@ export interface ListSpec {
 
 export type SourceOptions = Pick<Source<unknown>, 'persist'>;
 
-/** Converts `snapshot` to a JSON-serializable record with its `id` and timestamps in milliseconds. */
 export function readRecord<Doc>(snapshot: DocumentSnapshot): Doc {
-  const fields = Object.entries<unknown>(snapshot.data({ serverTimestamps: 'estimate' }) ?? {});
-  const plain = fields.map(([name, value]) => [
-    name,
-    value instanceof Timestamp ? Math.round(value.toMillis()) : value,
-  ]);
-  return { ...Object.fromEntries(plain), id: snapshot.id } as Doc;
+  return toRecord(snapshot.id, snapshot.data({ serverTimestamps: 'estimate' }));
 }
 
 export function buildQuery(spec: ListSpec): Query {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { MessageKey } from '../i18n/message.types';
 import type { AssetFields } from './asset.types';
 
-export const MAX_TAG_LENGTH = 40;
+const MAX_TAG_LENGTH = 40;
 export const MAX_LIMIT_COUNT = 12;
 
 export const toErrorOption = (key: MessageKey): { error: string } => ({ error: key });
@@ -27,7 +27,7 @@ const createDegreesSchema = (maxDegrees: number, key: MessageKey): z.ZodNumber =
 
 const boundSchema = z.number(toErrorOption('assets.invalid.number')).nullable();
 
-export const metricLimitSchema = z
+const metricLimitSchema = z
   .strictObject({
     metric: z
       .string()

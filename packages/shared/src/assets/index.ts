@@ -5,6 +5,7 @@ export * from './assets.operations';
 export * from './broker.operations';
 export * from './catalog';
 export * from './describe-asset';
+export * from './reading-status';
 export * from './readings';
 export * from './search';
 export * from './storage-keys';

@@ -1,15 +1,17 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import {
-  addReading,
   selectPrimaryReading,
-  formatMetricLabel,
-  MAX_METRIC_COUNT,
   selectUsableReadings,
-  parseReading,
-  buildReadingsTopic,
   getReadingStatus,
   STALE_AFTER_MS,
+} from './reading-status';
+import {
+  addReading,
+  formatMetricLabel,
+  MAX_METRIC_COUNT,
+  parseReading,
+  buildReadingsTopic,
   MAX_TREND_POINTS,
   type MetricSeries,
   type Reading,

@@ -1,9 +1,7 @@
 import { z } from 'zod';
 import { topicLevelSchema } from './asset.schema';
-import type { MetricLimit } from './asset.types';
 import { toUnitSymbol } from './units';
 
-export const STALE_AFTER_MS = 10 * 60_000;
 /** Tolerance for a sensor clock that is ahead of the server's. Later timestamps are rejected. */
 const MAX_CLOCK_SKEW_MS = 30_000;
 export const MAX_PAYLOAD_BYTES = 1024;
@@ -82,48 +80,6 @@ export function addReading(series: readonly MetricSeries[], reading: Reading): r
       : [];
   const next = { ...reading, trend: [...previousPoints, point].slice(-MAX_TREND_POINTS) };
   return series.map((entry) => (entry === existing ? next : entry));
-}
-
-export function isStale({ at }: Pick<Reading, 'at'>, now: number): boolean {
-  return now - at >= STALE_AFTER_MS;
-}
-
-/** `fresh` is a current value of a metric that has no configured limits. */
-export type ReadingStatus = 'high' | 'low' | 'normal' | 'fresh' | 'stale';
-
-export function getReadingStatus(
-  reading: Reading,
-  limits: readonly MetricLimit[],
-  now: number,
-): ReadingStatus {
-  if (isStale(reading, now)) return 'stale';
-  const limit = limits.find(({ metric }) => metric === reading.metric);
-  if (!limit) return 'fresh';
-  if (limit.max !== null && reading.value > limit.max) return 'high';
-  return limit.min !== null && reading.value < limit.min ? 'low' : 'normal';
-}
-
-const STATUS_PRIORITY: Record<ReadingStatus, number> = { high: 0, low: 0, normal: 1, fresh: 2, stale: 3 };
-
-/** Selects the reading for a list row. An out-of-range value has the highest priority. */
-export function selectPrimaryReading(
-  readings: readonly Reading[],
-  limits: readonly MetricLimit[],
-  now: number,
-): { reading: Reading; status: ReadingStatus } | null {
-  const candidates = readings.map((reading) => ({ reading, status: getReadingStatus(reading, limits, now) }));
-  return candidates.sort((a, b) => STATUS_PRIORITY[a.status] - STATUS_PRIORITY[b.status])[0] ?? null;
-}
-
-/** Selects the readings that are not stale and are in `unit`. Units are never converted. */
-export function selectUsableReadings(
-  readings: readonly Reading[],
-  unit: string | null,
-  now: number,
-): Reading[] {
-  return readings
-    .filter((reading) => reading.unit === toUnitSymbol(unit ?? '') && !isStale(reading, now))
-    .map(({ metric, value, unit: symbol, at }) => ({ metric, value, unit: symbol, at }));
 }
 
 /** `bearing-temp`, `bearing_temp` and `bearingTemp` all become "Bearing temp". */

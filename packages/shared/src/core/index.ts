@@ -6,4 +6,5 @@ export * from './roles';
 export * from './search-tokens';
 export * from './server-time';
 export * from './split-into-chunks';
+export * from './to-record';
 export type * from './user.types';

@@ -31,14 +31,14 @@ export function computeFlowLayout(steps: readonly Step[]): Flow {
       const to = rowIndexes.get(gotoStepId);
       return to === undefined
         ? []
-        : [{ from, to, condition, top: Math.min(from, to), foot: Math.max(from, to) }];
+        : [{ from, to, condition, top: Math.min(from, to), bottom: Math.max(from, to) }];
     }),
   );
 
   const lanes: { top: number; bottom: number }[][] = [];
   const jumps = edges
-    .sort((a, b) => a.foot - a.top - (b.foot - b.top))
-    .map(({ top, foot: bottom, ...edge }): Jump => {
+    .sort((a, b) => a.bottom - a.top - (b.bottom - b.top))
+    .map(({ top, bottom, ...edge }): Jump => {
       const freeLane = lanes.findIndex((spans) =>
         spans.every((span) => span.bottom < top || span.top > bottom),
       );

@@ -198,7 +198,7 @@ function convertTable(table: Table<StepColumn>): ImportResult {
       branches: transitions.branches,
       defaultNext: transitions.defaultNext,
     });
-    return { step, group, ways: transitions };
+    return { step, group, transitions };
   });
 
   const steps = parsedSteps.map(({ step }) => step);
@@ -207,7 +207,7 @@ function convertTable(table: Table<StepColumn>): ImportResult {
     const entry = byId.get(stepId ?? '');
     if (!entry) continue;
     const [row] = entry.group;
-    const { defaultRow, branchRows } = entry.ways;
+    const { defaultRow, branchRows } = entry.transitions;
     if (code === 'titleMissing' || code === 'minAboveMax')
       context.reportError(row, `instructions.import.errors.${code}`);
     if (code === 'loopWithoutInput' && defaultRow)

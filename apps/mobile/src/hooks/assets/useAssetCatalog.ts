@@ -1,5 +1,5 @@
 import type { AssetCatalog } from '@nearhand/shared/assets';
-import { createCatalogSource } from '../../services/assets/assets.api';
+import { createAssetCatalogSource } from '../../services/assets/assets.api';
 import { useLive } from '../useLive';
 import { useMember } from '../useMember';
 
@@ -7,5 +7,5 @@ const EMPTY_CATALOG = { total: 0, sites: [], types: [] };
 
 /** The organisation's sites and asset types with their counts. Empty until loaded. */
 export function useAssetCatalog(): Omit<AssetCatalog, 'orgId'> {
-  return useLive(createCatalogSource(useMember().orgId)).data ?? EMPTY_CATALOG;
+  return useLive(createAssetCatalogSource(useMember().orgId)).data ?? EMPTY_CATALOG;
 }

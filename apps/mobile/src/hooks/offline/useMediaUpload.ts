@@ -1,6 +1,6 @@
 import type { LocalFile, MediaDirectory } from '@nearhand/shared/offline';
 import { useCallback, useState } from 'react';
-import { removeFromStore, uploadToStore, type UploadedMedia } from '../../services/offline/stored-media';
+import { removeFromStore, uploadToStore, type UploadedMedia } from '../../services/offline/upload-media';
 import { useMember } from '../useMember';
 import { usePreferences } from '../usePreferences';
 

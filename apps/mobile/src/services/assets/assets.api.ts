@@ -24,7 +24,7 @@ export function createAssetSource(assetId: string): Source<Asset | null> {
   return createDocumentSource<Asset>(`assets/${assetId}`, { persist: true });
 }
 
-export function createCatalogSource(orgId: string): Source<AssetCatalog | null> {
+export function createAssetCatalogSource(orgId: string): Source<AssetCatalog | null> {
   return createDocumentSource<AssetCatalog>(`assetCatalogs/${orgId}`, { persist: true });
 }
 
@@ -67,10 +67,7 @@ export function createAssetSearchSource(
 }
 
 /** Reads every asset that matches `filter`, page by page. Used for exports, labels and offline sites. */
-export async function fetchAllAssets(
-  orgId: string,
-  filter: AssetFilter,
-): Promise<Asset[]> {
+export async function fetchAllAssets(orgId: string, filter: AssetFilter): Promise<Asset[]> {
   const firstPage = buildQuery(buildListSpec(orgId, filter, BULK_PAGE_SIZE));
   const assets: Asset[] = [];
   let page = firstPage;

@@ -4,7 +4,7 @@ import { Mutex } from 'async-mutex';
 import { readCachedRecord, writeCachedRecord } from '../../storage/offline/record-cache';
 import { getServerTime } from '../clock';
 import type { Source } from '../source.types';
-import { createCatalogSource, createSiteAssetsSource } from './assets.api';
+import { createAssetCatalogSource, createSiteAssetsSource } from './assets.api';
 
 const RECENT_ASSETS_KEY = 'recentAssets';
 const MAX_RECENT_ASSETS = 50;
@@ -39,7 +39,7 @@ export function recordAssetView(userId: string, assetId: string, asset: Asset | 
 }
 
 async function readSiteAssets({ id, orgId }: User): Promise<CachedAsset[]> {
-  const catalog = await readCachedRecord<AssetCatalog | null>(id, createCatalogSource(orgId).key);
+  const catalog = await readCachedRecord<AssetCatalog | null>(id, createAssetCatalogSource(orgId).key);
   const records = await Promise.all(
     (catalog?.value?.sites ?? []).map(({ name }) =>
       readCachedRecord<Asset[]>(id, createSiteAssetsSource(orgId, name).key),

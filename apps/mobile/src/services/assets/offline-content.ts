@@ -1,6 +1,6 @@
 import { getAssetStorageKeys } from '@nearhand/shared/assets';
 import type { SourceLoader } from '../offline/prefetch.types';
-import { createCatalogSource, createSiteAssetsSource } from './assets.api';
+import { createAssetCatalogSource, createSiteAssetsSource } from './assets.api';
 
 /** Caches the assets of `site`, and returns the storage keys of their photos and models. */
 export async function loadSiteAssets(
@@ -8,6 +8,6 @@ export async function loadSiteAssets(
   site: string,
   loadSource: SourceLoader,
 ): Promise<string[]> {
-  await loadSource(createCatalogSource(orgId));
+  await loadSource(createAssetCatalogSource(orgId));
   return (await loadSource(createSiteAssetsSource(orgId, site))).flatMap(getAssetStorageKeys);
 }

@@ -46,7 +46,7 @@ function isStopReadingCommand(text: string): boolean {
 }
 
 /** Connects the recognizer to the registered controls, discarding speech that the device itself played. */
-export function createVoiceSession(): VoiceSession {
+function createVoiceSession(): VoiceSession {
   const listeners = new Set<() => void>();
   const registry = createCommandRegistry();
   const echoGate = createEchoGate();

@@ -1,5 +1,6 @@
 import type { Language } from '@nearhand/shared/i18n';
 import { createRunReport, describeRun, type Run } from '@nearhand/shared/instructions';
+import { toByteArray } from 'base64-js';
 import dayjs from 'dayjs';
 import { invokeOperation } from '../invoke-operation';
 import { saveFile } from '../offline/files';
@@ -18,6 +19,6 @@ export async function saveRunReport(run: Run, language: Language): Promise<void>
   await saveFile({
     name: `${baseName}-${startDate.format('YYYY-MM-DD')}.pdf`,
     mimeType: 'application/pdf',
-    content: Uint8Array.from(atob(pdfBase64), (character) => character.charCodeAt(0)),
+    content: toByteArray(pdfBase64),
   });
 }

@@ -9,6 +9,7 @@ import {
   type LocalFile,
   type Outbox,
 } from '@nearhand/shared/offline';
+import { toByteArray } from 'base64-js';
 import { isDiskFullError } from '../../storage/offline/device-storage';
 import { createStorageFullError, type DurableStorage } from '../../storage/offline/durable-storage';
 import { getServerTime } from '../clock';
@@ -105,9 +106,7 @@ export class CaptureIntake {
     return this.dependencies.runExclusive(id, () => {
       if (!BASE64_URL_PREFIX.test(media.uri)) return this.importMedia(record, media);
       // The native file system cannot copy from a `data:` URL.
-      const bytes = Uint8Array.from(atob(media.uri.replace(BASE64_URL_PREFIX, '')), (character) =>
-        character.charCodeAt(0),
-      );
+      const bytes = toByteArray(media.uri.replace(BASE64_URL_PREFIX, ''));
       return this.importTemporaryFile(record, {
         ...media,
         uri: createTemporaryFile(bytes, id, media.mimeType).uri,

@@ -1,27 +1,14 @@
 import { AppError } from '@nearhand/shared/core';
 import {
-  buildStorageKey,
   getExtension,
   getFileName,
-  getMimeType,
-  getStoredExtension,
   runWithInactivityTimeout,
   type LocalFile,
-  type ProgressListener,
-  type StorageKeyParts,
 } from '@nearhand/shared/offline';
 import { getAppDependencies } from '../../config/dependencies';
 import { getFileStorage } from '../../storage/offline/device-storage';
 import { markRecentlyUsed, readCachedFile, writeCachedFile } from '../../storage/offline/media-cache';
-import { generateId } from '../ids';
 import { deleteTemporaryFile, downloadFile, exportFile } from './local-files';
-import { deletePreparedFile, prepareUpload } from './prepare-media';
-
-export interface UploadedMedia {
-  storageKey: string;
-  size: number;
-  mimeType: string;
-}
 
 async function findLocalCopy(userId: string, key: string): Promise<LocalFile | null> {
   return (await readCachedFile(userId, key)) ?? getFileStorage(userId, 'outbox').read(key);
@@ -61,33 +48,4 @@ export async function cacheRecentMedia(userId: string, key: string, signal?: Abo
 export async function exportStoredFile(userId: string, key: string, baseName: string): Promise<void> {
   const file = (await findLocalCopy(userId, key)) ?? (await downloadToTemporaryFile(key));
   await exportFile({ ...file, name: `${baseName}.${getExtension(key)}` });
-}
-
-/** Uploads `original` under a new key immediately, bypassing the outbox. */
-export async function uploadToStore(
-  destination: Omit<StorageKeyParts, 'fileName'>,
-  original: LocalFile,
-  { shareLocation, onProgress }: { shareLocation: boolean; onProgress: ProgressListener },
-): Promise<UploadedMedia> {
-  const file = await prepareUpload(original, shareLocation);
-  const storageKey = buildStorageKey({
-    ...destination,
-    fileName: `${generateId()}.${getStoredExtension(file)}`,
-  });
-  try {
-    await runWithInactivityTimeout(undefined, (signal, reportActivity) => {
-      const handleProgress: ProgressListener = (fraction) => {
-        reportActivity();
-        onProgress(fraction);
-      };
-      return getAppDependencies().mediaStore.put(storageKey, file, handleProgress, signal);
-    });
-  } finally {
-    deletePreparedFile(file, original);
-  }
-  return { storageKey, size: file.size, mimeType: getMimeType(storageKey) };
-}
-
-export function removeFromStore(key: string): Promise<void> {
-  return getAppDependencies().mediaStore.remove(key);
 }

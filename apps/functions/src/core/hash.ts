@@ -1,6 +1,0 @@
-import { createHash } from 'node:crypto';
-
-/** SHA-256 in hexadecimal, which is also a valid document id for any input. */
-export function hashText(text: string): string {
-  return createHash('sha256').update(text).digest('hex');
-}
