@@ -83,6 +83,11 @@ export async function openDevice(browser: Browser, options: DeviceOptions = {}):
   return device;
 }
 
+/** Returns a `beforeLoad` hook that sets the device's clock `offsetMinutes` ahead of the server's. */
+export function skewClock(offsetMinutes: number): (device: Device) => Promise<void> {
+  return ({ context }) => context.clock.setSystemTime(Date.now() + offsetMinutes * 60_000);
+}
+
 export async function signIn(page: Page, email: string): Promise<void> {
   await page.getByTestId('sign-in-email').fill(email);
   await page.getByTestId('sign-in-password').fill(DEMO_PASSWORD);

@@ -3,6 +3,8 @@ import { STALE_AFTER_MS } from '@nearhand/shared/assets';
 import type { Page } from '@playwright/test';
 import { openAsset } from '../../dev/harness/assets';
 import { getLaunchOptions } from '../../dev/harness/browser';
+import { skewClock } from '../../dev/harness/device';
+import { chooseFile } from '../../dev/harness/instructions';
 import { connectSensor, getSensorUrl } from '../../dev/harness/sensors';
 import { attachAssetFile, createAsset, seedAssets } from '../../dev/seed/assets';
 import { buildSteps } from '../../dev/seed/demo-instructions';
@@ -16,12 +18,9 @@ test.use({
   launchOptions: getLaunchOptions(['--use-angle=swiftshader-webgl', '--enable-unsafe-swiftshader']),
 });
 
-async function chooseFile(page: Page, buttonTestId: string, name: string, content: string | Uint8Array) {
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByTestId(buttonTestId).click();
-  await (
-    await chooser
-  ).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+/** Phones often report no usable MIME type, so the app must detect the format from the content. */
+function buildUntypedFile(name: string, content: string | Uint8Array) {
+  return { name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) };
 }
 
 async function selectMenuItem(page: Page, menuTestId: string, name: string) {
@@ -29,13 +28,16 @@ async function selectMenuItem(page: Page, menuTestId: string, name: string) {
   await page.getByRole('dialog').getByRole('button', { name }).click();
 }
 
-test('a technician finds an asset and sees its readings @assets @a11y', async ({ plant, openApp }) => {
+test('a technician finds an asset and sees its readings, with a device clock 15 minutes ahead @assets @a11y', async ({
+  plant,
+  openApp,
+}) => {
   await seedAssets(plant);
   const steps = buildSteps([
     { title: 'Read the flow', input: { kind: 'reading', unit: 'm³/h', min: null, max: null } },
   ]);
   await publishInstruction(plant, { assetType: 'Pump', title: 'Flow check', steps });
-  const device = await openApp('technician');
+  const device = await openApp('technician', { beforeLoad: skewClock(15) });
   const { page } = device;
 
   await test.step('filter the list', async () => {
@@ -88,13 +90,13 @@ test('an admin imports, edits and deletes assets @assets @a11y', async ({ plant,
   await test.step('a row error blocks the import', async () => {
     await expect(page.getByText('Create first asset')).toBeVisible();
     await page.getByRole('button', { name: 'Import assets' }).click();
-    await chooseFile(page, 'import-choose', 'plant.csv', `${csv}VLV-220;;Valve;;\n`);
+    await chooseFile(page, 'import-choose', buildUntypedFile('plant.csv', `${csv}VLV-220;;Valve;;\n`));
     await expect(page.getByTestId('import-errors')).toContainText('Row 4, Name: Enter a name');
     await expect(page.getByTestId('import-start')).toBeDisabled();
   });
 
   await test.step('import the corrected file', async () => {
-    await chooseFile(page, 'import-choose', 'plant.csv', csv);
+    await chooseFile(page, 'import-choose', buildUntypedFile('plant.csv', csv));
     await expect(page.getByTestId('import-preview')).toContainText('New: 2');
     await checkScreen(page, 'assets-import');
     await page.getByTestId('import-start').click();
@@ -164,12 +166,12 @@ test('an author uploads a 3D model and views it @assets @a11y', async ({ plant, 
   await test.step('a damaged file is refused', async () => {
     await selectMenuItem(page, 'asset-menu', 'Photo and 3D model');
     await checkScreen(page, 'assets-files');
-    await chooseFile(page, 'upload-model', 'pump.glb', buildPumpModel().subarray(0, 500));
+    await chooseFile(page, 'upload-model', buildUntypedFile('pump.glb', buildPumpModel().subarray(0, 500)));
     await expect(page.getByText('This file is damaged')).toBeVisible();
   });
 
   await test.step('a valid model loads and orbits', async () => {
-    await chooseFile(page, 'upload-model', 'pump.glb', buildPumpModel());
+    await chooseFile(page, 'upload-model', buildUntypedFile('pump.glb', buildPumpModel()));
     await expect(page.getByTestId('remove-model')).toBeVisible();
     await page.getByRole('button', { name: 'Done' }).click();
     await page.getByTestId('open-model').click();

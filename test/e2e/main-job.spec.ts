@@ -11,6 +11,7 @@ import {
 import { getEquipmentCameraFlag } from '../../dev/harness/equipment-scene';
 import { answerStep, waitForStep } from '../../dev/harness/instructions';
 import { drawStroke, getArrowTip, getVideoCanvas } from '../../dev/harness/marks';
+import { takePhoto } from '../../dev/harness/offline';
 import { startCall } from '../../dev/harness/reach';
 import { createAsset } from '../../dev/seed/assets';
 import { publishInstruction } from '../../dev/seed/instructions';
@@ -103,10 +104,7 @@ test(
       await technician.getByTestId('call-summary-done').click();
       await answerStep(technician, 4);
       await waitForStep(technician, 5);
-      const fileChooser = technician.waitForEvent('filechooser');
-      await technician.getByTestId('add-photo').filter({ visible: true }).click();
-      const buffer = Buffer.from(await renderPumpDrawing());
-      await (await fileChooser).setFiles({ name: 'bearing.jpg', mimeType: 'image/jpeg', buffer });
+      await takePhoto(technician, await renderPumpDrawing());
       await expect(technician.getByTestId('capture-done').filter({ visible: true })).toBeVisible();
       await answerStep(technician, 5);
       await answerStep(technician, 6);

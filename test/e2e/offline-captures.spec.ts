@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
-import { APP_URL, signIn, type Device, type DeviceOptions } from '../../dev/harness/device';
+import { APP_URL, signIn, skewClock, type Device, type DeviceOptions } from '../../dev/harness/device';
 import {
   drawGauge,
   hashQueuedFiles,
@@ -136,14 +136,13 @@ test.describe('captures', { tag: '@offline' }, () => {
     plant,
     openAssetDetail,
   }) => {
-    const skewMs = 15 * 60_000;
     const { page } = await openAssetDetail({
-      beforeLoad: ({ context }) => context.clock.setSystemTime(Date.now() + skewMs),
+      beforeLoad: skewClock(15),
     });
     await takePhoto(page, await drawGauge(70).toBuffer());
     await page.getByTestId('capture-done').waitFor();
     const [capture] = await listCaptures(plant);
-    expect(Math.abs(capture!.takenAt - Date.now())).toBeLessThan(skewMs / 3);
+    expect(Math.abs(capture!.takenAt - Date.now())).toBeLessThan(5 * 60_000);
   });
 
   test('"No connection" shows when the network is up but the server does not answer', async ({ openApp }) => {

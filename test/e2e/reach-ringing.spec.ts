@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { getLaunchOptions } from '../../dev/harness/browser';
 import { LOW_CPU_FLAGS, pressCallCommand, waitForVideo } from '../../dev/harness/calls';
-import type { Device } from '../../dev/harness/device';
+import { skewClock } from '../../dev/harness/device';
 import { getContactRow, ringContact } from '../../dev/harness/reach';
 import { createAsset } from '../../dev/seed/assets';
 import type { Plant } from '../../dev/seed/plant';
@@ -9,19 +9,12 @@ import { checkScreen, expect, test } from './fixtures';
 
 test.use({ launchOptions: getLaunchOptions(LOW_CPU_FLAGS) });
 
-const CLOCK_SKEW_MS = 15 * 60_000;
-
 async function fetchCalls({ db, orgId }: Plant) {
   const { docs } = await db.collection('calls').where('orgId', '==', orgId).get();
   return docs
     .map((snapshot) => snapshot.data())
     .sort((a, b) => a.startedAt.toMillis() - b.startedAt.toMillis());
 }
-
-const skewClock =
-  (offsetMs: number) =>
-  ({ context }: Device) =>
-    context.clock.setSystemTime(Date.now() + offsetMs);
 
 /** Blocks the page's Firestore writes until the returned function is called. */
 async function blockWrites(page: Page) {
@@ -38,8 +31,8 @@ test('concurrent rings end in one consistent state, also with skewed device cloc
   const asset = await createAsset(plant, { tag: 'PNL-002', name: 'Feeder panel', type: 'Electrical panel' });
   const [{ page: technician }, { page: expert }, { page: expertPhone }, { page: expert2 }] =
     await Promise.all([
-      openApp('technician', { path: `/contacts?assetId=${asset.id}`, beforeLoad: skewClock(CLOCK_SKEW_MS) }),
-      openApp('expert', { size: 'wide', beforeLoad: skewClock(-CLOCK_SKEW_MS) }),
+      openApp('technician', { path: `/contacts?assetId=${asset.id}`, beforeLoad: skewClock(15) }),
+      openApp('expert', { size: 'wide', beforeLoad: skewClock(-15) }),
       openApp('expert', { path: '/messages' }),
       openApp('expert2', { path: '/contacts' }),
     ]);

@@ -2,6 +2,7 @@ import { requestCall } from '@nearhand/shared/reach';
 import type { Page } from '@playwright/test';
 import { getLaunchOptions } from '../../dev/harness/browser';
 import { LOW_CPU_FLAGS, waitForVideo } from '../../dev/harness/calls';
+import { skewClock } from '../../dev/harness/device';
 import { fetchMailsTo } from '../../dev/harness/inbox';
 import { fetchPushesTo, getContactRow } from '../../dev/harness/reach';
 import { createAsset } from '../../dev/seed/assets';
@@ -69,7 +70,12 @@ test('a technician reaches an expert by request, call and message @reach @a11y',
     await expect(technician.getByTestId('request-row')).toContainText('Request sent');
   });
 
-  const { page: expert } = await openApp('expert', { size: 'wide', path: joinPath });
+  // With a slow clock, an expired link would look valid unless the app uses the server's time.
+  const { page: expert } = await openApp('expert', {
+    size: 'wide',
+    path: joinPath,
+    beforeLoad: skewClock(-15),
+  });
 
   await test.step('the link survives sign-in, and opening it changes nothing', async () => {
     await expect(expert.getByTestId('join-request-screen')).toContainText(NOTE);
