@@ -40,7 +40,10 @@ test('a search finds a colleague whose first name hundreds share @reach', async 
   await expect(getContactRow(page, 'Mohammed Zaid')).toBeVisible();
 });
 
-test('a thread that was read before opens without waiting for the server @reach', async ({ plant, openApp }) => {
+test('a thread that was read before opens without waiting for the server @reach', async ({
+  plant,
+  openApp,
+}) => {
   const message = { sender: 'expert', text: 'Check the coupling', sentAt: Date.now() } as const;
   const threadId = await seedThread(plant, ['technician', 'expert'], [message]);
   const { page } = await openApp('technician', { path: `/messages/${threadId}` });
@@ -52,4 +55,18 @@ test('a thread that was read before opens without waiting for the server @reach'
   await page.reload();
 
   await expect(page.getByTestId('message-bubble')).toContainText(message.text);
+});
+
+test('an open app stays online when its user signs out on another device @reach', async ({
+  plant,
+  openApp,
+}) => {
+  const presence = plant.db.doc(`presence/${plant.people.technician.id}`);
+  const readState = async () => (await presence.get()).get('state');
+  await openApp('technician');
+  await expect.poll(readState).toBe('online');
+
+  await presence.update({ state: 'offline' });
+
+  await expect.poll(readState).toBe('online');
 });

@@ -1,6 +1,6 @@
 import { getHeartbeatIntervalMs } from '@nearhand/shared/reach';
 import { useCallback, useEffect, useRef } from 'react';
-import { createPresenceSource, writePresence } from '../../services/reach/presence.api';
+import { createOwnOfflinePresenceSource, writePresence } from '../../services/reach/presence.api';
 import { preventSuspension } from '../../services/reach/prevent-suspension';
 import { useBeforeSignOut } from '../accounts/useSignOut';
 import { useConnection } from '../offline/useConnection';
@@ -13,8 +13,7 @@ export function usePresenceHeartbeat(isBusy: boolean): void {
   const member = useMember();
   const { online } = useConnection();
   const isAppActive = useIsAppActive();
-  const isStoredOffline =
-    useLive(createPresenceSource(member.orgId, [member.id])).data?.[0]?.state === 'offline';
+  const isStoredOffline = Boolean(useLive(createOwnOfflinePresenceSource(member)).data?.length);
   const isSigningOutRef = useRef(false);
 
   const sendHeartbeat = useCallback(() => {

@@ -41,7 +41,7 @@ jest.mock('expo-notifications', () => ({
 jest.mock('../../store/live', () => ({ watchSource: () => () => () => undefined }));
 jest.mock('../../services/reach/calls.api', () => ({ writeReplies: jest.fn(async () => undefined) }));
 jest.mock('../../services/reach/presence.api', () => ({
-  createPresenceSource: () => null,
+  createOwnOfflinePresenceSource: () => null,
   writePresence: jest.fn(async () => undefined),
 }));
 

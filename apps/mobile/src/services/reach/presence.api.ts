@@ -34,6 +34,12 @@ export async function fetchPresence(orgId: string, userId: string): Promise<Pres
   return (await fetchList<Presence>(buildPresenceSpec(orgId, [userId])))[0];
 }
 
+/** Empty unless the user's stored presence is `offline`, so that their own heartbeats cost no reads. */
+export function createOwnOfflinePresenceSource({ id, orgId }: User): Source<Presence[]> {
+  const spec = buildPresenceSpec(orgId, [id]);
+  return createListSource({ ...spec, where: [...spec.where, ['state', '==', 'offline']] });
+}
+
 /** IDs of the experts with the most recent `online` heartbeats. */
 export async function fetchOnlineExpertIds(orgId: string): Promise<string[]> {
   const records = await fetchList<Presence>({
