@@ -6,9 +6,13 @@ const IDLE_INTERVAL_MS = 1500;
 
 // The web SDK receives every read and write acknowledgement through streamed `fetch` responses.
 const RECORDER_SCRIPT = `{
+  globalThis.firestoreRequests = '';
   globalThis.firestoreResponses = '';
   const originalFetch = fetch;
   globalThis.fetch = async (...request) => {
+    if (/Listen.channel/.test(request[0].url)) {
+      void request[0].clone().text().then((body) => (firestoreRequests += decodeURIComponent(body)));
+    }
     const response = await originalFetch(...request);
     if (/google.firestore|databases/.test(response.url) && response.body) {
       const recorder = new WritableStream({ write: (text) => void (firestoreResponses += text) });
@@ -18,18 +22,28 @@ const RECORDER_SCRIPT = `{
   };
 }`;
 
+// The SDK numbers each query. The server reports a query as CURRENT once it has sent all of its documents.
+const ARE_QUERIES_ANSWERED_SCRIPT = String.raw`(() => {
+  const findIds = (text, pattern) => [...text.matchAll(pattern)].flatMap(([, ids]) => ids.match(/\d+/g));
+  const settledIds = new Set([
+    ...findIds(firestoreRequests, /"removeTarget":(\d+)/g),
+    ...findIds(firestoreResponses, /"(?:CURRENT|REMOVE)",\s*"targetIds":\s*\[([^\]]+)/g),
+  ]);
+  return settledIds.size > 0 && findIds(firestoreRequests, /"targetId":(\d+)/g).every((id) => settledIds.has(id));
+})()`;
+
 export interface FirestoreUsage {
   readCount: number;
   writeCount: number;
 }
 
-/** A `beforeLoad` hook that enables `getFirestoreUsage`. */
+/** A `beforeLoad` hook that enables the other functions of this module. */
 export async function installFirestoreRecorder({ context }: Pick<Device, 'context'>): Promise<void> {
   await context.addInitScript(RECORDER_SCRIPT);
 }
 
 /** Counts the documents that `page` has read and written since it loaded. Rule look-ups are not included. */
-export async function getFirestoreUsage(page: Page): Promise<FirestoreUsage> {
+async function getFirestoreUsage(page: Page): Promise<FirestoreUsage> {
   const responses = await page.evaluate<string>('firestoreResponses');
   const countField = (name: string): number => responses.split(`"${name}"`).length - 1;
   // A document has both timestamps, and a write result has only `updateTime`.
@@ -49,13 +63,14 @@ export async function listReadPaths(page: Page): Promise<string[]> {
   return responses.match(/(?<="name": ?"projects\/[^"]*?\/documents\/)[^"]+/g) ?? [];
 }
 
-/** Waits until the counts stop changing, and returns them. */
+/** Waits until every query is answered and the counts stop changing, and returns them. */
 export async function waitForFirestoreIdle(page: Page): Promise<FirestoreUsage> {
+  await page.waitForFunction(ARE_QUERIES_ANSWERED_SCRIPT, null, { polling: 100 });
   const previous = await getFirestoreUsage(page);
   await sleep(IDLE_INTERVAL_MS);
   const current = await getFirestoreUsage(page);
   const isIdle = current.readCount === previous.readCount && current.writeCount === previous.writeCount;
-  return isIdle ? current : waitForFirestoreIdle(page);
+  return isIdle && (await page.evaluate(ARE_QUERIES_ANSWERED_SCRIPT)) ? current : waitForFirestoreIdle(page);
 }
 
 /** Returns the reads and writes that `action` causes. `page` must be idle beforehand. */
