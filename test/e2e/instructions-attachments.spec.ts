@@ -1,10 +1,12 @@
-import { answerStep, chooseFile } from '../../dev/harness/instructions';
+import { answerStep, chooseFile, waitForStep } from '../../dev/harness/instructions';
 import { drawStroke, getBoardCanvas } from '../../dev/harness/marks';
+import { createAsset } from '../../dev/seed/assets';
 import { drawBearingPhoto } from '../../dev/seed/bearing-photo';
 import { buildSteps } from '../../dev/seed/demo-instructions';
 import { createDraftInstruction } from '../../dev/seed/instructions';
-import { publishKnowledge, uploadKnowledge } from '../../dev/seed/knowledge';
-import { expect, test } from './fixtures';
+import { DEMO_VIDEO_PATH, publishKnowledge, uploadKnowledge } from '../../dev/seed/knowledge';
+import { buildPumpModel } from '../../dev/seed/pump-model';
+import { checkScreen, expect, test } from './fixtures';
 
 const STROKE = [
   { x: 0.3, y: 0.3 },
@@ -68,5 +70,41 @@ test("a step's photo, knowledge link and whiteboard reach the technician", async
     await author.getByTestId('confirm').click();
     await technician.goto('/instructions');
     await expect(technician.getByText('No instructions yet')).toBeVisible();
+  });
+});
+
+test('a duplicated step keeps its video and 3D model @a11y', async ({ plant, openApp }) => {
+  const asset = await createAsset(plant, { iotDeviceId: null });
+  const { page } = await openApp('author', { path: `/assets/${asset.id}` });
+
+  await test.step('the author starts an instruction from the asset', async () => {
+    await page.getByTestId('new-asset-instruction').click();
+    await page.getByTestId('instruction-title').fill('Seal change');
+    await checkScreen(page, 'instructions-details');
+    await page.getByTestId('save-details').click();
+    await page.getByTestId('step-title-field').fill('Find the seal');
+  });
+
+  await test.step('the author attaches both and duplicates the step', async () => {
+    await chooseFile(page, 'add-step-media', DEMO_VIDEO_PATH);
+    await page.getByTestId('stored-video').waitFor();
+    const buffer = Buffer.from(buildPumpModel());
+    await chooseFile(page, 'add-step-model', { name: 'pump.glb', mimeType: 'model/gltf-binary', buffer });
+    await expect(page.getByRole('button', { name: 'Remove from step' })).toHaveCount(2);
+    await page.getByTestId('duplicate-step').click();
+    await page.getByRole('tab', { name: 'Steps' }).click();
+    await expect(page.getByTestId('step-row-2')).toContainText('Find the seal');
+    await page.getByTestId('publish').click();
+    await checkScreen(page, 'instructions-publish');
+    await page.getByTestId('confirm-publish').click();
+  });
+
+  await test.step('the runner loads both on the duplicate', async () => {
+    await page.getByTestId('instruction-detail').getByTestId('start-instruction').click();
+    await answerStep(page, 1);
+    await waitForStep(page, 2);
+    await expect(page.getByTestId('run-version')).toContainText(asset.tag);
+    await expect(page.getByTestId('stored-video').locator('video')).toHaveJSProperty('videoWidth', 640);
+    await expect(page.getByTestId('model-loaded')).toBeVisible({ timeout: 60_000 });
   });
 });

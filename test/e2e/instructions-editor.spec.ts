@@ -135,6 +135,12 @@ test('an author builds a rule, rearranges steps and tries the draft @a11y', asyn
     await expect(page.getByTestId('flow-chart')).toContainText('≥ 70.5 → 4');
   });
 
+  await test.step('"Save draft" confirms that the draft is stored', async () => {
+    await page.getByTestId('editor-menu').click();
+    await page.getByRole('button', { name: 'Save draft' }).click();
+    await expect(page.getByTestId('toast')).toContainText('Draft saved');
+  });
+
   await test.step('"Try it" follows the rule and records nothing', async () => {
     await page.getByTestId('try-instruction').click();
     await answerStep(page, 1, { choice: true });

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { openAsset } from '../../dev/harness/assets';
 import { answerStep, waitForStep } from '../../dev/harness/instructions';
 import { createAsset } from '../../dev/seed/assets';
+import { BEARING_CHECK_STEPS } from '../../dev/seed/demo-instructions';
 import { publishInstruction, seedRun } from '../../dev/seed/instructions';
 import { checkScreen, expect, test } from './fixtures';
 
@@ -119,4 +120,12 @@ test('a supervisor filters runs, exports them and reads the chart @a11y', async 
     await page.getByTestId('run-item').click();
     expect(await downloadFile(page, 'download-report')).toMatch(/^%PDF-/);
   });
+});
+
+test('confirming a long step without an answer scrolls to its input', async ({ plant, openApp }) => {
+  const steps = BEARING_CHECK_STEPS.map((step) => ({ ...step, body: 'Check every bolt.\n'.repeat(50) }));
+  const run = await seedRun(plant, { instruction: await publishInstruction(plant, { steps }), steps });
+  const { page } = await openApp('technician', { path: `/runs/${run.id}` });
+  await page.getByTestId('confirm-step').click();
+  await expect(page.getByTestId('answer-yes')).toBeInViewport({ ratio: 1 });
 });

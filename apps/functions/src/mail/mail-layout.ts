@@ -11,7 +11,7 @@ export function renderMailText({ paragraphs, highlight, action, footnote }: Mail
 export function renderMailHtml({ language, subject, paragraphs, highlight, action, footnote }: Mail): string {
   const blocks = [
     '<p style="color:#0958d9;font-size:18px;font-weight:700;margin:0">Nearhand</p>',
-    `<h1 style="font-size:22px">${escape(subject)}</h1>`,
+    `<h1 style="font-size:22px;line-height:1.3">${escape(subject)}</h1>`,
     ...paragraphs.map((paragraph) => `<p>${escape(paragraph)}</p>`),
     highlight &&
       `<p dir="auto" style="background:#e6f4ff;border-radius:8px;font-size:20px;padding:16px;white-space:pre-wrap">${escape(highlight)}</p>`,
@@ -21,8 +21,9 @@ export function renderMailHtml({ language, subject, paragraphs, highlight, actio
   ];
   return `<!doctype html>
 <html lang="${language}" dir="${getTextDirection(language)}">
-<body style="background:#f5f5f5;color:#262626;font:15px/1.5 system-ui,sans-serif;margin:0;padding:24px">
-<div dir="${getTextDirection(language)}" style="background:#ffffff;border-radius:12px;margin:auto;max-width:520px;padding:24px">
+<head><meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1"><title>${escape(subject)}</title></head>
+<body style="background:#f5f5f5;color:#262626;font:15px/1.5 system-ui,sans-serif;margin:0;padding:16px">
+<div dir="${getTextDirection(language)}" style="background:#ffffff;border-radius:12px;margin:auto;max-width:520px;overflow-wrap:break-word;padding:24px">
 ${blocks.filter(Boolean).join('\n')}
 </div>
 </body>

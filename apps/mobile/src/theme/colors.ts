@@ -11,6 +11,7 @@ const fixed = {
   onFill: '#ffffff',
   backdrop: 'rgba(0, 0, 0, 0.45)',
   shadow: 'rgba(0, 0, 0, 0.08)',
+  floatingShadow: 'rgba(0, 0, 0, 0.24)',
   /** Video, the camera and the headset are dark in every theme. */
   stage: {
     background: '#000000',
@@ -54,6 +55,7 @@ const light: Colors = {
 
 const dark: Colors = {
   ...fixed,
+  backdrop: 'rgba(0, 0, 0, 0.7)',
   page: '#000000',
   surface: '#1f1f1f',
   text: '#ffffff',

@@ -6,6 +6,12 @@ export const touchTarget = { normal: 48, large: 56 } as const;
 
 export const WIDE_LAYOUT_MIN_WIDTH = 768;
 
+/** Below this `useTextWidth`, rows omit their icon or avatar and stack their columns. */
+export const FULL_ROW_MIN_TEXT_WIDTH = 260;
+
+/** Headers, banners and toolbars do not scroll, so their text grows less than the content's. */
+export const MAX_HEADER_TEXT_SCALE = 1.3;
+
 export const typeScale = {
   step: { fontSize: 25, fontWeight: '700' },
   screen: { fontSize: 22, fontWeight: '700' },

@@ -13,6 +13,11 @@ const PLAIN = /^(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d{1,2})?$/i;
 const ONE_MARK_THEN_THREE_DIGITS = /^[1-9]\d{0,2}([.,])\d{3}$/;
 const GROUPED = /^([1-9]\d{0,2}([., '])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
 
+/** An unconfirmed value as colleagues are shown it: with Western digits and decimal point. */
+export function normalizeTypedDigits(text: string): string {
+  return toWesternDigits(text).replaceAll('٫', '.').trim();
+}
+
 function normalizeNumberText(text: string): string {
   return toWesternDigits(text)
     .replace(/[\uff01-\uff5e]/g, (fullWidth) => fullWidth.normalize('NFKC'))

@@ -10,6 +10,7 @@ const confirmedAnswer = { stepId: 'temperature', value: 85, superseded: false };
 
 test.each([
   ['the value typed on the current step', '4.2', [confirmedAnswer], '4.2 bar'],
+  ['a value typed in Arabic digits as Western digits', '٤٫٢', [], '4.2 bar'],
   ['the latest confirmed number', '', [confirmedAnswer, { stepId: 'guard', value: true }], '85 °C'],
   ['no superseded answer', '', [{ ...confirmedAnswer, superseded: true }], null],
 ])('the call job reports %s', (_title, text, answers, expected) => {

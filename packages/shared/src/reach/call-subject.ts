@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Translate } from '../i18n';
 import { formatQuantity, getActiveAnswers, isolateLeftToRight, type Run, type Step } from '../instructions';
+import { normalizeTypedDigits } from '../instructions/typed-number';
 
 const MAX_SUBJECT_TEXT_LENGTH = 200;
 const subjectTextSchema = z.string().max(MAX_SUBJECT_TEXT_LENGTH);
@@ -27,7 +28,7 @@ export const EMPTY_SUBJECT: CallSubject = { assetId: null, assetTag: null, runId
 function formatLatestMeasurement(run: Run, steps: readonly Step[]): string | null {
   const getUnit = (stepId: string | null): string | null =>
     steps.find(({ id }) => id === stepId)?.input.unit ?? null;
-  const typedValue = run.entry.text.trim();
+  const typedValue = normalizeTypedDigits(run.entry.text);
   if (typedValue) return formatQuantity(typedValue, getUnit(run.currentStepId));
   const answer = getActiveAnswers(run)
     .filter(({ value }) => typeof value === 'number')

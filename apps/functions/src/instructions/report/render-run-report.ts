@@ -59,10 +59,7 @@ export function renderRunReport({
       }));
   }
 
-  writer.writeText(joinLabels(t('common.appName'), t('instructions.report.title')), {
-    bold: true,
-    color: 'primary',
-  });
+  writer.writeBanner(joinLabels(t('common.appName'), t('instructions.report.title')));
   writer.writeText(run.instructionTitle, { size: 20, bold: true });
   writer.writeField(t('instructions.record.version'), String(run.version));
   writer.writeField(
@@ -71,6 +68,7 @@ export function renderRunReport({
       t(`instructions.runState.${run.state}`),
       run.outOfRange && t('instructions.record.outOfRange'),
     ),
+    { bold: true, color: run.outOfRange ? 'warning' : 'text' },
   );
   for (const { label, value } of getRunFacts(t, run, formatDateTime)) writer.writeField(label, value);
   writer.writeField(t('instructions.report.timeZone'), formatUtcOffset(utcOffsetMinutes));

@@ -5,6 +5,7 @@ import { getVisualSegments, wrapText } from './text-layout';
 import { REPORT_COLORS } from './theme/colors';
 
 const MARGIN = 48;
+const BANNER_HEIGHT = 56;
 const LINE_HEIGHT = 1.45;
 const LABEL_WIDTH = 130;
 const IMAGE_GAP = 12;
@@ -55,10 +56,17 @@ export class ReportWriter {
     }
   }
 
-  writeField(label: string, value: string): void {
+  /** Writes `text` in a filled band across the top of the first page. */
+  writeBanner(text: string): void {
+    this.document.rect(0, 0, this.document.page.width, BANNER_HEIGHT).fill(REPORT_COLORS.primary);
+    this.drawLine(text, 0, BANNER_HEIGHT / 2 - 4, { size: 12, bold: true, color: 'onFill' });
+    this.y = BANNER_HEIGHT + 24;
+  }
+
+  writeField(label: string, value: string, valueStyle: TextStyle = {}): void {
     this.reserveHeight(CAPTION_HEIGHT);
     this.drawLine(label, 0, this.y, { color: 'secondary' });
-    this.writeText(value, {}, LABEL_WIDTH);
+    this.writeText(value, valueStyle, LABEL_WIDTH);
   }
 
   /** Starts a section, on a new page if fewer than about three lines would fit under it. */
@@ -78,13 +86,12 @@ export class ReportWriter {
       row.forEach(({ jpeg, caption }, column) => {
         const indent = column * (width + IMAGE_GAP);
         const align = this.direction === 'rtl' ? 'right' : undefined;
+        this.drawLine(caption, indent, this.y + 6, { size: 7, color: 'secondary' });
         if (jpeg)
-          this.document.image(jpeg, this.getLeftEdge(indent, width), this.y + 4, {
+          this.document.image(jpeg, this.getLeftEdge(indent, width), this.y + 18, {
             fit: [width, imageHeight],
             align,
-            valign: 'bottom',
           });
-        this.drawLine(caption, indent, this.y + imageHeight + 8, { size: 7, color: 'secondary' });
       });
       this.y += imageHeight + CAPTION_HEIGHT;
     }

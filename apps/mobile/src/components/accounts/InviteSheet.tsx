@@ -63,7 +63,7 @@ export function InviteSheet({ onInvited, onClose }: InviteSheetProps): ReactNode
       onInvited();
       showToast(
         invitedCount > 0 ? 'success' : 'info',
-        t('accounts.invite.done', { invitedCount }),
+        t('accounts.invite.done', { count: invitedCount }),
         emails && t('accounts.invite.alreadyMembers', { emails }),
       );
     }),

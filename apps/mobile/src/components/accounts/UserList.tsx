@@ -2,31 +2,14 @@ import { ROLES, type Role, type User } from '@nearhand/shared/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUsers } from '../../hooks/accounts/useUsers';
-import { AppText } from '../common/AppText';
-import { Avatar } from '../common/Avatar';
 import { ChipGroup } from '../common/ChipGroup';
 import { EmptyState } from '../common/EmptyState';
-import { ListRow } from '../common/ListRow';
+import { PartialDataNotice } from '../common/PartialDataNotice';
 import { RecordList } from '../common/RecordList';
 import { SearchField } from '../common/SearchField';
+import { PersonRow } from '../reach/PersonRow';
 import { EditUserSheet } from './EditUserSheet';
 import { RoleBadge } from './RoleBadge';
-
-function UserCard({ user }: { user: User }): ReactNode {
-  return (
-    <>
-      <ListRow
-        leading={<Avatar name={user.name} />}
-        title={user.name}
-        detail={user.skills.join(' · ')}
-        trailing={<RoleBadge role={user.role} />}
-      />
-      <AppText variant="detail" tone="secondary">
-        {user.email}
-      </AppText>
-    </>
-  );
-}
 
 export function UserList(): ReactNode {
   const { t } = useTranslation();
@@ -53,6 +36,7 @@ export function UserList(): ReactNode {
         value={role}
         onChange={setRole}
       />
+      {users.data && <PartialDataNotice />}
     </>
   );
 
@@ -63,12 +47,18 @@ export function UserList(): ReactNode {
         header={filters}
         getItemTestID={() => 'user-row'}
         onPress={setSelectedUser}
-        renderCard={(user) => <UserCard user={user} />}
+        renderCard={(user) => (
+          <PersonRow
+            name={user.name}
+            details={[user.email, user.skills.join(', ')]}
+            trailing={<RoleBadge role={user.role} />}
+          />
+        )}
         columns={[
           { title: t('accounts.name'), flex: 2, renderCell: (user) => user.name },
           { title: t('accounts.email'), flex: 3, renderCell: (user) => user.email },
           { title: t('accounts.skills'), flex: 2, renderCell: (user) => user.skills.join(', ') },
-          { title: t('accounts.role'), renderCell: (user) => <RoleBadge role={user.role} /> },
+          { title: t('accounts.role'), flex: 1.2, renderCell: (user) => <RoleBadge role={user.role} /> },
         ]}
         empty={
           <EmptyState

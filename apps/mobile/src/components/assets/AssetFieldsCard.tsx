@@ -1,11 +1,9 @@
 import { NAMEPLATE_FIELDS, type Asset } from '@nearhand/shared/assets';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
-import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
-import { Row } from '../common/Row';
+import { FactRow } from '../common/FactRow';
 
 /** Lists the fields of `asset` that have a value. */
 export function AssetFieldsCard({ asset }: { asset: Asset }): ReactNode {
@@ -22,24 +20,9 @@ export function AssetFieldsCard({ asset }: { asset: Asset }): ReactNode {
   ] as const;
   return (
     <Card testID="asset-fields" title={t('assets.detail.fields')}>
-      {entries
-        .filter(([, value]) => value)
-        .map(([field, value]) => (
-          <Row key={field} style={styles.row}>
-            <AppText tone="secondary" style={styles.label}>
-              {t(`assets.fields.${field}`)}
-            </AppText>
-            <AppText selectable style={styles.value}>
-              {value}
-            </AppText>
-          </Row>
-        ))}
+      {entries.map(([field, value]) =>
+        value ? <FactRow key={field} label={t(`assets.fields.${field}`)} value={value} /> : null,
+      )}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start' },
-  label: { flex: 2 },
-  value: { flex: 3 },
-});

@@ -1,11 +1,10 @@
 import type { AssetFilter, AssetGroup } from '@nearhand/shared/assets';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 import { useAssetCatalog } from '../../hooks/assets/useAssetCatalog';
-import { spacing } from '../../theme';
 import { Button } from '../common/Button';
 import { Chip } from '../common/Chip';
+import { ChipStrip } from '../common/ChipStrip';
 import { Sheet } from '../common/Sheet';
 import { AssetFilterSelects, type AssetFilterProps } from './AssetFilterSelects';
 
@@ -42,19 +41,14 @@ export function AssetFilterChips({
 
   return (
     <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}
-      >
+      <ChipStrip>
         {Math.max(sites.length, types.length) > MAX_CHIPS_PER_FIELD && (
           <Chip icon="tune-variant" label={t('assets.list.filters')} onPress={() => setIsSheetOpen(true)} />
         )}
         {children}
         {renderChips('site', sites)}
         {renderChips('type', types)}
-      </ScrollView>
+      </ChipStrip>
       <Sheet
         visible={isSheetOpen}
         title={t('assets.list.filters')}
@@ -66,5 +60,3 @@ export function AssetFilterChips({
     </>
   );
 }
-
-const styles = StyleSheet.create({ chips: { gap: spacing.sm } });

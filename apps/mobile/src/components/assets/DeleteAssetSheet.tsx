@@ -44,7 +44,7 @@ export function DeleteAssetSheet({ asset, onClose }: { asset: Asset; onClose: ()
       footer={footer}
       onClose={onClose}
     >
-      <AsyncContent live={blockingRuns} skeletonCards={1}>
+      <AsyncContent inline live={blockingRuns} skeletonCards={1}>
         {(runs) =>
           runs.length === 0 ? (
             <AppText>{t('assets.delete.message', { name: asset.name })}</AppText>

@@ -54,7 +54,7 @@ function ModelStage({ storageKey, height = DEFAULT_HEIGHT }: ModelViewerProps): 
     );
   }
   return (
-    <AsyncContent live={mediaUrl} skeletonCards={1}>
+    <AsyncContent inline live={mediaUrl} skeletonCards={1}>
       {(url) => (
         <View testID={`model-${status}`} style={[styles.stage, height === 'fill' ? styles.fill : { height }]}>
           <EmbeddedPage<ViewerCommand, ViewerReport>

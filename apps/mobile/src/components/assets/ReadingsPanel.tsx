@@ -16,6 +16,7 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
+import { Skeleton } from '../common/Skeleton';
 import { formatReading, READING_TONES } from './reading-display';
 import { TrendPlot } from './TrendPlot';
 
@@ -62,6 +63,8 @@ export function ReadingsPanel({ asset }: { asset: Pick<Asset, 'iotDeviceId' | 'l
     ? t(`assets.readings.broker.${brokerStatus}`)
     : t('assets.readings.noDevice');
 
+  if (series.length === 0 && asset.iotDeviceId && brokerStatus === 'connecting')
+    return <Skeleton cards={1} />;
   if (series.length === 0) {
     return (
       <Card testID="readings-panel">

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { CallCommand } from '../../hooks/calls/useCallCommands';
-import { makeStyles, radius, spacing, touchTarget, useTheme } from '../../theme';
+import { makeStyles, MAX_HEADER_TEXT_SCALE, radius, spacing, touchTarget, useTheme } from '../../theme';
 import { AppText } from '../common/AppText';
 import { CountBadge } from '../common/CountBadge';
 import { Icon } from '../common/Icon';
@@ -18,7 +18,13 @@ export function CallButton({ command }: { command: CallCommand }): ReactNode {
         <Icon name={icon} color={isActive ? colors.stage.background : colors.stage.text} />
         <CountBadge count={count} style={styles.count} />
       </View>
-      <AppText variant="caption" tone="onFill" center numberOfLines={2}>
+      <AppText
+        maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}
+        variant="caption"
+        tone="onFill"
+        center
+        numberOfLines={2}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -16,7 +16,7 @@ export function ChatTranscript({ callId, emptyText }: { callId: string; emptyTex
   const member = useMember();
   const { messages } = useCallChat(callId);
   return (
-    <AsyncContent live={messages} skeletonCards={1}>
+    <AsyncContent inline live={messages} skeletonCards={1}>
       {(newestFirst) => (
         <View testID="chat-transcript" style={styles.transcript}>
           {newestFirst.length === 0 && <AppText tone="secondary">{emptyText}</AppText>}

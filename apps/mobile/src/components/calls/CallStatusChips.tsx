@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useCallMedia } from '../../hooks/calls/useCallMedia';
 import { useConnection } from '../../hooks/offline/useConnection';
-import { radius, spacing, useTheme, type Tone } from '../../theme';
+import { MAX_HEADER_TEXT_SCALE, radius, spacing, useTheme, type Tone } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
 import { Row } from '../common/Row';
@@ -27,7 +27,14 @@ function StatusChip({ label, icon, tone, testID, children }: StatusChipProps): R
       style={[styles.chip, { backgroundColor: tone ? colors[tone].fill : colors.stage.scrim }]}
     >
       {icon && <Icon name={icon} size={16} tone="onFill" />}
-      <AppText variant="label" tone="onFill" numberOfLines={1} aria-live="polite" style={styles.label}>
+      <AppText
+        maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}
+        variant="label"
+        tone="onFill"
+        numberOfLines={1}
+        aria-live="polite"
+        style={styles.label}
+      >
         {label}
       </AppText>
       {children}
@@ -58,10 +65,15 @@ export function CallStatusChips(): ReactNode {
     <>
       {call.phase === 'active' && (
         <StatusChip testID="call-timer" label={joinNames(getOtherIds('joined'))}>
-          <AppText variant="label" tone="onFill">
+          <AppText maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE} variant="label" tone="onFill">
             ·
           </AppText>
-          <AppText variant="label" tone="onFill" style={styles.duration}>
+          <AppText
+            maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}
+            variant="label"
+            tone="onFill"
+            style={styles.duration}
+          >
             <CallDuration />
           </AppText>
         </StatusChip>

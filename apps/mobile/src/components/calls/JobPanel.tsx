@@ -15,7 +15,7 @@ import { AssetCalls } from '../reach/AssetCalls';
 function AssetOverview({ assetId }: { assetId: string }): ReactNode {
   const navigation = useNavigation();
   return (
-    <AsyncContent live={useAsset(assetId)} skeletonCards={1}>
+    <AsyncContent inline live={useAsset(assetId)} skeletonCards={1}>
       {(asset) => (
         <>
           <Card>

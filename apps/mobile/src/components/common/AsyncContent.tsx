@@ -4,16 +4,29 @@ import { useConnection } from '../../hooks/offline/useConnection';
 import type { Live } from '../../hooks/useLive';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { Notice } from './Notice';
 import { Skeleton } from './Skeleton';
+
+const STATE_APPEARANCE = {
+  error: { icon: 'alert-circle-outline', tone: 'error' },
+  offline: { icon: 'cloud-off-outline', tone: 'neutral' },
+} as const;
 
 interface AsyncContentProps<Value> {
   live: Live<Value>;
   skeletonCards?: number;
+  /** For one section of a screen: shows the error and offline states as a notice, not as a full page. */
+  inline?: boolean;
   children: (data: NonNullable<Value>) => ReactNode;
 }
 
 /** Renders `children` with `live.data`, or else the loading, offline, error or not-found state. */
-export function AsyncContent<Value>({ live, skeletonCards, children }: AsyncContentProps<Value>): ReactNode {
+export function AsyncContent<Value>({
+  live,
+  skeletonCards,
+  inline,
+  children,
+}: AsyncContentProps<Value>): ReactNode {
   const { t } = useTranslation();
   const { online } = useConnection();
   if (live.data === null) {
@@ -29,32 +42,28 @@ export function AsyncContent<Value>({ live, skeletonCards, children }: AsyncCont
   }
   if (live.data !== undefined) return children(live.data);
 
-  const retry = <Button variant="tonal" icon="refresh" label={t('common.retry')} onPress={live.retry} />;
-  if (live.status === 'error') {
+  const hasFailed = live.status === 'error';
+  if (!hasFailed && live.status !== 'offline' && online) return <Skeleton cards={skeletonCards} />;
+
+  const state = hasFailed ? 'error' : 'offline';
+  const stateProps = {
+    ...STATE_APPEARANCE[state],
+    testID: `${state}-state`,
+    title: t(`common.states.${state}Title`),
+  };
+  const message = hasFailed ? (live.error ?? '') : t('common.states.offlineMessage');
+  const retryProps = { label: t('common.retry'), onPress: live.retry };
+  if (inline)
     return (
-      <EmptyState
-        testID="error-state"
-        icon="alert-circle-outline"
-        tone="error"
-        title={t('common.states.errorTitle')}
-        message={live.error ?? ''}
-      >
-        {retry}
-      </EmptyState>
+      <Notice
+        {...stateProps}
+        text={message}
+        action={hasFailed && <Button variant="text" {...retryProps} />}
+      />
     );
-  }
-  if (live.status === 'offline' || !online) {
-    return (
-      <EmptyState
-        testID="offline-state"
-        icon="cloud-off-outline"
-        tone="neutral"
-        title={t('common.states.offlineTitle')}
-        message={t('common.states.offlineMessage')}
-      >
-        {retry}
-      </EmptyState>
-    );
-  }
-  return <Skeleton cards={skeletonCards} />;
+  return (
+    <EmptyState {...stateProps} message={message}>
+      <Button variant="tonal" icon="refresh" {...retryProps} />
+    </EmptyState>
+  );
 }

@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radius.button,
   },
-  grow: { flexGrow: 1, flexShrink: 1 },
+  // The smaller padding keeps two buttons on one row of a narrow phone.
+  grow: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
   label: { flexShrink: 1 },
 });

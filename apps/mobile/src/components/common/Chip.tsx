@@ -8,11 +8,12 @@ import { Touchable, type TouchableProps } from './Touchable';
 interface ChipProps extends TouchableProps {
   label: string;
   icon?: IconName;
+  iconAfter?: IconName;
   /** Omit for a stateless action chip. */
   selected?: boolean;
 }
 
-export function Chip({ label, icon, selected, style, ...touchable }: ChipProps): ReactNode {
+export function Chip({ label, icon, iconAfter, selected, style, ...touchable }: ChipProps): ReactNode {
   const styles = useStyles();
   const tone = selected ? 'onFill' : 'default';
   return (
@@ -27,6 +28,7 @@ export function Chip({ label, icon, selected, style, ...touchable }: ChipProps):
         <AppText variant="label" tone={tone} style={styles.label}>
           {label}
         </AppText>
+        {iconAfter && <Icon name={iconAfter} size={16} tone={tone} />}
       </View>
     </Touchable>
   );

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { Chip } from './Chip';
+import { ChipStrip } from './ChipStrip';
 
 export interface Option<Value> {
   value: Value;
@@ -14,7 +15,7 @@ interface ChipGroupProps<Value> {
   options: readonly Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
-  /** Scrolls horizontally instead of wrapping. */
+  /** On a phone, scrolls horizontally instead of wrapping. */
   scroll?: boolean;
 }
 
@@ -27,7 +28,7 @@ export function ChipGroup<Value>({
   scroll,
 }: ChipGroupProps<Value>): ReactNode {
   const chips = (
-    <View role="radiogroup" aria-label={label} style={[styles.group, !scroll && styles.wrap]}>
+    <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => (
         <Chip
           key={String(option.value)}
@@ -39,21 +40,9 @@ export function ChipGroup<Value>({
       ))}
     </View>
   );
-  if (!scroll) return chips;
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroll}
-    >
-      {chips}
-    </ScrollView>
-  );
+  return scroll ? <ChipStrip>{chips}</ChipStrip> : chips;
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', columnGap: spacing.sm },
-  wrap: { flexWrap: 'wrap' },
-  scroll: { flexGrow: 0, flexShrink: 0 },
+  group: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: spacing.sm },
 });

@@ -29,7 +29,7 @@ export function EmptyState({
       <AppText variant="section" center>
         {title}
       </AppText>
-      <AppText tone="secondary" center>
+      <AppText tone="secondary" center style={styles.message}>
         {message}
       </AppText>
       {children}
@@ -47,4 +47,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 48,
   },
+  message: { marginTop: -spacing.xs, marginBottom: spacing.sm },
 });

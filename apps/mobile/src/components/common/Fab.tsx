@@ -26,6 +26,6 @@ const useStyles = makeStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.primary.fill,
-    boxShadow: `0 3px 8px ${colors.backdrop}`,
+    boxShadow: `0 3px 8px ${colors.floatingShadow}`,
   },
 }));

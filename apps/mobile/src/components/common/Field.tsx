@@ -54,4 +54,5 @@ export const useFieldStyles = makeStyles(({ colors }) => ({
   },
   focused: { borderColor: colors.accent, boxShadow: `inset 0 0 0 1px ${colors.accent}` },
   invalid: { borderColor: colors.error.text },
+  focusedInvalid: { boxShadow: `inset 0 0 0 1px ${colors.error.text}` },
 }));

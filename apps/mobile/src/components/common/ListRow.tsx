@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing, touchTarget, type Tone } from '../../theme';
+import { useTextWidth } from '../../hooks/useTextWidth';
+import { FULL_ROW_MIN_TEXT_WIDTH, spacing, touchTarget, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Avatar } from './Avatar';
 import { Icon, type IconName } from './Icon';
@@ -30,9 +31,10 @@ export function ListRow({
   testID,
 }: ListRowProps): ReactNode {
   const Frame = onPress ? Touchable : View;
+  const showsLeading = useTextWidth() >= FULL_ROW_MIN_TEXT_WIDTH;
   return (
     <Frame {...(onPress && { onPress })} testID={testID} style={styles.row}>
-      {leading ?? (icon && <Avatar icon={icon} tone={tone} />)}
+      {showsLeading && (leading ?? (icon && <Avatar icon={icon} tone={tone} />))}
       <View style={styles.textColumn}>
         <AppText variant="title">{title}</AppText>
         {detail ? (
@@ -48,5 +50,5 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: touchTarget.normal },
-  textColumn: { flex: 1 },
+  textColumn: { flex: 1, paddingVertical: spacing.xs },
 });

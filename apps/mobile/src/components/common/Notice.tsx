@@ -5,7 +5,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
 /** Below this text width, `action` wraps to its own line. */
-const MIN_TEXT_WIDTH = 160;
+const MIN_TEXT_WIDTH = 130;
 
 interface NoticeProps {
   text: string;
@@ -32,7 +32,7 @@ export function Notice({ text, title, tone = 'primary', icon, action, testID }: 
         {title ? <AppText bold>{title}</AppText> : null}
         <AppText>{text}</AppText>
       </View>
-      {action}
+      {action ? <View style={styles.action}>{action}</View> : null}
     </View>
   );
 }
@@ -48,5 +48,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.input,
     borderStartWidth: 4,
   },
+  action: { maxWidth: '100%', marginStart: 'auto' },
   textColumn: { flexGrow: 1, flexShrink: 1 },
 });

@@ -2,22 +2,29 @@ import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { Paged } from '../../hooks/usePaged';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { useTextWidth } from '../../hooks/useTextWidth';
 import { spacing } from '../../theme';
 import { Card } from './Card';
 import { AsyncContent } from './AsyncContent';
 import { CacheAgeNotice } from './CacheAgeNotice';
 import { TableHeader, TableRow, type Column } from './Table';
+import { useContentPadding } from './useContentPadding';
+
+/** Below this `useTextWidth`, a table's columns would truncate most values. */
+const TABLE_MIN_TEXT_WIDTH = 860;
 
 interface RecordListProps<Item> {
   list: Paged<Item>;
   /** Renders the content of an item's card. */
   renderCard: (item: Item) => ReactNode;
-  /** When set, the wide layout renders a table instead of cards. */
+  /** When set, the wide layout renders a table instead of cards if it fits. */
   columns?: Column<Item>[];
   onPress?: (item: Item) => unknown;
   /** Search and filter controls, rendered as the list header. */
   header?: ReactNode;
   empty: ReactNode;
+  /** The id of the item whose card is highlighted. */
+  selectedId?: string;
   getItemTestID?: (item: Item) => string;
 }
 
@@ -29,10 +36,13 @@ export function RecordList<Item extends { id: string }>({
   onPress,
   header,
   empty,
+  selectedId,
   getItemTestID,
 }: RecordListProps<Item>): ReactNode {
   const wide = useIsWideLayout();
-  const table = wide ? columns : undefined;
+  const fitsTable = useTextWidth() >= TABLE_MIN_TEXT_WIDTH;
+  const table = wide && fitsTable ? columns : undefined;
+  const contentPadding = useContentPadding();
   const items = list.data ?? [];
   return (
     <FlatList
@@ -43,7 +53,7 @@ export function RecordList<Item extends { id: string }>({
       initialNumToRender={14}
       onEndReached={list.loadMore}
       onEndReachedThreshold={0.3}
-      contentContainerStyle={[styles.content, wide && styles.wide]}
+      contentContainerStyle={[contentPadding, styles.content]}
       ListHeaderComponent={
         <>
           <View style={[styles.header, Boolean(header ?? list.savedAt) && styles.spaced]}>
@@ -59,7 +69,7 @@ export function RecordList<Item extends { id: string }>({
         if (table)
           return <TableRow {...shared} columns={table} item={item} last={index === items.length - 1} />;
         return (
-          <Card {...shared} style={styles.spaced}>
+          <Card {...shared} selected={item.id === selectedId} style={styles.spaced}>
             {renderCard(item)}
           </Card>
         );
@@ -70,8 +80,7 @@ export function RecordList<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   // The bottom padding leaves space for a floating action button.
-  content: { padding: spacing.lg, paddingBottom: 96 },
-  wide: { paddingHorizontal: spacing.xxl, paddingTop: spacing.xs },
+  content: { paddingBottom: 96 },
   header: { gap: spacing.sm },
   spaced: { marginBottom: spacing.md },
 });

@@ -4,14 +4,12 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useGoBack } from '../../navigation/useGoBack';
-import { makeStyles, spacing, touchTarget } from '../../theme';
+import { makeStyles, MAX_HEADER_TEXT_SCALE, spacing, touchTarget } from '../../theme';
 import { ConnectionBanner } from '../offline/ConnectionBanner';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
-
-/** The title bar does not scroll, so its text grows less than the content's. */
-const MAX_TITLE_SCALE = 1.3;
+import { useContentPadding } from './useContentPadding';
 
 export interface ScreenProps extends PropsWithChildren {
   title: string;
@@ -47,6 +45,7 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const wide = useIsWideLayout();
+  const contentPadding = useContentPadding();
   const goBack = useGoBack();
   const column = [styles.column, { maxWidth }];
 
@@ -65,11 +64,11 @@ export function Screen({
             onPress={goBack}
           />
         )}
-        <View style={styles.fill}>
+        <View style={styles.titles}>
           <AppText
             variant={wide || tab ? 'screen' : 'section'}
             numberOfLines={2}
-            maxFontSizeMultiplier={MAX_TITLE_SCALE}
+            maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}
           >
             {title}
           </AppText>
@@ -78,7 +77,7 @@ export function Screen({
               variant="detail"
               tone="secondary"
               numberOfLines={2}
-              maxFontSizeMultiplier={MAX_TITLE_SCALE}
+              maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}
             >
               {subtitle}
             </AppText>
@@ -105,7 +104,7 @@ export function Screen({
           contentContainerStyle={[
             column,
             styles.content,
-            wide && styles.wideContent,
+            contentPadding,
             !footer && !tab && { paddingBottom: spacing.lg + insets.bottom },
           ]}
         >
@@ -128,13 +127,13 @@ export function Screen({
 const useStyles = makeStyles(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
+  titles: { flex: 1, paddingVertical: spacing.xs },
   column: { width: '100%', alignSelf: 'center' },
   bar: { borderBottomWidth: 1, borderBottomColor: colors.divider, backgroundColor: colors.surface },
   phoneTitle: { minHeight: touchTarget.large, paddingStart: spacing.lg, paddingEnd: spacing.sm },
   wideTitle: { minHeight: 76, paddingHorizontal: spacing.xxl, paddingVertical: spacing.sm },
   withBackButton: { paddingStart: spacing.sm },
-  content: { gap: spacing.md, padding: spacing.lg },
-  wideContent: { paddingHorizontal: spacing.xxl, paddingTop: spacing.xs },
+  content: { gap: spacing.md },
   footer: { borderTopWidth: 1, borderTopColor: colors.divider, backgroundColor: colors.surface },
   buttons: { padding: spacing.lg },
   wideButtons: { justifyContent: 'flex-end', paddingHorizontal: spacing.xxl },

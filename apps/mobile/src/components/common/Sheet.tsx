@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
-import { makeStyles, radius, spacing, useTheme } from '../../theme';
+import { makeStyles, MAX_HEADER_TEXT_SCALE, radius, spacing, useTheme } from '../../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { DirectionalView } from './DirectionalView';
@@ -71,7 +71,7 @@ function OpenSheet({
           <View testID={testID} style={[styles.sheet, layoutStyle, { paddingBottom: insets.bottom }]}>
             {!wide && <View style={styles.handle} />}
             <Row style={styles.header}>
-              <AppText variant="section" style={styles.title}>
+              <AppText variant="section" maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE} style={styles.title}>
                 {title}
               </AppText>
               <IconButton icon="close" label={t('common.close')} onPress={requestClose} />
@@ -118,7 +118,7 @@ function OpenSheet({
 const useStyles = makeStyles(({ colors }) => ({
   backdrop: { backgroundColor: colors.backdrop },
   overlay: { flex: 1, pointerEvents: 'box-none' },
-  sheet: { backgroundColor: colors.surface },
+  sheet: { backgroundColor: colors.surface, boxShadow: `0 0 0 1px ${colors.divider}` },
   bottomSheet: {
     marginTop: 'auto',
     maxHeight: '94%',

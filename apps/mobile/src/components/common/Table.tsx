@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles, radius, spacing, touchTarget } from '../../theme';
 import { AppText } from './AppText';
@@ -36,9 +36,19 @@ interface TableRowProps<Item> {
 
 export function TableRow<Item>({ columns, item, last, onPress, testID }: TableRowProps<Item>): ReactNode {
   const styles = useStyles();
+  const [isHovered, setIsHovered] = useState(false);
   const Frame = onPress ? Touchable : View;
+  const pressProps = onPress && {
+    onPress,
+    onHoverIn: () => setIsHovered(true),
+    onHoverOut: () => setIsHovered(false),
+  };
   return (
-    <Frame {...(onPress && { onPress })} testID={testID} style={[styles.row, last && styles.last]}>
+    <Frame
+      {...pressProps}
+      testID={testID}
+      style={[styles.row, last && styles.last, isHovered && styles.hovered]}
+    >
       {columns.map(({ title, flex = 1, renderCell }, index) => {
         const content = renderCell(item);
         return (
@@ -69,6 +79,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderBottomColor: colors.divider,
     backgroundColor: colors.surface,
   },
+  hovered: { backgroundColor: colors.primary.tint },
   header: { minHeight: 44, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   last: { borderBottomWidth: 0, borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
 }));

@@ -33,7 +33,7 @@ export function TextField({
       <View
         style={[
           field.box,
-          focused && field.focused,
+          focused && (error ? field.focusedInvalid : field.focused),
           Boolean(error) && field.invalid,
           compact && styles.compact,
         ]}

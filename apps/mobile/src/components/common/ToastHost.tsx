@@ -51,7 +51,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.card,
     borderStartWidth: 5,
     backgroundColor: colors.surface,
-    boxShadow: `0 4px 16px ${colors.backdrop}`,
+    boxShadow: `0 0 0 1px ${colors.divider}, 0 4px 16px ${colors.floatingShadow}`,
   },
   textColumn: { flex: 1 },
 }));

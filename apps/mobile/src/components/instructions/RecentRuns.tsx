@@ -1,4 +1,4 @@
-import { describeRun, joinLabels } from '@nearhand/shared/instructions';
+import { joinLabels } from '@nearhand/shared/instructions';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,7 +25,7 @@ export function RecentRuns({ filter }: { filter: { assetId?: string; instruction
         <ListRow
           key={run.id}
           {...(run.outOfRange ? { icon: 'alert', tone: 'warning' } : RUN_STATE_APPEARANCE[run.state])}
-          title={describeRun(run)}
+          title={filter.assetId ? run.instructionTitle : (run.assetTag ?? t('instructions.detail.noAsset'))}
           detail={joinLabels(
             t(`instructions.runState.${run.state}`),
             run.outOfRange && t('instructions.record.outOfRange'),

@@ -1,17 +1,19 @@
 import { describeScope, RUN_STATES, type RunFilter } from '@nearhand/shared/instructions';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useUsers } from '../../hooks/accounts/useUsers';
 import { useAsset } from '../../hooks/assets/useAsset';
 import { useInstructionSearch } from '../../hooks/instructions/useInstructionSearch';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useLive } from '../../hooks/useLive';
 import { createInstructionSource } from '../../services/instructions/instructions.api';
 import { createColleagueSource } from '../../services/reach/contacts.api';
+import { spacing } from '../../theme';
 import { AssetPicker } from '../assets/AssetPicker';
 import { Chip } from '../common/Chip';
 import { ChipGroup } from '../common/ChipGroup';
-import { Row } from '../common/Row';
+import { ChipStrip } from '../common/ChipStrip';
 import { SearchPickerSheet } from './SearchPickerSheet';
 
 interface PickerProps {
@@ -62,6 +64,7 @@ export function RunFilterChips({
   onChange: (filter: RunFilter) => void;
 }): ReactNode {
   const { t } = useTranslation();
+  const isWide = useIsWideLayout();
   const [pickerField, setPickerField] = useState<ReferenceField | null>(null);
   const asset = useAsset(filter.assetId).data;
   const instruction = useLive(
@@ -83,7 +86,7 @@ export function RunFilterChips({
       <Chip
         testID={`filter-${field}`}
         selected={isSet}
-        icon={isSet ? 'close' : 'menu-down'}
+        iconAfter={isSet ? 'close' : 'chevron-down'}
         label={label}
         onPress={() => (isSet ? onChange({ ...filter, [field]: undefined }) : setPickerField(field))}
       />
@@ -91,7 +94,7 @@ export function RunFilterChips({
   }
 
   return (
-    <Row wrap style={styles.chips}>
+    <View style={isWide && styles.wideFilters}>
       <ChipGroup
         scroll
         label={t('instructions.record.state')}
@@ -102,21 +105,25 @@ export function RunFilterChips({
         value={filter.state}
         onChange={(state) => onChange({ ...filter, state })}
       />
-      {renderReferenceChip('assetId', asset?.tag ?? t('instructions.record.asset'))}
-      {renderReferenceChip('instructionId', instruction?.title ?? t('instructions.record.instruction'))}
-      {renderReferenceChip('technicianId', technician?.name ?? t('instructions.record.technician'))}
-      <Chip
-        testID="filter-outOfRange"
-        icon="alert"
-        selected={filter.outOfRange === true}
-        label={t('instructions.record.outOfRange')}
-        onPress={() => onChange({ ...filter, outOfRange: filter.outOfRange ? undefined : true })}
-      />
+      <ChipStrip>
+        {renderReferenceChip('assetId', asset?.tag ?? t('instructions.record.asset'))}
+        {renderReferenceChip('instructionId', instruction?.title ?? t('instructions.record.instruction'))}
+        {renderReferenceChip('technicianId', technician?.name ?? t('instructions.record.technician'))}
+        <Chip
+          testID="filter-outOfRange"
+          icon="alert"
+          selected={filter.outOfRange === true}
+          label={t('instructions.record.outOfRange')}
+          onPress={() => onChange({ ...filter, outOfRange: filter.outOfRange ? undefined : true })}
+        />
+      </ChipStrip>
       <AssetPicker {...picker} visible={pickerField === 'assetId'} />
       {pickerField === 'instructionId' && <InstructionPicker {...picker} />}
       {pickerField === 'technicianId' && <PersonPicker {...picker} />}
-    </Row>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });
+const styles = StyleSheet.create({
+  wideFilters: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xxl },
+});

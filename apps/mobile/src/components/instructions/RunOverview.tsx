@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useRunWriteOff } from '../../hooks/assets/useRunWriteOff';
 import { useFormatters } from '../../hooks/useFormatters';
-import { AppText } from '../common/AppText';
+import { spacing } from '../../theme';
 import { Card } from '../common/Card';
+import { FactRow } from '../common/FactRow';
 import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
 import { Row } from '../common/Row';
@@ -23,17 +24,12 @@ export function RunOverview({ run }: { run: Run }): ReactNode {
         title={run.instructionTitle}
         detail={t('instructions.version', { version: run.version })}
       />
-      <Row wrap>
+      <Row wrap style={styles.badges}>
         <RunBadges run={run} />
         <RunSyncBadge runId={run.id} />
       </Row>
-      {getRunFacts(t, run, formatDateTime).map(({ label, value }) => (
-        <Row key={label} style={styles.fact}>
-          <AppText tone="secondary" style={styles.label}>
-            {label}
-          </AppText>
-          <AppText style={styles.value}>{value}</AppText>
-        </Row>
+      {getRunFacts(t, run, formatDateTime).map((fact) => (
+        <FactRow key={fact.label} {...fact} />
       ))}
       {writeOff && (
         <Notice
@@ -48,8 +44,4 @@ export function RunOverview({ run }: { run: Run }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  fact: { alignItems: 'flex-start' },
-  label: { flex: 1 },
-  value: { flex: 2.4 },
-});
+const styles = StyleSheet.create({ badges: { marginBottom: spacing.xs } });

@@ -4,6 +4,7 @@ import {
   getCurrentStep,
   getVisits,
   joinLabels,
+  normalizeTypedDigits,
   type RunRecord,
 } from '@nearhand/shared/instructions';
 import type { ReactNode } from 'react';
@@ -34,7 +35,9 @@ function RunProgress({ run, steps }: RunRecord): ReactNode {
     step.body,
     range && t('instructions.runner.expected', { range }),
     run.entry.text &&
-      t('instructions.summary.unconfirmed', { value: formatQuantity(run.entry.text, step.input.unit) }),
+      t('instructions.summary.unconfirmed', {
+        value: formatQuantity(normalizeTypedDigits(run.entry.text), step.input.unit),
+      }),
   ];
 
   return (
@@ -61,7 +64,7 @@ function RunProgress({ run, steps }: RunRecord): ReactNode {
 /** A live, read-only view of a run for the expert in a call. */
 export function RunProgressPanel({ runId }: { runId: string }): ReactNode {
   return (
-    <AsyncContent live={useRunRecord(runId)} skeletonCards={1}>
+    <AsyncContent inline live={useRunRecord(runId)} skeletonCards={1}>
       {(record) => <RunProgress {...record} />}
     </AsyncContent>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGoBack } from '../../navigation/useGoBack';
-import { makeStyles, spacing, useTheme } from '../../theme';
+import { makeStyles, MAX_HEADER_TEXT_SCALE, spacing, useTheme } from '../../theme';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { LightStatusBar } from '../common/LightStatusBar';
@@ -30,10 +30,21 @@ export function RunnerHeader({
           onPress={useGoBack()}
         />
         <View style={styles.titles}>
-          <AppText variant="title" tone="onFill" numberOfLines={1}>
+          <AppText
+            maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}
+            variant="title"
+            tone="onFill"
+            numberOfLines={1}
+          >
             {title}
           </AppText>
-          <AppText testID="run-version" variant="detail" tone="onFill" numberOfLines={1}>
+          <AppText
+            maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}
+            testID="run-version"
+            variant="detail"
+            tone="onFill"
+            numberOfLines={1}
+          >
             {subtitle}
           </AppText>
         </View>
@@ -50,8 +61,7 @@ const useStyles = makeStyles(({ colors }) => ({
     width: '100%',
     maxWidth: RUNNER_MAX_WIDTH,
     minHeight: 66,
-    paddingStart: spacing.xs,
-    paddingEnd: spacing.md,
+    paddingHorizontal: spacing.xs,
   },
   titles: { flex: 1 },
 }));

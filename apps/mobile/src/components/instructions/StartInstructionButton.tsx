@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAssetInstructions } from '../../hooks/instructions/useAssetInstructions';
 import { useStartRun } from '../../hooks/instructions/useStartRun';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
 import { InstructionRow } from './InstructionRow';
@@ -13,6 +14,7 @@ export function StartInstructionButton({ asset }: { asset: Asset }): ReactNode {
   const { t } = useTranslation();
   const instructions = useAssetInstructions(asset).data ?? [];
   const startRun = useStartRun();
+  const isWide = useIsWideLayout();
   const [isChoosing, setIsChoosing] = useState(false);
   const onlyInstruction = instructions.length === 1 ? instructions[0] : undefined;
 
@@ -24,8 +26,8 @@ export function StartInstructionButton({ asset }: { asset: Asset }): ReactNode {
   return (
     <>
       <Button
-        large
-        grow
+        large={!isWide}
+        grow={!isWide}
         testID="start-instruction"
         icon="play"
         label={t('instructions.start')}

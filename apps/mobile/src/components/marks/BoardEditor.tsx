@@ -39,6 +39,8 @@ interface BoardEditorProps {
   baseItems?: readonly BoardItem[];
   /** Enables adding images and PDFs. */
   uploadFile?: FileUploader;
+  /** Gives the button the runner's large touch target. */
+  large?: boolean;
 }
 
 interface EditorModalProps extends BoardEditorProps {
@@ -114,10 +116,11 @@ export function BoardEditor(props: BoardEditorProps): ReactNode {
     <View style={styles.editor}>
       <BoardThumbnail items={items} onOpen={setOpenSheet} />
       <Button
+        large={props.large}
         testID="edit-board"
         variant="tonal"
         icon="draw"
-        label={t('marks.board.draw')}
+        label={t('marks.board.title')}
         onPress={() => setOpenSheet(listUsedSheets(items)[0] ?? BLANK_SHEET)}
       />
       {openSheet && <EditorModal {...props} initialSheet={openSheet} onClose={() => setOpenSheet(null)} />}

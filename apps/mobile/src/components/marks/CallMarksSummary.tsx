@@ -54,11 +54,11 @@ export function CallMarksSummary({ callId }: { callId: string }): ReactNode {
   const annotations = useLive(createAnnotationsSource(scope));
   const boardItems = useLive(createBoardItemsSource(scope));
   return (
-    <AsyncContent live={annotations} skeletonCards={1}>
+    <AsyncContent inline live={annotations} skeletonCards={1}>
       {(loadedAnnotations) => (
         <>
           {loadedAnnotations.length > 0 && <AnnotatedFrames scope={scope} annotations={loadedAnnotations} />}
-          <AsyncContent live={boardItems} skeletonCards={1}>
+          <AsyncContent inline live={boardItems} skeletonCards={1}>
             {(items) =>
               items.length > 0 && (
                 <Card testID="summary-board" title={t('marks.board.title')}>

@@ -1,7 +1,7 @@
 import { toWesternDigits } from '@nearhand/shared/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { makeStyles, radius, spacing, touchTarget } from '../../theme';
+import { makeStyles, MAX_HEADER_TEXT_SCALE, radius, spacing, touchTarget } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
@@ -72,7 +72,12 @@ export function PageControls({ page, pageCount, onPageChange }: PageControlsProp
         style={styles.button}
         onPress={() => setIsSheetOpen(true)}
       >
-        <AppText variant="label" tone="onFill" style={styles.label}>
+        <AppText
+          maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}
+          variant="label"
+          tone="onFill"
+          style={styles.label}
+        >
           {t('marks.pages.position', { page, pageCount })}
         </AppText>
       </Touchable>

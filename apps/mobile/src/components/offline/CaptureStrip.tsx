@@ -10,6 +10,7 @@ import type { CaptureFilter } from '../../services/offline/captures.api';
 import { devicePermissions } from '../../services/offline/permissions';
 import { spacing } from '../../theme';
 import { Button } from '../common/Button';
+import { useButtonGridStyles } from '../common/button-grid';
 import { Row } from '../common/Row';
 import { CaptureTile } from './CaptureTile';
 import { CaptureViewer } from './CaptureViewer';
@@ -27,6 +28,7 @@ interface CaptureStripProps {
 
 function AddCaptureButton({ type, context }: { type: CaptureType; context: CaptureContext }): ReactNode {
   const { t } = useTranslation();
+  const grid = useButtonGridStyles();
   const takeCapture = useAction(useCapture().takeCapture);
   return (
     <Button
@@ -38,6 +40,7 @@ function AddCaptureButton({ type, context }: { type: CaptureType; context: Captu
       label={t(`offline.capture.add.${type}`)}
       busy={takeCapture.busy}
       onPress={() => takeCapture.run(type, context)}
+      style={grid.cell}
     />
   );
 }

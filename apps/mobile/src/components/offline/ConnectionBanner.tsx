@@ -6,7 +6,7 @@ import { useConnection } from '../../hooks/offline/useConnection';
 import { useSyncWarnings } from '../../hooks/offline/useSyncWarnings';
 import { useUnsentCount } from '../../hooks/offline/useUnsentCount';
 import { navigationRef } from '../../navigation/navigation-ref';
-import { spacing, touchTarget, useTheme, type Tone } from '../../theme';
+import { MAX_HEADER_TEXT_SCALE, spacing, touchTarget, useTheme, type Tone } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
@@ -32,15 +32,15 @@ function BannerRow({ tone, icon, title, detail, trailingText, onPress, testID }:
     >
       <Icon name={icon} tone="onFill" />
       <View style={styles.text}>
-        <AppText bold tone="onFill">
+        <AppText maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE} bold tone="onFill">
           {title}
         </AppText>
-        <AppText variant="detail" tone="onFill">
+        <AppText maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE} variant="detail" tone="onFill">
           {detail}
         </AppText>
       </View>
       {trailingText ? (
-        <AppText bold tone="onFill">
+        <AppText maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE} bold tone="onFill">
           {trailingText}
         </AppText>
       ) : null}

@@ -20,6 +20,7 @@ export function VideoPlayback({ uri, label, onError }: VideoPlaybackProps): Reac
       <VideoView
         player={player as ViewPlayer}
         nativeControls
+        fullscreenOptions={{ enable: true }}
         playsInline
         contentFit="contain"
         style={styles.video}

@@ -1,7 +1,11 @@
+import { joinLabels } from '@nearhand/shared/instructions';
 import type { Contact } from '@nearhand/shared/reach';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
+import { AppText } from '../common/AppText';
+import { Row } from '../common/Row';
 import { PersonRow } from './PersonRow';
 import { PresenceBadge } from './PresenceBadge';
 
@@ -26,13 +30,23 @@ export function ContactRow({
     lastSeen === null
       ? t('reach.presence.neverSeen')
       : t('reach.presence.lastSeen', { age: formatRelativeTime(lastSeen) });
-  const lines = [[roleText, skillsText], presence === 'offline' ? [lastSeenText, offlineHint] : []];
   return (
     <PersonRow
       {...row}
       name={user.name}
-      details={lines.map((parts) => parts.filter(Boolean).join(' · '))}
-      trailing={<PresenceBadge presence={presence} />}
-    />
+      details={presence === 'offline' ? [joinLabels(lastSeenText, offlineHint)] : []}
+    >
+      <Row wrap style={styles.status}>
+        <PresenceBadge presence={presence} />
+        <AppText variant="detail" tone="secondary" numberOfLines={2} style={styles.skills}>
+          {joinLabels(roleText, skillsText)}
+        </AppText>
+      </Row>
+    </PersonRow>
   );
 }
+
+const styles = StyleSheet.create({
+  status: { rowGap: 2 },
+  skills: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+});

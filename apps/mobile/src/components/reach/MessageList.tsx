@@ -5,6 +5,7 @@ import { FlatList, ScrollView, StyleSheet, View, type ListRenderItemInfo } from 
 import { useThreadMessages } from '../../hooks/reach/useThreadMessages';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMember } from '../../hooks/useMember';
+import { useNow } from '../../hooks/useNow';
 import type { ListedMessage } from '../../services/reach/messages.api';
 import { spacing } from '../../theme';
 import { AppText } from '../common/AppText';
@@ -19,6 +20,7 @@ function isSameDay(firstTime: number, secondTime: number): boolean {
 export function MessageList({ threadId }: { threadId: string }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const now = useNow();
   const member = useMember();
   const { messages, peerReceipt } = useThreadMessages(threadId);
   const items = messages.data ?? [];
@@ -31,7 +33,7 @@ export function MessageList({ threadId }: { threadId: string }): ReactNode {
       <View style={styles.item}>
         {(!previous || !isSameDay(previous.sentAt, item.sentAt)) && (
           <AppText center variant="caption" tone="secondary">
-            {formatDate(item.sentAt)}
+            {isSameDay(item.sentAt, now) ? t('reach.messages.today') : formatDate(item.sentAt)}
           </AppText>
         )}
         <MessageBubble message={item} isOwn={isOwn} status={isOwn ? status : undefined} />

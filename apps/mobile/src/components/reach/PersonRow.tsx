@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing, touchTarget } from '../../theme';
+import { useTextWidth } from '../../hooks/useTextWidth';
+import { FULL_ROW_MIN_TEXT_WIDTH, spacing, touchTarget } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { Row } from '../common/Row';
@@ -16,7 +17,7 @@ interface PersonRowProps extends PropsWithChildren {
   testID?: string;
 }
 
-/** The layout shared by contacts, calls, requests and threads. */
+/** The layout shared by contacts, calls, requests, threads and members. */
 export function PersonRow({
   name,
   details = [],
@@ -26,9 +27,10 @@ export function PersonRow({
   children,
 }: PersonRowProps): ReactNode {
   const Container = onPress ? Touchable : View;
+  const showsAvatar = useTextWidth() >= FULL_ROW_MIN_TEXT_WIDTH;
   return (
     <Container {...(onPress && { onPress })} testID={testID} style={styles.container}>
-      <Avatar name={name} />
+      {showsAvatar && <Avatar name={name} />}
       <View style={styles.body}>
         <Row wrap spaceBetween gap="xs">
           <AppText variant="title" numberOfLines={2} style={styles.name}>

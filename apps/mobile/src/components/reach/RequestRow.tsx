@@ -6,6 +6,7 @@ import { useCallActions } from '../../hooks/reach/useCallActions';
 import type { Dialer } from '../../hooks/reach/useDialer';
 import { useAction } from '../../hooks/useAction';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useMember } from '../../hooks/useMember';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
@@ -29,6 +30,7 @@ export function RequestRow({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isWide = useIsWideLayout();
   const { formatRelativeTime } = useFormatters();
   const { requestCall } = useCallActions();
   const resend = useAction(() => requestCall(request.toId, request, request.note));
@@ -54,6 +56,7 @@ export function RequestRow({
             isRecipient ? () => navigation.navigate('JoinRequest', { requestId: request.id }) : undefined
           }
         />
+        {canJoin && isWide && <JoinRequestButton request={request} />}
         {!canJoin && (
           <IconButton
             tonal
@@ -64,7 +67,7 @@ export function RequestRow({
         )}
       </Row>
       {request.note ? <AppText numberOfLines={4}>{request.note}</AppText> : null}
-      {canJoin && <JoinRequestButton request={request} />}
+      {canJoin && !isWide && <JoinRequestButton request={request} />}
       {canResend && (
         <Notice
           tone="warning"

@@ -13,8 +13,14 @@ import { CountBadge } from '../common/CountBadge';
 import { RecordList } from '../common/RecordList';
 import { Row } from '../common/Row';
 import { PersonRow } from './PersonRow';
+import { PushPrompt } from './PushPrompt';
 
-export function ThreadList({ header, empty }: { header?: ReactNode; empty: ReactNode }): ReactNode {
+interface ThreadListProps {
+  empty: ReactNode;
+  selectedThreadId?: string;
+}
+
+export function ThreadList({ empty, selectedThreadId }: ThreadListProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate, formatTime } = useFormatters();
@@ -55,7 +61,8 @@ export function ThreadList({ header, empty }: { header?: ReactNode; empty: React
   return (
     <RecordList
       list={threads}
-      header={header}
+      header={<PushPrompt />}
+      selectedId={selectedThreadId}
       empty={empty}
       renderCard={renderThread}
       getItemTestID={() => 'thread-row'}

@@ -4,9 +4,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useConnection } from '../../hooks/offline/useConnection';
 import { useMember } from '../../hooks/useMember';
 import { useNow } from '../../hooks/useNow';
-import { makeStyles, radius, spacing, useTheme } from '../../theme';
+import { makeStyles, MAX_HEADER_TEXT_SCALE, radius, spacing, useTheme } from '../../theme';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { LightStatusBar } from '../common/LightStatusBar';
@@ -19,15 +20,23 @@ export function GreetingHeader(): ReactNode {
   const navigation = useNavigation();
   const { onFill } = useTheme().colors;
   const styles = useStyles();
+  const { online } = useConnection();
   const hour = dayjs(useNow(60_000)).hour();
   return (
-    <View style={[styles.header, { paddingTop: useSafeAreaInsets().top + spacing.xl }]}>
+    <View
+      style={[styles.header, online && styles.rounded, { paddingTop: useSafeAreaInsets().top + spacing.xl }]}
+    >
       <LightStatusBar />
       <View style={styles.textColumn}>
-        <AppText tone="onFill">
+        <AppText maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE} tone="onFill">
           {t(`common.greeting.${hour < 12 ? 'morning' : hour < 18 ? 'afternoon' : 'evening'}`)}
         </AppText>
-        <AppText variant="screen" tone="onFill" numberOfLines={1}>
+        <AppText
+          maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}
+          variant="screen"
+          tone="onFill"
+          numberOfLines={1}
+        >
           {useMember().name}
         </AppText>
       </View>
@@ -51,9 +60,9 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingStart: spacing.xl,
     paddingEnd: spacing.sm,
     paddingBottom: spacing.lg,
-    borderBottomLeftRadius: radius.sheet,
-    borderBottomRightRadius: radius.sheet,
     backgroundColor: colors.primary.fill,
   },
+  // Omitted while offline, where the connection banner adjoins the header.
+  rounded: { borderBottomLeftRadius: radius.sheet, borderBottomRightRadius: radius.sheet },
   textColumn: { flex: 1 },
 }));

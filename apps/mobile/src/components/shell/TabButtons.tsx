@@ -5,13 +5,13 @@ import { useTabBadges } from '../../hooks/reach/useTabBadges';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { openTab } from '../../navigation/navigation-ref';
 import { TABS, type TabName } from '../../navigation/tabs';
-import { makeStyles, spacing, touchTarget, useTheme } from '../../theme';
+import { makeStyles, MAX_HEADER_TEXT_SCALE, spacing, touchTarget, useTheme } from '../../theme';
 import { AppText } from '../common/AppText';
 import { CountBadge } from '../common/CountBadge';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 
-const WIDTH_FOR_ALL_LABELS = 900;
+const WIDTH_FOR_ALL_LABELS = 1000;
 
 /** The tab buttons of the phone's bottom bar and of the wide header. */
 export function TabButtons({ current }: { current: TabName | undefined }): ReactNode {
@@ -20,6 +20,7 @@ export function TabButtons({ current }: { current: TabName | undefined }): React
   const { width } = useWindowDimensions();
   const styles = useStyles();
   const wide = useIsWideLayout();
+  const fitsAllLabels = width >= WIDTH_FOR_ALL_LABELS * Math.min(textScale, MAX_HEADER_TEXT_SCALE);
   const badges: Partial<Record<TabName, number>> = useTabBadges();
 
   return (
@@ -41,20 +42,21 @@ export function TabButtons({ current }: { current: TabName | undefined }): React
           >
             <View>
               <Icon name={icon} size={wide ? 20 : 24} tone={tone} />
-              <CountBadge count={count} style={styles.count} />
+              {!wide && <CountBadge count={count} style={styles.count} />}
             </View>
-            {(!wide || selected || width >= WIDTH_FOR_ALL_LABELS * textScale) && (
+            {(!wide || selected || fitsAllLabels) && (
               // Five labels must fit a phone's width, so they ignore `textScale` in that layout.
               <AppText
                 tone={tone}
                 bold={selected}
-                size={wide ? undefined : 11 / textScale}
-                allowFontScaling={wide}
+                size={wide ? undefined : 11}
+                maxFontSizeMultiplier={wide ? MAX_HEADER_TEXT_SCALE : 1}
                 numberOfLines={1}
               >
                 {label}
               </AppText>
             )}
+            {wide && <CountBadge count={count} />}
           </Touchable>
         );
       })}

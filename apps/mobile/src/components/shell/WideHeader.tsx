@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMember } from '../../hooks/useMember';
 import { navigationRef } from '../../navigation/navigation-ref';
 import type { TabName } from '../../navigation/tabs';
-import { makeStyles, spacing, touchTarget } from '../../theme';
+import { makeStyles, MAX_HEADER_TEXT_SCALE, spacing, touchTarget } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { SearchField } from '../common/SearchField';
@@ -26,7 +26,13 @@ export function WideHeader({ tab }: { tab: TabName | undefined }): ReactNode {
 
   return (
     <View role="banner" style={[styles.header, { paddingTop: useSafeAreaInsets().top }]}>
-      <AppText size={19} bold tone="primary" style={styles.name}>
+      <AppText
+        maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}
+        size={19}
+        bold
+        tone="primary"
+        style={styles.name}
+      >
         {t('common.appName')}
       </AppText>
       <TabButtons current={tab} />
@@ -56,7 +62,7 @@ export function WideHeader({ tab }: { tab: TabName | undefined }): ReactNode {
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const useStyles = makeStyles(({ colors, textScale }) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -69,7 +75,7 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   name: { marginHorizontal: spacing.xs, paddingHorizontal: spacing.xs },
   searchSlot: { flex: 1, alignItems: 'flex-end', paddingHorizontal: spacing.sm },
-  search: { width: '100%', maxWidth: 260 },
+  search: { width: '100%', maxWidth: 260 * textScale },
   avatar: {
     width: touchTarget.normal,
     height: touchTarget.normal,

@@ -9,7 +9,7 @@ import { invokeOperation } from '../../services/invoke-operation';
 import { showToast } from '../../services/toast';
 
 export type DraftCommands = Record<
-  'openPreview' | 'openChanges' | 'publishDraft' | 'discardDraft',
+  'openPreview' | 'openChanges' | 'saveDraft' | 'publishDraft' | 'discardDraft',
   () => Promise<void>
 >;
 
@@ -32,6 +32,10 @@ export function useDraftCommands(instructionId: string, session: DraftSession): 
       },
       async openChanges(): Promise<void> {
         navigation.navigate('InstructionChanges', { instructionId, version: (await saveEdits()).version });
+      },
+      async saveDraft(): Promise<void> {
+        await saveEdits();
+        showToast('success', t('instructions.editor.draftSaved'), t('instructions.editor.draftSavedDetail'));
       },
       async publishDraft(): Promise<void> {
         const draft = await saveEdits();

@@ -30,6 +30,13 @@ export function SettingsScreen(): ReactNode {
             onPress={() => navigation.navigate('Users')}
           />
           <ListRow
+            testID="open-sensor-settings"
+            icon="access-point"
+            title={t('assets.broker.title')}
+            detail={t('assets.broker.hint')}
+            onPress={() => navigation.navigate('SensorSettings')}
+          />
+          <ListRow
             testID="open-audit-log"
             icon="history"
             title={t('accounts.auditLog.title')}
@@ -66,7 +73,7 @@ export function SettingsScreen(): ReactNode {
         <ListRow
           testID="settings-outbox"
           icon="cloud-sync-outline"
-          title={t('accounts.settings.offline')}
+          title={t('offline.outbox.title')}
           detail={t('accounts.settings.offlineHint')}
           onPress={() => navigation.navigate('Outbox')}
         />

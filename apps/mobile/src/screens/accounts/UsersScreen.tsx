@@ -6,11 +6,13 @@ import { UserList } from '../../components/accounts/UserList';
 import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
 import { TabSwitcher } from '../../components/common/TabSwitcher';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 
 const VIEWS = ['members', 'invitations'] as const;
 
 export function UsersScreen(): ReactNode {
   const { t } = useTranslation();
+  const isWide = useIsWideLayout();
   const [view, setView] = useState<(typeof VIEWS)[number]>('members');
   const [isInviting, setIsInviting] = useState(false);
 
@@ -22,6 +24,7 @@ export function UsersScreen(): ReactNode {
   const inviteButton = (
     <Button
       testID="invite-users"
+      variant={isWide ? 'filled' : 'text'}
       icon="account-plus-outline"
       label={t('accounts.invite.action')}
       onPress={() => setIsInviting(true)}

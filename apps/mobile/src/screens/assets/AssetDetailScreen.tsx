@@ -14,7 +14,7 @@ import { Card } from '../../components/common/Card';
 import { Row } from '../../components/common/Row';
 import { Screen } from '../../components/common/Screen';
 import { AssetInstructions } from '../../components/instructions/AssetInstructions';
-import { AssetRuns } from '../../components/instructions/AssetRuns';
+import { RecentRuns } from '../../components/instructions/RecentRuns';
 import { StartInstructionButton } from '../../components/instructions/StartInstructionButton';
 import { AssetKnowledge } from '../../components/knowledge/AssetKnowledge';
 import { CaptureStrip } from '../../components/offline/CaptureStrip';
@@ -42,7 +42,7 @@ function AssetSections({ asset }: { asset: Asset }): ReactNode {
       <View style={columnStyle}>
         <AssetInstructions asset={asset} />
         <AssetKnowledge assetId={assetId} />
-        <AssetRuns assetId={assetId} />
+        <RecentRuns filter={{ assetId }} />
         <AssetCalls assetId={assetId} />
         <Card title={t('assets.detail.captures')}>
           <CaptureStrip filter={{ assetId }} context={{ assetId, label: asset.tag }} />
@@ -67,10 +67,10 @@ export function AssetDetailScreen(): ReactNode {
       <StartInstructionButton asset={asset} />
       <Button
         testID="call-expert"
-        large
+        large={!isWide}
         grow={!isWide}
         variant="tonal"
-        icon="video-outline"
+        icon="video-account"
         label={t('assets.detail.callExpert')}
         onPress={() => navigation.navigate('Contacts', { assetId })}
       />

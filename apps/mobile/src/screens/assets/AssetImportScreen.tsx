@@ -39,7 +39,7 @@ function ImportGuide(): ReactNode {
         detail={t('assets.import.guide.update')}
       />
       <Button
-        variant="text"
+        variant="tonal"
         icon="download"
         label={t('assets.import.template')}
         busy={saveTemplate.busy}
@@ -64,7 +64,7 @@ export function AssetImportScreen(): ReactNode {
         grow={grow}
         testID="import-choose"
         variant={preview ? 'tonal' : 'filled'}
-        icon="paperclip"
+        icon="folder-open-outline"
         label={t(preview ? 'assets.import.chooseAnother' : 'assets.import.choose')}
         busy={phase === 'reading'}
         disabled={phase === 'uploading'}

@@ -28,6 +28,7 @@ import { useMember } from '../../hooks/useMember';
 function NoAssetsState({ onCreate }: { onCreate?: () => void }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isAdmin = useMember().role === 'admin';
   return (
     <EmptyState
       icon="engine-outline"
@@ -44,6 +45,14 @@ function NoAssetsState({ onCreate }: { onCreate?: () => void }): ReactNode {
             onPress={() => navigation.navigate('AssetImport')}
           />
         </>
+      )}
+      {isAdmin && (
+        <Button
+          variant="text"
+          icon="account-plus-outline"
+          label={t('accounts.invite.title')}
+          onPress={() => navigation.navigate('Users')}
+        />
       )}
     </EmptyState>
   );

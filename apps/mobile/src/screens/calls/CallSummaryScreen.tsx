@@ -18,6 +18,7 @@ import { useOutcomeDraft, type OutcomeDraft } from '../../hooks/calls/useOutcome
 import { useCallView } from '../../hooks/reach/useCallView';
 import { useAction } from '../../hooks/useAction';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useMember } from '../../hooks/useMember';
 import { useGoBack } from '../../navigation/useGoBack';
 import { useParams } from '../../navigation/useParams';
@@ -82,6 +83,7 @@ function SummaryContent({ view, outcome }: { view: CallView; outcome: OutcomeDra
 export function CallSummaryScreen(): ReactNode {
   const { t } = useTranslation();
   const { callId } = useParams<'CallSummary'>();
+  const isWide = useIsWideLayout();
   const goBack = useGoBack();
   const liveView = useCallView(callId);
   const outcome = useOutcomeDraft(callId, liveView.data?.call.outcome ?? '');
@@ -97,7 +99,7 @@ export function CallSummaryScreen(): ReactNode {
       maxWidth={760}
       footer={
         <Button
-          grow
+          grow={!isWide}
           testID="call-summary-done"
           label={t('common.done')}
           busy={finish.busy}

@@ -23,7 +23,12 @@ function formatAnswers(t: Translate, { run, steps }: RunRecord): string {
   return getVisits(run, steps)
     .filter(({ answer }) => !answer.superseded)
     .map(({ step, answer }) =>
-      joinLabels(formatStepLabel(t, step), formatAnswer(t, step.input, answer), answer.note),
+      joinLabels(
+        formatStepLabel(t, step),
+        formatAnswer(t, step.input, answer),
+        answer.outOfRange && t('instructions.record.outOfRange'),
+        answer.note,
+      ),
     )
     .join('\n');
 }

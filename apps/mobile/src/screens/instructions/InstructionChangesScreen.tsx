@@ -13,6 +13,7 @@ import { Field } from '../../components/common/Field';
 import { Notice } from '../../components/common/Notice';
 import { Row } from '../../components/common/Row';
 import { Screen } from '../../components/common/Screen';
+import { useContentPadding } from '../../components/common/useContentPadding';
 import { StepSummary } from '../../components/instructions/StepSummary';
 import { useVersionContent } from '../../hooks/instructions/useVersionContent';
 import { useParams } from '../../navigation/useParams';
@@ -44,12 +45,14 @@ function StepChangeCard({ change, previous, current }: Comparison & { change: St
   const { t } = useTranslation();
   return (
     <Card testID="step-change">
-      <Row wrap>
-        <Badge tone={CHANGE_TONES[change.kind]} label={t(`instructions.changes.${change.kind}`)} />
-        {change.kind === 'changed' && change.moved && (
-          <Badge label={t('instructions.changes.moved', { step: change.before.order })} />
-        )}
-      </Row>
+      {previous.steps.length > 0 && (
+        <Row wrap>
+          <Badge tone={CHANGE_TONES[change.kind]} label={t(`instructions.changes.${change.kind}`)} />
+          {change.kind === 'changed' && change.moved && (
+            <Badge label={t('instructions.changes.moved', { step: change.before.order })} />
+          )}
+        </Row>
+      )}
       {change.kind === 'changed' ? (
         <>
           <AppText variant="title">{formatStepLabel(t, change.step)}</AppText>
@@ -71,6 +74,7 @@ function StepChangeCard({ change, previous, current }: Comparison & { change: St
 
 function ChangeList({ previous, current }: Comparison): ReactNode {
   const { t } = useTranslation();
+  const contentPadding = useContentPadding();
   const detailChanges = [
     { label: t('instructions.details.name'), before: previous.details.title, after: current.details.title },
     {
@@ -85,7 +89,7 @@ function ChangeList({ previous, current }: Comparison): ReactNode {
       tabIndex={0}
       data={diffSteps(previous.steps, current.steps)}
       keyExtractor={({ step }) => step.id}
-      contentContainerStyle={styles.list}
+      contentContainerStyle={[styles.list, contentPadding]}
       ListHeaderComponent={
         detailChanges.length > 0 ? (
           <Card>
@@ -148,4 +152,4 @@ export function InstructionChangesScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: spacing.md, padding: spacing.lg } });
+const styles = StyleSheet.create({ list: { gap: spacing.md } });

@@ -11,7 +11,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/common/AppText';
 import { AsyncContent } from '../../components/common/AsyncContent';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
@@ -22,6 +21,7 @@ import { OverflowMenu } from '../../components/common/OverflowMenu';
 import { RecordList } from '../../components/common/RecordList';
 import { Row } from '../../components/common/Row';
 import { Screen } from '../../components/common/Screen';
+import { TabSwitcher } from '../../components/common/TabSwitcher';
 import { InstructionBadges } from '../../components/instructions/InstructionBadges';
 import { RecentRuns } from '../../components/instructions/RecentRuns';
 import { StartOnAssetButton } from '../../components/instructions/StartOnAssetButton';
@@ -38,19 +38,34 @@ import { createInstructionSource } from '../../services/instructions/instruction
 import { invokeOperation } from '../../services/invoke-operation';
 import { spacing } from '../../theme';
 
+const PHONE_VIEWS = ['steps', 'history'] as const;
+
 function PublishedContent({ instruction }: { instruction: Instruction }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isWide = useIsWideLayout();
   const reference = { instructionId: instruction.id, version: instruction.version };
   const steps = usePublishedSteps(reference);
+  const [view, setView] = useState<(typeof PHONE_VIEWS)[number]>('steps');
 
-  const overview = (
-    <>
+  const stepList = (
+    <RecordList
+      list={steps}
+      empty={null}
+      header={
+        isWide ? undefined : (
+          <Row wrap>
+            <InstructionBadges instruction={instruction} />
+          </Row>
+        )
+      }
+      renderCard={(step) => <StepSummary step={step} steps={steps.data ?? []} />}
+    />
+  );
+  const history = (
+    <ScrollView contentContainerStyle={[styles.history, isWide ? styles.wideHistory : styles.phoneHistory]}>
+      <RecentRuns filter={{ instructionId: instruction.id }} />
       <Card>
-        <Row wrap>
-          <InstructionBadges instruction={instruction} />
-        </Row>
         <ListRow
           testID="open-statistics"
           icon="chart-bar"
@@ -59,39 +74,34 @@ function PublishedContent({ instruction }: { instruction: Instruction }): ReactN
           onPress={() => navigation.navigate('InstructionStatistics', reference)}
         />
       </Card>
-      <RecentRuns filter={{ instructionId: instruction.id }} />
       <VersionHistory instructionId={instruction.id} />
-    </>
-  );
-  const phoneHeader = (
-    <View style={styles.cards}>
-      {overview}
-      <AppText variant="section">{t('instructions.editor.steps')}</AppText>
-    </View>
+    </ScrollView>
   );
 
-  return (
-    <View style={styles.panes}>
-      <View style={styles.steps}>
-        <RecordList
-          list={steps}
-          empty={null}
-          header={isWide ? undefined : phoneHeader}
-          renderCard={(step) => <StepSummary step={step} steps={steps.data ?? []} />}
-        />
+  if (isWide) {
+    return (
+      <View style={styles.panes}>
+        <View style={styles.stepsPane}>{stepList}</View>
+        <View style={styles.historyPane}>{history}</View>
       </View>
-      {isWide && (
-        <ScrollView style={styles.sidePane} contentContainerStyle={[styles.cards, styles.sideContent]}>
-          {overview}
-        </ScrollView>
-      )}
-    </View>
+    );
+  }
+  return (
+    <>
+      <TabSwitcher
+        options={PHONE_VIEWS.map((value) => ({ value, label: t(`instructions.detail.views.${value}`) }))}
+        value={view}
+        onChange={setView}
+      />
+      {view === 'steps' ? stepList : history}
+    </>
   );
 }
 
 function InstructionDetail({ instruction }: { instruction: Instruction }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isWide = useIsWideLayout();
   const canEdit = isEditor(useMember().role);
   const [isConfirmingArchive, setIsConfirmingArchive] = useState(false);
   const { id: instructionId, state, hasDraft } = instruction;
@@ -119,10 +129,11 @@ function InstructionDetail({ instruction }: { instruction: Instruction }): React
       ]}
     />
   );
-  const footer = (canEdit || state === 'published') && (
+  const mainButtons = (canEdit || state === 'published') && (
     <>
       {canEdit && (
         <Button
+          grow={!isWide}
           testID="edit-instruction"
           variant="tonal"
           icon="pencil-outline"
@@ -142,8 +153,14 @@ function InstructionDetail({ instruction }: { instruction: Instruction }): React
       maxWidth={1200}
       title={instruction.title}
       subtitle={joinLabels(describeVersion(t, instruction), describeScope(t, instruction))}
-      actions={canEdit && menu}
-      footer={footer}
+      actions={
+        <>
+          {isWide && <InstructionBadges instruction={instruction} />}
+          {isWide && mainButtons}
+          {canEdit && menu}
+        </>
+      }
+      footer={!isWide && mainButtons}
     >
       {state === 'draft' ? (
         <Notice text={t('instructions.errors.notPublished')} />
@@ -179,8 +196,9 @@ export function InstructionDetailScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
-  steps: { flex: 1 },
-  sidePane: { flexGrow: 0, width: '40%' },
-  sideContent: { padding: spacing.xs, paddingEnd: spacing.xxl, paddingBottom: spacing.lg },
-  cards: { gap: spacing.md },
+  stepsPane: { flex: 3 },
+  historyPane: { flex: 2 },
+  history: { gap: spacing.md },
+  phoneHistory: { padding: spacing.lg },
+  wideHistory: { padding: spacing.xs, paddingEnd: spacing.xxl, paddingBottom: spacing.lg },
 });

@@ -8,10 +8,10 @@ import { createInstruction, type InstructionDetails } from '@nearhand/shared/ins
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
-import { EmptyState } from '../../components/common/EmptyState';
+import { FactRow } from '../../components/common/FactRow';
+import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
 import { DetailsSheet, EMPTY_DETAILS } from '../../components/instructions/DetailsSheet';
 import { ImportPreview } from '../../components/instructions/ImportPreview';
@@ -45,11 +45,12 @@ function ImportGuide(): ReactNode {
   const limits = { rows: STEP_TABLE.maxRows, megabytes: STEP_TABLE.maxBytes / 1024 / 1024 };
   return (
     <>
-      <EmptyState
-        icon="file-table-outline"
-        title={t('instructions.import.chooseTitle')}
-        message={t('instructions.import.limits', limits)}
-      >
+      <Card>
+        <ListRow
+          icon="file-table-outline"
+          title={t('instructions.import.chooseTitle')}
+          detail={t('instructions.import.limits', limits)}
+        />
         <Button
           testID="download-template"
           variant="tonal"
@@ -58,14 +59,14 @@ function ImportGuide(): ReactNode {
           busy={downloadTemplate.busy}
           onPress={downloadTemplate.run}
         />
-      </EmptyState>
+      </Card>
       <Card title={t('instructions.import.columnsTitle')}>
         {DOCUMENTED_COLUMNS.map((column) => (
-          <AppText key={column} tone="secondary">
-            <AppText bold>{STEP_TABLE.columns[column][0]}</AppText>
-            {'  '}
-            {t(`instructions.import.columns.${column}`)}
-          </AppText>
+          <FactRow
+            key={column}
+            label={STEP_TABLE.columns[column][0] ?? column}
+            value={t(`instructions.import.columns.${column}`)}
+          />
         ))}
       </Card>
     </>

@@ -12,9 +12,11 @@ import { AsyncContent } from '../../components/common/AsyncContent';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { EmptyState } from '../../components/common/EmptyState';
+import { PartialDataNotice } from '../../components/common/PartialDataNotice';
 import { Row } from '../../components/common/Row';
 import { Screen } from '../../components/common/Screen';
 import { Select } from '../../components/common/Select';
+import { useContentPadding } from '../../components/common/useContentPadding';
 import { usePublishedSteps } from '../../hooks/instructions/usePublishedSteps';
 import { useRunList } from '../../hooks/instructions/useRunList';
 import { useParams } from '../../navigation/useParams';
@@ -24,7 +26,7 @@ function ChartBar({ fraction, tone, label }: { fraction: number; tone: Tone; lab
   const styles = useStyles();
   const { colors } = useTheme();
   return (
-    <Row>
+    <Row wrap>
       <View style={styles.track}>
         <View style={[styles.bar, { width: `${100 * fraction}%`, backgroundColor: colors[tone].text }]} />
       </View>
@@ -96,6 +98,7 @@ function StepChart({ statistics, runCount, onIncludeOlder }: StepChartProps): Re
 export function InstructionStatisticsScreen(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const contentPadding = useContentPadding();
   const { instructionId, version: latestVersion } = useParams<'InstructionStatistics'>();
   const [version, setVersion] = useState(latestVersion);
   const liveSteps = usePublishedSteps({ instructionId, version });
@@ -110,7 +113,8 @@ export function InstructionStatisticsScreen(): ReactNode {
       title={t('instructions.statistics.title')}
       subtitle={liveRuns.data?.[0]?.instructionTitle}
     >
-      <View style={styles.content}>
+      <View style={[styles.content, contentPadding]}>
+        {liveRuns.data && <PartialDataNotice />}
         {latestVersion > 1 && (
           <Select
             hideLabel
@@ -141,11 +145,11 @@ export function InstructionStatisticsScreen(): ReactNode {
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
-  content: { flex: 1, gap: spacing.md, padding: spacing.lg },
+const useStyles = makeStyles(({ colors, textScale }) => ({
+  content: { flex: 1, gap: spacing.md },
   card: { flexShrink: 1 },
   step: { gap: spacing.xs, paddingVertical: spacing.sm },
-  track: { flex: 1, borderRadius: spacing.xs, backgroundColor: colors.neutral.tint },
+  track: { flexGrow: 1, flexBasis: 100, borderRadius: spacing.xs, backgroundColor: colors.neutral.tint },
   bar: { height: 16, borderRadius: spacing.xs },
-  barLabel: { width: 132 },
+  barLabel: { width: 132 * textScale },
 }));

@@ -1,16 +1,9 @@
 import { isEditor } from '@nearhand/shared/core';
-import {
-  createInstruction,
-  createStep,
-  describeScope,
-  describeVersion,
-  joinLabels,
-  type Instruction,
-  type InstructionDetails,
-} from '@nearhand/shared/instructions';
+import { describeScope, describeVersion, joinLabels, type Instruction } from '@nearhand/shared/instructions';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { ChipGroup } from '../../components/common/ChipGroup';
@@ -23,14 +16,12 @@ import { Screen } from '../../components/common/Screen';
 import { SearchField } from '../../components/common/SearchField';
 import type { Column } from '../../components/common/Table';
 import { ContinueRunCard } from '../../components/instructions/ContinueRunCard';
-import { DetailsSheet, EMPTY_DETAILS } from '../../components/instructions/DetailsSheet';
 import { InstructionBadges } from '../../components/instructions/InstructionBadges';
+import { NewInstructionSheet } from '../../components/instructions/NewInstructionSheet';
 import { useInstructionSearch } from '../../hooks/instructions/useInstructionSearch';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useMember } from '../../hooks/useMember';
-import { generateId } from '../../services/ids';
-import { invokeOperation } from '../../services/invoke-operation';
 
 const EDITOR_VIEWS = ['active', 'published', 'drafts', 'archived'] as const;
 
@@ -43,21 +34,10 @@ export function InstructionsScreen(): ReactNode {
   const [query, setQuery] = useState('');
   const [view, setView] = useState<(typeof EDITOR_VIEWS)[number]>('active');
   const list = useInstructionSearch(query, canEdit ? view : 'published');
-  // Set while the form is open. A retried request reuses the id, so it cannot create a duplicate.
-  const [newInstructionId, setNewInstructionId] = useState<string | null>(null);
+  const [isCreating, setIsCreating] = useState(false);
 
-  const openNewForm = (): void => setNewInstructionId(generateId());
+  const openNewForm = (): void => setIsCreating(true);
   const openImport = (): void => navigation.navigate('InstructionImport');
-
-  async function createDraft(instructionId: string, details: InstructionDetails): Promise<void> {
-    await invokeOperation(createInstruction, {
-      instructionId,
-      details,
-      steps: [createStep({ id: generateId() })],
-      source: 'manual',
-    });
-    navigation.navigate('InstructionEditor', { instructionId });
-  }
 
   function renderEmptyState(): ReactNode {
     if (query.trim() || view !== 'active') {
@@ -192,10 +172,13 @@ export function InstructionsScreen(): ReactNode {
         }
         renderCard={(instruction) => (
           <>
-            <AppText variant="title">{instruction.title}</AppText>
-            <AppText variant="detail" tone="secondary">
-              {joinLabels(describeVersion(t, instruction), describeScope(t, instruction))}
-            </AppText>
+            <View>
+              {' '}
+              <AppText variant="title">{instruction.title}</AppText>
+              <AppText variant="detail" tone="secondary">
+                {joinLabels(describeVersion(t, instruction), describeScope(t, instruction))}
+              </AppText>
+            </View>{' '}
             {canEdit && (
               <Row wrap>
                 <InstructionBadges instruction={instruction} />
@@ -205,15 +188,7 @@ export function InstructionsScreen(): ReactNode {
         )}
       />
       {canEdit && !isWide && <Fab {...newButton} />}
-      {newInstructionId && (
-        <DetailsSheet
-          title={t('instructions.list.new')}
-          submitLabel={t('instructions.details.createDraft')}
-          details={EMPTY_DETAILS}
-          onSubmit={(details) => createDraft(newInstructionId, details)}
-          onClose={() => setNewInstructionId(null)}
-        />
-      )}
+      {isCreating && <NewInstructionSheet onClose={() => setIsCreating(false)} />}
     </Screen>
   );
 }

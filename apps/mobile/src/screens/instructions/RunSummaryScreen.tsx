@@ -13,6 +13,7 @@ import { AsyncContent } from '../../components/common/AsyncContent';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { Screen } from '../../components/common/Screen';
+import { useContentPadding } from '../../components/common/useContentPadding';
 import { AnswerDetails } from '../../components/instructions/AnswerDetails';
 import { RunOverview } from '../../components/instructions/RunOverview';
 import { BoardPreview } from '../../components/marks/BoardPreview';
@@ -20,6 +21,7 @@ import { CaptureStrip } from '../../components/offline/CaptureStrip';
 import { useRunRecord } from '../../hooks/instructions/useRunRecord';
 import { useCaptures } from '../../hooks/offline/useCaptures';
 import { useAction } from '../../hooks/useAction';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useMember } from '../../hooks/useMember';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useGoBack } from '../../navigation/useGoBack';
@@ -54,11 +56,12 @@ function RunAttachments({ run, steps }: RunRecord): ReactNode {
 
 function AnswerList({ run, steps }: RunRecord): ReactNode {
   const { t } = useTranslation();
+  const contentPadding = useContentPadding();
   return (
     <FlatList
       tabIndex={0}
       data={getVisits(run, steps)}
-      contentContainerStyle={[styles.cards, styles.list]}
+      contentContainerStyle={[styles.cards, contentPadding]}
       ListHeaderComponent={<RunOverview run={run} />}
       ListEmptyComponent={
         <AppText center tone="secondary">
@@ -83,6 +86,7 @@ export function RunSummaryScreen(): ReactNode {
   const { runId } = useParams<'RunSummary'>();
   const member = useMember();
   const navigation = useNavigation();
+  const isWide = useIsWideLayout();
   const goBack = useGoBack();
   const record = useRunRecord(runId);
   const run = record.data?.run;
@@ -94,6 +98,7 @@ export function RunSummaryScreen(): ReactNode {
   const footer = run && (
     <>
       <Button
+        grow={!isWide}
         testID="download-report"
         variant="tonal"
         icon="file-pdf-box"
@@ -103,13 +108,13 @@ export function RunSummaryScreen(): ReactNode {
       />
       {canResume ? (
         <Button
-          grow
+          grow={!isWide}
           icon="play"
           label={t('instructions.continue')}
           onPress={() => navigation.dispatch(StackActions.replace('Runner', { runId }))}
         />
       ) : (
-        <Button grow testID="close-summary" label={t('common.done')} onPress={goBack} />
+        <Button grow={!isWide} testID="close-summary" label={t('common.done')} onPress={goBack} />
       )}
     </>
   );
@@ -126,4 +131,4 @@ export function RunSummaryScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ cards: { gap: spacing.md }, list: { padding: spacing.lg } });
+const styles = StyleSheet.create({ cards: { gap: spacing.md } });

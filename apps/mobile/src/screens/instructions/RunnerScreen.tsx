@@ -3,10 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { AsyncContent } from '../../components/common/AsyncContent';
 import { Button } from '../../components/common/Button';
+import { useButtonGridStyles } from '../../components/common/button-grid';
 import { IconButton } from '../../components/common/IconButton';
+import { Row } from '../../components/common/Row';
 import { Screen } from '../../components/common/Screen';
 import { AbortRunSheet } from '../../components/instructions/AbortRunSheet';
 import { RunnerLayout } from '../../components/instructions/RunnerLayout';
@@ -16,10 +19,13 @@ import { CaptureStrip } from '../../components/offline/CaptureStrip';
 import { useRunner, type Runner } from '../../hooks/instructions/useRunner';
 import { useParams } from '../../navigation/useParams';
 import { showError } from '../../services/toast';
+import { spacing, useTheme } from '../../theme';
 
 function ActiveRun({ runner }: { runner: Runner }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { colors } = useTheme();
+  const grid = useButtonGridStyles();
   const [isAborting, setIsAborting] = useState(false);
   const { run, step } = runner;
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -28,8 +34,15 @@ function ActiveRun({ runner }: { runner: Runner }): ReactNode {
     navigation.navigate('Contacts', { runId: run.id, ...(run.assetId !== null && { assetId: run.assetId }) });
   }
 
+  // The header repeats the labelled button, which a long step or the keyboard can push out of view.
+  const callExpertProps = {
+    icon: 'video-account',
+    label: t('instructions.runner.callExpert'),
+    onPress: openContacts,
+  } as const;
   const isPhotoStep = step.input.kind === 'photo';
   const hasAuthorBoard = step.board.length > 0;
+  const ownBoardItems = run.boards[step.id] ?? [];
   const captureStrip = (
     <CaptureStrip
       filter={{ runId: run.id, captureIds: runner.captures.map(({ id }) => id) }}
@@ -38,32 +51,22 @@ function ActiveRun({ runner }: { runner: Runner }): ReactNode {
   );
   const board = (
     <BoardEditor
+      large
       baseItems={step.board}
-      value={run.boards[step.id] ?? []}
+      value={ownBoardItems}
       onChange={(items) => runner.saveBoard(items).catch(showError)}
     />
   );
 
-  return (
-    <RunnerLayout
-      controls={runner}
-      subtitle={joinLabels(run.assetTag, t('instructions.version', { version: run.version }))}
-      headerAction={
-        <IconButton
-          tonal
-          testID="runner-call-expert"
-          icon="video-account"
-          label={t('instructions.runner.callExpert')}
-          onPress={openContacts}
-        />
-      }
-    >
-      <StepCard controls={runner}>
-        {hasAuthorBoard && board}
-        {isPhotoStep && captureStrip}
-      </StepCard>
+  const tools = (
+    <View style={styles.tools}>
       {!isPhotoStep && captureStrip}
-      {!hasAuthorBoard && board}
+      <Row wrap>
+        {!hasAuthorBoard && (
+          <View style={ownBoardItems.length > 0 ? grid.fullWidthCell : grid.cell}>{board}</View>
+        )}
+        <Button large grow variant="tonal" {...callExpertProps} style={grid.cell} />
+      </Row>
       <Button
         large
         testID="abort-run"
@@ -73,6 +76,20 @@ function ActiveRun({ runner }: { runner: Runner }): ReactNode {
         label={t('instructions.runner.abort')}
         onPress={() => setIsAborting(true)}
       />
+    </View>
+  );
+
+  return (
+    <RunnerLayout
+      controls={runner}
+      subtitle={joinLabels(run.assetTag, t('instructions.version', { version: run.version }))}
+      headerAction={<IconButton testID="runner-call-expert" color={colors.onFill} {...callExpertProps} />}
+      tools={tools}
+    >
+      <StepCard controls={runner}>
+        {hasAuthorBoard && board}
+        {isPhotoStep && captureStrip}
+      </StepCard>
       {isAborting && <AbortRunSheet onAbort={runner.abortRun} onClose={() => setIsAborting(false)} />}
     </RunnerLayout>
   );
@@ -99,3 +116,5 @@ export function RunnerScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ tools: { gap: spacing.sm } });

@@ -2,9 +2,11 @@ import { describeRun, joinLabels, RUN_STATES, type Run, type RunFilter } from '@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
+import { PartialDataNotice } from '../../components/common/PartialDataNotice';
 import { RecordList } from '../../components/common/RecordList';
 import { Row } from '../../components/common/Row';
 import { Screen } from '../../components/common/Screen';
@@ -75,7 +77,12 @@ export function RunsScreen(): ReactNode {
         columns={columns}
         getItemTestID={() => 'run-item'}
         onPress={({ id }) => navigation.navigate('RunSummary', { runId: id })}
-        header={<RunFilterChips filter={filter} onChange={setFilter} />}
+        header={
+          <>
+            <RunFilterChips filter={filter} onChange={setFilter} />
+            {list.data && <PartialDataNotice />}
+          </>
+        }
         empty={
           <EmptyState
             icon="history"
@@ -85,14 +92,17 @@ export function RunsScreen(): ReactNode {
         }
         renderCard={(run) => (
           <>
-            <AppText variant="title">{describeRun(run)}</AppText>
-            <AppText variant="detail" tone="secondary">
-              {joinLabels(
-                formatDateTime(run.startedAt),
-                t('instructions.version', { version: run.version }),
-                run.technicianName,
-              )}
-            </AppText>
+            <View>
+              {' '}
+              <AppText variant="title">{describeRun(run)}</AppText>
+              <AppText variant="detail" tone="secondary">
+                {joinLabels(
+                  formatDateTime(run.startedAt),
+                  t('instructions.version', { version: run.version }),
+                  run.technicianName,
+                )}
+              </AppText>
+            </View>{' '}
             <Row wrap>
               <RunBadges run={run} />
             </Row>

@@ -10,12 +10,14 @@ import { EmptyState } from '../../components/common/EmptyState';
 import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
 import { Skeleton } from '../../components/common/Skeleton';
+import { useContentPadding } from '../../components/common/useContentPadding';
 import { BundleRow } from '../../components/offline/BundleRow';
 import { OutboxEntryCard } from '../../components/offline/OutboxEntryCard';
 import { useConnection } from '../../hooks/offline/useConnection';
 import { useOfflineBundles } from '../../hooks/offline/useOfflineBundles';
 import { useOutbox, useOutboxActions } from '../../hooks/offline/useOutbox';
 import { useAction } from '../../hooks/useAction';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { spacing } from '../../theme';
 
 function BundlesCard(): ReactNode {
@@ -36,6 +38,8 @@ function BundlesCard(): ReactNode {
 export function OutboxScreen(): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isWide = useIsWideLayout();
+  const contentPadding = useContentPadding();
   const { online } = useConnection();
   const { isLoaded, unsentEntries, unreadableCount } = useOutbox();
   const retry = useAction(useOutboxActions().retry);
@@ -54,7 +58,7 @@ export function OutboxScreen(): ReactNode {
       footer={
         hasErrors && (
           <Button
-            grow
+            grow={!isWide}
             testID="retry-all"
             icon="refresh"
             label={t('offline.outbox.retryAll')}
@@ -71,7 +75,11 @@ export function OutboxScreen(): ReactNode {
         windowSize={5}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <OutboxEntryCard entry={item} />}
-        contentContainerStyle={[styles.content, { paddingBottom: spacing.lg + insets.bottom }]}
+        contentContainerStyle={[
+          styles.content,
+          contentPadding,
+          { paddingBottom: spacing.lg + insets.bottom },
+        ]}
         ListHeaderComponent={
           <View style={styles.header}>
             {unreadableCount > 0 && (
@@ -108,6 +116,6 @@ export function OutboxScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, padding: spacing.lg },
+  content: { gap: spacing.md },
   header: { gap: spacing.md },
 });

@@ -21,15 +21,17 @@ import { useDialer } from '../../hooks/reach/useDialer';
 import { useOpenThread } from '../../hooks/reach/useOpenThread';
 import { useAction } from '../../hooks/useAction';
 import { useDebounced } from '../../hooks/useDebounced';
-import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { useTextWidth } from '../../hooks/useTextWidth';
 import { useParams } from '../../navigation/useParams';
 
+/** Below this `useTextWidth`, a row omits its call button. Pressing the row also calls. */
+const CALL_BUTTON_MIN_TEXT_WIDTH = 360;
 const SKILL_PREFIX = 'skill:';
 type ContactFilter = 'experts' | 'everyone' | `${typeof SKILL_PREFIX}${string}`;
 
 export function ContactsScreen(): ReactNode {
   const { t } = useTranslation();
-  const wide = useIsWideLayout();
+  const showsCallButton = useTextWidth() >= CALL_BUTTON_MIN_TEXT_WIDTH;
   const { online } = useConnection();
   const { subject, assetType, loading } = useCallSubject(useParams<'Contacts'>());
   const [search, setSearch] = useState('');
@@ -73,14 +75,21 @@ export function ContactsScreen(): ReactNode {
     const { id, user } = contact;
     const dialContact = (): unknown => dialer.dial.run({ ...contact, subject });
     return (
-      <Row>
+      <Row gap="xs">
         <ContactRow
           testID="contact-call"
           contact={contact}
           offlineHint={t('reach.contacts.getsEmail')}
           onPress={dialContact}
         />
-        {wide && (
+        <IconButton
+          testID="contact-message"
+          icon="message-outline"
+          tone="primary"
+          label={t('reach.messageName', { name: user.name })}
+          onPress={() => openThread.run(id)}
+        />
+        {showsCallButton && (
           <IconButton
             tonal
             icon="video-outline"
@@ -88,14 +97,6 @@ export function ContactsScreen(): ReactNode {
             onPress={dialContact}
           />
         )}
-        <IconButton
-          tonal={wide}
-          testID="contact-message"
-          icon="message-outline"
-          tone="primary"
-          label={t('reach.messageName', { name: user.name })}
-          onPress={() => openThread.run(id)}
-        />
       </Row>
     );
   }

@@ -6,11 +6,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AsyncContent } from '../../components/common/AsyncContent';
 import { IconButton } from '../../components/common/IconButton';
 import { Notice } from '../../components/common/Notice';
+import { Row } from '../../components/common/Row';
 import { Screen } from '../../components/common/Screen';
 import { CallRequestSheet } from '../../components/reach/CallRequestSheet';
 import { MessageComposer } from '../../components/reach/MessageComposer';
 import { MessageList } from '../../components/reach/MessageList';
-import { ThreadList } from '../../components/reach/ThreadList';
+import { MessagesLayout } from '../../components/reach/MessagesLayout';
+import { PersonRow } from '../../components/reach/PersonRow';
 import { useDialer } from '../../hooks/reach/useDialer';
 import { usePresence } from '../../hooks/reach/usePresence';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -21,7 +23,7 @@ import { useParams } from '../../navigation/useParams';
 import { createColleagueSource } from '../../services/reach/contacts.api';
 import { sendMessage } from '../../services/reach/messages.api';
 import { createThreadSource } from '../../services/reach/threads.api';
-import { makeStyles, radius, spacing } from '../../theme';
+import { makeStyles, spacing } from '../../theme';
 
 export function ThreadScreen(): ReactNode {
   const { t } = useTranslation();
@@ -56,62 +58,52 @@ export function ThreadScreen(): ReactNode {
       onPress={() => dialer.dialById.run(peerId, EMPTY_SUBJECT)}
     />
   );
-  return (
-    <Screen
-      testID="thread-screen"
-      scroll={false}
-      maxWidth={1200}
-      title={name}
-      subtitle={getSubtitle()}
-      actions={callButton}
-    >
-      <View style={styles.panes}>
-        {wide && (
-          <View style={styles.sidebar}>
-            <ThreadList empty={null} />
-          </View>
-        )}
-        <View style={[styles.conversation, wide && styles.wideConversation]}>
-          <AsyncContent live={thread}>
-            {() => (
-              <>
-                <MessageList key={threadId} threadId={threadId} />
-                <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
-                  {isPeerRemoved ? (
-                    <Notice
-                      tone="neutral"
-                      icon="account-off-outline"
-                      text={t('reach.errors.noSuchColleague')}
-                    />
-                  ) : (
-                    <MessageComposer
-                      draftKey={threadId}
-                      onSend={(text, messageId) => sendMessage(member, { threadId }, text, messageId)}
-                    />
-                  )}
-                </View>
-              </>
+  const conversation = (
+    <AsyncContent live={thread}>
+      {() => (
+        <>
+          <MessageList key={threadId} threadId={threadId} />
+          <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
+            {isPeerRemoved ? (
+              <Notice tone="neutral" icon="account-off-outline" text={t('reach.errors.noSuchColleague')} />
+            ) : (
+              <MessageComposer
+                draftKey={threadId}
+                onSend={(text, messageId) => sendMessage(member, { threadId }, text, messageId)}
+              />
             )}
-          </AsyncContent>
-        </View>
-      </View>
-      <CallRequestSheet dialer={dialer} />
+          </View>
+          <CallRequestSheet dialer={dialer} />
+        </>
+      )}
+    </AsyncContent>
+  );
+
+  if (wide) {
+    return (
+      <MessagesLayout testID="thread-screen" selectedThreadId={threadId}>
+        <Row style={styles.header}>
+          <PersonRow name={name} details={[getSubtitle() ?? '']} />
+          {callButton}
+        </Row>
+        {conversation}
+      </MessagesLayout>
+    );
+  }
+  return (
+    <Screen testID="thread-screen" scroll={false} title={name} subtitle={getSubtitle()} actions={callButton}>
+      {conversation}
     </Screen>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  panes: { flex: 1, flexDirection: 'row' },
-  sidebar: { width: '36%', minWidth: 320 },
-  conversation: { flex: 1 },
-  wideConversation: {
-    marginEnd: spacing.xxl,
-    marginTop: spacing.xs,
-    marginBottom: spacing.xxl,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radius.card,
-    overflow: 'hidden',
+  header: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+    backgroundColor: colors.surface,
   },
   footer: { backgroundColor: colors.surface },
 }));

@@ -59,6 +59,7 @@ export const EditorHeaderButtons = memo(function EditorHeaderButtons({
   const { t } = useTranslation();
   const isWide = useIsWideLayout();
   const changes = useAction(commands.openChanges);
+  const save = useAction(commands.saveDraft);
   return (
     <>
       <IconButton
@@ -78,6 +79,7 @@ export const EditorHeaderButtons = memo(function EditorHeaderButtons({
       <OverflowMenu
         testID="editor-menu"
         items={[
+          { icon: 'cloud-check-outline', label: t('instructions.editor.saveDraft'), onPress: save.run },
           {
             icon: 'pencil-outline',
             label: t('instructions.details.title'),

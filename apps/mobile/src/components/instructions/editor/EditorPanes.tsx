@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
-import { spacing } from '../../../theme';
+import { useTextWidth } from '../../../hooks/useTextWidth';
+import { spacing, touchTarget } from '../../../theme';
 import { Card } from '../../common/Card';
-import { ChipGroup } from '../../common/ChipGroup';
 import { IconButton } from '../../common/IconButton';
-import { Row } from '../../common/Row';
+import { TabSwitcher } from '../../common/TabSwitcher';
 
 export type EditorPane = 'steps' | 'form' | 'flow';
 
@@ -22,7 +22,7 @@ interface EditorPanesProps extends Record<EditorPane, ReactNode> {
   onAddStep: () => void;
 }
 
-/** Shows three panes side by side, or as many as fit with chips to switch between the rest. */
+/** Shows three panes side by side, or as many as fit with tabs to switch between the rest. */
 export function EditorPanes({
   steps,
   form,
@@ -36,7 +36,7 @@ export function EditorPanes({
 }: EditorPanesProps): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWideLayout();
-  const showsAllPanes = useWindowDimensions().width >= THREE_PANE_MIN_WIDTH && isWide;
+  const showsAllPanes = useTextWidth() >= THREE_PANE_MIN_WIDTH && isWide;
   const pane = isWide && activePane === 'steps' ? 'form' : activePane;
   const paneOptions = [
     { value: 'steps', label: t('instructions.editor.steps') },
@@ -44,49 +44,57 @@ export function EditorPanes({
     { value: 'flow', label: t('instructions.editor.flow') },
   ] as const;
 
+  const addStepButton = !isWide && pane !== 'steps' && (
+    <IconButton
+      testID="add-step"
+      icon="plus"
+      tone="primary"
+      label={t('instructions.editor.addStep')}
+      onPress={onAddStep}
+    />
+  );
+
   return (
-    <View style={[styles.editor, isWide && styles.wideEditor]}>
-      {notice}
+    <>
       {!showsAllPanes && (
-        <Row spaceBetween>
-          <ChipGroup
-            scroll
-            label={t('instructions.editor.view')}
-            options={paneOptions.slice(isWide ? 1 : 0)}
-            value={pane}
-            onChange={onPaneChange}
-          />
-          {!isWide && pane !== 'steps' && (
-            <IconButton
-              tonal
-              testID="add-step"
-              icon="plus"
-              label={t('instructions.editor.addStep')}
-              onPress={onAddStep}
-            />
-          )}
-        </Row>
+        <TabSwitcher
+          options={paneOptions.slice(isWide ? 1 : 0)}
+          value={pane}
+          onChange={onPaneChange}
+          trailing={<View style={styles.addStepSlot}>{addStepButton}</View>}
+        />
       )}
-      <View style={styles.panes}>
-        {(isWide || pane === 'steps') && <View style={isWide ? styles.sidePane : styles.fill}>{steps}</View>}
-        {(showsAllPanes || pane === 'form') && (
-          <Card style={styles.formCard}>
-            <ScrollView key={formKey} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.form}>
-              {form}
-            </ScrollView>
-          </Card>
-        )}
-        {(showsAllPanes || pane === 'flow') && (
-          <View style={showsAllPanes ? styles.sidePane : styles.fill}>{flow}</View>
-        )}
+      <View style={[styles.editor, isWide && styles.wideEditor]}>
+        {notice}
+        <View style={styles.panes}>
+          {(isWide || pane === 'steps') && (
+            <View style={isWide ? styles.sidePane : styles.fill}>{steps}</View>
+          )}
+          {(showsAllPanes || pane === 'form') && (
+            <Card style={styles.formCard}>
+              <ScrollView
+                key={formKey}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.form}
+              >
+                {form}
+              </ScrollView>
+            </Card>
+          )}
+          {(showsAllPanes || pane === 'flow') && (
+            <View style={showsAllPanes ? styles.sidePane : styles.fill}>{flow}</View>
+          )}
+        </View>
       </View>
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  editor: { flex: 1, gap: spacing.xs, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-  wideEditor: { gap: spacing.sm, paddingHorizontal: spacing.xxl, paddingTop: 0, paddingBottom: spacing.xxl },
+  // Has a fixed width, so the tabs do not move when the button is hidden.
+  addStepSlot: { width: touchTarget.normal, marginEnd: spacing.sm, justifyContent: 'center' },
+  editor: { flex: 1, gap: spacing.sm, padding: spacing.md },
+  wideEditor: { paddingHorizontal: spacing.xxl, paddingTop: 0, paddingBottom: spacing.xxl },
   panes: { flex: 1, flexDirection: 'row', gap: spacing.lg },
   fill: { flex: 1 },
   sidePane: { width: 300 },

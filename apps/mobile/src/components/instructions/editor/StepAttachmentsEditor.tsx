@@ -10,6 +10,7 @@ import { useAction } from '../../../hooks/useAction';
 import { pickModelFile } from '../../../services/assets/model-picker';
 import { pickStepMedia } from '../../../services/instructions/pick-step-media';
 import { Button } from '../../common/Button';
+import { useButtonGridStyles } from '../../common/button-grid';
 import { IconButton } from '../../common/IconButton';
 import { ProgressBar } from '../../common/ProgressBar';
 import { Row } from '../../common/Row';
@@ -59,6 +60,7 @@ export const StepAttachmentsEditor = memo(function StepAttachmentsEditor({
   actions,
 }: StepAttachmentsEditorProps): ReactNode {
   const { t } = useTranslation();
+  const grid = useButtonGridStyles();
   const { uploadMedia, progress } = useMediaUpload();
   const [isPickingSource, setIsPickingSource] = useState(false);
   const canAddMedia = media.length < INSTRUCTION_LIMITS.mediaPerStep && progress === null;
@@ -148,6 +150,7 @@ export const StepAttachmentsEditor = memo(function StepAttachmentsEditor({
           label={t('instructions.editor.addMedia')}
           disabled={!canAddMedia}
           onPress={addPhotoOrVideo.run}
+          style={grid.cell}
         />
         <Button
           grow
@@ -156,15 +159,19 @@ export const StepAttachmentsEditor = memo(function StepAttachmentsEditor({
           icon="book-open-variant"
           label={t('common.tabs.knowledge')}
           onPress={() => setIsPickingSource(true)}
+          style={grid.cell}
         />
-        <IconButton
-          tonal
+        <Button
+          grow
+          testID="add-step-model"
+          variant="tonal"
           icon="cube-outline"
           label={t('instructions.media.model')}
           disabled={!canAddMedia}
           onPress={addModel.run}
+          style={grid.cell}
         />
-        <View style={board.length > 0 ? styles.boardWithPreview : styles.boardButton}>{boardEditor}</View>
+        <View style={board.length > 0 ? grid.fullWidthCell : grid.cell}>{boardEditor}</View>
       </Row>
       <KnowledgeLinkPicker
         visible={isPickingSource}
@@ -177,6 +184,4 @@ export const StepAttachmentsEditor = memo(function StepAttachmentsEditor({
 
 const styles = StyleSheet.create({
   preview: { flex: 1, maxWidth: 360 },
-  boardButton: { flexGrow: 1 },
-  boardWithPreview: { width: '100%' },
 });

@@ -7,8 +7,8 @@ import {
 } from '@nearhand/shared/instructions';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { StepActions } from '../../../hooks/instructions/useStepActions';
+import { makeStyles } from '../../../theme';
 import { ChipGroup } from '../../common/ChipGroup';
 import { Field } from '../../common/Field';
 import { Row } from '../../common/Row';
@@ -27,6 +27,7 @@ export const StepInputEditor = memo(function StepInputEditor({
   actions,
 }: StepInputEditorProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const label = t('instructions.field.input');
 
   function setInputField<Name extends keyof StepInput>(name: Name, value: StepInput[Name]): void {
@@ -44,7 +45,7 @@ export const StepInputEditor = memo(function StepInputEditor({
         />
       </Field>
       {isNumericInput(input.kind) && (
-        <Row style={styles.fields}>
+        <Row wrap style={styles.fields}>
           <TextField
             testID="step-unit"
             label={t('instructions.record.unit')}
@@ -71,4 +72,7 @@ export const StepInputEditor = memo(function StepInputEditor({
   );
 });
 
-const styles = StyleSheet.create({ fields: { alignItems: 'flex-start' }, field: { flex: 1 } });
+const useStyles = makeStyles(({ textScale }) => ({
+  fields: { alignItems: 'flex-start' },
+  field: { flexGrow: 1, flexBasis: 72 * textScale },
+}));
