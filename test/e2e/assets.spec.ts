@@ -49,6 +49,13 @@ test('a technician finds an asset and sees its readings, with a device clock 15 
     await expect(page.getByTestId('asset-VLV-220')).toBeHidden();
   });
 
+  await test.step('a matching row stays mounted while a search loads', async () => {
+    const row = await page.getByTestId('asset-PMP-014').elementHandle();
+    await page.getByTestId('asset-search').fill('cooling');
+    await expect(page.getByTestId('asset-CMP-002')).toBeHidden();
+    expect(await row?.evaluate((element) => element.isConnected)).toBe(true);
+  });
+
   await test.step('open the detail', async () => {
     await openAsset(page, 'PMP-014');
     await expect(page.getByTestId('reading-bearing-temp')).toContainText('above normal');

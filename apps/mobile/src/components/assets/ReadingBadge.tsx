@@ -34,6 +34,7 @@ export function ReadingBadge({ asset }: { asset: Asset }): ReactNode {
 const useStyles = makeStyles(({ colors, textScale }) => ({
   // As high as a badge, so the row does not move when the reading arrives.
   placeholder: {
+    pointerEvents: 'none',
     width: 64,
     height: 6 + 16 * textScale,
     borderRadius: radius.card,

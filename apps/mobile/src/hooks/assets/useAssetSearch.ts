@@ -7,7 +7,7 @@ import {
   type AssetFilter,
 } from '@nearhand/shared/assets';
 import { splitSearchWords } from '@nearhand/shared/core';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { createAssetListSource, createAssetSearchSource } from '../../services/assets/assets.api';
 import { createCachedAssetsSource } from '../../services/assets/cached-assets';
 import { useConnection } from '../offline/useConnection';
@@ -18,6 +18,11 @@ import { PAGE_SIZE, usePaged, type Paged } from '../usePaged';
 
 /** Half a list page, because a search reads a page of whole-word matches and a page of prefix matches. */
 const SEARCH_PAGE_SIZE = 12;
+
+function selectMatches(assets: Asset[], query: string, filter: AssetFilter): Asset[] {
+  const filteredAssets = assets.filter((asset) => matchesFilter(asset, filter));
+  return query ? rankAssets(filteredAssets, query) : sortAssetsByName(filteredAssets);
+}
 
 /** Searches by name, tag or serial number, debounced. An empty `query` lists by name. Offline it searches the cache. */
 export function useAssetSearch(
@@ -40,14 +45,19 @@ export function useAssetSearch(
   const cachedEntries = useLive(isOffline ? createCachedAssetsSource(member) : null).data;
   const cachedResults = useMemo(() => {
     if (!cachedEntries?.length) return null;
-    const assets = cachedEntries
-      .map(({ asset }) => asset)
-      .filter((asset) => matchesFilter(asset, { site, type }));
+    const assets = cachedEntries.map(({ asset }) => asset);
     return {
-      data: debouncedQuery ? rankAssets(assets, debouncedQuery) : sortAssetsByName(assets),
+      data: selectMatches(assets, debouncedQuery, { site, type }),
       savedAt: cachedEntries.reduce((oldest, { savedAt }) => Math.min(oldest, savedAt), Infinity),
     };
   }, [cachedEntries, debouncedQuery, site, type]);
 
-  return cachedResults ? { ...cachedResults, status: 'ready', retry: serverResults.retry } : serverResults;
+  const [previousAssets, setPreviousAssets] = useState<Asset[]>([]);
+  if (serverResults.data && serverResults.data !== previousAssets) setPreviousAssets(serverResults.data);
+
+  if (cachedResults) return { ...cachedResults, status: 'ready', retry: serverResults.retry };
+  if (serverResults.data || serverResults.status !== 'loading') return serverResults;
+  // Rows that still match stay mounted while a new query loads, so a press in progress is not lost.
+  const previousMatches = selectMatches(previousAssets, debouncedQuery, { site, type });
+  return previousMatches.length > 0 ? { ...serverResults, data: previousMatches } : serverResults;
 }
