@@ -3,11 +3,12 @@ import { seedAssets } from './assets';
 import { DEMO_PASSWORD, getEmulatorAdmin } from './emulator-client';
 import { seedInstructions } from './instructions';
 import { seedDemoVideo, seedKnowledge } from './knowledge';
+import { seedMarks } from './marks';
 import { createPlant, PERSONS, type Plant } from './plant';
 import { seedReach } from './reach';
 
 export async function seedDemoRecords(plant: Plant): Promise<void> {
-  for (const seed of [seedAssets, seedInstructions, seedKnowledge, seedReach]) await seed(plant);
+  for (const seed of [seedAssets, seedInstructions, seedKnowledge, seedReach, seedMarks]) await seed(plant);
 }
 
 /** Seeds the emulators once. Later starts preserve the existing data. */

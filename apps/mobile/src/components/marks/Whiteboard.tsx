@@ -10,8 +10,9 @@ import {
   type StrokeRecorder,
   type Viewport,
 } from '@nearhand/shared/marks';
-import { useState, type ReactNode } from 'react';
+import { memo, useCallback, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useLatest } from '../../hooks/marks/useLatest';
 import { useToolSelection, type Tool } from '../../hooks/marks/useToolSelection';
 import { makeStyles, spacing } from '../../theme';
 import { Row } from '../common/Row';
@@ -22,6 +23,9 @@ import { SheetTabs } from './SheetTabs';
 
 const LOCAL_TOOLS: Tool[] = ['freehand', 'arrow', 'circle', 'text', 'pan'];
 const SHARED_TOOLS: Tool[] = [...LOCAL_TOOLS, 'pointer'];
+
+/** The board renders on every finished stroke. */
+const MemoizedToolbar = memo(DrawingToolbar);
 
 interface BoardEditing {
   /** The caller renders this recorder's `TextMarkSheet`. */
@@ -60,10 +64,13 @@ export function Whiteboard({
   const hasHeader = actions !== undefined || items.some(isBoardFile);
   const undoTarget = editing && findUndoTarget(items, sheet, editing.isOwnItem);
 
-  function undoItem(item: BoardItem): void {
-    if (isBoardFile(item)) onSheetChange(BLANK_SHEET);
-    editing?.onRemoveItems([item]);
-  }
+  const undoRef = useLatest(() => {
+    if (!undoTarget) return;
+    if (isBoardFile(undoTarget)) onSheetChange(BLANK_SHEET);
+    editing.onRemoveItems([undoTarget]);
+  });
+  const handleUndo = useCallback(() => undoRef.current(), [undoRef]);
+  const handleClear = useCallback(() => setIsConfirmingClear(true), []);
 
   return (
     <View testID="whiteboard" style={styles.board}>
@@ -89,11 +96,11 @@ export function Whiteboard({
       />
       {editing && (
         <View style={styles.footer}>
-          <DrawingToolbar
+          <MemoizedToolbar
             tools={editing.onPointerMove ? SHARED_TOOLS : LOCAL_TOOLS}
             selection={selection}
-            onUndo={undoTarget && (() => undoItem(undoTarget))}
-            onClear={undoTarget && !isBoardFile(undoTarget) ? () => setIsConfirmingClear(true) : undefined}
+            onUndo={undoTarget && handleUndo}
+            onClear={undoTarget && !isBoardFile(undoTarget) ? handleClear : undefined}
           />
           <ClearMarksSheet
             visible={isConfirmingClear}
