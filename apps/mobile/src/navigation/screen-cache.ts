@@ -1,9 +1,11 @@
 import type { ComponentType } from 'react';
+import { AssetsScreen } from '../screens/assets/AssetsScreen';
 import { ROUTES } from './all-routes';
 import type { ScreenLoader } from './route.types';
 import { handsFreeScreens } from './routes/hands-free.routes';
 
-const loadedScreens = new Map<ScreenLoader, ComponentType>();
+/** Home is part of the start-up script. */
+const loadedScreens = new Map<ScreenLoader, ComponentType>([[ROUTES.Assets.load, AssetsScreen]]);
 
 export function getLoadedScreen(load: ScreenLoader): ComponentType | undefined {
   return loadedScreens.get(load);

@@ -1,22 +1,13 @@
 import { getTextDirection } from '@nearhand/shared/i18n';
-import { useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, useColorScheme } from 'react-native';
+import { useEffect, useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import { Platform, useColorScheme } from 'react-native';
 import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 import { DirectionalView } from '../components/common/DirectionalView';
 import { AppStatusBar } from '../components/common/AppStatusBar';
 import { usePreferences } from '../hooks/usePreferences';
+import { useSystemReducesMotion } from '../hooks/useSystemReducesMotion';
 import { PALETTES, ThemeContext, type Theme } from '../theme';
 import { createPaperTheme } from '../theme/library-themes';
-
-function useSystemReducesMotion(): boolean {
-  const [reduces, setReduces] = useState(false);
-  useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then(setReduces);
-    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setReduces);
-    return () => subscription.remove();
-  }, []);
-  return reduces;
-}
 
 export function AppearanceProvider({ children }: PropsWithChildren): ReactNode {
   const [{ theme: choice, textScale, language, reducedMotion: prefersReducedMotion }] = usePreferences();

@@ -1,5 +1,5 @@
-import 'intl-pluralrules';
 import { createI18n, type Language } from '@nearhand/shared/i18n';
+import './intl-polyfills';
 
 /** The i18next instance, for code outside components. Components use `useTranslation`. */
 export const i18n = createI18n();

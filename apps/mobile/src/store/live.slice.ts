@@ -14,7 +14,8 @@ export const liveSlice = createSlice({
   initialState: {} as Record<string, LiveEntry>,
   reducers: {
     liveEntryChanged(entries, { payload }: PayloadAction<{ key: string; entry: LiveEntry }>) {
-      entries[payload.key] = payload.entry;
+      // Immer skips a frozen value, and would otherwise traverse all of its data on every change.
+      entries[payload.key] = Object.freeze(payload.entry);
     },
     liveEntryRemoved(entries, { payload: key }: PayloadAction<string>) {
       Reflect.deleteProperty(entries, key);

@@ -10,10 +10,6 @@ const CONFIRMATION_TIMEOUT_MS = 60_000;
 type RecordRef = Pick<CallRecord, 'id' | 'authorId'>;
 type Change<Item> = { added: Item } | { removedIds: string[] };
 
-function getTombstoneKey({ authorId, id }: RecordRef): string {
-  return `${authorId}/${id}`;
-}
-
 /**
  * A set of immutable records that each participant adds to and removes their own from. Every change goes to the
  * data channel for latency and to the store for durability; the first copy to arrive takes effect.
@@ -25,7 +21,7 @@ export class ReplicatedRecords<Item extends CallRecord> {
   private stored = new Map<string, Item>();
   private readonly unconfirmed = new Map<string, Item>();
   /** Keyed by the sender, so a removal applies only to the sender's own record. */
-  private readonly tombstones = new Set<string>();
+  private readonly removedIdsByAuthor = new Map<string, Set<string>>();
 
   constructor(
     private readonly context: CallContext,
@@ -77,7 +73,8 @@ export class ReplicatedRecords<Item extends CallRecord> {
 
   private applyChange(change: Change<Item>, senderId: string): void {
     if ('removedIds' in change) {
-      for (const id of change.removedIds) this.tombstones.add(getTombstoneKey({ id, authorId: senderId }));
+      const removedIds = this.removedIdsByAuthor.get(senderId) ?? [];
+      this.removedIdsByAuthor.set(senderId, new Set([...removedIds, ...change.removedIds]));
     } else {
       const { id, authorId } = change.added;
       const isKnown = this.stored.has(id) || this.unconfirmed.has(id);
@@ -88,7 +85,7 @@ export class ReplicatedRecords<Item extends CallRecord> {
 
   private updateItems(): void {
     const items = [...this.stored.values(), ...this.unconfirmed.values()]
-      .filter((item) => !this.tombstones.has(getTombstoneKey(item)))
+      .filter(({ id, authorId }) => !this.removedIdsByAuthor.get(authorId)?.has(id))
       .sort((a, b) => a.createdAt - b.createdAt || (a.id < b.id ? -1 : 1));
     if (!hasSameItems(items, this.items.get())) this.items.set(items);
   }

@@ -63,10 +63,12 @@ export function getSheetKey({ fileId, page }: BoardSheet): string {
   return `${fileId ?? 'blank'}/${page}`;
 }
 
-export function getSheetDrawings(items: readonly BoardItem[], { fileId, page }: BoardSheet): BoardDrawing[] {
-  return items
-    .filter(isBoardDrawing)
-    .filter(({ data }) => data.sheet.fileId === fileId && data.sheet.page === page);
+function isDrawnOnSheet(item: BoardItem, { fileId, page }: BoardSheet): item is BoardDrawing {
+  return isBoardDrawing(item) && item.data.sheet.fileId === fileId && item.data.sheet.page === page;
+}
+
+export function getSheetDrawings(items: readonly BoardItem[], sheet: BoardSheet): BoardDrawing[] {
+  return items.filter((item) => isDrawnOnSheet(item, sheet));
 }
 
 export function getItemSheet(item: BoardItem): BoardSheet {
@@ -106,7 +108,7 @@ export function findUndoTarget(
   sheet: BoardSheet,
   isOwnItem: (item: BoardItem) => boolean,
 ): BoardItem | undefined {
-  const drawing = getSheetDrawings(items, sheet).filter(isOwnItem).at(-1);
+  const drawing = items.findLast((item) => isDrawnOnSheet(item, sheet) && isOwnItem(item));
   if (drawing) return drawing;
   const isFileAnnotated = items.filter(isBoardDrawing).some(({ data }) => data.sheet.fileId === sheet.fileId);
   return isFileAnnotated ? undefined : items.filter(isOwnItem).find(({ id }) => id === sheet.fileId);

@@ -6,7 +6,7 @@ import {
   type BoardItem,
   type BoardSheet,
 } from '@nearhand/shared/marks';
-import { Fragment, useMemo, type ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
@@ -27,7 +27,8 @@ function truncateName(name: string): string {
 /** A chip for the blank sheet, for each file, and for each other annotated page of the open PDF. */
 export function SheetTabs({ items, sheet, onSheetChange }: SheetTabsProps): ReactNode {
   const { t } = useTranslation();
-  const usedSheets = useMemo(() => listUsedSheets(items), [items]);
+  const files = items.filter(isBoardFile);
+  const usedSheets = files.length > 0 ? listUsedSheets(items) : [];
   return (
     <ScrollView
       horizontal
@@ -41,7 +42,7 @@ export function SheetTabs({ items, sheet, onSheetChange }: SheetTabsProps): Reac
         selected={sheet.fileId === null}
         onPress={() => onSheetChange(BLANK_SHEET)}
       />
-      {items.filter(isBoardFile).map((file) => {
+      {files.map((file) => {
         const isSelected = file.id === sheet.fileId;
         const fileSheets = usedSheets.filter(({ fileId }) => fileId === file.id);
         const otherPages = isSelected ? fileSheets.filter(({ page }) => page !== sheet.page) : [];

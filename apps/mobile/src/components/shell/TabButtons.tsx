@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useTabBadges } from '../../hooks/reach/useTabBadges';
@@ -13,53 +13,64 @@ import { Touchable } from '../common/Touchable';
 
 const WIDTH_FOR_ALL_LABELS = 1000;
 
-/** The tab buttons of the phone's bottom bar and of the wide header. */
-export function TabButtons({ current }: { current: TabName | undefined }): ReactNode {
+interface TabButtonProps {
+  tab: (typeof TABS)[number];
+  selected: boolean;
+  count: number;
+}
+
+const TabButton = memo(function TabButton({
+  tab: { name, path, icon },
+  selected,
+  count,
+}: TabButtonProps): ReactNode {
   const { t } = useTranslation();
   const { textScale } = useTheme();
   const { width } = useWindowDimensions();
   const styles = useStyles();
   const wide = useIsWideLayout();
   const fitsAllLabels = width >= WIDTH_FOR_ALL_LABELS * Math.min(textScale, MAX_HEADER_TEXT_SCALE);
-  const badges: Partial<Record<TabName, number>> = useTabBadges();
+  const tone = selected ? 'primary' : wide ? 'default' : 'secondary';
+  const label = t(`common.tabs.${path}`);
+  return (
+    <Touchable
+      role="tab"
+      testID={`tab-${path}`}
+      aria-label={count > 0 ? t('common.tabWithNews', { tab: label, waiting: count }) : label}
+      aria-selected={selected}
+      onPress={() => openTab(name)}
+      style={wide ? [styles.wideTab, selected && styles.underlined] : styles.phoneTab}
+    >
+      <View>
+        <Icon name={icon} size={wide ? 20 : 24} tone={tone} />
+        {!wide && <CountBadge count={count} style={styles.count} />}
+      </View>
+      {(!wide || selected || fitsAllLabels) && (
+        // Five labels must fit a phone's width, so they ignore `textScale` in that layout.
+        <AppText
+          tone={tone}
+          bold={selected}
+          size={wide ? undefined : 11}
+          maxFontSizeMultiplier={wide ? MAX_HEADER_TEXT_SCALE : 1}
+          numberOfLines={1}
+        >
+          {label}
+        </AppText>
+      )}
+      {wide && <CountBadge count={count} />}
+    </Touchable>
+  );
+});
 
+/** The tab buttons of the phone's bottom bar and of the wide header. */
+export function TabButtons({ current }: { current: TabName | undefined }): ReactNode {
+  const styles = useStyles();
+  const badges: Partial<Record<TabName, number>> = useTabBadges();
   return (
     <View role="tablist" style={styles.tabs}>
-      {TABS.map(({ name, path, icon }) => {
-        const selected = name === current;
-        const tone = selected ? 'primary' : wide ? 'default' : 'secondary';
-        const label = t(`common.tabs.${path}`);
-        const count = badges[name] ?? 0;
-        return (
-          <Touchable
-            key={name}
-            role="tab"
-            testID={`tab-${path}`}
-            aria-label={count > 0 ? t('common.tabWithNews', { tab: label, waiting: count }) : label}
-            aria-selected={selected}
-            onPress={() => openTab(name)}
-            style={wide ? [styles.wideTab, selected && styles.underlined] : styles.phoneTab}
-          >
-            <View>
-              <Icon name={icon} size={wide ? 20 : 24} tone={tone} />
-              {!wide && <CountBadge count={count} style={styles.count} />}
-            </View>
-            {(!wide || selected || fitsAllLabels) && (
-              // Five labels must fit a phone's width, so they ignore `textScale` in that layout.
-              <AppText
-                tone={tone}
-                bold={selected}
-                size={wide ? undefined : 11}
-                maxFontSizeMultiplier={wide ? MAX_HEADER_TEXT_SCALE : 1}
-                numberOfLines={1}
-              >
-                {label}
-              </AppText>
-            )}
-            {wide && <CountBadge count={count} />}
-          </Touchable>
-        );
-      })}
+      {TABS.map((tab) => (
+        <TabButton key={tab.name} tab={tab} selected={tab.name === current} count={badges[tab.name] ?? 0} />
+      ))}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { ADMIN_ROLES, EDITOR_ROLES } from '@nearhand/shared/core';
+import { AssetsScreen } from '../../screens/assets/AssetsScreen';
 import type { Routes } from '../route.types';
 
 export type AssetsParams = {
@@ -16,7 +17,7 @@ export const assetsRoutes: Routes<AssetsParams> = {
     path: 'assets',
     title: 'common.tabs.assets',
     tab: 'Assets',
-    load: async () => (await import('../../screens/assets/AssetsScreen')).AssetsScreen,
+    load: async () => AssetsScreen,
   },
   AssetDetail: {
     path: 'assets/:assetId',

@@ -19,6 +19,8 @@ import {
 import { buildListSpec, buildSearchSpecs, buildTagLookupSpecs } from './asset-queries';
 
 const BULK_PAGE_SIZE = 500;
+/** A list's first page is cached, so that Home opens without waiting for the network. */
+const MAX_PERSISTED_LIST_SIZE = 25;
 
 export function createAssetSource(assetId: string): Source<Asset | null> {
   return createDocumentSource<Asset>(`assets/${assetId}`, { persist: true });
@@ -29,7 +31,9 @@ export function createAssetCatalogSource(orgId: string): Source<AssetCatalog | n
 }
 
 export function createAssetListSource(orgId: string, filter: AssetFilter, limit: number): Source<Asset[]> {
-  return createListSource<Asset>(buildListSpec(orgId, filter, limit));
+  return createListSource<Asset>(buildListSpec(orgId, filter, limit), {
+    persist: limit <= MAX_PERSISTED_LIST_SIZE,
+  });
 }
 
 /** Emits the best `limit` matches once every tier has responded. `query` must contain at least one word. */
