@@ -69,8 +69,14 @@ test('denying flashlight control creates no grant and shows the expert "Declined
     await expect(expert.getByTestId('zoom-value')).not.toHaveText('1.0×');
   });
 
-  await test.step('ending the call revokes the remaining grant', async () => {
+  await test.step("a camera grant lets the expert stop the technician's camera", async () => {
+    await requestAndAllow('camera');
+    await expert.getByTestId('control-camera-toggle').click();
+    await expect(expert.getByTestId('control-camera-toggle')).toContainText('Start camera');
+  });
+
+  await test.step('ending the call revokes the remaining grants', async () => {
     await pressCallCommand(expert, 'end');
-    await expect.poll(getGrantStates).toEqual(['revoked', 'revoked']);
+    await expect.poll(getGrantStates).toEqual(['revoked', 'revoked', 'revoked']);
   });
 });

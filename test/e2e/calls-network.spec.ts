@@ -45,12 +45,17 @@ test('throttling a call to 200 kbps switches low-bandwidth mode on and shows its
   });
 });
 
-test('a call takes an added person without a camera, and survives a reload and an outage @a11y', async ({
+test('a call takes four people, one without a camera, and survives a reload and an outage @a11y', async ({
   plant,
   openApp,
 }) => {
-  const { technician: technicianUser, expert: expertUser, expert2: addedUser } = plant.people;
-  const [technician, { page: expert }, { page: addedExpert }] = await Promise.all([
+  const {
+    technician: technicianUser,
+    expert: expertUser,
+    expert2: addedUser,
+    technician2: traineeUser,
+  } = plant.people;
+  const [technician, { page: expert }, { page: addedExpert }, { page: trainee }] = await Promise.all([
     openApp('technician', {
       path: '/contacts',
       preferences: { lowBandwidth: true },
@@ -61,6 +66,7 @@ test('a call takes an added person without a camera, and survives a reload and a
       context: { permissions: ['microphone'] },
       preferences: { language: 'ar', textScale: 1.5 },
     }),
+    openApp('technician2'),
   ]);
   await startCall(technician.page, expert);
 
@@ -81,7 +87,16 @@ test('a call takes an added person without a camera, and survives a reload and a
     await checkScreen(addedExpert, 'call-arabic');
   });
 
-  await test.step('the others continue when that person leaves', async () => {
+  await test.step('a fourth person fills the call', async () => {
+    await pressCallCommand(expert, 'add');
+    await expert.getByRole('dialog').getByText(traineeUser.name).click();
+    await trainee.getByTestId('accept-call').click();
+    await Promise.all([waitForVideo(trainee, technicianUser.id), waitForVideo(addedExpert, traineeUser.id)]);
+    await expect(expert.getByTestId('call-add')).toBeDisabled();
+  });
+
+  await test.step('the others continue when the added people leave', async () => {
+    await pressCallCommand(trainee, 'end');
     await pressCallCommand(addedExpert, 'end');
     await expect(technician.page.getByTestId(`thumbnail-${addedUser.id}`)).toBeHidden();
     await expect(technician.page.getByTestId('call-timer')).toBeVisible();

@@ -87,6 +87,14 @@ test(
       await checkScreen(technician, 'main-job-call');
     });
 
+    await test.step('the expert follows the run while the call is minimised', async () => {
+      await expect(expert.getByTestId('run-progress-panel')).toContainText('Housing is hot to the touch');
+      await technician.getByTestId('call-minimize').click();
+      await answerStep(technician, 4);
+      await expect(expert.getByTestId('run-progress-panel')).toContainText('Step 5 of');
+      await technician.getByTestId('minimized-call').click();
+    });
+
     await test.step('the technician takes a photo and ends the call', async () => {
       await pressCallCommand(technician, 'photo');
       await expect(technician.getByTestId('toast')).toContainText(/photo/i);
@@ -102,7 +110,6 @@ test(
 
     await test.step('the technician finishes the run', async () => {
       await technician.getByTestId('call-summary-done').click();
-      await answerStep(technician, 4);
       await waitForStep(technician, 5);
       await takePhoto(technician, await renderPumpDrawing());
       await expect(technician.getByTestId('capture-done').filter({ visible: true })).toBeVisible();

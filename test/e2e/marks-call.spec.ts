@@ -14,6 +14,7 @@ import {
   getVideoCanvas,
   toPagePoint,
 } from '../../dev/harness/marks';
+import { chooseFile } from '../../dev/harness/instructions';
 import { startCall } from '../../dev/harness/reach';
 import { createAsset } from '../../dev/seed/assets';
 import { buildManualPdf } from '../../dev/seed/demo-manual';
@@ -191,11 +192,11 @@ test('marks follow a moving camera, the whiteboard is shared, and both reach the
 
   await test.step("an image from the technician's device opens as a sheet of its own", async () => {
     await technician.getByTestId('add-board-file').click();
-    const [chooser] = await Promise.all([
-      technician.waitForEvent('filechooser'),
-      technician.getByTestId('pick-board-file').click(),
-    ]);
-    await chooser.setFiles({ name: 'skid.png', mimeType: 'image/png', buffer: await renderEquipmentScene() });
+    await chooseFile(technician, 'pick-board-file', {
+      name: 'skid.png',
+      mimeType: 'image/png',
+      buffer: await renderEquipmentScene(),
+    });
     await expect(expertBoard.locator('img[src*="/boards/"]')).toBeAttached();
     await expect(expertBoard.getByTestId('mark-arrow')).toHaveCount(0);
   });

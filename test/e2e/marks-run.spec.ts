@@ -3,6 +3,7 @@ import { BLANK_SHEET, createBoardDrawing } from '@nearhand/shared/marks';
 import type { Capture } from '@nearhand/shared/offline';
 import sharp from 'sharp';
 import { renderEquipmentScene } from '../../dev/harness/equipment-scene';
+import { chooseFile } from '../../dev/harness/instructions';
 import { drawStroke, getArrowTip, getBoardCanvas } from '../../dev/harness/marks';
 import { BEARING_CHECK_STEPS } from '../../dev/seed/demo-instructions';
 import { publishInstruction, seedRun } from '../../dev/seed/instructions';
@@ -54,11 +55,11 @@ test('a technician draws on a step and on a photo, offline and right to left @a1
   });
 
   await test.step('marking up a photo stores a copy with the mark in its pixels', async () => {
-    const [chooser] = await Promise.all([
-      page.waitForEvent('filechooser'),
-      page.getByTestId('add-photo').click(),
-    ]);
-    await chooser.setFiles({ name: 'skid.png', mimeType: 'image/png', buffer: await renderEquipmentScene() });
+    await chooseFile(page, 'add-photo', {
+      name: 'skid.png',
+      mimeType: 'image/png',
+      buffer: await renderEquipmentScene(),
+    });
     await page.getByTestId('capture-done').click();
     await page.getByTestId('mark-up-photo').click();
     await drawStroke(page.getByTestId('photo-markup'), ARROW_TAIL, ARROW_TIP);

@@ -92,6 +92,7 @@ test('a technician reaches an expert by request, call and message @reach @a11y',
 
   await test.step('they talk, and the request is accepted', async () => {
     await waitForVideo(expert, plant.people.technician.id);
+    await expect(expert.getByTestId('job-note')).toContainText(NOTE);
     await expect.poll(() => fetchRequests(plant)).toMatchObject([{ state: 'accepted' }]);
     await technician.getByTestId('call-end').click();
     await Promise.all([technician, expert].map((page) => page.getByTestId('call-summary-done').click()));

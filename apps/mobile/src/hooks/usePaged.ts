@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import type { Source } from '../services/source.types';
+import { PAGE_SIZE } from '../services/sources';
 import { useLive, type Live } from './useLive';
-
-export const PAGE_SIZE = 25;
 
 export interface Paged<Item> extends Live<Item[]> {
   /** Undefined on the last page. */

@@ -17,6 +17,8 @@ import {
 import { getAppDependencies } from '../config/dependencies';
 import type { Source } from './source.types';
 
+export const PAGE_SIZE = 25;
+
 export type Filter = [field: string, operator: WhereFilterOp, value: unknown];
 
 export interface ListSpec {

@@ -6,6 +6,7 @@ import { i18n, setLanguage } from '../services/i18n';
 import type { Preferences } from '../storage/preferences.types';
 import { createStoredValue } from '../storage/stored-value';
 import { preferencesChanged } from './preferences.slice';
+import { restoreHome } from './restore-home';
 import { sessionChanged } from './session.slice';
 import { startListening, type AppThunk } from './store';
 
@@ -23,7 +24,11 @@ startListening({
 /** Restores state from local storage only, so startup does not wait for the network. */
 export function initializeStore(): AppThunk<Promise<void>> {
   return async (dispatch) => {
-    const [stored] = await Promise.all([storedPreferences.read(), restoreClockOffset()]);
+    const [stored] = await Promise.all([
+      storedPreferences.read(),
+      restoreClockOffset(),
+      dispatch(restoreHome()).catch(console.warn),
+    ]);
     const language = LANGUAGES.find((known) => known === getLocales()[0]?.languageCode) ?? 'en';
     dispatch(preferencesChanged({ language, ...stored }));
     await watchSession((session) => dispatch(sessionChanged(session)));

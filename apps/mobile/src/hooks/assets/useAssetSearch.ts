@@ -10,11 +10,12 @@ import { splitSearchWords } from '@nearhand/shared/core';
 import { useMemo, useState } from 'react';
 import { createAssetListSource, createAssetSearchSource } from '../../services/assets/assets.api';
 import { createCachedAssetsSource } from '../../services/assets/cached-assets';
+import { PAGE_SIZE } from '../../services/sources';
 import { useConnection } from '../offline/useConnection';
 import { useDebounced } from '../useDebounced';
 import { useLive } from '../useLive';
 import { useMember } from '../useMember';
-import { PAGE_SIZE, usePaged, type Paged } from '../usePaged';
+import { usePaged, type Paged } from '../usePaged';
 
 /** Half a list page, because a search reads a page of whole-word matches and a page of prefix matches. */
 const SEARCH_PAGE_SIZE = 12;

@@ -2,9 +2,9 @@ import type { Call, CallRequest, Thread } from '@nearhand/shared/reach';
 import { createMissedCallsSource } from '../../services/reach/call-history.api';
 import { createRequestsSource } from '../../services/reach/requests.api';
 import { createThreadsSource } from '../../services/reach/threads.api';
+import { PAGE_SIZE } from '../../services/sources';
 import { useLive, type Live } from '../useLive';
 import { useMember } from '../useMember';
-import { PAGE_SIZE } from '../usePaged';
 
 interface RecentActivity {
   threads: Live<Thread[]>;

@@ -10,7 +10,7 @@ import { createDocumentSource } from '../sources';
 
 const CLOCK_SYNC_TIMEOUT_MS = 10_000;
 
-const storedMember = createStoredValue<User>('member');
+export const storedMember = createStoredValue<User>('member');
 
 /** Calls `onChange` for every session change. The cached member is used until the server responds. */
 export async function watchSession(onChange: (session: Session) => void): Promise<void> {

@@ -1,4 +1,5 @@
 import {
+  NO_FILTER,
   rankAssets,
   removeSearchIndex,
   type Asset,
@@ -14,13 +15,12 @@ import {
   createDocumentSource,
   createListSource,
   fetchList,
+  PAGE_SIZE,
   readRecord,
 } from '../sources';
 import { buildListSpec, buildSearchSpecs, buildTagLookupSpecs } from './asset-queries';
 
 const BULK_PAGE_SIZE = 500;
-/** A list's first page is cached, so that Home opens without waiting for the network. */
-const MAX_PERSISTED_LIST_SIZE = 25;
 
 export function createAssetSource(assetId: string): Source<Asset | null> {
   return createDocumentSource<Asset>(`assets/${assetId}`, { persist: true });
@@ -30,10 +30,15 @@ export function createAssetCatalogSource(orgId: string): Source<AssetCatalog | n
   return createDocumentSource<AssetCatalog>(`assetCatalogs/${orgId}`, { persist: true });
 }
 
+/** The first unfiltered page is cached, so that Home opens without waiting for the network. */
 export function createAssetListSource(orgId: string, filter: AssetFilter, limit: number): Source<Asset[]> {
   return createListSource<Asset>(buildListSpec(orgId, filter, limit), {
-    persist: limit <= MAX_PERSISTED_LIST_SIZE,
+    persist: limit === PAGE_SIZE && !filter.site && !filter.type,
   });
+}
+
+export function createHomeAssetsSource(orgId: string): Source<Asset[]> {
+  return createAssetListSource(orgId, NO_FILTER, PAGE_SIZE);
 }
 
 /** Emits the best `limit` matches once every tier has responded. `query` must contain at least one word. */

@@ -4,7 +4,7 @@ import { Mutex } from 'async-mutex';
 import { readCachedRecord, writeCachedRecord } from '../../storage/offline/record-cache';
 import { getServerTime } from '../clock';
 import type { Source } from '../source.types';
-import { createAssetCatalogSource, createSiteAssetsSource } from './assets.api';
+import { createAssetCatalogSource, createHomeAssetsSource, createSiteAssetsSource } from './assets.api';
 
 const RECENT_ASSETS_KEY = 'recentAssets';
 const MAX_RECENT_ASSETS = 50;
@@ -38,21 +38,20 @@ export function recordAssetView(userId: string, assetId: string, asset: Asset | 
   return updateMutex.runExclusive(updateList).catch(console.warn);
 }
 
-async function readSiteAssets({ id, orgId }: User): Promise<CachedAsset[]> {
+async function readListedAssets({ id, orgId }: User): Promise<CachedAsset[]> {
   const catalog = await readCachedRecord<AssetCatalog | null>(id, createAssetCatalogSource(orgId).key);
+  const siteSources = (catalog?.value?.sites ?? []).map(({ name }) => createSiteAssetsSource(orgId, name));
   const records = await Promise.all(
-    (catalog?.value?.sites ?? []).map(({ name }) =>
-      readCachedRecord<Asset[]>(id, createSiteAssetsSource(orgId, name).key),
-    ),
+    [createHomeAssetsSource(orgId), ...siteSources].map(({ key }) => readCachedRecord<Asset[]>(id, key)),
   );
   return records.flatMap(
     (record) => record?.value.map((asset) => ({ asset, savedAt: record.savedAt })) ?? [],
   );
 }
 
-/** Returns the newest copy of every recently viewed asset and of every asset of a saved site. */
+/** Returns the newest copy of every asset that was recently viewed, is on Home's first page or is in a saved site. */
 export async function readCachedAssets(member: User): Promise<CachedAsset[]> {
-  const entries = (await Promise.all([readSiteAssets(member), readRecentAssets(member.id)])).flat();
+  const entries = (await Promise.all([readListedAssets(member), readRecentAssets(member.id)])).flat();
   entries.sort((a, b) => a.savedAt - b.savedAt);
   return [...new Map(entries.map((entry) => [entry.asset.id, entry])).values()];
 }
