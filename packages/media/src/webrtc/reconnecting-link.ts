@@ -37,7 +37,8 @@ export class ReconnectingLink {
   }
 
   applyRemoteHandshake(handshake: Handshake): void {
-    if (!this.isOfferer && handshake.round > this.round) this.startAttempt(handshake.round);
+    // An answer is ahead only if this link was recreated, and the answerer ignores offers of earlier rounds.
+    if (handshake.round > this.round) this.startAttempt(handshake.round + (this.isOfferer ? 1 : 0));
     if (this.connection?.round === handshake.round) this.connection.applyRemoteHandshake(handshake);
     const { attempt } = this;
     if (attempt?.connection.round !== handshake.round) return;
