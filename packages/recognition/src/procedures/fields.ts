@@ -36,6 +36,9 @@ const LABELLED_FIELDS = (
   label: new RegExp(String.raw`\b(?:${words})(?![a-z])[\s:=]*(?:is\s+)?`, 'gi'),
 }));
 
+/** Nameplates and title pages name the maker without a label, on a line that starts with its legal name. */
+const COMPANY_NAME =
+  /(?<=^(?:©[\d\s–-]*)?)\p{Lu}[\p{L}'-]*(?: (?:& )?\p{Lu}[\p{L}'-]*){0,3},? (?:GmbH|AG|Ltd|Inc|LLC|Corp|A\/S|S\.p\.A\.|B\.V\.)(?!\p{L})/u;
 const BEARING_CODE = /\b\d{4,5}-(?:2RS\w?|2Z|ZZ|RS)\b(?:\/C\d)?/g;
 const QUANTITY = new RegExp(String.raw`${NUMBER}(?:\s?/\s?${DIGITS})*\s?(${UNIT})`, 'giu');
 const RATED_UNITS: Record<string, FieldName> = {
@@ -59,6 +62,8 @@ function findLabelledFields(text: string): FieldValue[] {
       return valueText.length >= 3 ? [{ name, label: null, value: valueText }] : [];
     }),
   );
+  const [maker] = COMPANY_NAME.exec(text) ?? [];
+  if (maker) labelled.push({ name: 'maker', label: null, value: maker });
   return [
     ...labelled,
     ...(text.match(BEARING_CODE) ?? []).map((value): FieldValue => ({

@@ -205,3 +205,11 @@ test('"step 3" refers to the item numbered 03', () => {
   );
   expect(step!.branches).toEqual([{ condition: 'answer < 2', goto: 3 }]);
 });
+
+test.each([
+  ['Kessler Motors GmbH', 'maker', 'Kessler Motors GmbH'],
+  ['© 2021 Hale & Brook Ltd. All rights reserved.', 'maker', 'Hale & Brook Ltd'],
+  ["It mustn't exceed 1500 rpm.", 'limit', "mustn't exceed 1500 rpm"],
+])('"%s" yields the %s field "%s"', (text, name, value) => {
+  expect(extractFields(toPassages([text]))).toMatchObject([{ name, value }]);
+});
