@@ -14,8 +14,9 @@ import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { getAssetRef } from '../assets/asset-documents';
 import { defineHandler } from '../core/handler';
 import { requireOrgRecord } from '../core/records';
+import { removeFiles } from '../offline/remove-files';
 import { toAssetLink } from './asset-links';
-import { listItemKeys, removeFiles } from './item-files';
+import { listItemKeys } from './item-files';
 import { readChunks, requireProcessedItem, writeChunk, writeIndexedItem } from './item-records';
 import { getItemRef } from './references';
 

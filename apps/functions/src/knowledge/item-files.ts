@@ -1,6 +1,5 @@
 import type { KnowledgeItem, Suggestion } from '@nearhand/shared/knowledge';
 import { buildStorageKey, type FileStore } from '@nearhand/shared/offline';
-import { logger } from 'firebase-functions';
 
 export function buildItemKey(item: Pick<KnowledgeItem, 'id' | 'orgId'>, fileName: string): string {
   return buildStorageKey({ orgId: item.orgId, directory: 'knowledge', recordId: item.id, fileName });
@@ -31,13 +30,4 @@ export function listItemKeys(item: KnowledgeItem): string[] {
 
 export function listSuggestionKeys({ steps }: Suggestion): string[] {
   return steps.flatMap(({ stillKey }) => stillKey ?? []);
-}
-
-/** Best effort: the records are already deleted, so a failure leaves only an unreferenced file and a log entry. */
-export async function removeFiles(files: FileStore, keys: readonly string[]): Promise<void> {
-  await Promise.all(
-    [...new Set(keys)].map((key) =>
-      files.remove(key).catch((error: unknown) => logger.warn(`Failed to remove key=${key}`, error)),
-    ),
-  );
 }

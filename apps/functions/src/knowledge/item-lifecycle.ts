@@ -15,7 +15,8 @@ import { writeAuditEntry } from '../core/audit';
 import type { CoreDependencies } from '../core/dependencies';
 import { defineHandler } from '../core/handler';
 import { requireOrgRecord } from '../core/records';
-import { listItemKeys, listSuggestionKeys, removeFiles } from './item-files';
+import { removeFiles } from '../offline/remove-files';
+import { listItemKeys, listSuggestionKeys } from './item-files';
 import {
   buildNewItem,
   readChunks,

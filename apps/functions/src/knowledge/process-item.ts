@@ -6,8 +6,9 @@ import {
   type ProcessingJob,
 } from '@nearhand/shared/knowledge';
 import { logger } from 'firebase-functions';
+import { removeFiles } from '../offline/remove-files';
 import type { Analysis, AnalysisDependencies } from './analysis/analysis.types';
-import { listItemKeys, removeFiles } from './item-files';
+import { listItemKeys } from './item-files';
 import { writeChunk, writeIndexedItem } from './item-records';
 import { failJob, updateIfCurrent, type JobReference, type ProcessingItem } from './job-state';
 import { getItemRef } from './references';

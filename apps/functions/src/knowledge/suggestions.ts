@@ -15,7 +15,8 @@ import { enforceRateLimit } from '../core/rate-limit';
 import { requireOrgRecord } from '../core/records';
 import { createDraft } from '../instructions/create-draft';
 import { getInstructionReference } from '../instructions/instruction-store';
-import { listSuggestionKeys, removeFiles } from './item-files';
+import { removeFiles } from '../offline/remove-files';
+import { listSuggestionKeys } from './item-files';
 import { readChunks, requireProcessedItem } from './item-records';
 import { buildSuggestionsQuery, getItemRef, getSuggestionRef } from './references';
 
