@@ -12,6 +12,7 @@ function toTimedWords(speech: string) {
 
 test.each([
   ['a pause ends a sentence', 'close the valve _ i see it', ['Close the valve.', 'I see it.']],
+  ['an object "it" continues the sentence', 'then clean it', ['Then clean it.']],
   ['a pause after an article does not', 'close the _ valve', ['Close the valve.']],
   ['a pause after an opening word is a comma', 'next _ remove it', ['Next, remove it.']],
   ['a pause after a condition is a comma', 'if it leaks _ go to step six', ['If it leaks, go to step 6.']],
@@ -37,4 +38,11 @@ test.each([
   ['turn this one a little', 'turn this one a little'],
 ])('"%s" is written as "%s"', (speech, expected) => {
   expect(convertSpokenNumbers(speech)).toBe(expected);
+});
+
+test('a short pause before "it" ends a sentence', () => {
+  const words = toTimedWords('measure the gap it is small').map((word) =>
+    word.text === 'it' ? { ...word, startSec: word.startSec + 0.2 } : word,
+  );
+  expect(buildTranscriptLines(words).map(({ text }) => text)).toEqual(['Measure the gap.', 'It is small.']);
 });

@@ -6,7 +6,7 @@ import type { TimedText } from './transcript.types';
 const SENTENCE_PAUSE_SEC = 0.35;
 /** A pause of up to this length does not end a sentence that is grammatically incomplete. */
 const HESITATION_SEC = 1.5;
-/** A pause of this length after an opening word or clause is written as a comma. */
+/** A pause of this length is a comma after an opening word or clause, and a full stop before the subject "it". */
 const COMMA_PAUSE_SEC = 0.12;
 const MIN_WORDS_BEFORE_OPENER = 5;
 const MAX_WORD_COUNT = 40;
@@ -22,7 +22,7 @@ function startsNewSentence(line: TimedText, word: TimedText): boolean {
   if (pauseSec > HESITATION_SEC || wordCount >= MAX_WORD_COUNT) return true;
   if (ENDS_INCOMPLETE.test(line.text) || OPENING_PHRASE.test(line.text)) return false;
   return (
-    pauseSec >= SENTENCE_PAUSE_SEC ||
+    pauseSec >= (word.text === 'it' ? COMMA_PAUSE_SEC : SENTENCE_PAUSE_SEC) ||
     (wordCount >= MIN_WORDS_BEFORE_OPENER && SENTENCE_OPENER.test(word.text))
   );
 }
