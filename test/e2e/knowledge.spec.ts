@@ -145,7 +145,7 @@ test('a manual is reviewed, found by part number and turned into a draft @knowle
   await test.step('one suggestion is discarded and the other is accepted', async () => {
     await page.getByTestId('make-instruction').click();
     await expect(page.getByTestId('suggested-step').nth(2)).toContainText(
-      'If answer < 0.3, go to step 5',
+      'If the answer is < 0.3, go to step 5',
       PROCESSING_TIMEOUT,
     );
     await checkScreen(page, 'knowledge-suggestions');

@@ -3,8 +3,8 @@ import { createCanvas, GlobalFonts, type SKRSContext2D } from '@napi-rs/canvas';
 import type { Passage } from '@nearhand/shared/knowledge';
 import { locateSteps } from './locate-steps';
 
-const WIDTH = 960;
-const HEIGHT = 540;
+const WIDTH = 800;
+const HEIGHT = 600;
 const MARGIN = 40;
 const FONT_SIZE = 28;
 const LINE_HEIGHT = 42;

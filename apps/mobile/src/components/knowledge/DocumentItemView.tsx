@@ -25,7 +25,7 @@ export function DocumentItemView({
   const isWide = useIsWideLayout();
   const hasOriginal = item.format === 'pdf' || item.format === 'image';
   const mainSection = hasOriginal ? 'original' : 'text';
-  const otherSections: DocumentSection[] = hasOriginal ? ['details', 'text'] : ['details'];
+  const otherSections: DocumentSection[] = hasOriginal ? ['text', 'details'] : ['details'];
   const [selectedSection, setSection] = useState<DocumentSection>(mainSection);
   const [page, setPage] = useState(Math.min(initialPage, item.pageCount ?? 1));
   // A wide screen always shows the main section, in its own column.

@@ -30,12 +30,13 @@ export function ItemLayout<Name extends SectionName>({
     <View style={[styles.fill, isWide && styles.columns]}>
       {isWide ? <View style={styles.viewerColumn}>{viewer}</View> : viewer}
       <View style={styles.fill}>
-        <TabSwitcher
-          options={sectionNames.map((name) => ({ value: name, label: getLabel(name) }))}
-          value={section}
-          onChange={onSectionChange}
-        />
-
+        {sectionNames.length > 1 && (
+          <TabSwitcher
+            options={sectionNames.map((name) => ({ value: name, label: getLabel(name) }))}
+            value={section}
+            onChange={onSectionChange}
+          />
+        )}
         {children}
       </View>
     </View>

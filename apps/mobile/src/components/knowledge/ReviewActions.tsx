@@ -41,6 +41,7 @@ export function ReviewActions({ item }: { item: KnowledgeItem }): ReactNode {
       {item.state === 'review' && (
         <Button
           testID="publish-knowledge"
+          grow={!isWide}
           label={t('knowledge.item.publish')}
           busy={publish.busy}
           onPress={publish.run}

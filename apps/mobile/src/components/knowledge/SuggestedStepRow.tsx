@@ -1,3 +1,4 @@
+import { summarizeCondition } from '@nearhand/shared/instruction-editing';
 import { formatRange } from '@nearhand/shared/instructions';
 import type { IllustratedStep } from '@nearhand/shared/knowledge';
 import type { ReactNode } from 'react';
@@ -16,9 +17,16 @@ interface SuggestedStepRowProps {
   itemId: string;
   step: IllustratedStep;
   stepNumber: number;
+  /** Whether the step's still is a whole page. */
+  hasPageStill: boolean;
 }
 
-export function SuggestedStepRow({ itemId, step, stepNumber }: SuggestedStepRowProps): ReactNode {
+export function SuggestedStepRow({
+  itemId,
+  step,
+  stepNumber,
+  hasPageStill,
+}: SuggestedStepRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { describeLocation } = useKnowledgeLabels();
@@ -44,11 +52,10 @@ export function SuggestedStepRow({ itemId, step, stepNumber }: SuggestedStepRowP
               key={index}
               tone="warning"
               icon="source-branch"
-              label={
-                goto === null
-                  ? t('knowledge.suggestions.branchToEnd', { condition })
-                  : t('knowledge.suggestions.branch', { condition, goto })
-              }
+              label={t(goto === null ? 'knowledge.suggestions.branchToEnd' : 'knowledge.suggestions.branch', {
+                condition: summarizeCondition(t, condition),
+                goto,
+              })}
             />
           ))}
         </Row>
@@ -58,7 +65,7 @@ export function SuggestedStepRow({ itemId, step, stepNumber }: SuggestedStepRowP
         onPress={() => openKnowledge(itemId, step)}
         style={styles.source}
       >
-        <Thumbnail storageKey={step.stillKey} kind={step.page === null ? 'video' : 'doc'} />
+        <Thumbnail storageKey={step.stillKey} kind={hasPageStill ? 'doc' : 'image'} />
         <AppText variant="label" tone="primary" center>
           {location}
         </AppText>

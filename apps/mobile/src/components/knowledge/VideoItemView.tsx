@@ -1,5 +1,8 @@
 import type { KnowledgeItem } from '@nearhand/shared/knowledge';
 import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { spacing } from '../../theme';
 import { AssetLinksCard } from './AssetLinksCard';
 import { ChapterList } from './ChapterList';
 import { ItemDetails } from './ItemDetails';
@@ -17,6 +20,7 @@ export function VideoItemView({
   item: KnowledgeItem;
   initialSec?: number;
 }): ReactNode {
+  const isWide = useIsWideLayout();
   const [section, setSection] = useState<(typeof SECTION_NAMES)[number]>('chapters');
   const [seekRequest, setSeekRequest] = useState<SeekRequest>({ positionSec: initialSec, shouldPlay: false });
   const [positionSec, setPositionSec] = useState(initialSec);
@@ -29,11 +33,18 @@ export function VideoItemView({
   return (
     <ItemLayout
       viewer={
-        <VideoPlayer
-          storageKey={item.playbackKey ?? item.storageKey}
-          seekRequest={seekRequest}
-          onPositionChange={setPositionSec}
-        />
+        <>
+          <VideoPlayer
+            storageKey={item.playbackKey ?? item.storageKey}
+            seekRequest={seekRequest}
+            onPositionChange={setPositionSec}
+          />
+          {isWide && (
+            <ScrollView tabIndex={0} contentContainerStyle={styles.belowPlayer}>
+              <AssetLinksCard item={item} />
+            </ScrollView>
+          )}
+        </>
       }
       sectionNames={SECTION_NAMES}
       section={section}
@@ -42,7 +53,7 @@ export function VideoItemView({
       {section === 'chapters' && (
         <Pane>
           <ChapterList item={item} positionSec={positionSec} onSeek={seekTo} />
-          <AssetLinksCard item={item} />
+          {!isWide && <AssetLinksCard item={item} />}
         </Pane>
       )}
       {section === 'transcript' && <TranscriptList item={item} positionSec={positionSec} onSeek={seekTo} />}
@@ -54,3 +65,5 @@ export function VideoItemView({
     </ItemLayout>
   );
 }
+
+const styles = StyleSheet.create({ belowPlayer: { paddingTop: spacing.md, paddingBottom: spacing.xs } });

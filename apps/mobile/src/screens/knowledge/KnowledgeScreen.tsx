@@ -12,7 +12,6 @@ import { Button } from '../../components/common/Button';
 import { ChipGroup } from '../../components/common/ChipGroup';
 import { EmptyState } from '../../components/common/EmptyState';
 import { RecordList } from '../../components/common/RecordList';
-import { Row } from '../../components/common/Row';
 import { Screen } from '../../components/common/Screen';
 import { SearchField } from '../../components/common/SearchField';
 import type { Column } from '../../components/common/Table';
@@ -42,23 +41,16 @@ function useColumns(canEdit: boolean): Column<KnowledgeItem>[] {
   const { formatDate } = useFormatters();
   const stateColumn: Column<KnowledgeItem> = {
     title: t('knowledge.list.state'),
-    flex: 1.5,
-    renderCell: (item) => (
-      <View style={styles.cell}>
-        <Row>
-          <StateBadge state={item.state} />
-        </Row>
-        <JobStatus item={item} />
-      </View>
-    ),
+    renderCell: (item) => <StateBadge state={item.state} />,
   };
   return [
     {
       title: t('knowledge.item.title'),
-      flex: 3,
+      flex: 4,
       renderCell: (item) => (
         <View style={styles.cell}>
           <ItemSummary item={item} />
+          <JobStatus item={item} />
         </View>
       ),
     },

@@ -15,7 +15,7 @@ import { useParams } from '../../navigation/useParams';
 
 const MAX_WIDTH = 820;
 
-function SuggestionPreview({ suggestion }: { suggestion: Suggestion }): ReactNode {
+function SuggestionPreview({ suggestion, isPdf }: { suggestion: Suggestion; isPdf: boolean }): ReactNode {
   const { t } = useTranslation();
   return (
     <>
@@ -26,7 +26,13 @@ function SuggestionPreview({ suggestion }: { suggestion: Suggestion }): ReactNod
       )}
       <Card testID="suggestion" title={suggestion.title}>
         {suggestion.steps.map((step, index) => (
-          <SuggestedStepRow key={index} itemId={suggestion.itemId} step={step} stepNumber={index + 1} />
+          <SuggestedStepRow
+            key={index}
+            itemId={suggestion.itemId}
+            step={step}
+            stepNumber={index + 1}
+            hasPageStill={isPdf}
+          />
         ))}
       </Card>
     </>
@@ -64,7 +70,7 @@ export function KnowledgeSuggestionsScreen(): ReactNode {
             onChange={setSelectedId}
           />
         )}
-        <SuggestionPreview suggestion={selected} />
+        <SuggestionPreview suggestion={selected} isPdf={item.data?.format === 'pdf'} />
       </>
     );
   }
