@@ -13,8 +13,8 @@ const indexTexts = (...chunkTexts: string[]) =>
   );
 const isMatch = (text: string, query: string) =>
   computeCoverage(indexTexts(text).weights, parseQuery(query).terms) === 1;
-const scoreText = (text: string, query: string) =>
-  computeScore(indexTexts(text).weights, parseQuery(query), new Map());
+const scoreText = (text: string, query: string, title = '') =>
+  computeScore(buildIndexEntry({ ...EMPTY_ITEM, title }, [[toPassage(text)]]).weights, parseQuery(query), new Map());
 
 test.each([
   ['Replace the bearings', 'replacing bearing'],
@@ -52,6 +52,16 @@ test('every prefix of a word, from two letters, matches it', () => {
 test('an intact part number scores higher than its separated parts', () => {
   expect(scoreText('Fit 6205-2RS bearing', '6205-2RS')).toBeGreaterThan(
     scoreText('Fit 2 bearing RS 6205', '6205-2RS'),
+  );
+});
+
+test('the whole phrase in the text scores higher than one of its terms in the title', () => {
+  expect(scoreText('Fit 6205-2RS', '6205-2RS')).toBeGreaterThan(scoreText('Fit 6205-ZZ or 6305-2RS', '6205-2RS', 'Line 2'));
+});
+
+test('every term in the title scores higher than the whole phrase in the text', () => {
+  expect(scoreText('Replace the old seal', 'seal replacement', 'Replacing a seal')).toBeGreaterThan(
+    scoreText('After a seal replacement, vent the pump', 'seal replacement'),
   );
 });
 

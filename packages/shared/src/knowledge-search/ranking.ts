@@ -3,6 +3,8 @@ import type { IndexEntry } from './index-entry';
 import type { ParsedQuery } from './terms';
 
 const BIGRAM_FACTOR = 0.7;
+/** Lets the whole query as a phrase outrank a title that holds only some of its terms. */
+const PHRASE_FACTOR = 2;
 
 /** The fraction of `terms` that the entry contains. */
 export function computeCoverage(weights: IndexEntry['weights'], terms: readonly string[]): number {
@@ -20,7 +22,8 @@ export function computeScore(
     1 + Math.log(maxFrequency / Math.max(1, documentFrequencies.get(term) ?? maxFrequency)) / 2;
   const termScore = terms.reduce((sum, term) => sum + computeRarity(term) * (weights[term] ?? 0), 0);
   const bigramScore = bigrams.reduce((sum, bigram) => sum + BIGRAM_FACTOR * (weights[bigram] ?? 0), 0);
-  return termScore + bigramScore;
+  const hasWholePhrase = bigrams.every((bigram) => weights[bigram]);
+  return (hasWholePhrase ? PHRASE_FACTOR : 1) * termScore + bigramScore;
 }
 
 /** The indexes of the chunks that contain any key of the query, those with the most keys first. */
