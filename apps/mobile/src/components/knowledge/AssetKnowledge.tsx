@@ -15,7 +15,7 @@ export function AssetKnowledge({ assetId }: { assetId: string }): ReactNode {
   const openKnowledge = useOpenKnowledge();
   return (
     <Card testID="asset-knowledge" title={t('common.tabs.knowledge')}>
-      <AsyncContent live={items} skeletonCards={1}>
+      <AsyncContent inline live={items}>
         {(loadedItems) =>
           loadedItems.length === 0 ? (
             <AppText tone="secondary">{t('knowledge.assets.noItems')}</AppText>

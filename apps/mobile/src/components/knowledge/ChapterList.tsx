@@ -9,15 +9,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useItemActions } from '../../hooks/knowledge/useItemActions';
-import { useTheme } from '../../theme';
+import { useTextWidth } from '../../hooks/useTextWidth';
+import { FULL_ROW_MIN_TEXT_WIDTH } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ChapterSheet } from './ChapterSheet';
 import { Thumbnail } from './Thumbnail';
 import { TimedRow } from './TimedRow';
-
-/** Above this scale, a chapter's title needs the thumbnail's width. */
-const MAX_TEXT_SCALE_WITH_THUMBNAIL = 1.3;
 
 interface ChapterListProps {
   item: KnowledgeItem;
@@ -27,7 +25,7 @@ interface ChapterListProps {
 
 export function ChapterList({ item, positionSec, onSeek }: ChapterListProps): ReactNode {
   const { t } = useTranslation();
-  const { textScale } = useTheme();
+  const showsThumbnail = useTextWidth() >= FULL_ROW_MIN_TEXT_WIDTH;
   const { canEdit } = useItemActions(item);
   const [editing, setEditing] = useState<{ chapter: ChapterDetails; isNew: boolean } | null>(null);
   const activeIndex = findActiveIndex(item.chapters, positionSec);
@@ -52,7 +50,7 @@ export function ChapterList({ item, positionSec, onSeek }: ChapterListProps): Re
             </AppText>
           )}
         </View>
-        {textScale <= MAX_TEXT_SCALE_WITH_THUMBNAIL && (
+        {showsThumbnail && (
           <Thumbnail storageKey={chapter.thumbnailKey} kind="video" />
         )}
       </TimedRow>

@@ -16,7 +16,7 @@ export function KnowledgeSearchResults({ query, empty }: { query: string; empty:
   return (
     <View style={styles.results}>
       {!online && <Notice tone="neutral" icon="cloud-off-outline" text={t('knowledge.search.offline')} />}
-      <AsyncContent live={hits}>
+      <AsyncContent inline live={hits}>
         {(loadedHits) =>
           loadedHits.length === 0 ? empty : loadedHits.map((hit) => <SearchHitCard key={hit.id} hit={hit} />)
         }

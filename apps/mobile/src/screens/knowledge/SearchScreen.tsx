@@ -49,7 +49,7 @@ function ResultSection<Item>({ title, results, renderRow, testID }: ResultSectio
   return (
     <>
       <AppText variant="section">{title}</AppText>
-      <AsyncContent live={results} skeletonCards={1}>
+      <AsyncContent inline live={results}>
         {renderRows}
       </AsyncContent>
     </>
