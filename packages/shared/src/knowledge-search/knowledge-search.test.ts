@@ -14,7 +14,11 @@ const indexTexts = (...chunkTexts: string[]) =>
 const isMatch = (text: string, query: string) =>
   computeCoverage(indexTexts(text).weights, parseQuery(query).terms) === 1;
 const scoreText = (text: string, query: string, title = '') =>
-  computeScore(buildIndexEntry({ ...EMPTY_ITEM, title }, [[toPassage(text)]]).weights, parseQuery(query), new Map());
+  computeScore(
+    buildIndexEntry({ ...EMPTY_ITEM, title }, [[toPassage(text)]]).weights,
+    parseQuery(query),
+    new Map(),
+  );
 
 test.each([
   ['Replace the bearings', 'replacing bearing'],
@@ -56,7 +60,9 @@ test('an intact part number scores higher than its separated parts', () => {
 });
 
 test('the whole phrase in the text scores higher than one of its terms in the title', () => {
-  expect(scoreText('Fit 6205-2RS', '6205-2RS')).toBeGreaterThan(scoreText('Fit 6205-ZZ or 6305-2RS', '6205-2RS', 'Line 2'));
+  expect(scoreText('Fit 6205-2RS', '6205-2RS')).toBeGreaterThan(
+    scoreText('Fit 6205-ZZ or 6305-2RS', '6205-2RS', 'Line 2'),
+  );
 });
 
 test('every term in the title scores higher than the whole phrase in the text', () => {

@@ -50,9 +50,7 @@ export function ChapterList({ item, positionSec, onSeek }: ChapterListProps): Re
             </AppText>
           )}
         </View>
-        {showsThumbnail && (
-          <Thumbnail storageKey={chapter.thumbnailKey} kind="video" />
-        )}
+        {showsThumbnail && <Thumbnail storageKey={chapter.thumbnailKey} kind="video" />}
       </TimedRow>
     );
   }
