@@ -4,7 +4,7 @@ import type { Device } from './device';
 
 const IDLE_INTERVAL_MS = 1500;
 
-// The web SDK receives every read and write acknowledgement through streamed `fetch` responses.
+// The web SDK streams listeners and plain writes through `fetch`, and sends transactions and counts by XHR.
 const RECORDER_SCRIPT = `{
   globalThis.firestoreRequests = '';
   globalThis.firestoreResponses = '';
@@ -19,6 +19,13 @@ const RECORDER_SCRIPT = `{
       response.clone().body.pipeThrough(new TextDecoderStream()).pipeTo(recorder).catch(() => {});
     }
     return response;
+  };
+  const originalSend = XMLHttpRequest.prototype.send;
+  XMLHttpRequest.prototype.send = function (body) {
+    this.addEventListener('readystatechange', () => {
+      if (this.readyState === this.DONE && /databases/.test(this.responseURL)) firestoreResponses += this.responseText;
+    }, { capture: true });
+    originalSend.call(this, body);
   };
 }`;
 
@@ -50,9 +57,9 @@ async function getFirestoreUsage(page: Page): Promise<FirestoreUsage> {
   const documentCount = countField('createTime');
   if (documentCount === 0)
     throw new Error('The recorder saw no Firestore document, not even the user’s own.');
-  // A count of up to 1,000 documents is billed as one read.
+  // A missing document, and a count of up to 1,000 documents, are each billed as one read.
   return {
-    readCount: documentCount + countField('aggregateFields'),
+    readCount: documentCount + countField('missing') + countField('aggregateFields'),
     writeCount: countField('updateTime') - documentCount,
   };
 }
