@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useCallMedia } from '../../hooks/calls/useCallMedia';
+import { useIsConnectionStalled } from '../../hooks/calls/useIsConnectionStalled';
 import { useRemoteControl } from '../../hooks/calls/useRemoteControl';
 import { usePermission } from '../../hooks/offline/usePermission';
 import { makeStyles, spacing } from '../../theme';
@@ -33,12 +34,13 @@ function useReopenOnGrant(kind: DeviceKind): void {
   }, [status]);
 }
 
-/** Device errors and this device's ongoing activities, between the stage and the control bar. */
+/** Connection and device errors, and this device's ongoing activities, between the stage and the control bar. */
 export function CallBanners(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { state, controls } = useCallMedia();
   const { issuedGrants } = useRemoteControl();
+  const isStalled = useIsConnectionStalled();
   const [dismissedKinds, setDismissedKinds] = useState<string[]>([]);
   useReopenOnGrant('camera');
   useReopenOnGrant('microphone');
@@ -47,10 +49,20 @@ export function CallBanners(): ReactNode {
   const failedKinds = DEVICE_KINDS.filter(
     (kind) => deviceErrors[kind] !== null && !dismissedKinds.includes(kind),
   );
-  if (failedKinds.length === 0 && issuedGrants.length === 0 && !isSharing && !self.recording) return null;
+  const hasActivity = issuedGrants.length > 0 || isSharing || self.recording;
+  if (!isStalled && failedKinds.length === 0 && !hasActivity) return null;
 
   return (
     <ScrollView style={styles.container} contentContainerStyle={styles.banners}>
+      {isStalled && (
+        <Notice
+          testID="connection-stalled"
+          tone="warning"
+          icon="video-off-outline"
+          title={t('calls.status.stalledTitle')}
+          text={t('calls.status.stalledMessage')}
+        />
+      )}
       {failedKinds.map((kind) =>
         deviceErrors[kind] === 'denied' ? (
           <PermissionBanner key={kind} kind={kind} denied />
