@@ -34,14 +34,19 @@ function ResultSection<Item>({ title, results, renderRow, testID }: ResultSectio
   const { t } = useTranslation();
   const [isExpanded, setExpanded] = useState(false);
 
+  function showMore(): void {
+    setExpanded(true);
+    results.loadMore?.();
+  }
+
   function renderRows(items: Item[]): ReactNode {
     if (items.length === 0) return <NoMatches />;
     const visibleItems = isExpanded ? items : items.slice(0, COLLAPSED_ROW_COUNT);
-    const showMore = visibleItems.length < items.length ? (): void => setExpanded(true) : results.loadMore;
+    const hasMore = visibleItems.length < items.length || results.loadMore !== undefined;
     return (
       <Card testID={testID}>
         {visibleItems.map(renderRow)}
-        {showMore && <Button variant="text" label={t('knowledge.showMore')} onPress={showMore} />}
+        {hasMore && <Button variant="text" label={t('knowledge.showMore')} onPress={showMore} />}
       </Card>
     );
   }
