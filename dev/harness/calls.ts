@@ -42,6 +42,11 @@ export async function setLinkConditions(
   });
 }
 
+/** Chromium delays both directions on both devices, so each delay is a quarter of the round trip. */
+export async function setCallRoundTrip(devices: Device[], roundTripMs: number): Promise<void> {
+  await Promise.all(devices.map((device) => setLinkConditions(device, { latencyMs: roundTripMs / 4 })));
+}
+
 /** A `beforeLoad` hook that enables `getInboundStats` and `getResourceCounts`. */
 export async function installMediaInspector({ context }: Pick<Device, 'context'>): Promise<void> {
   await context.addInitScript(await bundleBrowserScript('dev/harness/media-inspector.ts'));

@@ -2,6 +2,7 @@ import { toRecord } from '@nearhand/shared/core';
 import {
   collection,
   doc,
+  getCountFromServer,
   getDocFromServer,
   getDocsFromServer,
   limit,
@@ -117,6 +118,10 @@ export function createAsyncSource<Value>(
 export async function fetchDocument<Doc>(path: string): Promise<Doc | null> {
   const snapshot = await getDocFromServer(doc(getAppDependencies().firebase.db, path));
   return snapshot.exists() ? readRecord<Doc>(snapshot) : null;
+}
+
+export async function fetchCount(spec: ListSpec): Promise<number> {
+  return (await getCountFromServer(buildQuery(spec))).data().count;
 }
 
 export async function fetchList<Doc>(spec: ListSpec): Promise<Doc[]> {

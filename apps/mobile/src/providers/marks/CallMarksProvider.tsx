@@ -11,7 +11,7 @@ import { generateId } from '../../services/ids';
 import { loadTrackerScript } from '../../services/marks/embedded-assets';
 import {
   createAnnotationsSource,
-  createBoardItemsSource,
+  createLiveBoardItemsSource,
   createMarkStores,
   createViewsSource,
 } from '../../services/marks/marks.api';
@@ -31,7 +31,7 @@ interface CallMarksProviderProps extends PropsWithChildren {
 
 function useStoredRecords({ context, annotations, board, view }: CallMarks): void {
   const storedAnnotations = useLive(createAnnotationsSource(context)).data;
-  const storedBoardItems = useLive(createBoardItemsSource(context)).data;
+  const storedBoardItems = useLive(createLiveBoardItemsSource(context)).data;
   const storedViews = useLive(createViewsSource(context)).data;
   useEffect(() => {
     // Annotations wait for the views, so that cleared ones do not reappear briefly after a reload.

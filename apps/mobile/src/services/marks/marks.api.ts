@@ -18,14 +18,19 @@ import { getAppDependencies } from '../../config/dependencies';
 import type { Source } from '../source.types';
 import { createListSource, type Filter, type ListSpec } from '../sources';
 import { showError } from '../toast';
+import { createGrowingListSource } from './growing-list-source';
 
 export type CallScope = Pick<CallRecord, 'orgId' | 'callId'>;
 
 const MAX_PARTICIPANT_VIEWS = 20;
 
 /** Rules cannot check every element of `points`, so documents are validated on read. Invalid ones are dropped. */
-function createValidatedSource<Item>(schema: ZodType<Item>, spec: ListSpec): Source<Item[]> {
-  const source = createListSource<object>(spec);
+function createValidatedSource<Item>(
+  schema: ZodType<Item>,
+  spec: ListSpec,
+  createSource: (spec: ListSpec) => Source<object[]> = createListSource,
+): Source<Item[]> {
+  const source = createSource(spec);
   const parsedByRecord = new WeakMap<object, Item[]>();
   function parseRecord(record: object): Item[] {
     const cached = parsedByRecord.get(record);
@@ -62,14 +67,27 @@ export function createAnnotationsSource(scope: CallScope): Source<Annotation[]> 
   });
 }
 
-/** Oldest first. */
-export function createBoardItemsSource(scope: CallScope): Source<WhiteboardItem[]> {
-  return createValidatedSource<WhiteboardItem>(whiteboardItemSchema, {
+function buildBoardItemsSpec(scope: CallScope): ListSpec {
+  return {
     path: 'whiteboardItems',
     where: buildScopeFilters(scope),
     orderBy: [['createdAt', 'asc']],
     limit: MAX_CALL_BOARD_ITEMS,
-  });
+  };
+}
+
+/** The board of a finished call, oldest first. */
+export function createBoardItemsSource(scope: CallScope): Source<WhiteboardItem[]> {
+  return createValidatedSource<WhiteboardItem>(whiteboardItemSchema, buildBoardItemsSpec(scope));
+}
+
+/** The board of a call in progress, oldest first. */
+export function createLiveBoardItemsSource(scope: CallScope): Source<WhiteboardItem[]> {
+  return createValidatedSource<WhiteboardItem>(
+    whiteboardItemSchema,
+    buildBoardItemsSpec(scope),
+    createGrowingListSource,
+  );
 }
 
 export function createViewsSource(scope: CallScope): Source<ParticipantView[]> {
