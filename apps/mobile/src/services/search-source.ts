@@ -1,7 +1,6 @@
 import { splitSearchWords } from '@nearhand/shared/core';
-import { getCountFromServer } from 'firebase/firestore';
 import type { Source } from './source.types';
-import { buildQuery, createListSource, type ListSpec, type SourceOptions } from './sources';
+import { createListSource, fetchCount, type ListSpec, type SourceOptions } from './sources';
 
 const MAX_COMPARED_WORD_COUNT = 4;
 /** Firestore bills a count as one read per 1,000 documents. */
@@ -9,10 +8,7 @@ const MAX_COUNTED_DOCUMENTS = 1000;
 
 async function selectSmallestList(specs: ListSpec[]): Promise<ListSpec> {
   const lists = await Promise.all(
-    specs.map(async (spec) => {
-      const snapshot = await getCountFromServer(buildQuery({ ...spec, limit: MAX_COUNTED_DOCUMENTS }));
-      return { spec, count: snapshot.data().count };
-    }),
+    specs.map(async (spec) => ({ spec, count: await fetchCount({ ...spec, limit: MAX_COUNTED_DOCUMENTS }) })),
   );
   return lists.reduce((smallest, list) => (list.count < smallest.count ? list : smallest)).spec;
 }
