@@ -37,6 +37,7 @@ export function getLaunchOptions(flags: string[] = []): LaunchOptions {
   return { executablePath: findChromium(), args: [...FLAGS, ...flags] };
 }
 
+/** For benchmarks, where emulating a GPU in software would dominate the timings of the app and of its baselines. */
 export function launchBrowser(flags: string[] = []): Promise<Browser> {
-  return chromium.launch(getLaunchOptions(flags));
+  return chromium.launch(getLaunchOptions(['--disable-gpu', ...flags]));
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Platform, Text, type TextProps, type TextStyle } from 'react-native';
 import { typeScale, useTheme, type Colors, type TextVariant, type Tone } from '../../theme';
 
@@ -19,7 +19,7 @@ export function getTextColor(colors: Colors, name: TextTone): string {
   return name === 'onFill' ? colors.onFill : colors[name].text;
 }
 
-export function AppText({
+export const AppText = memo(function AppText({
   variant = 'body',
   tone = 'default',
   bold,
@@ -47,4 +47,4 @@ export function AppText({
       style={[textStyle, style]}
     />
   );
-}
+});

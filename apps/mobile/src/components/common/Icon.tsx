@@ -1,6 +1,6 @@
 import iconFont from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf';
 import createIconSet from '@expo/vector-icons/createIconSet';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTheme } from '../../theme';
 import glyphMap from '../../theme/icon-glyphs.json';
 import { getTextColor, type TextTone } from './AppText';
@@ -21,7 +21,7 @@ interface IconProps {
 const DIRECTIONAL = /^((arrow|chevron)-(left|right)|send|undo|redo|logout)/;
 const MIRRORED = { transform: [{ scaleX: -1 }] };
 
-export function Icon({ name, size = 24, tone = 'default', color }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ name, size = 24, tone = 'default', color }: IconProps): ReactNode {
   const { colors, direction } = useTheme();
   return (
     <MaterialCommunityIcons
@@ -32,4 +32,4 @@ export function Icon({ name, size = 24, tone = 'default', color }: IconProps): R
       style={direction === 'rtl' && DIRECTIONAL.test(name) ? MIRRORED : undefined}
     />
   );
-}
+});

@@ -3,15 +3,17 @@ import type { CurrentCall } from '@nearhand/shared/reach';
 import { createContext, useContext } from 'react';
 
 /** None of these rejects: a failure is shown as a toast. */
-export interface CallControls {
-  setMicrophone(enabled: boolean): Promise<void>;
-  setCamera(enabled: boolean): Promise<void>;
-  flipCamera(): Promise<void>;
-  setTorch(enabled: boolean): Promise<void>;
-  setZoom(value: number): Promise<void>;
-  setScreenShare(enabled: boolean): Promise<void>;
-  setLowBandwidth(enabled: boolean): Promise<void>;
-  setStillsOnly(enabled: boolean): Promise<void>;
+export interface CallControls extends Pick<
+  MediaSession,
+  | 'setMicrophone'
+  | 'setCamera'
+  | 'flipCamera'
+  | 'setTorch'
+  | 'setZoom'
+  | 'setScreenShare'
+  | 'setLowBandwidth'
+  | 'setStillsOnly'
+> {
   /** Saves a full-resolution frame of the main feed as a capture. */
   takePhoto(): Promise<void>;
   setRecording(enabled: boolean): Promise<void>;
