@@ -9,15 +9,17 @@ import { StagePlaceholder } from './StagePlaceholder';
 export function ConnectingPlaceholder({ call }: { call: CurrentCall }): ReactNode {
   const { t } = useTranslation();
   const { declineCall, leaveCall } = useCallActions();
+  // The phase can change before the next render. Each action ignores a call in the other's phase.
+  const hangUp = (): Promise<unknown> => Promise.all([declineCall(), leaveCall()]);
   return (
     <StagePlaceholder name={call.others[0]?.name} message={t('calls.status.connecting')}>
       <Button
         large
         tone="error"
         icon="phone-hangup"
-        testID="call-end"
+        testID="call-end-connecting"
         label={t('calls.actions.end')}
-        onPress={call.phase === 'incoming' ? declineCall : leaveCall}
+        onPress={hangUp}
       />
     </StagePlaceholder>
   );

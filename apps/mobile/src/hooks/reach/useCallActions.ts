@@ -4,6 +4,7 @@ import {
   requestCall,
   saveCallOutcome,
   type CallPlan,
+  type CallReply,
   type CallSubject,
   type CurrentCall,
   type EmailState,
@@ -32,6 +33,9 @@ export interface CallActions {
   /** Creates a call request and shows the state of its e-mail as a toast. */
   requestCall(toId: string, subject: CallSubject, note?: string): Promise<EmailState>;
 }
+
+/** With several callees, an accepted call stays incoming until the server has confirmed the acceptance. */
+const unconfirmedCallIds = new Set<string>();
 
 /** The returned object is stable for the signed-in user. */
 export function useCallActions(): CallActions {
@@ -66,17 +70,23 @@ export function useCallActions(): CallActions {
         await runBeforeAcceptCallbacks();
         // The user can hang up, or the ring can end, while the callbacks run.
         if (getCurrentCall()?.call.id !== current.call.id) return;
+        unconfirmedCallIds.add(current.call.id);
         try {
           await writeReplies(member, [{ to: current, status: 'joined' }]);
         } catch (error) {
           if (toAppError(error).kind !== 'permission-denied') throw error;
           throw new AppError('failed-precondition', 'reach.errors.ringOver');
+        } finally {
+          unconfirmedCallIds.delete(current.call.id);
         }
       },
       async declineCall() {
         const current = getCurrentCall();
-        if (current?.phase === 'incoming')
-          writeReplies(member, [{ to: current, status: 'declined' }]).catch(console.warn);
+        if (current?.phase !== 'incoming') return;
+        const reply: CallReply = unconfirmedCallIds.has(current.call.id)
+          ? { to: { ...current, me: { ...current.me, hasJoined: true } }, status: 'left' }
+          : { to: current, status: 'declined' };
+        writeReplies(member, [reply]).catch(console.warn);
       },
       async leaveCall() {
         const current = getJoinedCall();

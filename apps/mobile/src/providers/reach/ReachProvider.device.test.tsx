@@ -16,6 +16,7 @@ import * as Notifications from 'expo-notifications';
 import { AppState, Vibration, type AppStateStatus } from 'react-native';
 import { TEST_MEMBER } from '../../__tests__/render-signed-in';
 import { setAppDependencies, type AppDependencies } from '../../config/dependencies';
+import { useCallActions, type CallActions } from '../../hooks/reach/useCallActions';
 import { MemberContext } from '../../hooks/useMember';
 import { linking } from '../../navigation/linking';
 import { navigationRef } from '../../navigation/navigation-ref';
@@ -55,6 +56,12 @@ const HomeTabs = () => (
   </Tabs.Navigator>
 );
 
+let callActions: CallActions;
+function CallActionsProbe() {
+  callActions = useCallActions();
+  return null;
+}
+
 async function renderProvider() {
   const store = createStore();
   store.dispatch(sessionChanged({ status: 'member', member: TEST_MEMBER }));
@@ -63,6 +70,7 @@ async function renderProvider() {
       <MemberContext value={TEST_MEMBER}>
         <NavigationContainer ref={navigationRef} linking={linking}>
           <ReachProvider>
+            <CallActionsProbe />
             <Stack.Navigator>
               <Stack.Screen name="Home" component={HomeTabs} />
               <Stack.Screen name="Thread" component={EmptyScreen} />
@@ -148,6 +156,17 @@ describe('an incoming call', () => {
   ])('writes, on %s, the status %s', async (testID, status) => {
     await act(async () => fireEvent.press(screen.getByTestId(testID)));
     expect(writeReplies).toHaveBeenCalledWith(TEST_MEMBER, [expect.objectContaining({ status })]);
+  });
+
+  test('is left when the user hangs up before the server has confirmed the acceptance', async () => {
+    let confirmAcceptance = () => {};
+    jest.mocked(writeReplies).mockReturnValueOnce(new Promise((resolve) => (confirmAcceptance = resolve)));
+    await act(async () => void fireEvent.press(screen.getByTestId('accept-call')));
+    await callActions.declineCall();
+    await act(async () => confirmAcceptance());
+    expect(jest.mocked(writeReplies).mock.lastCall![1]).toMatchObject([
+      { status: 'left', to: { me: { hasJoined: true } } },
+    ]);
   });
 });
 
