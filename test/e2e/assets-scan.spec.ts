@@ -81,7 +81,10 @@ test('with the camera denied, the banner shows and manual tag entry works @accep
 test('saved assets can be found offline @assets', async ({ plant, openApp }) => {
   await createAsset(plant);
   await createAsset(plant, { tag: 'BLR-001', name: 'Steam boiler', site: 'Boiler house' });
-  await createAsset(plant, { tag: 'FAN-031', name: 'Extraction fan', site: 'Packing hall' });
+  await createAsset(plant, { tag: 'VLV-900', name: 'Relief valve', site: 'Packing hall' });
+  // These fill Home's first page, which is cached too.
+  for (let index = 0; index < 25; index++)
+    await createAsset(plant, { tag: `AHU-${index}`, name: 'Air handler', iotDeviceId: null });
   const device = await openApp('author', { beforeLoad: installVirtualCamera });
   const { page } = device;
   const goBack = () => page.getByRole('button', { name: 'Go back' }).click();
@@ -112,7 +115,7 @@ test('saved assets can be found offline @assets', async ({ plant, openApp }) => 
   });
 
   await test.step('an uncached tag cannot be checked or created', async () => {
-    await showToCamera(page, await renderQrCode('FAN-031'));
+    await showToCamera(page, await renderQrCode('VLV-900'));
     await goBack();
     await expect(page.getByText('Cannot check this tag')).toBeVisible();
     await expect(page.getByTestId('scan-create')).toBeHidden();

@@ -1,6 +1,6 @@
 import { getRequestState, isListedInHistory, type Call, type CallRequest } from '@nearhand/shared/reach';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import {
   createCallHistorySource,
   createMissedCallsSource,
@@ -25,9 +25,13 @@ export function useCallHistory(filter: HistoryFilter, now: number): Paged<Call |
     filter === 'missed' ? createMissedCallsSource(member, limit) : createCallHistorySource(member, limit),
   );
 
-  const latestUnseenAt = useAlerts().unseenMissedCalls[0]?.startedAt;
+  const latestUnseenAt = useAlerts().unseenMissedCalls[0]?.startedAt ?? 0;
+  // A write that is rolled back makes the calls unseen again, which would otherwise repeat it endlessly.
+  const writtenUpToRef = useRef(0);
   useEffect(() => {
-    if (isVisible && latestUnseenAt) writeHistoryCursor(member, latestUnseenAt).catch(console.warn);
+    if (!isVisible || latestUnseenAt <= writtenUpToRef.current) return;
+    writtenUpToRef.current = latestUnseenAt;
+    writeHistoryCursor(member, latestUnseenAt).catch(console.warn);
   }, [member, isVisible, latestUnseenAt]);
 
   if (filter === 'requests') return requests;

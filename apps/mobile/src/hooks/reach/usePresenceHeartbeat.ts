@@ -13,7 +13,7 @@ export function usePresenceHeartbeat(isBusy: boolean): void {
   const member = useMember();
   const { online } = useConnection();
   const isAppActive = useIsAppActive();
-  const isStoredOffline = Boolean(useLive(createOwnOfflinePresenceSource(member)).data?.length);
+  const signedOutAt = useLive(createOwnOfflinePresenceSource(member)).data?.[0]?.lastSeen;
   const isSigningOutRef = useRef(false);
 
   const sendHeartbeat = useCallback(() => {
@@ -28,10 +28,13 @@ export function usePresenceHeartbeat(isBusy: boolean): void {
     return () => clearInterval(timer);
   }, [sendHeartbeat, member.role, isAppActive]);
 
-  // Overrides the `offline` that a sign-out on another device wrote.
+  // Overrides the `offline` that a sign-out on another device wrote. Only once, since a rollback restores it.
+  const overriddenAtRef = useRef<number>(undefined);
   useEffect(() => {
-    if (isStoredOffline) sendHeartbeat();
-  }, [isStoredOffline, sendHeartbeat]);
+    if (signedOutAt === undefined || signedOutAt === overriddenAtRef.current) return;
+    overriddenAtRef.current = signedOutAt;
+    sendHeartbeat();
+  }, [signedOutAt, sendHeartbeat]);
 
   useEffect(() => preventSuspension(), []);
 
