@@ -1,6 +1,6 @@
 import { getActiveMembers, isCallLive } from '@nearhand/shared/reach';
 import { CommonActions, StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOptionalCallMedia } from '../../hooks/calls/useCallMedia';
 import { useCallView } from '../../hooks/reach/useCallView';
@@ -48,10 +48,14 @@ export function CallGate({ callId, children }: PropsWithChildren<{ callId: strin
     view && isCallLive(view.state) && getActiveMembers(view).some(({ id }) => id === member.id);
   const hasEnded = Boolean(view) && !isCurrent && !isParticipating;
 
-  useDialingScreensRemoval(isCurrent && currentCall.phase === 'active');
+  const isActive = isCurrent && currentCall.phase === 'active';
+  useDialingScreensRemoval(isActive);
+  // An unconfirmed hang-up has an estimated time, which can precede the answer and read as a cancellation.
+  const [wasActive, setWasActive] = useState(isActive);
+  if (isActive && !wasActive) setWasActive(true);
 
   const leaveScreen = useEffectEvent(() => {
-    const isOwnCancellation = view?.endReason === 'cancelled' && view.call.hostId === member.id;
+    const isOwnCancellation = !wasActive && view?.endReason === 'cancelled' && view.call.hostId === member.id;
     if (isOwnCancellation) goBack();
     else navigation.dispatch(StackActions.replace('CallSummary', { callId }));
   });
