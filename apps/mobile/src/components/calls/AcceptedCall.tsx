@@ -11,6 +11,8 @@ import { ConnectingPlaceholder } from './ConnectingPlaceholder';
 import { MediaSurfaceOutlet } from './MediaSurfaceOutlet';
 
 const FIRST_FRAME_TIMEOUT_MS = 600;
+/** Lets the first frame be painted before the call screen's render occupies the thread. */
+const PAINT_DELAY_MS = 50;
 
 interface AcceptedCallProps {
   incomingCall: CurrentCall;
@@ -36,6 +38,7 @@ export function AcceptedCall({ incomingCall, callSession }: AcceptedCallProps): 
     const { session, initialDevices } = callSession;
     joinSession(session, { ...initialDevices, camera: false });
     await waitForFirstFrame(session, mainFeedId, FIRST_FRAME_TIMEOUT_MS);
+    await new Promise((resolve) => setTimeout(resolve, PAINT_DELAY_MS));
     session.setCamera(initialDevices.camera).catch(showError);
   });
 

@@ -153,7 +153,7 @@ test('on Accept the camera opens only after the first frame', async () => {
       peers: [{ userId: 'expert', frameSize: { width: 320, height: 180 } }],
     } as MediaState),
   );
-  expect(session.setCamera).toHaveBeenCalledWith(true);
+  await waitFor(() => expect(session.setCamera).toHaveBeenCalledWith(true));
 });
 
 test('a running recording is saved before signing out', async () => {
