@@ -70,6 +70,8 @@ test('a technician reaches an expert by request, call and message @reach @a11y',
     await expect(technician.getByTestId('request-row')).toContainText('Request sent');
   });
 
+  // Against the emulator, a listener on a missing document sometimes misses its creation.
+  await plant.db.doc(`callHistoryCursors/${plant.people.expert.id}`).set({ orgId: plant.orgId, seenUpTo: 0 });
   // With a slow clock, an expired link would look valid unless the app uses the server's time.
   const { page: expert } = await openApp('expert', {
     size: 'wide',

@@ -20,7 +20,7 @@ interface AcceptedCallProps {
 }
 
 /**
- * Shows the caller's video from the press of Accept until the call screen replaces it. Opening the camera and
+ * Shows the caller's video from the press of Accept until the call screen replaces it. Opening the devices and
  * writing the acceptance, which makes both devices render their call screens, wait for the first frame.
  */
 export function AcceptedCall({ incomingCall, callSession }: AcceptedCallProps): ReactNode {
@@ -36,9 +36,10 @@ export function AcceptedCall({ incomingCall, callSession }: AcceptedCallProps): 
     setIsAccepted(true);
     if (!callSession) return;
     const { session, initialDevices } = callSession;
-    joinSession(session, { ...initialDevices, camera: false });
+    joinSession(session, { camera: false, microphone: false });
     await waitForFirstFrame(session, mainFeedId, FIRST_FRAME_TIMEOUT_MS);
     await new Promise((resolve) => setTimeout(resolve, PAINT_DELAY_MS));
+    session.setMicrophone(initialDevices.microphone).catch(showError);
     session.setCamera(initialDevices.camera).catch(showError);
   });
 

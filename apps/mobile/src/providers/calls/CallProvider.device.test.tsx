@@ -85,6 +85,7 @@ async function renderCall(
     getState: () => state,
     on: events.on.bind(events),
     join: createCommand(),
+    setMicrophone: createCommand(),
     setCamera: createCommand(),
     setRoster: createCommand(),
     setTiles: createCommand(),
@@ -145,7 +146,7 @@ test('on Accept the camera opens only after the first frame', async () => {
     { userId: 'expert', joined: true, video: 'screen', frameSize: null },
   ]);
   await act(async () => void runBeforeAcceptCallbacks());
-  expect(session.join).toHaveBeenCalledWith(expect.objectContaining({ camera: false, microphone: true }));
+  expect(session.join).toHaveBeenCalledWith(expect.objectContaining({ camera: false, microphone: false }));
   expect(session.setCamera).not.toHaveBeenCalled();
 
   await act(async () =>
