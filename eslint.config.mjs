@@ -89,6 +89,20 @@ export default defineConfig(
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
+  {
+    files: ['**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ':matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/]) > JSXExpressionContainer > Literal[value=type(string)]',
+          message:
+            'React Native renders a string only inside a text component, although a browser accepts it anywhere.',
+        },
+      ],
+    },
+  },
   { files: ['**/*.native.{ts,tsx}'], settings: createResolverSettings('native') },
   {
     files: ['apps/**', 'packages/**'],

@@ -173,12 +173,11 @@ export function InstructionsScreen(): ReactNode {
         renderCard={(instruction) => (
           <>
             <View>
-              {' '}
               <AppText variant="title">{instruction.title}</AppText>
               <AppText variant="detail" tone="secondary">
                 {joinLabels(describeVersion(t, instruction), describeScope(t, instruction))}
               </AppText>
-            </View>{' '}
+            </View>
             {canEdit && (
               <Row wrap>
                 <InstructionBadges instruction={instruction} />

@@ -93,7 +93,6 @@ export function RunsScreen(): ReactNode {
         renderCard={(run) => (
           <>
             <View>
-              {' '}
               <AppText variant="title">{describeRun(run)}</AppText>
               <AppText variant="detail" tone="secondary">
                 {joinLabels(
@@ -102,7 +101,7 @@ export function RunsScreen(): ReactNode {
                   run.technicianName,
                 )}
               </AppText>
-            </View>{' '}
+            </View>
             <Row wrap>
               <RunBadges run={run} />
             </Row>
