@@ -1,5 +1,5 @@
-import { useEffect } from 'react';
 import { signOut } from '../../services/accounts/session.api';
+import { useRegistration } from '../useRegistration';
 
 /** Offline, a Firestore write never settles. A cleanup callback must not block sign-out. */
 const CLEANUP_TIMEOUT_MS = 4000;
@@ -8,10 +8,7 @@ const cleanupCallbacks = new Set<() => Promise<unknown>>();
 
 /** Runs `cleanup` before sign-out, while the user is still authenticated. */
 export function useBeforeSignOut(cleanup: () => Promise<unknown>): void {
-  useEffect(() => {
-    cleanupCallbacks.add(cleanup);
-    return () => void cleanupCallbacks.delete(cleanup);
-  }, [cleanup]);
+  useRegistration(cleanupCallbacks, cleanup);
 }
 
 async function cleanUpAndSignOut(): Promise<void> {

@@ -1,13 +1,10 @@
-import { useEffect } from 'react';
+import { useRegistration } from '../useRegistration';
 
 const callbacks = new Set<() => Promise<void>>();
 
 /** Runs `callback` when the user accepts a call. The acceptance is written once it resolves. */
 export function useBeforeAccept(callback: () => Promise<void>): void {
-  useEffect(() => {
-    callbacks.add(callback);
-    return () => void callbacks.delete(callback);
-  }, [callback]);
+  useRegistration(callbacks, callback);
 }
 
 export async function runBeforeAcceptCallbacks(): Promise<void> {
